@@ -1,0 +1,79 @@
+import { metresBetween, wrapLongitude } from "./geometry";
+import { median } from "./numbers";
+
+// Three times the median miss is 3.5 standard deviations of round Gaussian noise.
+const OUTLIER_FACTOR = 3;
+const ANCHOR_FIXES = 10;
+const AWAY_FIXES = 5;
+const LEAST_AWAY_M = 5;
+
+function medianPlace(fixes) {
+  const origin = fixes[0].lon;
+  return {
+    lat: median(fixes.map((fix) => fix.lat)),
+    lon: origin + median(fixes.map((fix) => wrapLongitude(fix.lon - origin))),
+    accuracyM: median(fixes.map((fix) => fix.accuracyM)),
+  };
+}
+
+function weightedMean(fixes, valueOf) {
+  let sum = 0;
+  let weights = 0;
+  for (const fix of fixes) {
+    const weight = fix.accuracyM ** -2;
+    sum += weight * valueOf(fix);
+    weights += weight;
+  }
+  return sum / weights;
+}
+
+function medianOfKnown(fixes, key) {
+  const known = fixes.map((fix) => fix[key]).filter((value) => value !== null);
+  return known.length ? median(known) : null;
+}
+
+/**
+ * One position from many fixes. Its accuracy is the median of those reported:
+ * fixes taken seconds apart share their errors, so no better is claimed.
+ */
+export function averageFixes(fixes) {
+  const centre = medianPlace(fixes);
+  const misses = fixes.map((fix) => metresBetween(centre, fix) / fix.accuracyM);
+  const limit = Math.max(1, OUTLIER_FACTOR * median(misses));
+  const kept = fixes.filter((_, index) => misses[index] <= limit);
+  const place = {
+    lat: centre.lat + weightedMean(kept, (fix) => fix.lat - centre.lat),
+    lon: wrapLongitude(
+      centre.lon +
+        weightedMean(kept, (fix) => wrapLongitude(fix.lon - centre.lon)),
+    ),
+  };
+  return {
+    ...place,
+    accuracyM: medianOfKnown(kept, "accuracyM"),
+    altitude: medianOfKnown(kept, "altitude"),
+    altitudeAccuracyM: medianOfKnown(kept, "altitudeAccuracyM"),
+    altitudeDatum: kept.find((fix) => fix.altitudeDatum)?.altitudeDatum ?? null,
+    mocked: (kept.find((fix) => fix.mocked) ?? kept[0]).mocked,
+    fixCount: kept.length,
+    skipped: fixes.length - kept.length,
+    spreadM: Math.sqrt(
+      weightedMean(kept, (fix) => metresBetween(place, fix) ** 2),
+    ),
+  };
+}
+
+/** True when the latest fixes all lie well away from where gathering began. */
+export function hasWalkedAway(fixes) {
+  if (fixes.length < AWAY_FIXES + 3) return false;
+  const anchor = medianPlace(
+    fixes.slice(0, Math.min(ANCHOR_FIXES, fixes.length - AWAY_FIXES)),
+  );
+  return fixes.slice(-AWAY_FIXES).every((fix) => {
+    const reach = Math.max(
+      LEAST_AWAY_M,
+      Math.hypot(anchor.accuracyM, fix.accuracyM),
+    );
+    return metresBetween(anchor, fix) > reach;
+  });
+}

@@ -1,0 +1,27 @@
+export const EARTH_RADIUS_M = 6371008.8;
+export const RADIANS = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
+
+export const isOnEarth = (lat, lon) =>
+  typeof lat === "number" &&
+  typeof lon === "number" &&
+  lat >= -90 &&
+  lat <= 90 &&
+  lon >= -180 &&
+  lon <= 180;
+
+/** The same longitude, or difference of longitudes, within ±180°. */
+export const wrapLongitude = (lon) => lon - 360 * Math.round(lon / 360);
+
+/** Great-circle distance by the haversine formula. */
+export function metresBetween(a, b) {
+  const north = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const east = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
+  const h =
+    north * north +
+    Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(h < 1 ? h : 1));
+}
+
+export const positionText = ({ lat, lon }) =>
+  `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
