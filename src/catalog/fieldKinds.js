@@ -1,0 +1,109 @@
+import {
+  counted,
+  decimalsOf,
+  mayBeThousands,
+  plainNumber,
+  readNumber,
+} from "../utils/numbers";
+import { fold, isLongerThan } from "../utils/text";
+
+// Spreadsheets write TRUE and FALSE in their own language.
+const YES = /^(true|yes|y|t|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+const NO = /^(false|no|n|f|0|falsch|faux|falso|onwaar)$/i;
+
+function rangeText({ min, max, unit }) {
+  const withUnit = (value) =>
+    unit ? `${plainNumber(value)} ${unit}` : plainNumber(value);
+  if (max === undefined) return `${withUnit(min)} or more`;
+  if (min === undefined) return `${withUnit(max)} or less`;
+  return `between ${plainNumber(min)} and ${withUnit(max)}`;
+}
+
+function readNumberField(text, field, decimalComma) {
+  const value = readNumber(text, decimalComma);
+  if (Number.isNaN(value)) {
+    if (!mayBeThousands(text))
+      return { problem: "Enter a number, such as 12.5" };
+    const digits = readNumber(text.replace(/[.,]/, ""));
+    return {
+      problem: `${text} could mean ${digits} or ${digits / 1000}. Type one of those`,
+    };
+  }
+  if (value < field.min || value > field.max)
+    return { problem: `Must be ${rangeText(field)}` };
+  if (field.positive && value <= 0) return { problem: "Must be more than 0" };
+  if (field.decimals === undefined) return { value };
+  // "1.500" may have been meant as 1500, so its zeros count.
+  const decimals =
+    !decimalComma && text.endsWith("0") && mayBeThousands(text)
+      ? 3
+      : decimalsOf(value);
+  if (decimals <= field.decimals) return { value };
+  return {
+    problem: field.decimals
+      ? `Use at most ${counted(field.decimals, "decimal")}`
+      : "Enter a whole number",
+  };
+}
+
+function readChoice(text, { options }) {
+  const option =
+    options.find(({ key }) => key === text) ??
+    options.find(({ key, label }) =>
+      [fold(key), fold(label)].includes(fold(text)),
+    );
+  return option ? { value: option.key } : { problem: "Not one of the choices" };
+}
+
+/**
+ * For each kind of field: `read` turns text that is not blank into `{ value }`
+ * or `{ problem }`, `show` words a value, and `holds` checks a stored one.
+ */
+export const FIELD_KINDS = {
+  text: {
+    name: "Text",
+    read: (text, { maxLength }) =>
+      isLongerThan(text, maxLength)
+        ? { problem: `Use at most ${maxLength} characters` }
+        : { value: text },
+    show: (value) => value,
+    holds: (value) => typeof value === "string",
+  },
+  number: {
+    name: "Number",
+    read: readNumberField,
+    show: (value, { unit }) =>
+      unit ? `${plainNumber(value)} ${unit}` : plainNumber(value),
+    holds: Number.isFinite,
+  },
+  choice: {
+    name: "Choice",
+    read: readChoice,
+    show: (value, { options }) =>
+      options.find(({ key }) => key === value)?.label ?? value,
+    holds: (value) => typeof value === "string",
+  },
+  boolean: {
+    name: "Yes or no",
+    read: (text) =>
+      YES.test(text) || NO.test(text)
+        ? { value: YES.test(text) }
+        : { problem: "Not yes or no" },
+    show: (value) => (value ? "Yes" : "No"),
+    holds: (value) => typeof value === "boolean",
+  },
+};
+
+export const readValue = (field, text, decimalComma) =>
+  FIELD_KINDS[field.kind].read(text, field, decimalComma);
+
+export const showValue = (field, value) =>
+  FIELD_KINDS[field.kind].show(value, field);
+
+/** A stored value as the text that reads back to it. */
+export const valueText = (value) =>
+  typeof value === "number" ? plainNumber(value) : String(value ?? "");
+
+/** "Trunk diameter (cm)", but not "Lux (lux)". */
+export const labelWithUnit = ({ label, unit }) =>
+  unit && fold(unit) !== fold(label) ? `${label} (${unit})` : label;

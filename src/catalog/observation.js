@@ -1,0 +1,41 @@
+/** Everything about a record that comes from a fix and the moment it was taken. */
+export const placeOf = (source) => ({
+  lat: source.lat,
+  lon: source.lon,
+  accuracyM: source.accuracyM,
+  altitude: source.altitude,
+  altitudeAccuracyM: source.altitudeAccuracyM,
+  altitudeDatum: source.altitudeDatum,
+  mocked: source.mocked,
+  fixCount: source.fixCount,
+  capturedAt: source.capturedAt,
+  tzOffsetMin: source.tzOffsetMin,
+});
+
+/** The one shape of a record, whatever its type or origin. What is unknown is null. */
+export const buildObservation = (parts, now) => ({
+  id: parts.id,
+  sessionId: parts.sessionId,
+  type: parts.type,
+  lat: parts.lat,
+  lon: parts.lon,
+  accuracyM: parts.accuracyM ?? null,
+  altitude: parts.altitude ?? null,
+  altitudeAccuracyM: parts.altitudeAccuracyM ?? null,
+  altitudeDatum: parts.altitudeDatum ?? null,
+  mocked: parts.mocked ?? null,
+  fixCount: parts.fixCount ?? null,
+  capturedAt: parts.capturedAt ?? null,
+  tzOffsetMin: parts.tzOffsetMin ?? null,
+  verified: parts.verified ?? false,
+  verifiedAt: (parts.verified && parts.verifiedAt) || null,
+  note: parts.note ?? null,
+  attributes: parts.attributes,
+  observer: parts.observer ?? null,
+  sourceFile: parts.sourceFile ?? null,
+  sourceSurvey: parts.sourceSurvey ?? null,
+  sourceRow: parts.sourceRow ?? null,
+  extras: parts.extras ?? null,
+  createdAt: parts.createdAt ?? now,
+  updatedAt: parts.updatedAt ?? now,
+});

@@ -1,0 +1,159 @@
+import cloneDeep from "lodash.clonedeep";
+import { object } from "yup";
+
+import { plainNumber, rounded } from "../utils/numbers";
+import { columnName, NOTE } from "./columns";
+import { fieldRule, readEntry, ruleFrom } from "./entryRules";
+import { labelWithUnit, readValue, showValue, valueText } from "./fieldKinds";
+
+// A form's values are texts under column names, so one form can hold several
+// types at once. `original` is the record being edited, if there is one.
+
+const YES_OR_NO = [
+  { key: "true", label: "Yes" },
+  { key: "false", label: "No" },
+];
+
+/** The value that says a field is being typed in its other measure, such as girth. */
+const typedAsName = (name) => `${name}__typedAs`;
+
+const isMet = (condition, type, values) =>
+  values[columnName(type, { key: condition.field })] === condition.is;
+
+const applies = (type, field, values) =>
+  !field.when || isMet(field.when, type, values);
+
+function readConverted(field, entry) {
+  const typed = readEntry(
+    { label: field.typedAs.label, kind: "number", required: field.required },
+    entry,
+  );
+  if (typed.problem || typed.value === null) return typed;
+  const converted = rounded(
+    typed.value / field.typedAs.divideBy,
+    field.typedAs.decimals,
+  );
+  const { problem } = readValue(field, plainNumber(converted));
+  return problem
+    ? {
+        problem: `${field.label} would be ${showValue(field, converted)}. ${problem}`,
+      }
+    : { value: converted };
+}
+
+function readField(type, field, values, original) {
+  const name = columnName(type, field);
+  if (values[typedAsName(name)]) return readConverted(field, values[name]);
+  // What the user has not touched stands, even if the rules have since been tightened.
+  const isUntouched = (key) =>
+    (values[columnName(type, { key })] ?? "") ===
+    valueText(original.attributes[key]);
+  if (
+    original &&
+    isUntouched(field.key) &&
+    (!field.when || isUntouched(field.when.field))
+  ) {
+    return { value: original.attributes[field.key] ?? null };
+  }
+  if (!applies(type, field, values) || (field.retired && !original))
+    return { value: null };
+  return readEntry(
+    field.retired ? { ...field, required: false } : field,
+    values[name],
+  );
+}
+
+export const observationSchema = (type, original) =>
+  object({
+    ...Object.fromEntries(
+      type.fields.map((field) => [
+        columnName(type, field),
+        ruleFrom(
+          (_, values) => readField(type, field, values, original).problem,
+        ),
+      ]),
+    ),
+    note: fieldRule(NOTE),
+  });
+
+/** The attributes and note in values that have passed the schema. */
+export function readObservationForm(type, values, original) {
+  const attributes = original ? cloneDeep(original.attributes) : {};
+  for (const field of type.fields)
+    attributes[field.key] = readField(type, field, values, original).value;
+  return { attributes, note: readEntry(NOTE, values.note).value };
+}
+
+export const formValuesOf = (type, record) => ({
+  ...Object.fromEntries(
+    type.fields.map((field) => [
+      columnName(type, field),
+      valueText(record.attributes[field.key]),
+    ]),
+  ),
+  note: record.note ?? "",
+});
+
+/** The values that describe the outing rather than the point, and so stay for the next one. */
+export function carriedValues(types, values) {
+  const names = types.flatMap((type) =>
+    type.fields.flatMap((field) => {
+      const name = columnName(type, field);
+      // Someone with a tape goes on typing girths.
+      return field.carryOver ? [name, typedAsName(name)] : typedAsName(name);
+    }),
+  );
+  return Object.fromEntries(
+    names.filter((name) => values[name]).map((name) => [name, values[name]]),
+  );
+}
+
+/** What the form shows for these values, ready for `ObservationInputs`. */
+export function formInputs(type, values, original) {
+  const stored = (field) => original?.attributes[field.key] ?? null;
+  return type.fields
+    .filter(
+      (field) =>
+        applies(type, field, values) &&
+        (!field.retired || stored(field) !== null),
+    )
+    .map((field) => {
+      const name = columnName(type, field);
+      const isConverted = Boolean(values[typedAsName(name)]);
+      const converted = isConverted
+        ? (readConverted(field, values[name]).value ?? null)
+        : null;
+      return {
+        name,
+        field,
+        label: labelWithUnit(
+          isConverted ? { ...field, ...field.typedAs } : field,
+        ),
+        hint:
+          converted === null
+            ? undefined
+            : `${field.label}: ${showValue(field, converted)}`,
+        options:
+          field.kind === "boolean"
+            ? YES_OR_NO
+            : field.options?.filter(
+                (option) => !option.retired || option.key === stored(field),
+              ),
+        blankLabel:
+          field.kind === "boolean" && !field.required
+            ? "Not assessed"
+            : undefined,
+        typedAs: field.typedAs && {
+          name: typedAsName(name),
+          label: "Measured as",
+          options: [
+            { key: "", label: field.typedAs.insteadOf },
+            { key: "converted", label: field.typedAs.label },
+          ],
+        },
+        offersLight:
+          Boolean(field.lightSensorWhen) &&
+          isMet(field.lightSensorWhen, type, values),
+      };
+    });
+}

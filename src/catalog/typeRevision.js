@@ -1,0 +1,157 @@
+import { Refusal } from "../utils/Refusal";
+import { claimName, fold } from "../utils/text";
+import { RESERVED_TYPE_KEYS, TYPE_LIMITS } from "./typeSchema";
+
+const LOOSER = {
+  min: Math.min,
+  max: Math.max,
+  decimals: Math.max,
+  maxLength: Math.max,
+};
+const NO_LIMITS = {
+  min: undefined,
+  max: undefined,
+  decimals: undefined,
+  maxLength: undefined,
+};
+
+/** The field with the loosest limits it has ever had, which all its old values meet. */
+export const atItsWidest = (field) =>
+  field.widest ? { ...field, ...NO_LIMITS, ...field.widest } : field;
+
+function widestOf(...fields) {
+  const limits = Object.entries(LOOSER).map(([key, looser]) => [
+    key,
+    looser(...fields.flatMap((field) => [field[key], atItsWidest(field)[key]])),
+  ]);
+  // A limit that either field lacks comes out as NaN: there is none.
+  return Object.fromEntries(limits.filter(([, limit]) => !Number.isNaN(limit)));
+}
+
+/** `next`, followed by the used items that it has dropped, now retired. */
+const keepingUsed = (previous, next, isUsed) => [
+  ...next,
+  ...previous
+    .filter((old) => isUsed(old) && !next.some(({ key }) => key === old.key))
+    .map((old) => ({ ...old, retired: true })),
+];
+
+/** For each field that holds a value in these records, the set of its values. */
+export function usageIn(records) {
+  const usage = new Map();
+  for (const { attributes } of records) {
+    for (const key in attributes) {
+      if (attributes[key] === null) continue;
+      if (!usage.has(key)) usage.set(key, new Set());
+      usage.get(key).add(attributes[key]);
+    }
+  }
+  return usage;
+}
+
+/** A used field that `next` would give another kind, or whose column it would take. */
+export const kindClash = (previous, next, usage) =>
+  previous.fields.find(
+    (old) =>
+      usage.has(old.key) &&
+      next.fields.some(
+        ({ key, kind }) =>
+          key.toLowerCase() === old.key.toLowerCase() &&
+          (kind !== old.kind || key !== old.key),
+      ),
+  );
+
+/** Replaces a type's definition so that nothing recorded under the old one is lost. */
+export function reviseType(previous, next, usage) {
+  const clash = kindClash(previous, next, usage);
+  if (clash)
+    throw new Refusal(`${clash.label} holds values, so its kind can't change.`);
+  const revised = next.fields.map((field) => {
+    const old = previous.fields.find(({ key }) => key === field.key);
+    const used = usage.get(field.key);
+    if (!old || !used) return field;
+    if (field.options)
+      return {
+        ...field,
+        options: keepingUsed(old.options, field.options, ({ key }) =>
+          used.has(key),
+        ),
+      };
+    return { ...field, widest: widestOf(old, field) };
+  });
+  const isUsed = ({ key }) =>
+    usage.has(key) ||
+    previous.fields.some(
+      (other) => other.when?.field === key && usage.has(other.key),
+    );
+  return { ...next, fields: keepingUsed(previous.fields, revised, isUsed) };
+}
+
+/** Plain letters and digits in camel case, as every GIS format accepts in a column name. */
+export function plainKey(label, fallback, length) {
+  const words = fold(label).match(/[a-z0-9]+/g) ?? [];
+  if (!/^[a-z]/.test(words[0] ?? "")) words.unshift(fallback);
+  return words
+    .map((word, index) =>
+      index ? word[0].toUpperCase() + word.slice(1) : word,
+    )
+    .join("")
+    .slice(0, length);
+}
+
+export const freeTypeKey = (name, types) =>
+  claimName(
+    plainKey(name, "custom", 18).toLowerCase(),
+    new Set([...RESERVED_TYPE_KEYS, ...types.map(({ key }) => key)]),
+  );
+
+/** The type under a key and a name that none of `types` has. */
+export function besideTypes(type, types) {
+  const names = new Set(types.map(({ name }) => name.toLowerCase()));
+  const stem = names.has(type.name.toLowerCase())
+    ? [...type.name].slice(0, TYPE_LIMITS.label - 4).join("")
+    : type.name;
+  const isKeyTaken = types.some(({ key }) => key === type.key);
+  return {
+    ...type,
+    key: isKeyTaken ? freeTypeKey(type.key, types) : type.key,
+    name: claimName(stem, names, " "),
+  };
+}
+
+const COMPARED = [
+  "key",
+  "label",
+  "kind",
+  "required",
+  "carryOver",
+  "retired",
+  "unit",
+  "options",
+  ...Object.keys(LOOSER),
+];
+
+export const hasSameFields = (a, b) =>
+  JSON.stringify(a.fields, COMPARED) === JSON.stringify(b.fields, COMPARED);
+
+/** A plain definition for records whose own was lost to damage. */
+export function typeFromRecords(key, records) {
+  const fields = [...usageIn(records)].map(([fieldKey, [value]]) => ({
+    key: fieldKey,
+    label: fieldKey,
+    kind: typeof value === "string" ? "text" : typeof value,
+  }));
+  return {
+    key,
+    name: key,
+    icon: "map-marker",
+    colour: "blue",
+    shape: "diamond",
+    summary: fields.slice(0, 3).map((field) => field.key),
+    fields:
+      fields.length > 0
+        ? fields
+        : [{ key: "value", label: "Value", kind: "text" }],
+    updatedAt: new Date(0).toISOString(),
+  };
+}

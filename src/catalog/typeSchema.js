@@ -1,0 +1,182 @@
+import { array, boolean, number, object, string } from "yup";
+
+import { PIN_SHAPES } from "../utils/pinShapes";
+import { Refusal } from "../utils/Refusal";
+import { isLongerThan } from "../utils/text";
+import { BUILT_IN_TYPES } from "./builtInTypes";
+import { RECORD_COLUMNS } from "./columns";
+import { FIELD_KINDS } from "./fieldKinds";
+
+export const TYPE_LIMITS = {
+  label: 40,
+  unit: 12,
+  fields: 40,
+  options: 50,
+  decimals: 6,
+  textLength: 200,
+};
+
+export const TYPE_COLOURS = [
+  "blue",
+  "teal",
+  "green",
+  "olive",
+  "orange",
+  "red",
+  "pink",
+  "purple",
+];
+
+export const TYPE_ICONS = [
+  "map-marker",
+  "volume-high",
+  "slope-uphill",
+  "wheelchair-accessibility",
+  "leaf",
+  "flower",
+  "bird",
+  "lightbulb-on",
+  "water",
+  "thermometer",
+  "weather-windy",
+  "bicycle",
+  "car",
+  "walk",
+  "home-city",
+  "store",
+  "trash-can",
+  "terrain",
+];
+
+// A type's key has no underscore and is none of these, so "<type>_<field>" is never another column.
+export const RESERVED_TYPE_KEYS = [
+  ...BUILT_IN_TYPES.map((type) => type.key),
+  ...RECORD_COLUMNS.filter(({ name }) => name.includes("_")).map(
+    ({ name }) => name.split("_")[0],
+  ),
+];
+
+const words = (most) =>
+  string().test(
+    "length",
+    `\${path} must be at most ${most} characters`,
+    (text) => !isLongerThan(text ?? "", most),
+  );
+
+const keyedList = (item) =>
+  array(item.required()).test(
+    "keys",
+    "${path} has a repeated key",
+    (items = []) =>
+      new Set(items.map((entry) => String(entry?.key).toLowerCase())).size ===
+      items.length,
+  );
+
+const finite = () => number().min(-Number.MAX_VALUE).max(Number.MAX_VALUE);
+
+const limits = {
+  min: finite(),
+  max: finite(),
+  decimals: number().integer().min(0).max(TYPE_LIMITS.decimals),
+  maxLength: number().integer().min(1).max(TYPE_LIMITS.textLength),
+};
+
+const optionSchema = object({
+  key: string().required().max(200),
+  label: words(TYPE_LIMITS.label).required(),
+  retired: boolean(),
+});
+
+const fieldSchema = object({
+  key: string()
+    .required()
+    .matches(
+      /^[a-z][a-zA-Z0-9]{0,39}$/,
+      "${path} must be plain letters and digits",
+    ),
+  // Room for the "(other)" that follows a choice's label.
+  label: words(TYPE_LIMITS.label + 10).required(),
+  kind: string().required().oneOf(Object.keys(FIELD_KINDS)),
+  required: boolean(),
+  carryOver: boolean(),
+  suggest: boolean(),
+  retired: boolean(),
+  unit: words(TYPE_LIMITS.unit),
+  ...limits,
+  widest: object(limits).default(undefined),
+  options: keyedList(optionSchema),
+  when: object({
+    field: string().required(),
+    is: string().required().oneOf(["other"]),
+  }).default(undefined),
+})
+  .test(
+    "options",
+    "${path} must have options if, and only if, it is a choice",
+    (field) =>
+      field?.kind === "choice" ? field.options?.length > 0 : !field?.options,
+  )
+  .test(
+    "range",
+    "${path} has a minimum above its maximum",
+    (field) => !(field?.min > field?.max),
+  );
+
+const typeSchema = object({
+  key: string()
+    .required()
+    .matches(
+      /^[a-z][a-z0-9]{0,21}$/,
+      "key must be plain lower-case letters and digits",
+    )
+    .notOneOf(RESERVED_TYPE_KEYS, "key belongs to a built-in type or column"),
+  name: words(TYPE_LIMITS.label).required(),
+  icon: string()
+    .required()
+    .oneOf(TYPE_ICONS, "icon is not one of Groundnote's"),
+  colour: string().required().oneOf(TYPE_COLOURS),
+  shape: string().required().oneOf(Object.keys(PIN_SHAPES)),
+  retired: boolean(),
+  summary: array(string().required()).required(),
+  fields: keyedList(fieldSchema)
+    .required()
+    .min(1)
+    .test(
+      "count",
+      `a type has at most ${TYPE_LIMITS.fields} fields`,
+      (fields = []) =>
+        fields.filter((field) => !field?.retired && !field?.when).length <=
+        TYPE_LIMITS.fields,
+    )
+    .test(
+      "when",
+      "a field depends on a choice that is not there",
+      (fields = []) =>
+        fields.every(
+          (field) =>
+            !field?.when ||
+            fields.some(
+              (other) => other?.key === field.when.field && other.options,
+            ),
+        ),
+    ),
+  updatedAt: string().required().datetime(),
+});
+
+/** A user's type from a file, with anything unknown left out. Refuses a malformed one. */
+export function checkedType(candidate, fileName) {
+  try {
+    typeSchema
+      .required("it holds no type")
+      .validateSync(candidate, { strict: true });
+  } catch (error) {
+    const cause =
+      error.type === "typeError"
+        ? `${error.path || "the type"} has the wrong form`
+        : error.message;
+    throw new Refusal(
+      `${fileName} holds an observation type that is malformed: ${cause}.`,
+    );
+  }
+  return typeSchema.cast(candidate, { stripUnknown: true });
+}
