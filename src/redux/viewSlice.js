@@ -1,0 +1,30 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const STATUSES = [
+  { key: "all", label: "All" },
+  { key: "unverified", label: "Unverified" },
+  { key: "verified", label: "Verified" },
+];
+
+export const NO_FILTERS = {
+  type: null,
+  status: "all",
+  needsLook: false,
+  search: "",
+};
+
+const initialState = { ...NO_FILTERS, sort: "newest", origin: null };
+
+// How the open survey is filtered and sorted. It is never stored.
+export const viewSlice = createSlice({
+  name: "view",
+  initialState,
+  reducers: {
+    viewChanged: (view, { payload }) => void Object.assign(view, payload),
+    viewReset: () => initialState,
+  },
+});
+
+export const { viewChanged, viewReset } = viewSlice.actions;
+
+export const selectView = (state) => state.view;

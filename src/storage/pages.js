@@ -1,0 +1,103 @@
+import { perObject } from "../utils/memo";
+
+// A survey's keyed map of observations is cut into pages, and surveys are
+// shelved by the first character of their id. A change then copies and writes
+// little, however much is stored: shelves[character][sessionId][page][id].
+export const PAGE_SIZE = 64;
+
+const NO_PAGES = [];
+const NOTHING = {};
+
+export const pagesOf = (shelves, sessionId) =>
+  shelves[sessionId[0]]?.[sessionId] ?? NO_PAGES;
+
+/** With no pages given, the survey is taken off its shelf. */
+export function withPages(shelves, sessionId, pages) {
+  const shelf = { ...shelves[sessionId[0]], [sessionId]: pages };
+  if (!pages) delete shelf[sessionId];
+  return { ...shelves, [sessionId[0]]: shelf };
+}
+
+export const recordsOf = perObject(Object.values);
+
+// Records never change page, so each version of a survey hands its index on to
+// the next. An entry may outlive its record; the page has the last word.
+const indexes = new WeakMap();
+
+function indexOf(pages) {
+  if (pages.length === 0) return new Map();
+  if (!indexes.has(pages)) {
+    const index = new Map();
+    pages.forEach((page, number) =>
+      recordsOf(page).forEach((record) => index.set(record.id, number)),
+    );
+    indexes.set(pages, index);
+  }
+  return indexes.get(pages);
+}
+
+export const findRecord = (pages, id) => pages[indexOf(pages).get(id)]?.[id];
+
+function copyOnWrite(pages) {
+  const next = pages.slice();
+  const index = indexOf(pages);
+  indexes.set(next, index);
+  const open = (number) =>
+    next[number] === pages[number]
+      ? (next[number] = { ...pages[number] })
+      : next[number];
+  return { next, index, open };
+}
+
+/** Replaces the records that are there, and adds the others at the end. */
+export function withRecords(pages, records) {
+  const { next, index, open } = copyOnWrite(pages);
+  let last = pages.length - 1;
+  let room = last < 0 ? 0 : PAGE_SIZE - recordsOf(pages[last]).length;
+  for (const record of records) {
+    if (!next[index.get(record.id)]?.[record.id]) {
+      if (room <= 0) {
+        last++;
+        room = PAGE_SIZE;
+      }
+      room--;
+      index.set(record.id, last);
+    }
+    open(index.get(record.id))[record.id] = record;
+  }
+  return next;
+}
+
+export function withoutRecords(pages, ids) {
+  const { next, index, open } = copyOnWrite(pages);
+  for (const id of ids) {
+    if (next[index.get(id)]?.[id]) delete open(index.get(id))[id];
+  }
+  return next;
+}
+
+/** Calls `visit(key, before, after)` for each entry of a keyed map that differs. */
+export function forEachChange(before = NOTHING, after = NOTHING, visit) {
+  if (before === after) return;
+  for (const key in after)
+    if (before[key] !== after[key]) visit(key, before[key], after[key]);
+  for (const key in before)
+    if (!(key in after)) visit(key, before[key], undefined);
+}
+
+/** Calls `visit(sessionId, number, before, after)` for each page that differs. */
+export function forEachChangedPage(shelvesBefore, shelvesAfter, visit) {
+  forEachChange(shelvesBefore, shelvesAfter, (_, shelfBefore, shelfAfter) =>
+    forEachChange(
+      shelfBefore,
+      shelfAfter,
+      (sessionId, before = NO_PAGES, after = NO_PAGES) => {
+        const count = Math.max(before.length, after.length);
+        for (let number = 0; number < count; number++) {
+          if (before[number] !== after[number])
+            visit(sessionId, number, before[number], after[number]);
+        }
+      },
+    ),
+  );
+}
