@@ -1,0 +1,102 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+import { RADIUS, usePalette } from "./theme";
+
+const LOOKS = {
+  primary: { tone: "inverse", fill: "accentFill", edge: "accentFill" },
+  danger: { tone: "inverse", fill: "redFill", edge: "redFill" },
+  dark: { tone: "inverse", fill: "darkFill", edge: "darkFill" },
+  outline: { tone: "accent", fill: "card", edge: "border" },
+  wary: { tone: "red", fill: "card", edge: "border" },
+  tinted: { tone: "accent", fill: "accentTint", edge: "accentTint" },
+  disabled: { tone: "muted", fill: "ground", edge: "hairline" },
+};
+
+export function Button({
+  label,
+  icon,
+  look = "outline",
+  disabled,
+  style,
+  ...props
+}) {
+  const palette = usePalette();
+  const { tone, fill, edge } = LOOKS[disabled ? "disabled" : look];
+  return (
+    <Tappable
+      aria-label={label}
+      {...props}
+      disabled={disabled}
+      style={[
+        styles.button,
+        { backgroundColor: palette[fill], borderColor: palette[edge] },
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={20} tone={tone} />}
+      <Text kind="strong" tone={tone} style={styles.label}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function IconButton({ label, icon, tone = "text", disabled, ...props }) {
+  return (
+    <Tappable
+      {...props}
+      aria-label={label}
+      disabled={disabled}
+      style={[styles.round, disabled && styles.faded]}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+    </Tappable>
+  );
+}
+
+/** An action in a screen's bar. It gives up its word when the title needs the room. */
+export function BarButton({ icon, ...props }) {
+  const { width, fontScale } = useWindowDimensions();
+  const room = width / fontScale;
+  if (room < 300) return <IconButton {...props} icon={icon} tone="accent" />;
+  return (
+    <Button {...props} icon={room < 360 ? undefined : icon} look="tinted" />
+  );
+}
+
+/** Buttons side by side, stacking when their words don't fit. Falsy entries are left out. */
+export function ButtonRow({ buttons, style }) {
+  return (
+    <View style={[styles.row, style]}>
+      {buttons.filter(Boolean).map((button) => (
+        <Button key={button.label} {...button} style={styles.grow} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+    maxWidth: "100%",
+  },
+  label: { fontSize: 15, textAlign: "center" },
+  round: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.pill,
+  },
+  faded: { opacity: 0.3 },
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  grow: { flexGrow: 1 },
+});

@@ -1,0 +1,119 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+import { RADIUS, usePalette } from "./theme";
+
+function Option({ option, isChosen, role, onChange }) {
+  const palette = usePalette();
+  const { key, label, icon, colour, count } = option;
+  const tone = isChosen ? "accent" : "muted";
+  const isStacked = colour !== undefined || count !== undefined;
+  return (
+    <Tappable
+      role={role}
+      aria-checked={isChosen}
+      aria-label={count === undefined ? label : `${label}, ${count}`}
+      onPress={() => onChange(key)}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.face,
+          isStacked && styles.stacked,
+          {
+            backgroundColor: isChosen ? palette.accentTint : palette.card,
+            borderColor: isChosen ? palette.accent : palette.hairline,
+          },
+        ]}
+      >
+        {(icon || isStacked) && (
+          <View style={styles.lead}>
+            {icon && (
+              <Icon
+                name={icon}
+                size={18}
+                tone={tone}
+                colour={palette.pins[colour]}
+              />
+            )}
+            {count !== undefined && <Text kind="strong">{count}</Text>}
+          </View>
+        )}
+        <Text kind="tag" tone={tone}>
+          {label}
+        </Text>
+      </View>
+    </Tappable>
+  );
+}
+
+/** A segmented control over `options`: `{ key, label }`, with an icon, colour and count if wanted. */
+export function Choices({ label, options, value, onChange, oneLine, style }) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, !oneLine && styles.wrapping, style]}
+    >
+      {options.map((option) => (
+        <Option
+          key={String(option.key)}
+          role="radio"
+          option={option}
+          isChosen={option.key === value}
+          onChange={onChange}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** One chip that is on or off, to stand beside Choices. */
+export function Toggle({ label, value, onChange }) {
+  return (
+    <Option
+      role="checkbox"
+      option={{ key: !value, label }}
+      isChosen={value}
+      onChange={onChange}
+    />
+  );
+}
+
+/** Keeps its children on one line, scrolling sideways when they don't fit. */
+export function Strip({ children }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: "row", columnGap: 6, flexGrow: 1 },
+  wrapping: { flexWrap: "wrap" },
+  target: { flexGrow: 1, paddingVertical: 3, maxWidth: "100%" },
+  face: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    paddingHorizontal: 7,
+    paddingVertical: 4,
+    borderWidth: 1.5,
+    borderRadius: RADIUS.button,
+  },
+  stacked: { flexDirection: "column", gap: 0 },
+  lead: { flexDirection: "row", alignItems: "center", gap: 4 },
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { flexGrow: 1, gap: 6 },
+});

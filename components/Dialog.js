@@ -1,0 +1,82 @@
+import { useEffect } from "react";
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+
+import { ButtonRow } from "./Button";
+import { Spoken } from "./Spoken";
+import { TapGuard, useSettled } from "./TapGuard";
+import { Text } from "./Text";
+import { RADIUS, usePalette } from "./theme";
+
+/**
+ * The one dialog frame, shown while it is mounted. The second half of the double
+ * tap that opened it never dismisses it and, with `guarded`, presses no button.
+ * `list` is for content that does its own scrolling.
+ */
+export function Dialog({
+  title,
+  text,
+  buttons,
+  onDismiss,
+  guarded,
+  list,
+  children,
+}) {
+  const palette = usePalette();
+  const isSettled = useSettled();
+  const Inside = guarded ? TapGuard : View;
+  useEffect(() => void Keyboard.dismiss(), []);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        dismissable={isSettled}
+        dismissableBackButton
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel="Close dialog"
+        contentContainerStyle={[
+          styles.frame,
+          { backgroundColor: palette.card, borderColor: palette.hairline },
+        ]}
+      >
+        <Inside
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={styles.inside}
+        >
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroll}
+            contentContainerStyle={styles.content}
+          >
+            <Spoken kind="title" role="heading">
+              {title}
+            </Spoken>
+            {text && <Text tone="muted">{text}</Text>}
+            {children}
+          </ScrollView>
+          {list}
+          <ButtonRow
+            buttons={buttons ?? [{ label: "Cancel", onPress: onDismiss }]}
+          />
+        </Inside>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: "center",
+    width: "90%",
+    maxWidth: 440,
+    maxHeight: "92%",
+    borderRadius: RADIUS.dialog,
+    borderWidth: 1,
+  },
+  inside: { flexShrink: 1, padding: 18, gap: 16 },
+  scroll: { flexGrow: 0 },
+  content: { gap: 8 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet } from "react-native";
+
+import { Dialog } from "./Dialog";
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+/** `items` are `{ label, icon, tone, onPress }`. Falsy entries are left out. */
+export function MenuDialog({ title, text, items, onDismiss }) {
+  return (
+    <Dialog title={title} text={text} onDismiss={onDismiss}>
+      {items.filter(Boolean).map(({ label, icon, tone, onPress }, index) => (
+        <Tappable
+          key={index}
+          aria-label={label}
+          style={styles.item}
+          onPress={() => {
+            onDismiss();
+            onPress();
+          }}
+        >
+          <Icon name={icon} tone={tone ?? "accent"} />
+          <Text kind="strong" tone={tone}>
+            {label}
+          </Text>
+        </Tappable>
+      ))}
+    </Dialog>
+  );
+}
+
+export const radioIcon = (isChosen) =>
+  isChosen ? "radiobox-marked" : "radiobox-blank";
+
+const styles = StyleSheet.create({
+  item: { flexDirection: "row", alignItems: "center", gap: 12 },
+});

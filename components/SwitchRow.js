@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Tappable } from "./Tappable";
+import { Text } from "./Text";
+
+/** The whole row is the switch, so it is easy to hit and is announced once. */
+export function SwitchRow({ label, hint, value, onChange, style }) {
+  return (
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      onPress={() => onChange(!value)}
+      style={[styles.row, style]}
+    >
+      <View style={styles.words}>
+        <Text kind="strong" style={styles.label}>
+          {label}
+        </Text>
+        {hint && (
+          <Text kind="small" tone="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      <Icon
+        name={value ? "toggle-switch" : "toggle-switch-off-outline"}
+        size={46}
+        tone={value ? "accent" : "border"}
+      />
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 8,
+    maxWidth: "100%",
+  },
+  words: { flexShrink: 1 },
+  label: { fontSize: 15 },
+});

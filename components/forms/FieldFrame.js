@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+
+import { Spoken } from "../Spoken";
+import { Text } from "../Text";
+import { FONT, RADIUS, TARGET, usePalette } from "../theme";
+
+/** The look of the box that a value is typed or chosen in. */
+export function useBoxStyle(hasError) {
+  const palette = usePalette();
+  return {
+    box: [
+      styles.box,
+      hasError && styles.errorBar,
+      {
+        backgroundColor: hasError ? palette.redTint : palette.ground,
+        borderColor: hasError ? palette.red : palette.border,
+      },
+    ],
+    text: [styles.text, { color: palette.text }],
+  };
+}
+
+export function FieldFrame({ label, optional, hint, error, children }) {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.heading}>
+        <Text kind="label" tone={error ? "red" : "muted"}>
+          {label}
+        </Text>
+        {optional && (
+          <Text kind="small" tone="muted">
+            Optional
+          </Text>
+        )}
+      </View>
+      {children}
+      {error ? (
+        <Spoken kind="tag" tone="red" role="alert">
+          {error}
+        </Spoken>
+      ) : (
+        Boolean(hint) && (
+          <Text kind="small" tone="muted">
+            {hint}
+          </Text>
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: 4 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 8,
+  },
+  box: { minHeight: TARGET, borderWidth: 1, borderRadius: RADIUS.field },
+  errorBar: { borderLeftWidth: 5 },
+  text: { fontFamily: FONT.body, fontSize: 16 },
+});

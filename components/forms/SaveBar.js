@@ -1,0 +1,21 @@
+import { Button } from "../Button";
+import { Text } from "../Text";
+
+/** A form's main button, with the reason when it is off. */
+export function SaveBar({ label = "Save", reason, onPress }) {
+  return (
+    <>
+      {reason && (
+        <Text kind="small" tone="muted">
+          {reason}
+        </Text>
+      )}
+      <Button
+        label={label}
+        look="primary"
+        disabled={Boolean(reason)}
+        onPress={onPress}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useFormik, yupToFormErrors } from "formik";
+import { useMemo } from "react";
+import { ValidationError } from "yup";
+
+function check(values, schema) {
+  try {
+    schema.validateSync(values, {
+      strict: true,
+      abortEarly: false,
+      disableStackTrace: true,
+    });
+    return { errors: {}, isValid: true };
+  } catch (error) {
+    if (!ValidationError.isError(error)) throw error;
+    return {
+      errors: yupToFormErrors(error),
+      isValid: false,
+      firstError: error.errors[0],
+    };
+  }
+}
+
+/**
+ * Formik, with errors worked out in the same render as the values. Its own
+ * validation lands a tick later, which would leave Save on for a bad value.
+ */
+export function useCheckedForm(initialValues, schema) {
+  const formik = useFormik({
+    initialValues,
+    validateOnChange: false,
+    validateOnBlur: false,
+  });
+  return {
+    ...formik,
+    ...useMemo(() => check(formik.values, schema), [formik.values, schema]),
+  };
+}

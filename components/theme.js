@@ -1,0 +1,129 @@
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  useTheme,
+} from "react-native-paper";
+
+export const FONT_FILES = {
+  "Inter-Medium": require("../assets/fonts/Inter-Medium.ttf"),
+  "Inter-ExtraBold": require("../assets/fonts/Inter-ExtraBold.ttf"),
+  "JetBrainsMono-Bold": require("../assets/fonts/JetBrainsMono-Bold.ttf"),
+};
+
+export const FONT = {
+  body: "Inter-Medium",
+  heavy: "Inter-ExtraBold",
+  mono: "JetBrainsMono-Bold",
+};
+export const RADIUS = { field: 8, button: 12, card: 16, dialog: 20, pill: 999 };
+export const TARGET = 48;
+export const GUTTER = 12;
+/** Keeps lines readable on a tablet. */
+export const COLUMN = { width: "100%", maxWidth: 720, alignSelf: "center" };
+
+// A tone is a text colour, and "<tone>Tint" is the fill behind it.
+const LIGHT = {
+  ground: "#f8fafc",
+  card: "#ffffff",
+  hairline: "#e2e8f0",
+  border: "#64748b",
+  text: "#0f172a",
+  inverse: "#ffffff",
+  muted: "#475569",
+  mutedTint: "#f8fafc",
+  accent: "#1e40af",
+  accentTint: "#eff6ff",
+  green: "#14532d",
+  greenTint: "#dcfce7",
+  amber: "#78350f",
+  amberTint: "#fef3c7",
+  red: "#991b1b",
+  redTint: "#fef2f2",
+  accentFill: "#1e40af",
+  redFill: "#991b1b",
+  darkFill: "#0f172a",
+  mapGround: "#eef2f7",
+  backdrop: "rgba(15, 23, 42, 0.6)",
+  pins: {
+    blue: "#1d4ed8",
+    teal: "#0f766e",
+    green: "#15803d",
+    olive: "#6b6b12",
+    orange: "#c2410c",
+    red: "#b91c1c",
+    pink: "#be185d",
+    purple: "#7e22ce",
+  },
+  // Steps of viridis, and Okabe and Ito's set: both stay apart for colour-blind readers.
+  ordered: ["#440154", "#414487", "#2a788e", "#22a884", "#7ad151", "#fde725"],
+  distinct: [
+    "#0072b2",
+    "#e69f00",
+    "#d55e00",
+    "#000000",
+    "#009e73",
+    "#cc79a7",
+    "#56b4e9",
+    "#f0e442",
+  ],
+  unknown: "#94a3b8",
+};
+
+const DARK = {
+  ...LIGHT,
+  ground: "#020617",
+  card: "#0f172a",
+  hairline: "#27354a",
+  text: "#e2e8f0",
+  inverse: "#f1f5f9",
+  muted: "#a8b5c7",
+  mutedTint: "#020617",
+  accent: "#93c5fd",
+  accentTint: "#14213f",
+  green: "#86efac",
+  greenTint: "#052e16",
+  amber: "#fcd34d",
+  amberTint: "#3a1d05",
+  red: "#fca5a5",
+  redTint: "#3b0a0a",
+  accentFill: "#1e3a8a",
+  redFill: "#7f1d1d",
+  darkFill: "#334155",
+  mapGround: "#0b1222",
+  backdrop: "rgba(0, 0, 0, 0.75)",
+  pins: {
+    blue: "#60a5fa",
+    teal: "#2dd4bf",
+    green: "#4ade80",
+    olive: "#d4d45a",
+    orange: "#fb923c",
+    red: "#f87171",
+    pink: "#f472b6",
+    purple: "#c084fc",
+  },
+};
+
+const paperTheme = (base, palette) => ({
+  ...base,
+  fonts: configureFonts({
+    config: { fontFamily: FONT.body, fontWeight: "normal" },
+  }),
+  colors: {
+    ...base.colors,
+    ...palette,
+    primary: palette.accent,
+    background: palette.ground,
+    surface: palette.card,
+    surfaceVariant: palette.hairline,
+    onSurface: palette.text,
+    outlineVariant: palette.hairline,
+  },
+});
+
+export const PAPER_THEMES = {
+  light: paperTheme(MD3LightTheme, LIGHT),
+  dark: paperTheme(MD3DarkTheme, DARK),
+};
+
+export const usePalette = () => useTheme().colors;

@@ -1,0 +1,38 @@
+import { createContext, useState } from "react";
+
+import { Dialog } from "../../components/Dialog";
+
+/** A function that takes `{ retry }` and tells the user that a change could not be stored. */
+export const FailureContext = createContext(null);
+
+export function FailureProvider({ children }) {
+  const [failure, setFailure] = useState(null);
+  const close = () => setFailure(null);
+
+  function retry() {
+    close();
+    failure.retry();
+  }
+
+  return (
+    <FailureContext value={setFailure}>
+      {children}
+      {failure && (
+        <Dialog
+          title="Nothing was changed"
+          text="Storage is full or unavailable, so this change could not be saved. Free some space on the phone and retry."
+          onDismiss={close}
+          buttons={[
+            { label: "Cancel", onPress: close },
+            {
+              label: "Retry",
+              icon: "refresh",
+              look: "primary",
+              onPress: retry,
+            },
+          ]}
+        />
+      )}
+    </FailureContext>
+  );
+}

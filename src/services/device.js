@@ -1,0 +1,32 @@
+import * as Haptics from "expo-haptics";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import * as SplashScreen from "expo-splash-screen";
+import * as SystemUI from "expo-system-ui";
+import { Appearance, Linking } from "react-native";
+
+// These are comforts. None of them failing is worth stopping a surveyor for.
+const quietly = (promise) => void promise.catch(() => {});
+
+export function createDevice() {
+  quietly(SplashScreen.preventAutoHideAsync());
+  return {
+    hideSplash: () => SplashScreen.hide(),
+    openSettings: () => quietly(Linking.openSettings()),
+    buzz: () =>
+      quietly(
+        Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+      ),
+    /** Makes the system's own parts, such as pickers and the share sheet, match the app. */
+    setTheme(preference, background) {
+      Appearance.setColorScheme(
+        preference === "system" ? "unspecified" : preference,
+      );
+      quietly(SystemUI.setBackgroundColorAsync(background));
+    },
+    /** Gives the function that lets the screen sleep again. */
+    stayAwake() {
+      quietly(activateKeepAwakeAsync("capture"));
+      return () => quietly(deactivateKeepAwake("capture"));
+    },
+  };
+}
