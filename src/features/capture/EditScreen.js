@@ -1,0 +1,56 @@
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+
+import { DiscardDialog } from "../../../components/DiscardDialog";
+import { SaveBar } from "../../../components/forms/SaveBar";
+import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import {
+  formValuesOf,
+  observationSchema,
+  readObservationForm,
+} from "../../catalog/observationForm";
+import { useChange } from "../../hooks/useChange";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { selectObservation } from "../../redux/observationSelectors";
+import { editObservation } from "../../redux/observationsSlice";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { capturedText } from "../../utils/time";
+import { ObservationForm } from "./ObservationForm";
+
+export function EditScreen({ route }) {
+  const { sessionId, id } = route.params;
+  const change = useChange();
+  const record = useSelector((state) =>
+    selectObservation(state, sessionId, id),
+  );
+  const type = useSelector(selectTypesByKey)[record.type];
+  const schema = useMemo(() => observationSchema(type, record), [type, record]);
+  const form = useCheckedForm(formValuesOf(type, record), schema);
+  const { leave, question } = useLeaveGuard(form.dirty);
+
+  const save = () =>
+    change(
+      editObservation({
+        sessionId,
+        id,
+        ...readObservationForm(type, form.values, record),
+      }),
+      leave,
+    );
+
+  return (
+    <Screen
+      title={`Edit ${type.name}`}
+      subtitle={capturedText(record)}
+      footer={<SaveBar reason={form.firstError} onPress={save} />}
+    >
+      <ObservationForm form={form} type={type} original={record} />
+      <Text kind="small" tone="muted">
+        The captured location and time stay as they are.
+      </Text>
+      <DiscardDialog {...question} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { Notice } from "../../../components/Notice";
+import { useServices } from "../../context/ServicesContext";
+
+const BLOCKERS = {
+  denied: {
+    title: "Location permission is denied",
+    text: "Every observation is tied to a place on the ground, so Groundnote needs your location while it is open. It stays on this device.",
+  },
+  approximate: {
+    title: "Location is only approximate",
+    text: "An approximate location can be kilometres out. Turn on precise location for Groundnote.",
+  },
+  off: {
+    title: "Location services are off",
+    text: "Turn on location in your phone's settings. Capture carries on by itself when you do.",
+  },
+};
+
+export function LocationNotice({ blocker }) {
+  const { device } = useServices();
+  // The link leads to the app's own page, which has no switch for the phone's services.
+  const buttons =
+    blocker === "off"
+      ? undefined
+      : [{ label: "Open settings", icon: "cog", onPress: device.openSettings }];
+  return <Notice tone="red" {...BLOCKERS[blocker]} buttons={buttons} />;
+}

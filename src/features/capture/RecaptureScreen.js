@@ -1,0 +1,55 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Fact } from "../../../components/Fact";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { accuracyText } from "../../catalog/describe";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { selectObservation } from "../../redux/observationSelectors";
+import { recaptureObservation } from "../../redux/observationsSlice";
+import { positionText } from "../../utils/geometry";
+import { capturedText } from "../../utils/time";
+import { FixPanel } from "./FixPanel";
+import { SaveControls } from "./SaveControls";
+import { useSaving } from "./useSaving";
+
+export function RecaptureScreen({ route }) {
+  const { sessionId, id } = route.params;
+  const dispatch = useDispatch();
+  const record = useSelector((state) =>
+    selectObservation(state, sessionId, id),
+  );
+  const { leave } = useLeaveGuard(false);
+  const saving = useSaving({
+    store: (place) => dispatch(recaptureObservation({ sessionId, id, place })),
+    onSaved: () => leave(),
+  });
+
+  return (
+    <Screen
+      title="Re-capture location"
+      footer={
+        <SaveControls saving={saving} label="Replace location">
+          <Button label="Cancel" onPress={leave} />
+        </SaveControls>
+      }
+    >
+      <FixPanel
+        averager={saving.averager}
+        from={record}
+        fromName="the stored point"
+      />
+      <Card title="Replace the stored location?">
+        <Text tone="muted">
+          The position, accuracy and time below will be replaced by where you
+          stand now, and the observation goes back to unverified.
+        </Text>
+        <Fact label="Position" text={positionText(record)} mono />
+        <Fact label="Accuracy" text={accuracyText(record)} />
+        <Fact label="Captured" text={capturedText(record)} />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useSelector } from "react-redux";
+
+import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import {
+  carriedValues,
+  observationSchema,
+} from "../../catalog/observationForm";
+import { useServices } from "../../context/ServicesContext";
+import { selectActiveTypes, selectTypesByKey } from "../../redux/typesSlice";
+import { newId } from "../../utils/ids";
+
+/** The form for the next point, with its id and type, copied to a draft at every change. */
+export function useCaptureForm(sessionId, lastTypeKey) {
+  const { drafts, fixFeed } = useServices();
+  const types = useSelector(selectActiveTypes);
+  const typesByKey = useSelector(selectTypesByKey);
+  const [id, setId] = useState(newId);
+  const [typeKey, setTypeKey] = useState(
+    () => (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
+  );
+  const [offered, setOffered] = useState(() => drafts.get(sessionId));
+  const beginning = useRef(null);
+
+  const type = typesByKey[typeKey] ?? types[0];
+  const schema = useMemo(() => observationSchema(type), [type]);
+  const form = useCheckedForm({}, schema);
+  const { values, initialValues } = form;
+  const isFilled = Object.entries(values).some(
+    ([name, entry]) => entry !== "" && entry !== initialValues[name],
+  );
+
+  useEffect(() => {
+    if (offered) return;
+    if (isFilled) {
+      const { fix } = fixFeed.getState();
+      beginning.current ??= { begunAt: Date.now(), near: null };
+      beginning.current.near ??= fix && { lat: fix.lat, lon: fix.lon };
+      drafts.keep(sessionId, { id, typeKey, values, ...beginning.current });
+    } else {
+      beginning.current = null;
+      drafts.drop(sessionId);
+    }
+  }, [drafts, fixFeed, sessionId, offered, isFilled, id, typeKey, values]);
+
+  function discardDraft() {
+    drafts.drop(sessionId);
+    setOffered(undefined);
+  }
+
+  function continueDraft() {
+    beginning.current = { begunAt: offered.begunAt, near: offered.near };
+    setId(offered.id);
+    setTypeKey(offered.typeKey);
+    form.setValues(offered.values);
+    setOffered(undefined);
+  }
+
+  /** Clears the form after a save, and gives the values that were carried over. */
+  function startNext() {
+    const carried = carriedValues(types, values);
+    drafts.drop(sessionId);
+    setId(newId());
+    form.resetForm({ values: carried });
+    return carried;
+  }
+
+  return {
+    id,
+    types,
+    type,
+    setTypeKey,
+    form,
+    isFilled,
+    offered,
+    continueDraft,
+    discardDraft,
+    startNext,
+  };
+}

@@ -1,0 +1,125 @@
+import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
+
+import { ButtonRow } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Choices } from "../../../components/Choices";
+import { FieldFrame } from "../../../components/forms/FieldFrame";
+import { OptionPicker } from "../../../components/forms/OptionPicker";
+import { Screen } from "../../../components/Screen";
+import { Spoken } from "../../../components/Spoken";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
+import { surveyColumns } from "../../catalog/columns";
+import { EXPORT_FORMATS } from "../../catalog/settings";
+import { useChange } from "../../hooks/useChange";
+import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { selectObservations } from "../../redux/observationSelectors";
+import { selectSession } from "../../redux/sessionsSlice";
+import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
+import { selectTypes } from "../../redux/typesSlice";
+import { filterObservations } from "../../redux/viewSelectors";
+import { selectView, STATUSES } from "../../redux/viewSlice";
+import { stampedFileName } from "../../utils/fileNames";
+import { counted, grouped } from "../../utils/numbers";
+import { exportFile } from "./exportFile";
+
+export function ExportScreen({ route }) {
+  const { sessionId } = route.params;
+  const session = useSelector((state) => selectSession(state, sessionId));
+  const all = useSelector((state) => selectObservations(state, sessionId));
+  const types = useSelector(selectTypes);
+  const view = useSelector(selectView);
+  const { defaultFormat, withDetails } = useSelector(selectSettings);
+  const change = useChange();
+  const delivery = useFileDelivery();
+  const [formatKey, setFormatKey] = useState(defaultFormat);
+  const [type, setType] = useState(view.type ?? "");
+  const [status, setStatus] = useState(view.status);
+
+  const records = useMemo(
+    () => filterObservations(all, { type, status }),
+    [all, type, status],
+  );
+  const leftOut = all.length - records.length;
+  const disabled = records.length === 0;
+  const contents = () =>
+    exportFile({
+      session,
+      records,
+      formatKey,
+      columns: surveyColumns(all, types, { withDetails }),
+    });
+
+  return (
+    <Screen
+      title="Export"
+      subtitle={session.name}
+      footer={
+        <>
+          <TaskStatus task={delivery} />
+          <Spoken kind="tag">{`${counted(records.length, "observation")} to export${leftOut > 0 ? `, ${grouped(leftOut)} left out` : ""}`}</Spoken>
+          <ButtonRow
+            buttons={[
+              {
+                label: "Save to folder",
+                disabled,
+                onPress: () => delivery.saveToFolder(contents()),
+              },
+              {
+                label: "Export",
+                icon: "export-variant",
+                look: "primary",
+                disabled,
+                onPress: () => delivery.share(contents()),
+              },
+            ]}
+          />
+        </>
+      }
+    >
+      <Card title="Observations">
+        <OptionPicker
+          label="Type"
+          blankLabel="All types"
+          options={types.map(({ key, name }) => ({ key, label: name }))}
+          value={type}
+          onChange={setType}
+        />
+        <FieldFrame label="Status">
+          <Choices
+            label="Status"
+            options={STATUSES}
+            value={status}
+            onChange={setStatus}
+          />
+        </FieldFrame>
+        <SwitchRow
+          label="Include unverified"
+          value={status !== "verified"}
+          onChange={(isOn) => setStatus(isOn ? "all" : "verified")}
+        />
+      </Card>
+      <Card title="File">
+        <FieldFrame label="Format">
+          <Choices
+            label="Format"
+            options={EXPORT_FORMATS}
+            value={formatKey}
+            onChange={setFormatKey}
+          />
+        </FieldFrame>
+        <SwitchRow
+          label="Include capture details"
+          hint="More columns: time offset, altitude datum, averaging, source and observer"
+          value={withDetails}
+          onChange={(isOn) => change(settingsChanged({ withDetails: isOn }))}
+        />
+        <FieldFrame label="File name">
+          <Text kind="mono">{stampedFileName(session.name, formatKey)}</Text>
+        </FieldFrame>
+      </Card>
+    </Screen>
+  );
+}

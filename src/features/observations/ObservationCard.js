@@ -1,0 +1,73 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { useCardStyle } from "../../../components/Card";
+import { Icon } from "../../../components/Icon";
+import { IconDisc } from "../../../components/IconDisc";
+import { Pill, PillRow } from "../../../components/Pill";
+import { Tappable } from "../../../components/Tappable";
+import { Text } from "../../../components/Text";
+import { summaryOf } from "../../catalog/describe";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { metresBetween } from "../../utils/geometry";
+import { metresOrKm } from "../../utils/numbers";
+import { capturedText } from "../../utils/time";
+import { AccuracyPill, VerifiedPill } from "./RecordPills";
+
+/** `isSelected` is undefined unless the list is in selection mode. */
+export const ObservationCard = memo(function ObservationCard({
+  record,
+  isSelected,
+  concerns,
+  origin,
+  onPress,
+  onHold,
+}) {
+  const type = useSelector(selectTypesByKey)[record.type];
+  const isSelecting = isSelected !== undefined;
+  return (
+    <Tappable
+      testID="observation"
+      role={isSelecting ? "checkbox" : "button"}
+      aria-checked={isSelected}
+      onPress={() => onPress(record)}
+      onLongPress={onHold && (() => onHold(record))}
+      style={[useCardStyle(), styles.card]}
+    >
+      <IconDisc icon={type.icon} colour={type.colour} size={40} />
+      <View style={styles.words}>
+        <Text kind="strong" numberOfLines={2}>
+          {summaryOf(type, record) || type.name}
+        </Text>
+        <Text
+          kind="small"
+          tone="muted"
+        >{`${type.name} · ${capturedText(record)}`}</Text>
+        <PillRow>
+          <AccuracyPill accuracyM={record.accuracyM} />
+          <VerifiedPill verified={record.verified} />
+          {origin && (
+            <Pill
+              tone="accent"
+              label={`${metresOrKm(metresBetween(origin, record))} away`}
+            />
+          )}
+          {concerns && <Pill tone="amber" icon="alert" label={concerns} />}
+        </PillRow>
+      </View>
+      {isSelecting && (
+        <Icon
+          name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
+          size={26}
+          tone={isSelected ? "accent" : "border"}
+        />
+      )}
+    </Tappable>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: 10, gap: 10 },
+  words: { flex: 1, gap: 3 },
+});

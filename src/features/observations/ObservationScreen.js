@@ -1,0 +1,162 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector, useStore } from "react-redux";
+
+import { Button, IconButton } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { DeleteDialog } from "../../../components/DeleteDialog";
+import { Fact } from "../../../components/Fact";
+import { IconDisc } from "../../../components/IconDisc";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { attributeRows } from "../../catalog/describe";
+import { useChange } from "../../hooks/useChange";
+import { selectObservation } from "../../redux/observationSelectors";
+import {
+  observationsDeleted,
+  setVerified,
+} from "../../redux/observationsSlice";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { selectListed } from "../../redux/viewSelectors";
+import { grouped } from "../../utils/numbers";
+import { momentText } from "../../utils/time";
+import { PlaceCard } from "./PlaceCard";
+import { VerifiedPill } from "./RecordPills";
+
+function HistoryCard({ record }) {
+  const facts = {
+    Observer: record.observer,
+    "Verified on": record.verifiedAt && momentText(record.verifiedAt),
+    Created: momentText(record.createdAt),
+    "Last changed": momentText(record.updatedAt),
+    "From file": record.sourceFile,
+    "From survey": record.sourceSurvey,
+  };
+  return (
+    <Card title="Record">
+      {Object.entries(facts).map(([label, text]) =>
+        text ? <Fact key={label} label={label} text={text} /> : null,
+      )}
+      <Fact label="ID" text={record.id} mono />
+    </Card>
+  );
+}
+
+export function ObservationScreen({ navigation, route }) {
+  const { sessionId, id } = route.params;
+  const store = useStore();
+  const change = useChange();
+  const record = useSelector((state) =>
+    selectObservation(state, sessionId, id),
+  );
+  const typesByKey = useSelector(selectTypesByKey);
+  const [isDeleting, setDeleting] = useState(false);
+  // The list as it was on opening: verifying a record must not lose its place in it.
+  const [listed] = useState(() => selectListed(store.getState(), sessionId));
+  const index = useMemo(
+    () => listed.findIndex((other) => other.id === id),
+    [listed, id],
+  );
+  if (!record) return null;
+
+  const type = typesByKey[record.type];
+  const target = { sessionId, ids: [id] };
+  const goTo = (screen) => () => navigation.navigate(screen, { sessionId, id });
+  const stepTo = (neighbour) => ({
+    disabled: !neighbour,
+    onPress: () => navigation.setParams({ id: neighbour.id }),
+  });
+
+  return (
+    <Screen
+      title={type.name}
+      subtitle={`${grouped(index + 1)} of ${grouped(listed.length)}`}
+      actions={
+        <IconButton
+          label="Delete"
+          icon="delete-outline"
+          tone="red"
+          onPress={() => setDeleting(true)}
+        />
+      }
+      footer={
+        <View style={styles.steps}>
+          <IconButton
+            label="Previous"
+            icon="chevron-left"
+            {...stepTo(listed[index - 1])}
+          />
+          <Button
+            {...(record.verified
+              ? { label: "Unverify" }
+              : { label: "Verify", icon: "check-decagram", look: "primary" })}
+            onPress={() =>
+              change(setVerified({ ...target, verified: !record.verified }))
+            }
+            style={styles.main}
+          />
+          <IconButton
+            label="Next"
+            icon="chevron-right"
+            {...stepTo(listed[index + 1])}
+          />
+        </View>
+      }
+    >
+      <Card>
+        <View style={styles.heading}>
+          <IconDisc icon={type.icon} colour={type.colour} />
+          <VerifiedPill verified={record.verified} />
+          <Button
+            label="Edit"
+            icon="pencil"
+            look="tinted"
+            onPress={goTo("Edit")}
+            style={styles.edit}
+          />
+        </View>
+        {attributeRows(type, record).map(({ key, label, text }) => (
+          <Fact key={key} label={label} text={text} />
+        ))}
+        {record.note !== null && (
+          <View>
+            <Text tone="muted">Note</Text>
+            <Text selectable>{record.note}</Text>
+          </View>
+        )}
+      </Card>
+      <PlaceCard record={record} type={type} onRecapture={goTo("Recapture")} />
+      {record.extras && (
+        <Card title="Kept from the file">
+          {Object.entries(record.extras).map(([label, text]) => (
+            <Fact key={label} label={label} text={text} />
+          ))}
+        </Card>
+      )}
+      <HistoryCard record={record} />
+      {isDeleting && (
+        <DeleteDialog
+          title="Delete this observation?"
+          onDismiss={() => setDeleting(false)}
+          onDelete={() =>
+            change(observationsDeleted(target), () =>
+              navigation.popTo("Session", { sessionId }),
+            )
+          }
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 8,
+  },
+  edit: { marginLeft: "auto" },
+  steps: { flexDirection: "row", alignItems: "center", gap: 8 },
+  main: { flex: 1 },
+});

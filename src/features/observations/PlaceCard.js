@@ -1,0 +1,87 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Fact } from "../../../components/Fact";
+import { typeLooks } from "../../../components/maps/pinLooks";
+import { MapInset } from "../../../components/maps/PinMap";
+import { Text } from "../../../components/Text";
+import { RADIUS, usePalette } from "../../../components/theme";
+import { ALTITUDE_DATUM } from "../../catalog/columns";
+import { accuracyText } from "../../catalog/describe";
+import { showValue } from "../../catalog/fieldKinds";
+import { useTiles } from "../../hooks/useTiles";
+import { positionText } from "../../utils/geometry";
+import { counted, metres } from "../../utils/numbers";
+import { capturedText } from "../../utils/time";
+
+function altitudeText({ altitude, altitudeAccuracyM, altitudeDatum }) {
+  if (altitude === null) return "Unknown";
+  const parts = [
+    metres(altitude),
+    altitudeAccuracyM && `±${metres(altitudeAccuracyM)}`,
+    altitudeDatum && showValue(ALTITUDE_DATUM, altitudeDatum),
+  ];
+  return parts.filter(Boolean).join(" ");
+}
+
+export function PlaceCard({ record, type, onRecapture }) {
+  const palette = usePalette();
+  const tiles = useTiles();
+  const points = useMemo(() => [record], [record]);
+  const look = typeLooks(type, palette)[Number(record.verified)];
+  return (
+    <Card title="Location">
+      <MapInset
+        key={`${record.lat} ${record.lon} ${record.accuracyM}`}
+        label="Map of the point and its accuracy circle"
+        points={points}
+        lookOf={() => look}
+        circleM={record.accuracyM}
+        tiles={tiles}
+      >
+        <View style={[styles.chip, { backgroundColor: palette.darkFill }]}>
+          <Text
+            kind="mono"
+            tone="inverse"
+            selectable
+            maxFontSizeMultiplier={1.3}
+            style={styles.chipText}
+          >
+            {positionText(record)}
+          </Text>
+        </View>
+      </MapInset>
+      <Fact label="Accuracy" text={accuracyText(record)} />
+      <Fact label="Captured" text={capturedText(record, { exact: true })} />
+      <Fact label="Altitude" text={altitudeText(record)} />
+      {record.fixCount !== null && (
+        <Fact
+          label="Averaged from"
+          text={counted(record.fixCount, "fix", "fixes")}
+        />
+      )}
+      {record.mocked && (
+        <Fact label="Provider" text="Mock provider or external receiver" />
+      )}
+      <Button
+        label="Re-capture location"
+        icon="crosshairs-gps"
+        onPress={onRecapture}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    position: "absolute",
+    top: 8,
+    left: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS.field,
+  },
+  chipText: { fontSize: 13 },
+});

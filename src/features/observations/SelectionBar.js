@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button, ButtonRow, IconButton } from "../../../components/Button";
+import { DeleteDialog } from "../../../components/DeleteDialog";
+import { Spoken } from "../../../components/Spoken";
+import { useChange } from "../../hooks/useChange";
+import {
+  observationsDeleted,
+  setVerified,
+} from "../../redux/observationsSlice";
+import { counted, grouped } from "../../utils/numbers";
+
+export function SelectionBar({ sessionId, selection, listedCount }) {
+  const change = useChange();
+  const [isConfirming, setConfirming] = useState(false);
+  const ids = selection.chosen;
+  const disabled = ids.length === 0;
+  const mark = (verified) => () =>
+    change(setVerified({ sessionId, ids, verified }), selection.stop);
+
+  return (
+    <>
+      <View style={styles.row}>
+        <IconButton
+          label="Stop selecting"
+          icon="close"
+          onPress={selection.stop}
+        />
+        <Spoken
+          kind="strong"
+          style={styles.count}
+        >{`${grouped(ids.length)} selected`}</Spoken>
+        {ids.length < listedCount ? (
+          <Button
+            look="tinted"
+            label="Select all"
+            onPress={selection.selectAll}
+          />
+        ) : (
+          <Button
+            look="tinted"
+            label="Select none"
+            onPress={selection.selectNone}
+          />
+        )}
+      </View>
+      <ButtonRow
+        buttons={[
+          {
+            label: "Delete",
+            look: "wary",
+            disabled,
+            onPress: () => setConfirming(true),
+          },
+          { label: "Unverify", disabled, onPress: mark(false) },
+          { label: "Verify", look: "primary", disabled, onPress: mark(true) },
+        ]}
+      />
+      {isConfirming && (
+        <DeleteDialog
+          title={`Delete ${counted(ids.length, "observation")}?`}
+          onDismiss={() => setConfirming(false)}
+          onDelete={() =>
+            change(observationsDeleted({ sessionId, ids }), selection.stop)
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  count: { flexGrow: 1 },
+});

@@ -1,0 +1,185 @@
+import { useCallback, useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { AddButton } from "../../../components/AddButton";
+import { BlankState } from "../../../components/BlankState";
+import { BarButton, IconButton } from "../../../components/Button";
+import { CardList } from "../../../components/CardList";
+import { MenuDialog } from "../../../components/MenuDialog";
+import { Screen } from "../../../components/Screen";
+import { useFocusedSelector } from "../../hooks/useFocusedSelector";
+import { selectTally } from "../../redux/observationSelectors";
+import { selectSession } from "../../redux/sessionsSlice";
+import {
+  selectConcernsOf,
+  selectListed,
+  selectMatching,
+} from "../../redux/viewSelectors";
+import {
+  NO_FILTERS,
+  selectView,
+  viewChanged,
+  viewReset,
+} from "../../redux/viewSlice";
+import { counted, grouped } from "../../utils/numbers";
+import { DraftNotice } from "./DraftNotice";
+import { ObservationCard } from "./ObservationCard";
+import { SelectionBar } from "./SelectionBar";
+import { SurveyMap } from "./SurveyMap";
+import { useNearestOrigin } from "./useNearestOrigin";
+import { useSelection } from "./useSelection";
+import { ViewControls } from "./ViewControls";
+
+export function SessionScreen({ navigation, route }) {
+  const { sessionId } = route.params;
+  const dispatch = useDispatch();
+  const view = useSelector(selectView);
+  const session = useSelector((state) => selectSession(state, sessionId));
+  const tally = useFocusedSelector((state) => selectTally(state, sessionId));
+  const matching = useFocusedSelector((state) =>
+    selectMatching(state, sessionId),
+  );
+  const listed = useFocusedSelector((state) => selectListed(state, sessionId));
+  const concernsOf = useFocusedSelector((state) =>
+    selectConcernsOf(state, sessionId),
+  );
+  const selection = useSelection(listed);
+  const [mode, setMode] = useState("list");
+  const [isMenuOpen, setMenuOpen] = useState(false);
+
+  useNearestOrigin(view.sort === "nearest" && mode === "list");
+  useEffect(() => () => void dispatch(viewReset()), [dispatch]);
+
+  const goTo = (screen) => () => navigation.navigate(screen, { sessionId });
+  const open = useCallback(
+    ({ id }) => navigation.navigate("Observation", { sessionId, id }),
+    [navigation, sessionId],
+  );
+  const addButton = !selection.ids && (
+    <AddButton label="Add" onPress={goTo("Capture")} />
+  );
+
+  function startSelecting() {
+    setMode("list");
+    selection.selectNone();
+  }
+
+  function renderBody() {
+    if (tally.total === 0) {
+      return (
+        <BlankState
+          icon="map-marker-plus"
+          title="No observations yet"
+          text="Stand at your first point and press Add."
+        />
+      );
+    }
+    if (listed.length === 0) {
+      const clear = {
+        label: "Clear filters",
+        onPress: () => dispatch(viewChanged(NO_FILTERS)),
+      };
+      return (
+        <BlankState
+          icon="filter-off"
+          title="No matches"
+          text="No observation passes these filters."
+          buttons={[clear]}
+        />
+      );
+    }
+    return (
+      <CardList
+        items={listed}
+        order={[
+          view.type,
+          view.status,
+          view.needsLook,
+          view.search,
+          view.sort,
+        ].join()}
+        renderCard={(record) => (
+          <ObservationCard
+            record={record}
+            origin={view.origin}
+            concerns={concernsOf?.(record).join(", ")}
+            isSelected={selection.ids?.has(record.id)}
+            onPress={selection.ids ? selection.toggle : open}
+            onHold={selection.toggle}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      fixed
+      title={session.name}
+      subtitle={`${listed.length < tally.total ? `${grouped(listed.length)} of ` : ""}${counted(tally.total, "observation")}`}
+      actions={
+        <>
+          <BarButton
+            label="Export"
+            icon="export-variant"
+            onPress={goTo("Export")}
+          />
+          <IconButton
+            label="Survey menu"
+            icon="dots-vertical"
+            onPress={() => setMenuOpen(true)}
+          />
+        </>
+      }
+      pinned={
+        <ViewControls
+          tally={tally}
+          mode={mode}
+          onMode={setMode}
+          onSummary={goTo("Summary")}
+        />
+      }
+      footer={
+        selection.ids && (
+          <SelectionBar
+            sessionId={sessionId}
+            selection={selection}
+            listedCount={listed.length}
+          />
+        )
+      }
+    >
+      <DraftNotice sessionId={sessionId} onPress={goTo("Capture")} />
+      {mode === "map" && listed.length > 0 ? (
+        <SurveyMap records={matching} tally={tally} onOpen={open}>
+          {addButton}
+        </SurveyMap>
+      ) : (
+        <>
+          {renderBody()}
+          {addButton}
+        </>
+      )}
+      {isMenuOpen && (
+        <MenuDialog
+          title={session.name}
+          text={session.notes}
+          onDismiss={() => setMenuOpen(false)}
+          items={[
+            tally.total > 0 && {
+              label: "Select",
+              icon: "checkbox-multiple-marked-outline",
+              onPress: startSelecting,
+            },
+            {
+              label: "Import",
+              icon: "tray-arrow-down",
+              onPress: goTo("Import"),
+            },
+            { label: "Rename", icon: "pencil", onPress: goTo("SurveyForm") },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,137 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { IconButton } from "../../../components/Button";
+import { CardList } from "../../../components/CardList";
+import { Dialog } from "../../../components/Dialog";
+import { MapLegend } from "../../../components/maps/MapLegend";
+import { looksOf } from "../../../components/maps/pinLooks";
+import { PinMap } from "../../../components/maps/PinMap";
+import { MenuDialog, radioIcon } from "../../../components/MenuDialog";
+import { usePalette } from "../../../components/theme";
+import { useTiles } from "../../hooks/useTiles";
+import { selectTypes } from "../../redux/typesSlice";
+import { counted } from "../../utils/numbers";
+import { ObservationCard } from "./ObservationCard";
+import { colourByField, colourByType } from "./pinColouring";
+
+const CHOICE_ROW_PX = 110;
+
+export function SurveyMap({ records, tally, onOpen, children }) {
+  const palette = usePalette();
+  const tiles = useTiles();
+  const allTypes = useSelector(selectTypes);
+  const [colouredBy, setColouredBy] = useState(null);
+  const [isColouring, setColouring] = useState(false);
+  const [underTap, setUnderTap] = useState(null);
+
+  const types = useMemo(
+    () => allTypes.filter(({ key }) => tally.byType[key]),
+    [allTypes, tally],
+  );
+  const { lookOf, legend } = useMemo(
+    () =>
+      colouredBy
+        ? colourByField(colouredBy, records, types, palette)
+        : colourByType(types, palette),
+    [colouredBy, records, types, palette],
+  );
+
+  function open(record) {
+    setUnderTap(null);
+    onOpen(record);
+  }
+
+  return (
+    <>
+      <PinMap
+        label={`Map of ${counted(records.length, "observation")}`}
+        points={records}
+        lookOf={lookOf}
+        tiles={tiles}
+        onPick={(found) =>
+          found.length === 1 ? onOpen(found[0]) : setUnderTap(found)
+        }
+      >
+        {children}
+      </PinMap>
+      <View
+        style={[
+          styles.key,
+          { backgroundColor: palette.card, borderColor: palette.hairline },
+        ]}
+      >
+        <MapLegend
+          entries={[
+            ...legend,
+            {
+              label: "Hollow: unverified",
+              look: looksOf("hollow", "circle", palette.muted)[0],
+            },
+          ]}
+        />
+        <IconButton
+          label="Colour pins by"
+          icon="palette"
+          tone="accent"
+          onPress={() => setColouring(true)}
+        />
+      </View>
+
+      {isColouring && (
+        <MenuDialog
+          title="Colour pins by"
+          onDismiss={() => setColouring(false)}
+          items={[
+            {
+              label: "Type",
+              icon: radioIcon(!colouredBy),
+              onPress: () => setColouredBy(null),
+            },
+            ...types.flatMap((type) =>
+              type.fields.map((field) => ({
+                label: `${type.name}: ${field.label}`,
+                icon: radioIcon(colouredBy?.field === field),
+                onPress: () => setColouredBy({ type, field }),
+              })),
+            ),
+          ]}
+        />
+      )}
+      {underTap && (
+        <Dialog
+          guarded
+          title={`${counted(underTap.length, "observation")} here`}
+          onDismiss={() => setUnderTap(null)}
+          list={
+            <View
+              style={[
+                styles.choices,
+                { height: Math.min(underTap.length, 4) * CHOICE_ROW_PX },
+              ]}
+            >
+              <CardList
+                flush
+                items={underTap}
+                renderCard={(record) => (
+                  <ObservationCard record={record} onPress={open} />
+                )}
+              />
+            </View>
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: 8,
+    borderTopWidth: 1,
+  },
+  choices: { flexShrink: 1 },
+});

@@ -1,0 +1,60 @@
+import { FormikProvider } from "formik";
+import { useState } from "react";
+import { useSelector } from "react-redux";
+
+import { Card } from "../../../components/Card";
+import { DiscardDialog } from "../../../components/DiscardDialog";
+import { SaveBar } from "../../../components/forms/SaveBar";
+import { TypedEntry } from "../../../components/forms/TypedEntry";
+import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { Screen } from "../../../components/Screen";
+import { surveySchema } from "../../catalog/survey";
+import { useChange } from "../../hooks/useChange";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { selectSession, sessionSaved } from "../../redux/sessionsSlice";
+import { newId } from "../../utils/ids";
+
+/** Creates a survey or, given its id, renames one. */
+export function SurveyFormScreen({ navigation, route }) {
+  const isNew = !route.params?.sessionId;
+  const [id] = useState(() => route.params?.sessionId ?? newId());
+  const session = useSelector((state) => selectSession(state, id));
+  const change = useChange();
+  const form = useCheckedForm(
+    { name: session?.name ?? "", notes: session?.notes ?? "" },
+    surveySchema,
+  );
+  const { leave, question } = useLeaveGuard(form.dirty);
+
+  function save() {
+    if (!form.isValid) return;
+    const name = form.values.name.trim();
+    const notes = form.values.notes.trim() || null;
+    const open = () => navigation.replace("Session", { sessionId: id });
+    change(sessionSaved({ id, name, notes }), () =>
+      leave(isNew ? open : undefined),
+    );
+  }
+
+  return (
+    <Screen
+      title={isNew ? "New survey" : "Rename survey"}
+      footer={<SaveBar reason={form.firstError} onPress={save} />}
+    >
+      <FormikProvider value={form}>
+        <Card>
+          <TypedEntry
+            name="name"
+            label="Name"
+            hint="The study area or outing"
+            autoFocus
+            returnKeyType="done"
+            onSubmitEditing={save}
+          />
+          <TypedEntry name="notes" label="Notes" optional multiline />
+        </Card>
+      </FormikProvider>
+      <DiscardDialog {...question} />
+    </Screen>
+  );
+}

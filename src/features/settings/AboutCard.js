@@ -1,0 +1,26 @@
+import { Card } from "../../../components/Card";
+import { Text } from "../../../components/Text";
+import { version } from "../../../package.json";
+
+export function AboutCard() {
+  return (
+    <Card title="About">
+      <Text>
+        Groundnote stores nothing off the device. It has no account and no
+        server, and the developer collects no user data.
+      </Text>
+      <Text>
+        Your surveys are kept out of the phone’s cloud backup, so a lost phone
+        loses whatever was not exported or backed up to a file.
+      </Text>
+      <Text>
+        With a base map on, tile requests show that map’s server the area you
+        view.
+      </Text>
+      <Text
+        kind="small"
+        tone="muted"
+      >{`Version ${version}. Set in Inter and JetBrains Mono, with Material Design Icons.`}</Text>
+    </Card>
+  );
+}

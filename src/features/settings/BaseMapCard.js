@@ -1,0 +1,71 @@
+import { object } from "yup";
+
+import { Card } from "../../../components/Card";
+import { TypedEntry } from "../../../components/forms/TypedEntry";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { readEntry, ruleFrom } from "../../catalog/entryRules";
+import { useTiles } from "../../hooks/useTiles";
+import { SettingsForm } from "./SettingsForm";
+
+const FIELDS = {
+  tileTemplate: { label: "Tile URL template", kind: "text" },
+  tileCredit: { label: "Credit", kind: "text", maxLength: 120 },
+};
+
+function templateProblem(template) {
+  // Phones refuse plain http.
+  if (!/^https:\/\/\S+$/i.test(template))
+    return "Must start with https:// and have no spaces";
+  const parts = template.match(/\{[^}]*\}/g) ?? [];
+  return (
+    parts.sort().join("") !== "{x}{y}{z}" &&
+    "Must hold {z}, {x} and {y}, and no other part in braces"
+  );
+}
+
+const schema = object({
+  tileTemplate: ruleFrom(
+    (entry) => entry.trim() && templateProblem(entry.trim()),
+  ),
+  tileCredit: ruleFrom(
+    (entry, values) =>
+      readEntry(
+        { ...FIELDS.tileCredit, required: values.tileTemplate.trim() !== "" },
+        entry,
+      ).problem,
+  ),
+});
+
+export function BaseMapCard({ isShown, onShow }) {
+  const tiles = useTiles();
+  const none = isShown
+    ? "None is set, so pins draw on a plain background"
+    : "Pins draw on a plain background";
+  return (
+    <Card title="Base map">
+      <SwitchRow
+        label="Show base map"
+        hint={tiles?.credit ?? none}
+        value={isShown}
+        onChange={onShow}
+      />
+      {isShown && (
+        <SettingsForm fields={FIELDS} schema={schema} saveLabel="Save base map">
+          <TypedEntry
+            name="tileTemplate"
+            label={FIELDS.tileTemplate.label}
+            optional
+            hint="https://…/{z}/{x}/{y}.png"
+            autoCapitalize="none"
+            keyboardType="url"
+          />
+          <TypedEntry
+            name="tileCredit"
+            label="Credit"
+            hint="Shown on the map, as the provider asks"
+          />
+        </SettingsForm>
+      )}
+    </Card>
+  );
+}

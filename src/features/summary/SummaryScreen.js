@@ -1,0 +1,133 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { useSelector } from "react-redux";
+
+import { BlankState } from "../../../components/BlankState";
+import { Card } from "../../../components/Card";
+import { Fact } from "../../../components/Fact";
+import { Screen } from "../../../components/Screen";
+import { Text } from "../../../components/Text";
+import { selectTally } from "../../redux/observationSelectors";
+import { selectSession } from "../../redux/sessionsSlice";
+import { selectSettings } from "../../redux/settingsSlice";
+import { selectTypes } from "../../redux/typesSlice";
+import { selectMatching } from "../../redux/viewSelectors";
+import { GRADE_WORDS } from "../../utils/fixes";
+import { grouped } from "../../utils/numbers";
+import { CountBars } from "./CountBars";
+import { Figures, figureText, spreadFigures } from "./Figures";
+import { Histogram } from "./Histogram";
+import { summarise } from "./summarise";
+
+function FieldSummary({
+  section: { title, count, blank, classes, spread, uniformity },
+}) {
+  return (
+    <View testID={`summary of ${title}`} style={styles.section}>
+      <Divider />
+      <View>
+        <Text kind="label" role="heading">
+          {title}
+        </Text>
+        <Text
+          kind="small"
+          tone="muted"
+        >{`${grouped(count)} recorded${blank > 0 ? `, ${grouped(blank)} blank` : ""}`}</Text>
+      </View>
+      {spread && <Figures figures={spreadFigures(spread)} />}
+      {uniformity !== null && (
+        <Fact
+          label="Uniformity (minimum ÷ mean)"
+          text={figureText(uniformity)}
+        />
+      )}
+      {spread ? (
+        <Histogram title={title} classes={classes} />
+      ) : (
+        <CountBars classes={classes} />
+      )}
+    </View>
+  );
+}
+
+function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
+  const ranges = {
+    green: `up to ${limits.greenM} m`,
+    amber: `up to ${limits.amberM} m`,
+    red: `above ${limits.amberM} m`,
+  };
+  const classes = Object.entries(grades).map(([tone, count]) => ({
+    label: `${GRADE_WORDS[tone]}, ${ranges[tone]}`,
+    count,
+    tone,
+  }));
+  return (
+    <Card title="Accuracy (m)">
+      {spread && <Figures figures={spreadFigures(spread)} />}
+      <CountBars
+        classes={
+          unknown > 0
+            ? [...classes, { label: "Unknown", count: unknown, tone: "muted" }]
+            : classes
+        }
+      />
+    </Card>
+  );
+}
+
+export function SummaryScreen({ route }) {
+  const { sessionId } = route.params;
+  const session = useSelector((state) => selectSession(state, sessionId));
+  const tally = useSelector((state) => selectTally(state, sessionId));
+  const records = useSelector((state) => selectMatching(state, sessionId));
+  const types = useSelector(selectTypes);
+  const limits = useSelector(selectSettings);
+  const summary = useMemo(
+    () => summarise(records, types, limits),
+    [records, types, limits],
+  );
+  const { total, verified } = summary;
+
+  return (
+    <Screen title="Summary" subtitle={session.name} fixed={total === 0}>
+      {total === 0 ? (
+        <BlankState
+          icon="chart-box-outline"
+          title="Nothing to summarise"
+          text="Add observations, or clear the survey's filters."
+        />
+      ) : (
+        <>
+          <Card
+            title={
+              total < tally.total
+                ? `Filtered: ${grouped(total)} of ${grouped(tally.total)}`
+                : "Whole survey"
+            }
+          >
+            <Figures
+              figures={{
+                Observations: grouped(total),
+                Verified: grouped(verified),
+                Unverified: grouped(total - verified),
+              }}
+            />
+          </Card>
+          <AccuracyCard accuracy={summary.accuracy} limits={limits} />
+          {summary.types.map(({ type, count, sections }) => (
+            <Card key={type.key} title={`${type.name}: ${grouped(count)}`}>
+              {sections.map((section, index) => (
+                <FieldSummary key={index} section={section} />
+              ))}
+            </Card>
+          ))}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 10 },
+});
