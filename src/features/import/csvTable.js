@@ -1,0 +1,111 @@
+import Papa from "papaparse";
+
+import { readNumber } from "../../utils/numbers";
+import { Refusal } from "../../utils/Refusal";
+import { withUnixLines } from "../../utils/text";
+import { readPair } from "./coordinates";
+import {
+  checkLimit,
+  distinctHeaders,
+  MAX_COLUMNS,
+  MAX_ROWS,
+} from "./tableLimits";
+
+// In order of trust: a comma may be only a decimal mark.
+const DELIMITERS = ["\t", ";", ",", "|"];
+const OPENING_ROWS = 60;
+
+const filled = (row) => row.filter((cell) => cell.trim() !== "").length;
+
+const holdsPosition = (row) =>
+  row.some(readPair) ||
+  row.filter((cell) => !Number.isNaN(readNumber(cell))).length >= 2;
+
+/** The header is the fullest row above the data. What stands above it is a title. */
+function findHeader(rows) {
+  const firstData = rows.findIndex(holdsPosition);
+  const counts = rows
+    .slice(0, firstData > 0 ? firstData : undefined)
+    .map(filled);
+  if (firstData === 0) return 0;
+  return firstData > 0
+    ? counts.lastIndexOf(Math.max(...counts))
+    : counts.indexOf(Math.max(...counts));
+}
+
+// Papa's own guess is thrown by a title row and by decimal commas.
+function findLayout(text) {
+  const layouts = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse(text.slice(0, 500_000), {
+      delimiter,
+      newline: "\n",
+      preview: OPENING_ROWS,
+    });
+    const headerAt = findHeader(data);
+    const width = data[headerAt].length;
+    // Rows as wide as the header speak for a delimiter, and shorter ones a little.
+    const fit = (row) =>
+      row.length === width ? 1 : Number(row.length > 1) / 10;
+    return {
+      delimiter,
+      headerAt,
+      width,
+      score:
+        width > 1
+          ? data.slice(headerAt).reduce((sum, row) => sum + fit(row), 0)
+          : 0,
+    };
+  });
+  return layouts.reduce((best, layout) =>
+    layout.score > best.score ? layout : best,
+  );
+}
+
+export function csvTable(fileText, name) {
+  const text = withUnixLines(fileText);
+  const { delimiter, headerAt, width } = findLayout(text);
+  checkLimit(width, MAX_COLUMNS, "columns", name);
+  const { data, errors } = Papa.parse(text, {
+    delimiter,
+    newline: "\n",
+    preview: headerAt + MAX_ROWS + 3,
+  });
+  checkLimit(
+    data.length - headerAt - (filled(data.at(-1)) ? 1 : 2),
+    MAX_ROWS,
+    "rows",
+    name,
+  );
+  // A stray quote swallows the rows after it, which must not pass unseen.
+  const broken = errors.find((error) => error.type === "Quotes");
+  if (broken)
+    throw new Refusal(
+      `${name} has an unmatched quotation mark in row ${broken.row + 1}. Mend it and try again.`,
+    );
+
+  const headers = data[headerAt].map((cell) => cell.trim());
+  const isHeaderAgain = (row) =>
+    data[headerAt].every((_, index) => (row[index] ?? "") === headers[index]);
+  const rows = [];
+  const rowNumbers = [];
+  for (let at = headerAt + 1; at < data.length; at++) {
+    const row = data[at];
+    let end = 0;
+    for (let index = 0; index < row.length; index++) {
+      if (row[index] !== "" && (row[index] = row[index].trim()) !== "")
+        end = index + 1;
+    }
+    if (end === 0 || (row[0] === headers[0] && isHeaderAgain(row))) continue;
+    if (end > headers.length) checkLimit(end, MAX_COLUMNS, "columns", name);
+    while (headers.length < end) headers.push("");
+    rows.push(row);
+    rowNumbers.push(at + 1);
+  }
+  return {
+    name,
+    headers: distinctHeaders(headers),
+    rows,
+    rowNumbers,
+    geometries: null,
+  };
+}

@@ -1,0 +1,126 @@
+import {
+  attributeColumns,
+  CORE_COLUMNS,
+  RECORD_COLUMNS,
+} from "../../catalog/columns";
+import { readValue } from "../../catalog/fieldKinds";
+import { isId } from "../../utils/ids";
+import { readNumber } from "../../utils/numbers";
+import { fold, squash } from "../../utils/text";
+import { proposePosition } from "./positions";
+import { mostly, samplesOf } from "./samples";
+import { hasTimeOfDay, studyTimes } from "./times";
+
+// A mapping says how to read a table: `position`, the `typeKey` of its rows (our
+// own files name it in each row), and `matches`, from our column names to its
+// indexes. `order` and `zone` are the user's answers about its times.
+
+export const TIME_COLUMN = "captured_at_utc";
+
+/** What the columns of someone else's file can be matched to. */
+export const targetsOf = (type) => [
+  ...attributeColumns(type).filter((column) => !column.retired),
+  ...CORE_COLUMNS.filter((column) => column.label),
+];
+
+function suits(column, samples) {
+  // A bare date is as often the day of planting as the day of the survey.
+  if (column.kind === "time") return mostly(samples, hasTimeOfDay);
+  if (column.kind === "number")
+    return samples.some(
+      (text) => !Number.isNaN(readNumber(text.replace(",", "."))),
+    );
+  return samples.some((text) => !readValue(column, text).problem);
+}
+
+/** Matches by name, allowing a trailing digit or the field's own unit, and then by values. */
+export function proposeMatches(table, type) {
+  const headers = table.headers.map(squash);
+  const matches = {};
+  for (const column of targetsOf(type)) {
+    const names = [
+      column.name,
+      column.key,
+      column.label,
+      ...(column.aliases ?? []),
+    ]
+      .flatMap((name) => [squash(name), squash(name + (column.unit ?? ""))])
+      .filter(Boolean);
+    const candidates = [
+      headers,
+      headers.map((header) => header.replace(/\d$/, "")),
+    ].flatMap((spelled) => names.map((name) => spelled.indexOf(name)));
+    const match = candidates.find(
+      (index) =>
+        index >= 0 &&
+        !Object.values(matches).includes(index) &&
+        suits(column, samplesOf(table, index)),
+    );
+    if (match !== undefined) matches[column.name] = match;
+  }
+  return matches;
+}
+
+function ownMapping(table, types) {
+  const headers = table.headers.map((header) =>
+    header.toLowerCase().replace(/\s+/g, "_"),
+  );
+  const matches = {};
+  for (const { name } of [
+    ...RECORD_COLUMNS,
+    ...types.flatMap(attributeColumns),
+  ]) {
+    const index = headers.indexOf(name.toLowerCase());
+    if (index >= 0) matches[name] = index;
+  }
+  const has = (...names) => names.every((name) => name in matches);
+  const isOurs =
+    has("id", "type") &&
+    (table.geometries || has("lat", "lon")) &&
+    samplesOf(table, matches.id).some((text) => isId(text.toLowerCase())) &&
+    (has(TIME_COLUMN) ||
+      types.some(({ key }) => samplesOf(table, matches.type).includes(key)));
+  return (
+    isOurs && {
+      isOwn: true,
+      matches,
+      position: { lat: matches.lat, lon: matches.lon },
+    }
+  );
+}
+
+export function proposeMapping(table, types) {
+  const position = proposePosition(table);
+  const own = ownMapping(table, types);
+  if (own) return own;
+  const proposals = types
+    .filter((type) => !type.retired)
+    .map((type) => {
+      const matches = proposeMatches(table, type);
+      return {
+        typeKey: type.key,
+        matches,
+        score:
+          Object.keys(matches).length +
+          (fold(table.name).includes(type.key) ? 1.5 : 0),
+      };
+    });
+  const [best, next] = proposals.sort((a, b) => b.score - a.score);
+  // With nothing to go on, the choice is left to the user.
+  return best.score > next.score
+    ? { position, typeKey: best.typeKey, matches: best.matches }
+    : { position, typeKey: "", matches: {} };
+}
+
+/** What a mapped table's times settle by themselves (`order`, `zone`), and examples of what they don't. */
+export function timeFindings(table, { matches }) {
+  const column = matches[TIME_COLUMN];
+  if (column === undefined) return {};
+  const findings = studyTimes(samplesOf(table, column, Infinity));
+  return /utc/i.test(table.headers[column])
+    ? { ...findings, zone: "utc", zoneExample: undefined }
+    : findings;
+}
+
+export const needsQuestions = (table, mapping) =>
+  !mapping.isOwn || Boolean(timeFindings(table, mapping).orderExample);

@@ -1,0 +1,135 @@
+import { surveyColumns } from "../../catalog/columns";
+import { buildObservation } from "../../catalog/observation";
+import { newId } from "../../utils/ids";
+import { nowIso } from "../../utils/time";
+import { positionAt } from "./positions";
+import { mergedRecord, withBlanks } from "./recordMerge";
+import { createRowReader } from "./rowReader";
+
+/** How a row without an id of ours is known again: its place and an FNV-1a hash of its other cells. */
+function fingerprint(row, { lat, lon }, source) {
+  const text = row
+    .filter(
+      (cell, index) => cell && index !== source.lat && index !== source.lon,
+    )
+    .join("\n")
+    .replace(/,/g, ".");
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return [Math.round(lat * 1e6), Math.round(lon * 1e6), hash >>> 0].join(" ");
+}
+
+function note(lists, key, rowNumber) {
+  if (!lists.has(key)) lists.set(key, []);
+  lists.get(key).push(rowNumber);
+}
+
+/**
+ * Works out what importing `{ table, mapping }` sources into a survey would do,
+ * writing nothing. Yields its progress. Returns the `added` records, the `changed`
+ * ones as the files would have them, and a report on each file by row number.
+ */
+export function* planImport(sources, { sessionId, existing, types }) {
+  const now = nowIso();
+  const known = new Map();
+  const seenRows = new Map();
+  function remember(record) {
+    known.set(record.id, record);
+    if (record.sourceRow)
+      seenRows.set(record.sourceRow, (seenRows.get(record.sourceRow) ?? 0) + 1);
+  }
+  existing.forEach(remember);
+  const extraKeys = new Map(
+    surveyColumns(existing, types).flatMap((column) =>
+      column.isExtra ? [[column.name, column.key]] : [],
+    ),
+  );
+
+  const added = [];
+  const changed = new Map();
+  const reports = [];
+
+  for (const { table, mapping } of sources) {
+    const { name, rows, rowNumbers } = table;
+    const report = {
+      name,
+      added: 0,
+      present: [],
+      differing: [],
+      unusable: new Map(),
+      rejected: new Map(),
+    };
+    const onRejected = (header, problem, index) =>
+      note(report.rejected, `${header}: ${problem}`, rowNumbers[index]);
+    const read = createRowReader({
+      table,
+      mapping,
+      types,
+      extraKeys,
+      onRejected,
+    });
+    // Identical rows in one file are all kept, and are matched one for one the next time.
+    const repeats = new Map();
+
+    for (let index = 0; index < rows.length; index++) {
+      if (index % 500 === 0)
+        yield (reports.length + index / rows.length) / sources.length;
+      const position = positionAt(
+        table,
+        index,
+        mapping.position,
+        mapping.isOwn,
+      );
+      if (typeof position === "string") {
+        note(report.unusable, position, rowNumbers[index]);
+        continue;
+      }
+
+      const row = read(index, position);
+      const { parts } = row;
+      if (known.has(parts.id)) {
+        const merged = mergedRecord(
+          changed.get(parts.id) ?? known.get(parts.id),
+          row,
+          name,
+          now,
+        );
+        if (merged) changed.set(parts.id, merged);
+        (merged ? report.differing : report.present).push(rowNumbers[index]);
+        continue;
+      }
+
+      if (!parts.id) {
+        parts.sourceRow = fingerprint(rows[index], position, mapping.position);
+        repeats.set(parts.sourceRow, (repeats.get(parts.sourceRow) ?? 0) + 1);
+        if (repeats.get(parts.sourceRow) <= seenRows.get(parts.sourceRow)) {
+          report.present.push(rowNumbers[index]);
+          continue;
+        }
+        parts.id = newId();
+      }
+
+      parts.sessionId = sessionId;
+      parts.attributes = withBlanks(row.type, row.attributes);
+      parts.extras = row.extras;
+      parts.sourceFile ??= name;
+      parts.sourceSurvey ??= parts.session;
+      const record = buildObservation(parts, now);
+      remember(record);
+      added.push(record);
+      report.added++;
+    }
+    reports.push(report);
+  }
+  return { added, changed: [...changed.values()], reports };
+}
+
+/** The records to store for a plan, given the survey's name and which side wins where they differ. */
+export function plannedRecords({ added, changed }, surveyName, filesWin) {
+  return (filesWin ? added.concat(changed) : added).map((record) =>
+    record.sourceSurvey === surveyName
+      ? { ...record, sourceSurvey: null }
+      : record,
+  );
+}

@@ -1,0 +1,145 @@
+import { isIso } from "../../utils/time";
+
+const MONTHS = [
+  "jan",
+  "feb",
+  "mar",
+  "apr",
+  "may",
+  "jun",
+  "jul",
+  "aug",
+  "sep",
+  "oct",
+  "nov",
+  "dec",
+];
+const CLOCK =
+  /(?:T|\s)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of)\b/gi;
+const EPOCH = /^\d{10}(\d{3})?$/;
+const LONGEST = 60;
+
+const fullYear = (digits) =>
+  digits.length === 2
+    ? Number(digits) + (digits < "70" ? 2000 : 1900)
+    : Number(digits);
+
+/** `[year, first, second, isOrdered]`: month then day if ordered, or else in an order not yet known. */
+function readDate(text) {
+  const spaced = text
+    .replace(FILLER, "")
+    .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
+  const parts = spaced.match(/\d+|[a-z]+/gi) ?? [];
+  if (parts.length !== 3) return null;
+  const [a, b, c] = parts;
+  const month = (part) =>
+    /\d/.test(part)
+      ? Number(part)
+      : MONTHS.indexOf(part.slice(0, 3).toLowerCase()) + 1;
+  if (/^\d{4}$/.test(a)) return [Number(a), month(b), Number(c), true];
+  if (/\D/.test(a)) return [fullYear(c), month(a), Number(b), true];
+  if (/\D/.test(b)) return [fullYear(c), month(b), Number(a), true];
+  return [fullYear(c), Number(a), Number(b), Number(a) === Number(b)];
+}
+
+function split(text) {
+  if (text.length > LONGEST) return null;
+  const clock = CLOCK.exec(text);
+  const date = readDate(clock ? text.slice(0, clock.index) : text);
+  if (!date) return null;
+  const [
+    ,
+    hours = 0,
+    minutes = 0,
+    seconds = "0",
+    half,
+    utc,
+    sign,
+    zoneHours,
+    zoneMinutes = 0,
+  ] = clock ?? [];
+  if (
+    hours > (half ? 12 : 23) ||
+    minutes > 59 ||
+    parseInt(seconds, 10) > 59 ||
+    zoneHours > 14 ||
+    zoneMinutes > 59
+  )
+    return null;
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  return {
+    date,
+    clock: [
+      hour,
+      Number(minutes),
+      0,
+      Math.round(Number(seconds.replace(",", ".")) * 1000),
+    ],
+    offset: sign
+      ? Number(`${sign}1`) * (zoneHours * 60 + Number(zoneMinutes))
+      : utc
+        ? 0
+        : null,
+  };
+}
+
+/**
+ * `{ value, offset }` for a date and time as people spell them, or `{ problem }`. `order`
+ * ("day" or "month" first) and `zone` ("utc" or "phone") settle what the text leaves open.
+ */
+export function readTime(text, { order, zone }) {
+  if (isIso(text)) return { value: text, offset: 0 };
+  if (EPOCH.test(text))
+    return {
+      value: new Date(Number(text.padEnd(13, "0"))).toISOString(),
+      offset: 0,
+    };
+  const parts = split(text);
+  if (!parts) return { problem: "Not a date" };
+  const [year, first, second, isOrdered] = parts.date;
+  if (!isOrdered && !order) return { problem: "Could be day or month first" };
+  if (parts.offset === null && !zone) return { problem: "Has no time zone" };
+
+  const [month, day] =
+    isOrdered || order === "month" ? [first, second] : [second, first];
+  const wall = new Date(Date.UTC(year, month - 1, day, ...parts.clock));
+  if (
+    year < 1000 ||
+    year > 9998 ||
+    wall.getUTCMonth() !== month - 1 ||
+    wall.getUTCDate() !== day
+  )
+    return { problem: "Not a date" };
+  const offset =
+    parts.offset ??
+    (zone === "phone"
+      ? Math.round(
+          -new Date(year, month - 1, day, ...parts.clock).getTimezoneOffset(),
+        )
+      : 0);
+  return { value: new Date(wall - offset * 60000).toISOString(), offset };
+}
+
+export const hasTimeOfDay = (text) =>
+  EPOCH.test(text) || (split(text) !== null && CLOCK.test(text));
+
+/** The `order` that a column's own values prove, and an example for each question that it leaves open. */
+export function studyTimes(texts) {
+  const proven = new Set();
+  const found = {};
+  for (const text of texts) {
+    const parts = !isIso(text) && split(text);
+    if (!parts) continue;
+    const [, first, second, isOrdered] = parts.date;
+    if (parts.offset === null) found.zoneExample ??= text;
+    if (isOrdered) continue;
+    if (first > 12) proven.add("day");
+    if (second > 12) proven.add("month");
+    found.orderExample ??= text;
+  }
+  return proven.size === 1
+    ? { order: [...proven][0], zoneExample: found.zoneExample }
+    : found;
+}
