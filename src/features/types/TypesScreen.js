@@ -1,0 +1,124 @@
+import { useState } from "react";
+import { useSelector } from "react-redux";
+
+import { ButtonRow } from "../../../components/Button";
+import { LinkCard } from "../../../components/LinkCard";
+import { MenuDialog } from "../../../components/MenuDialog";
+import { Screen } from "../../../components/Screen";
+import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
+import { useServices } from "../../context/ServicesContext";
+import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { selectTypes } from "../../redux/typesSlice";
+import { BLANK_DRAFT, STARTERS } from "./starters";
+import { draftOf } from "./typeDraft";
+import { readTypeFile, typeFile } from "./typeFile";
+
+function TypeGroup({ title, types, onPress }) {
+  if (types.length === 0) return null;
+  const labelsOf = ({ fields }) =>
+    fields
+      .filter((field) => !field.retired && !field.when)
+      .map(({ label }) => label)
+      .join(", ");
+  return (
+    <>
+      <Text kind="label" tone="muted" role="heading">
+        {title}
+      </Text>
+      {types.map((type) => (
+        <LinkCard
+          key={type.key ?? type.name}
+          icon={type.icon}
+          colour={type.colour}
+          title={type.name}
+          text={labelsOf(type)}
+          onPress={onPress && (() => onPress(type))}
+        />
+      ))}
+    </>
+  );
+}
+
+export function TypesScreen({ navigation }) {
+  const { files } = useServices();
+  const types = useSelector(selectTypes);
+  const task = useFileDelivery();
+  const [menuFor, setMenuFor] = useState(null);
+  const edit = (draft) => navigation.navigate("TypeEditor", { draft });
+
+  const openFile = () =>
+    task.start(async () => {
+      const [file] = await files.pick({ multiple: false });
+      if (file)
+        navigation.navigate("SharedType", {
+          type: await readTypeFile(file),
+          fileName: file.name,
+        });
+    }, "The file could not be read.");
+
+  return (
+    <Screen
+      title="Observation types"
+      footer={
+        <>
+          <TaskStatus task={task} />
+          <ButtonRow
+            buttons={[
+              { label: "Open a type file", onPress: openFile },
+              {
+                label: "New type",
+                icon: "plus",
+                look: "primary",
+                onPress: () => edit(BLANK_DRAFT),
+              },
+            ]}
+          />
+        </>
+      }
+    >
+      <TypeGroup
+        title="Your types"
+        types={types.filter((type) => !type.builtIn && !type.retired)}
+        onPress={setMenuFor}
+      />
+      <TypeGroup
+        title="Retired"
+        types={types.filter((type) => type.retired)}
+        onPress={setMenuFor}
+      />
+      <TypeGroup
+        title="Starting points to copy"
+        types={STARTERS}
+        onPress={edit}
+      />
+      <TypeGroup
+        title="Built in"
+        types={types.filter((type) => type.builtIn)}
+      />
+      {menuFor && (
+        <MenuDialog
+          title={menuFor.name}
+          onDismiss={() => setMenuFor(null)}
+          items={[
+            {
+              label: "Edit",
+              icon: "pencil",
+              onPress: () => edit(draftOf(menuFor)),
+            },
+            {
+              label: "Share",
+              icon: "export-variant",
+              onPress: () => task.share(typeFile(menuFor)),
+            },
+            {
+              label: "Save to folder",
+              icon: "folder-open",
+              onPress: () => task.saveToFolder(typeFile(menuFor)),
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

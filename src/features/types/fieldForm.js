@@ -1,0 +1,115 @@
+import { array, object } from "yup";
+
+import { readEntry, ruleFrom } from "../../catalog/entryRules";
+import { valueText } from "../../catalog/fieldKinds";
+import { TYPE_LIMITS } from "../../catalog/typeSchema";
+import { labelProblem, labelRule } from "./labelRule";
+
+// The form in which one field of a type is edited.
+
+export const NUMBER_RULES = {
+  unit: { label: "Unit", kind: "text", maxLength: TYPE_LIMITS.unit },
+  min: { label: "Minimum", kind: "number" },
+  max: { label: "Maximum", kind: "number" },
+  decimals: {
+    label: "Most decimals",
+    kind: "number",
+    min: 0,
+    max: TYPE_LIMITS.decimals,
+    decimals: 0,
+  },
+};
+
+const mapRules = (valueOf) =>
+  Object.fromEntries(
+    Object.entries(NUMBER_RULES).map(([key, rule]) => [
+      key,
+      valueOf(rule, key),
+    ]),
+  );
+
+// A new option that was left blank is simply not there.
+const isMeant = (option) => Boolean(option.key || option.label.trim());
+
+export const fieldFormValues = (field = {}) => ({
+  label: "",
+  kind: "number",
+  options: [{ label: "" }, { label: "" }],
+  ...field,
+  ...mapRules((_, key) => valueText(field[key])),
+});
+
+function numberProblem(rule, entry, values) {
+  const { value, problem } = readEntry(rule, entry);
+  const least = readEntry(NUMBER_RULES.min, values.min).value ?? -Infinity;
+  return (
+    problem ??
+    (rule === NUMBER_RULES.max &&
+      value !== null &&
+      value < least &&
+      "Must not be less than the minimum")
+  );
+}
+
+function optionsProblem(options) {
+  const count = options.filter(
+    (option) => isMeant(option) && !option.retired,
+  ).length;
+  return (
+    (count === 0 && "Add at least one option") ||
+    (count > TYPE_LIMITS.options &&
+      `Use at most ${TYPE_LIMITS.options} options`)
+  );
+}
+
+export const fieldFormSchema = (otherLabels) =>
+  object({
+    label: labelRule("Label", otherLabels),
+    ...mapRules((rule) =>
+      ruleFrom(
+        (entry, values) =>
+          values.kind === "number" && numberProblem(rule, entry, values),
+      ),
+    ),
+    options: array().when("kind", ([kind], list, { value: options }) => {
+      const earlier = (option) =>
+        options.slice(0, options.indexOf(option)).map(({ label }) => label);
+      const label = ruleFrom(
+        (entry, option) =>
+          isMeant(option) && labelProblem("Option", entry, earlier(option)),
+      );
+      return kind === "choice" ? list.of(object({ label })) : list;
+    }),
+    optionCount: ruleFrom(
+      (_, values) => values.kind === "choice" && optionsProblem(values.options),
+    ),
+  });
+
+/** The draft field, holding only what its kind uses. */
+export function readFieldForm(values) {
+  const { key, kind, required, carryOver, retired, widest } = values;
+  const particulars = {
+    number: () => ({
+      ...mapRules(
+        (rule, name) => readEntry(rule, values[name]).value ?? undefined,
+      ),
+      widest,
+    }),
+    choice: () => ({
+      options: values.options
+        .filter(isMeant)
+        .map((option) => ({ ...option, label: option.label.trim() })),
+      other: values.other,
+    }),
+    text: () => ({ suggest: values.suggest }),
+  };
+  return {
+    key,
+    label: values.label.trim(),
+    kind,
+    required,
+    carryOver,
+    retired,
+    ...particulars[kind]?.(),
+  };
+}

@@ -1,0 +1,77 @@
+const choice = (label, labels, rules) => ({
+  label,
+  kind: "choice",
+  options: labels.map((text) => ({ label: text })),
+  ...rules,
+});
+const number = (label, unit, min, max, decimals, rules) => ({
+  label,
+  kind: "number",
+  unit,
+  min,
+  max,
+  decimals,
+  ...rules,
+});
+const text = (label, rules) => ({ label, kind: "text", ...rules });
+const required = { required: true };
+
+export const BLANK_DRAFT = {
+  name: "",
+  icon: "map-marker",
+  colour: "blue",
+  fields: [],
+};
+
+/** Drafts that users copy and change. */
+export const STARTERS = [
+  {
+    name: "Kerb ramp",
+    icon: "slope-uphill",
+    colour: "teal",
+    fields: [
+      choice("Kerb type", ["Flush", "Lowered", "Rolled", "Raised"], {
+        ...required,
+        other: true,
+      }),
+      number("Lip height", "mm", 0, 500, 0),
+      number("Running slope", "%", 0, 100, 1),
+      number("Cross slope", "%", 0, 100, 1),
+      number("Width", "cm", 10, 2000, 0),
+      { label: "Tactile paving", kind: "boolean" },
+      choice("Severity", ["No barrier", "Minor", "Major", "Impassable"]),
+    ],
+  },
+  {
+    name: "Tree monitoring",
+    icon: "leaf",
+    colour: "olive",
+    fields: [
+      text("Tag"),
+      text("Species", { suggest: true }),
+      choice(
+        "Status",
+        ["Alive", "Standing dead", "Stump", "Vacant site"],
+        required,
+      ),
+      number("Diameter", "cm", 0.1, 1000, 1),
+      number("Height measured at", "m", 0, 3, 2),
+      number("Stems", undefined, 1, 100, 0),
+    ],
+  },
+  {
+    name: "Illuminance station",
+    icon: "lightbulb-on",
+    colour: "pink",
+    fields: [
+      text("Label"),
+      number("Lux", "lux", 0, undefined, 4, required),
+      choice("Plane", ["Horizontal", "Vertical"], {
+        ...required,
+        carryOver: true,
+      }),
+      number("Sensor height", "m", 0, 30, 2, { carryOver: true }),
+      text("Meter", { carryOver: true, suggest: true }),
+    ],
+  },
+];

@@ -1,0 +1,112 @@
+import { freeTypeKey, plainKey, reviseType } from "../../catalog/typeRevision";
+import { TYPE_LIMITS } from "../../catalog/typeSchema";
+import { PIN_SHAPES } from "../../utils/pinShapes";
+import { claimName, wordsOf } from "../../utils/text";
+
+// A draft is a type as the editor holds it. What is new in it has no key yet,
+// and a choice's "other" is a flag, not an option with a text field of its own.
+
+const OTHER = { key: "other", label: "Other" };
+
+const companionOf = (type, key) =>
+  type?.fields.find((field) => field.when?.field === key);
+
+const keysOf = (...lists) =>
+  new Set(lists.flat().flatMap((item) => item?.key?.toLowerCase() ?? []));
+
+export const draftOf = (type) => ({
+  ...type,
+  fields: type.fields
+    .filter((field) => !field.when)
+    .map((field) => {
+      const companion = companionOf(type, field.key);
+      if (!companion) return field;
+      const other = field.options.some(
+        ({ key, retired }) => key === OTHER.key && !retired,
+      );
+      return {
+        ...field,
+        other,
+        options: field.options.filter(({ key }) => key !== OTHER.key),
+      };
+    }),
+});
+
+function keyedOptions(options, previousOptions) {
+  const taken = keysOf(options, previousOptions);
+  return options.map((option) => ({
+    ...option,
+    key:
+      option.key ??
+      claimName(
+        wordsOf(option.label.toLowerCase()).join("_") || "option",
+        taken,
+        "_",
+      ),
+  }));
+}
+
+function keyedFields(drafts, previous) {
+  const taken = keysOf(drafts, previous?.fields);
+  return drafts.flatMap(({ other, ...draft }) => {
+    const key =
+      draft.key ?? claimName(plainKey(draft.label, "field", 28), taken);
+    const field = {
+      ...draft,
+      key,
+      ...(draft.kind === "text" && { maxLength: TYPE_LIMITS.textLength }),
+    };
+    if (field.kind !== "choice") return field;
+    const options = keyedOptions(
+      field.options,
+      previous?.fields.find((old) => old.key === key)?.options,
+    );
+    if (!other) return { ...field, options };
+    return [
+      {
+        ...field,
+        options: [
+          ...options.filter((option) => option.key !== OTHER.key),
+          OTHER,
+        ],
+      },
+      {
+        key: companionOf(previous, key)?.key ?? claimName(`${key}Other`, taken),
+        label: `${field.label} (other)`,
+        kind: "text",
+        required: true,
+        maxLength: 60,
+        carryOver: field.carryOver,
+        retired: field.retired,
+        when: { field: key, is: OTHER.key },
+      },
+    ];
+  });
+}
+
+function leastUsedShape(types) {
+  const uses = (shape) => types.filter((type) => type.shape === shape).length;
+  return Object.keys(PIN_SHAPES).reduce((best, shape) =>
+    uses(shape) < uses(best) ? shape : best,
+  );
+}
+
+/** The definition that a draft makes. When it revises a type, give that as `previous`, with its `usage`. */
+export function typeFromDraft(draft, { types, previous, usage }) {
+  const next = {
+    key: previous?.key ?? freeTypeKey(draft.name, types),
+    name: draft.name,
+    icon: draft.icon,
+    colour: draft.colour,
+    shape: previous?.shape ?? leastUsedShape(types),
+    retired: previous?.retired,
+    fields: keyedFields(draft.fields, previous),
+  };
+  const leading = next.fields
+    .filter((field) => !field.retired && !field.when)
+    .slice(0, 3);
+  next.summary = leading.flatMap(({ key }) =>
+    [key, companionOf(next, key)?.key ?? []].flat(),
+  );
+  return previous ? reviseType(previous, next, usage) : next;
+}
