@@ -1,0 +1,122 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+
+import { CrashBoundary } from "../components/CrashBoundary";
+import { Icon } from "../components/Icon";
+import { FONT } from "../components/theme";
+import { BackupScreen } from "../src/features/backup/BackupScreen";
+import { CaptureScreen } from "../src/features/capture/CaptureScreen";
+import { EditScreen } from "../src/features/capture/EditScreen";
+import { RecaptureScreen } from "../src/features/capture/RecaptureScreen";
+import { ExportScreen } from "../src/features/export/ExportScreen";
+import { ImportScreen } from "../src/features/import/ImportScreen";
+import { ObservationScreen } from "../src/features/observations/ObservationScreen";
+import { SessionScreen } from "../src/features/observations/SessionScreen";
+import { CrashScreen } from "../src/features/recovery/RecoveryScreen";
+import { SessionsScreen } from "../src/features/sessions/SessionsScreen";
+import { SurveyFormScreen } from "../src/features/sessions/SurveyFormScreen";
+import { SettingsScreen } from "../src/features/settings/SettingsScreen";
+import { SummaryScreen } from "../src/features/summary/SummaryScreen";
+import { FieldEditorScreen } from "../src/features/types/FieldEditorScreen";
+import { SharedTypeScreen } from "../src/features/types/SharedTypeScreen";
+import { TypeEditorScreen } from "../src/features/types/TypeEditorScreen";
+import { TypesScreen } from "../src/features/types/TypesScreen";
+
+const Tabs = createBottomTabNavigator();
+const Stack = createNativeStackNavigator();
+
+const withIcon = (name) => ({
+  tabBarIcon: ({ color }) => <Icon name={name} size={24} colour={color} />,
+});
+
+const guardScreen = ({ children, navigation }) => (
+  <CrashBoundary
+    fallback={(retry) => (
+      <CrashScreen
+        onBack={navigation.canGoBack() && navigation.goBack}
+        onRetry={retry}
+      />
+    )}
+  >
+    {children}
+  </CrashBoundary>
+);
+
+function Home() {
+  const { colors } = useTheme();
+  return (
+    <Tabs.Navigator
+      screenLayout={guardScreen}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: "beside-icon",
+        tabBarLabelStyle: styles.tabLabel,
+      }}
+    >
+      <Tabs.Screen
+        name="Sessions"
+        component={SessionsScreen}
+        options={withIcon("map-marker-multiple")}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={withIcon("cog")}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+const SCREENS = {
+  Home,
+  SurveyForm: SurveyFormScreen,
+  Session: SessionScreen,
+  Capture: CaptureScreen,
+  Observation: ObservationScreen,
+  Edit: EditScreen,
+  Recapture: RecaptureScreen,
+  Summary: SummaryScreen,
+  Export: ExportScreen,
+  Import: ImportScreen,
+  Backup: BackupScreen,
+  Types: TypesScreen,
+  TypeEditor: TypeEditorScreen,
+  FieldEditor: FieldEditorScreen,
+  SharedType: SharedTypeScreen,
+};
+
+export function Navigation() {
+  const { dark, colors } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.accent,
+      background: colors.ground,
+      card: colors.card,
+      text: colors.text,
+      border: colors.hairline,
+      notification: colors.red,
+    },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenLayout={guardScreen}
+        screenOptions={{ headerShown: false }}
+      >
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabLabel: { fontFamily: FONT.heavy, fontWeight: "normal", fontSize: 14 },
+});

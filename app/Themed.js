@@ -1,0 +1,27 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { useColorScheme } from "react-native";
+import { PaperProvider } from "react-native-paper";
+
+import { PAPER_THEMES } from "../components/theme";
+import { useServices } from "../src/context/ServicesContext";
+
+/** `preference` is "light", "dark" or "system". */
+export function Themed({ preference, children }) {
+  const { device } = useServices();
+  const system = useColorScheme();
+  const theme =
+    PAPER_THEMES[preference] ?? PAPER_THEMES[system] ?? PAPER_THEMES.light;
+
+  useEffect(() => {
+    device.setTheme(preference, theme.colors.ground);
+    device.hideSplash();
+  }, [device, preference, theme]);
+
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar style={theme.dark ? "light" : "dark"} />
+      {children}
+    </PaperProvider>
+  );
+}

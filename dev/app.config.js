@@ -1,0 +1,8 @@
+const { name, slug, version } = require("../app.config");
+
+module.exports = {
+  name,
+  slug,
+  version,
+  platforms: ["web"],
+};

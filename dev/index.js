@@ -1,0 +1,73 @@
+import { registerRootComponent } from "expo";
+import { useEffect, useState } from "react";
+
+import { createApp } from "../app/createApp";
+import { createLocationSource } from "../src/services/location";
+import { createMapTiles } from "../src/services/mapTiles";
+import {
+  createDraftStorage,
+  createRecordStorage,
+} from "../src/services/storage";
+import { mirror } from "../src/storage/mirror";
+import { ControlPanel } from "./ControlPanel";
+import { storeSample } from "./sampleData";
+import { createStandIns } from "./standIns";
+import { chooseFiles, download } from "./standIns/browserFiles";
+import { startWalk } from "./standIns/location";
+import { createMemoryStorage } from "./standIns/memoryStorage";
+
+const { location, tiles, storage, seed, layout } = Object.fromEntries(
+  new URLSearchParams(window.location.search),
+);
+
+const { conditions, log, services } = createStandIns({
+  ...(storage === "memory" || seed
+    ? { storage: mirror(createMemoryStorage(), createMemoryStorage()) }
+    : { storage: createRecordStorage(), draftStorage: createDraftStorage() }),
+  onHandOver: download,
+  pick: chooseFiles,
+});
+if (location === "browser") services.location = createLocationSource();
+else startWalk(services.location, conditions);
+if (tiles)
+  services.mapTiles = createMapTiles({
+    template: tiles,
+    credit: "© Test tiles",
+  });
+
+// Browser tests and benchmarks steer through this, and may give positions for the sample beforehand.
+window.groundnote = { ...window.groundnote, conditions, log, services };
+
+const App = createApp(services);
+
+async function fill() {
+  const start = performance.now();
+  if (seed)
+    await storeSample(services.storage, Number(seed), {
+      layout: window.groundnote.positions ?? layout,
+    });
+  performance.measure("fill", { start });
+}
+
+function DevRoot() {
+  // A new key starts the app again, on what is now in storage.
+  const [launches, setLaunches] = useState(0);
+  useEffect(() => void fill().then(() => setLaunches(1)), []);
+  const loadSample = () =>
+    storeSample(services.storage, 200, {
+      seed: Date.now() % 1e6,
+      layout: "street",
+    }).then(() => setLaunches(launches + 1));
+  return (
+    <>
+      {launches > 0 && <App key={launches} />}
+      <ControlPanel
+        conditions={conditions}
+        onChange={(changes) => Object.assign(conditions, changes)}
+        onLoadSample={loadSample}
+      />
+    </>
+  );
+}
+
+registerRootComponent(DevRoot);

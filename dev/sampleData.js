@@ -1,0 +1,125 @@
+import uuid from "react-native-uuid";
+
+import { buildObservation } from "../src/catalog/observation";
+import { dataMerged } from "../src/redux/dataMerged";
+import { openStore } from "../src/redux/store";
+
+const SPECIES = [
+  "London plane",
+  "Tilia cordata",
+  "Acer campestre",
+  "Betula pendula",
+  "Érable sycomore",
+  "Quercus robur",
+  "Prunus avium",
+];
+const NOTES = [
+  "Next to the bus stop",
+  "Roots lift the paving, see again in spring",
+  "Outside the café",
+  'Tag reads "B-12"',
+];
+const START = Date.UTC(2026, 8, 14, 7, 30);
+
+/** Park and Miller's generator: the same numbers for the same seed. */
+export function seededRandom(seed) {
+  let state = (seed * 7919 + 104729) % 2147483647;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+const LAYOUTS = {
+  city: (random) => [
+    51.46 + 0.05 * (random() + random()),
+    -0.2 + 0.08 * (random() + random()),
+  ],
+  street: (random, share) => [
+    51.5 + 0.008 * share + 0.0001 * random(),
+    -0.14 + 0.02 * share + 0.0001 * random(),
+  ],
+  stacked: (random) => [
+    51.5 + 0.001 * Math.floor(random() * 3),
+    -0.14 + 0.002 * Math.floor(random() * 2),
+  ],
+};
+
+/** `{ sessions, records }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
+export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
+  const random = seededRandom(seed);
+  const pick = (...items) => items[Math.floor(random() * items.length)];
+  const tenths = (least, most) =>
+    Math.round((least + random() ** 2 * (most - least)) * 10) / 10;
+  const newId = () =>
+    uuid.v4({
+      random: Array.from({ length: 16 }, () => Math.floor(random() * 256)),
+    });
+  const attributes = {
+    brightness: () => ({
+      lux: tenths(0.2, 80),
+      method: pick("meter", "meter", "phone", "visual"),
+      skyCondition: "night",
+      lightSource: pick("LED", "Sodium lamp", null),
+    }),
+    tree: () => ({
+      species: pick(...SPECIES),
+      condition: pick("good", "good", "fair", "poor", "dead"),
+      trunkDiameterCm: tenths(6, 120),
+      heightEstM: pick(tenths(2, 30), null),
+    }),
+    sidewalk: () => ({
+      facilityType: pick("bench", "bin", "lamp", "ramp", "crossing"),
+      facilityOther: null,
+      condition: pick("good", "good", "damaged", "missing"),
+      accessible: pick(true, false, null),
+    }),
+  };
+
+  const begun = new Date(START).toISOString();
+  const session = {
+    id: newId(),
+    name: "Sample survey",
+    notes: null,
+    createdAt: begun,
+    updatedAt: begun,
+  };
+  const records = Array.from({ length: count }, (_, index) => {
+    const type = pick("brightness", "tree", "sidewalk");
+    const [lat, lon] = Array.isArray(layout)
+      ? layout[index % layout.length]
+      : LAYOUTS[layout](random, index / count);
+    const capturedAt = new Date(
+      START + index * 40_000 + Math.floor(random() * 9000),
+    ).toISOString();
+    const fix = {
+      lat,
+      lon,
+      accuracyM: tenths(3, random() < 0.1 ? 60 : 14),
+      altitude: tenths(15, 40),
+      altitudeAccuracyM: 6,
+      altitudeDatum: "ellipsoid",
+      mocked: false,
+    };
+    const review = {
+      verified: random() < 0.4,
+      verifiedAt: capturedAt,
+      note: random() < 0.2 ? pick(...NOTES) : null,
+    };
+    return buildObservation(
+      {
+        id: newId(),
+        sessionId: session.id,
+        type,
+        capturedAt,
+        tzOffsetMin: 60,
+        attributes: attributes[type](),
+        ...fix,
+        ...review,
+      },
+      capturedAt,
+    );
+  });
+  return { sessions: [session], records };
+}
+
+export async function storeSample(storage, count, options) {
+  (await openStore(storage)).dispatch(dataMerged(sampleSurvey(count, options)));
+}

@@ -1,0 +1,27 @@
+import { registerRootComponent } from "expo";
+
+import { createApp } from "./app/createApp";
+import { createDevice } from "./src/services/device";
+import { createFiles } from "./src/services/files";
+import { createLightMeter } from "./src/services/lightMeter";
+import { createLocationSource } from "./src/services/location";
+import { createMapTiles } from "./src/services/mapTiles";
+import {
+  createDraftStorage,
+  createRecordStorage,
+} from "./src/services/storage";
+
+registerRootComponent(
+  createApp({
+    storage: createRecordStorage(),
+    draftStorage: createDraftStorage(),
+    location: createLocationSource(),
+    files: createFiles(),
+    lightMeter: createLightMeter(),
+    device: createDevice(),
+    mapTiles: createMapTiles({
+      template: process.env.EXPO_PUBLIC_TILE_TEMPLATE,
+      credit: process.env.EXPO_PUBLIC_TILE_CREDIT,
+    }),
+  }),
+);
