@@ -29,7 +29,7 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
     .maxDistance(10)
     .runOnJS(true)
     .onStart((event) => {
-      const found = pointsAt(project(points), camera, size, event);
+      const found = pointsAt(project(points), live.get(), size, event);
       if (found.length > 0) onPick(found.map((index) => points[index]));
     });
 

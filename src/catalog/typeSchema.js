@@ -56,6 +56,9 @@ export const RESERVED_TYPE_KEYS = [
   ),
 ];
 
+// Keys index plain objects, which already answer to these.
+const INHERITED = Object.getOwnPropertyNames(Object.prototype);
+
 const words = (most) =>
   string().test(
     "length",
@@ -93,7 +96,8 @@ const fieldSchema = object({
     .matches(
       /^[a-z][a-zA-Z0-9]{0,39}$/,
       "${path} must be plain letters and digits",
-    ),
+    )
+    .notOneOf(INHERITED, "${path} is reserved"),
   // Room for the "(other)" that follows a choice's label.
   label: words(TYPE_LIMITS.label + 10).required(),
   kind: string().required().oneOf(Object.keys(FIELD_KINDS)),
@@ -129,7 +133,10 @@ const typeSchema = object({
       /^[a-z][a-z0-9]{0,21}$/,
       "key must be plain lower-case letters and digits",
     )
-    .notOneOf(RESERVED_TYPE_KEYS, "key belongs to a built-in type or column"),
+    .notOneOf(
+      [...RESERVED_TYPE_KEYS, ...INHERITED],
+      "key belongs to a built-in type or column",
+    ),
   name: words(TYPE_LIMITS.label).required(),
   icon: string()
     .required()

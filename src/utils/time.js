@@ -1,13 +1,15 @@
 import { format } from "date-fns/format";
 
-const ISO_UTC = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const ISO_UTC =
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
 export const nowIso = () => new Date().toISOString();
 
 export const isIso = (text) =>
   typeof text === "string" &&
   ISO_UTC.test(text) &&
-  !Number.isNaN(Date.parse(text));
+  // Only the last days of a month need the calendar.
+  (text.slice(8, 10) < "29" || new Date(text).toJSON() === text);
 
 /** The device's time, with its offset in minutes east of UTC. */
 export function deviceMoment() {

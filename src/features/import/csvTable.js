@@ -33,7 +33,8 @@ function findHeader(rows) {
     : counts.indexOf(Math.max(...counts));
 }
 
-// Papa's own guess is thrown by a title row and by decimal commas.
+// Papa's own guess is thrown by a title row and by decimal commas. The right
+// delimiter is the one that gives a wide header, and rows as wide as it.
 function findLayout(text) {
   const layouts = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse(text.slice(0, 500_000), {
@@ -43,17 +44,17 @@ function findLayout(text) {
     });
     const headerAt = findHeader(data);
     const width = data[headerAt].length;
-    // Rows as wide as the header speak for a delimiter, and shorter ones a little.
-    const fit = (row) =>
-      row.length === width ? 1 : Number(row.length > 1) / 10;
+    const rows = data.slice(headerAt).filter(filled);
+    const fit = rows.reduce(
+      (sum, { length }) =>
+        sum + (Math.min(length, width) - 1) / Math.max(length, width),
+      0,
+    );
     return {
       delimiter,
       headerAt,
       width,
-      score:
-        width > 1
-          ? data.slice(headerAt).reduce((sum, row) => sum + fit(row), 0)
-          : 0,
+      score: width * (fit / rows.length) ** 2,
     };
   });
   return layouts.reduce((best, layout) =>

@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { IconButton } from "../../../components/Button";
 import { CardList } from "../../../components/CardList";
@@ -12,6 +12,7 @@ import { MenuDialog, radioIcon } from "../../../components/MenuDialog";
 import { usePalette } from "../../../components/theme";
 import { useTiles } from "../../hooks/useTiles";
 import { selectTypes } from "../../redux/typesSlice";
+import { selectView, viewChanged } from "../../redux/viewSlice";
 import { counted } from "../../utils/numbers";
 import { ObservationCard } from "./ObservationCard";
 import { colourByField, colourByType } from "./pinColouring";
@@ -22,10 +23,14 @@ export function SurveyMap({ records, tally, onOpen, children }) {
   const palette = usePalette();
   const tiles = useTiles();
   const allTypes = useSelector(selectTypes);
-  const [colouredBy, setColouredBy] = useState(null);
+  const dispatch = useDispatch();
+  const view = useSelector(selectView);
+  const [chosenField, setChosenField] = useState(null);
   const [isColouring, setColouring] = useState(false);
   const [underTap, setUnderTap] = useState(null);
 
+  // Colouring by a field narrows the view to its type, whose pins the others would hide.
+  const colouredBy = chosenField?.type.key === view.type ? chosenField : null;
   const types = useMemo(
     () => allTypes.filter(({ key }) => tally.byType[key]),
     [allTypes, tally],
@@ -33,10 +38,15 @@ export function SurveyMap({ records, tally, onOpen, children }) {
   const { lookOf, legend } = useMemo(
     () =>
       colouredBy
-        ? colourByField(colouredBy, records, types, palette)
+        ? colourByField(colouredBy, records, palette)
         : colourByType(types, palette),
     [colouredBy, records, types, palette],
   );
+
+  function colourBy(type, field) {
+    setChosenField({ type, field });
+    dispatch(viewChanged({ type: type.key }));
+  }
 
   function open(record) {
     setUnderTap(null);
@@ -87,13 +97,13 @@ export function SurveyMap({ records, tally, onOpen, children }) {
             {
               label: "Type",
               icon: radioIcon(!colouredBy),
-              onPress: () => setColouredBy(null),
+              onPress: () => setChosenField(null),
             },
             ...types.flatMap((type) =>
               type.fields.map((field) => ({
                 label: `${type.name}: ${field.label}`,
                 icon: radioIcon(colouredBy?.field === field),
-                onPress: () => setColouredBy({ type, field }),
+                onPress: () => colourBy(type, field),
               })),
             ),
           ]}

@@ -16,12 +16,9 @@ export function colourByType(types, palette) {
   };
 }
 
-/** Colours one type's pins by a field. Its blanks, and the other types, go grey. */
-export function colourByField({ type, field }, records, types, palette) {
-  const values = valuesOf(
-    field,
-    records.filter((record) => record.type === type.key),
-  );
+/** Colours the pins of one type by a field. Blanks go grey. */
+export function colourByField({ type, field }, records, palette) {
+  const values = valuesOf(field, records);
   const { labels, indexOf, isOrdered } = classesOf(
     field,
     values,
@@ -38,19 +35,11 @@ export function colourByField({ type, field }, records, types, palette) {
   const classLooks = labels.map((_, index) =>
     looksOf(`class ${index}`, type.shape, colourAt(index), true),
   );
-  const greys = Object.fromEntries(
-    [type, ...types].map(({ key, shape }) => [
-      key,
-      looksOf(key, shape, palette.unknown),
-    ]),
-  );
+  const greys = looksOf("blank", type.shape, palette.unknown);
   return {
     lookOf(record) {
-      const value =
-        record.type === type.key
-          ? (record.attributes[field.key] ?? null)
-          : null;
-      return (value === null ? greys[record.type] : classLooks[indexOf(value)])[
+      const value = record.attributes[field.key] ?? null;
+      return (value === null ? greys : classLooks[indexOf(value)])[
         Number(record.verified)
       ];
     },
@@ -60,7 +49,7 @@ export function colourByField({ type, field }, records, types, palette) {
         look: classLooks[index][1],
       })),
       ...(values.length < records.length
-        ? [{ label: "No value", look: greys[type.key][1] }]
+        ? [{ label: "No value", look: greys[1] }]
         : []),
     ],
   };

@@ -28,7 +28,12 @@ export const SurveyCard = memo(function SurveyCard({
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <View collapsable={false} style={[useCardStyle(), styles.card]}>
-        <Tappable onPress={() => onOpen(session)} style={styles.main}>
+        {/* With no handler of its own for a long press, the row would take the release for a tap. */}
+        <Tappable
+          onPress={() => onOpen(session)}
+          onLongPress={() => onMenu(session)}
+          style={styles.main}
+        >
           <Text kind="title">{session.name}</Text>
           <Text kind="small" tone="muted" numberOfLines={2}>
             {[dayText(session.createdAt), session.notes]
