@@ -35,7 +35,7 @@ if (tiles)
     credit: "© Test tiles",
   });
 
-// Browser tests and benchmarks steer through this, and may give positions for the sample beforehand.
+// Browser tests and benchmarks steer through this, and may give options for the sample beforehand.
 window.groundnote = { ...window.groundnote, conditions, log, services };
 
 const App = createApp(services);
@@ -44,7 +44,8 @@ async function fill() {
   const start = performance.now();
   if (seed)
     await storeSample(services.storage, Number(seed), {
-      layout: window.groundnote.positions ?? layout,
+      layout,
+      ...window.groundnote.sample,
     });
   performance.measure("fill", { start });
 }

@@ -1,9 +1,14 @@
+const { execSync } = require("node:child_process");
 const fs = require("node:fs");
 const http = require("node:http");
 const path = require("node:path");
 const serve = require("serve-handler");
 
 // What browser tests and benchmarks need to drive the preview build.
+
+/** Silent unless it fails. */
+const buildPreview = () =>
+  void execSync("npm run build:preview", { stdio: "pipe" });
 
 /** Starts a server on a free loopback port. */
 async function listen(handler) {
@@ -45,4 +50,4 @@ function chromiumOptions() {
   };
 }
 
-module.exports = { chromiumOptions, listen, servePreview };
+module.exports = { buildPreview, chromiumOptions, listen, servePreview };

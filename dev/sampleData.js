@@ -1,6 +1,8 @@
 import uuid from "react-native-uuid";
 
 import { buildObservation } from "../src/catalog/observation";
+import { BLANK_DRAFT } from "../src/features/types/starters";
+import { typeFromDraft } from "../src/features/types/typeDraft";
 import { dataMerged } from "../src/redux/dataMerged";
 import { openStore } from "../src/redux/store";
 
@@ -120,6 +122,29 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
   return { sessions: [session], records };
 }
 
-export async function storeSample(storage, count, options) {
-  (await openStore(storage)).dispatch(dataMerged(sampleSurvey(count, options)));
+/** Types with no required field. */
+const sampleTypes = (length) =>
+  Array.from({ length }, (_, index) => ({
+    ...typeFromDraft(
+      {
+        ...BLANK_DRAFT,
+        name: `Theme ${index}`,
+        fields: [{ label: "Count", kind: "number" }],
+      },
+      { types: [] },
+    ),
+    updatedAt: new Date(START).toISOString(),
+  }));
+
+export async function storeSample(
+  storage,
+  count,
+  { ownTypes = 0, ...options } = {},
+) {
+  (await openStore(storage)).dispatch(
+    dataMerged({
+      ...sampleSurvey(count, options),
+      types: sampleTypes(ownTypes),
+    }),
+  );
 }

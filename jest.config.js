@@ -1,0 +1,21 @@
+// Packages that are published as untranspiled source.
+const SOURCE_PACKAGES =
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|gifted-charts-core|@reduxjs|react-redux|immer|standard-navigation";
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/tests/phone/support/setup.js"],
+  transformIgnorePatterns: [`node_modules/(?!(${SOURCE_PACKAGES}))`],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    { displayName: "logic", testMatch: ["<rootDir>/tests/logic/**/*.test.js"] },
+    phone("android"),
+    phone("ios"),
+  ],
+};

@@ -1,0 +1,201 @@
+import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { classesOf } from "../../src/catalog/classes";
+import { summarise } from "../../src/features/summary/summarise";
+import { observationsDeleted } from "../../src/redux/observationsSlice";
+import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
+import { viewChanged } from "../../src/redux/viewSlice";
+import { createVocabularySelector } from "../../src/redux/vocabulary";
+import { METRES_PER_DEGREE } from "../../src/utils/geometry";
+import { capturedText } from "../../src/utils/time";
+import {
+  BRIGHTNESS,
+  idOf,
+  NOON,
+  record,
+  SIDEWALK,
+  storeWith,
+  SURVEY,
+  TREE,
+  tree,
+} from "./support";
+
+const north = (metres) => ({ lat: 51.5 + metres / METRES_PER_DEGREE });
+const lux = (number, value, method = "meter", parts) =>
+  record(
+    number,
+    BRIGHTNESS,
+    { lux: value, method, skyCondition: "night" },
+    parts,
+  );
+const species = (number, name, parts) =>
+  record(number, TREE, { species: name, condition: "good" }, parts);
+
+async function viewOf(records, view) {
+  const store = await storeWith({ records });
+  store.dispatch(viewChanged(view));
+  const listed = selectListed(store.getState(), SURVEY.id);
+  return {
+    numbers: listed.map(({ id }) => Number(id.slice(-12))),
+    reasons: () => listed.map(selectConcernsOf(store.getState(), SURVEY.id)),
+  };
+}
+
+test.each([
+  [{}, [1, 3, 2, 4]],
+  [{ sort: "oldest" }, [4, 2, 3, 1]],
+  [{ sort: "accuracy" }, [3, 2, 1, 4]],
+  [{ sort: "nearest", origin: { ...north(19), lon: -0.12 } }, [2, 1, 3, 4]],
+  [{ status: "verified" }, [2]],
+  [{ type: "tree", status: "unverified" }, [1, 4]],
+  [{ search: "ERABLE" }, [1]],
+  [{ search: "lodz oak" }, [2]],
+  [{ search: "12.5 lux" }, [3]],
+  [{ search: ".*" }, []],
+])("the view %j lists %j", async (view, expected) => {
+  const records = [
+    species(1, "Érable", {
+      ...north(10),
+      accuracyM: 3,
+      capturedAt: "2026-06-03T00:00:00.000Z",
+    }),
+    species(2, "Oak", { ...north(20), verified: true, note: "From Łódź" }),
+    lux(3, 12.5, "meter", {
+      ...north(30),
+      accuracyM: 20,
+      capturedAt: "2026-06-02T00:00:00.000Z",
+    }),
+    species(4, "Ash", { ...north(40), accuracyM: null, capturedAt: null }),
+  ];
+  expect((await viewOf(records, view)).numbers).toEqual(expected);
+});
+
+test("Needs a look gives each reason, and passes over rows of trees and transects", async () => {
+  const records = [
+    tree(1, { ...north(100), accuracyM: 31 }),
+    tree(2, { ...north(200), mocked: true }),
+    tree(3, { lon: 179.999999 }),
+    tree(4, { lon: -179.999999 }),
+    record(5, TREE, {}, north(300)),
+    species(6, "Another at the same spot", north(100)),
+    ...[0, 1, 2, 3].flatMap((step) => [
+      tree(10 + step, north(5 * step)),
+      lux(20 + step, 4, "meter", north(step)),
+    ]),
+  ];
+  const { numbers, reasons } = await viewOf(records, {
+    needsLook: true,
+    sort: "oldest",
+  });
+  expect(numbers).toEqual([1, 2, 3, 4, 5]);
+  expect(reasons()).toEqual([
+    ["Poor accuracy"],
+    ["Mock provider"],
+    ["Likely duplicate"],
+    ["Likely duplicate"],
+    ["Condition missing"],
+  ]);
+});
+
+test("suggestions are most used first, and follow deletions", async () => {
+  const store = await storeWith({
+    records: ["Ash", "Oak", "Oak", "Elm"].map((name, index) =>
+      species(index + 1, name),
+    ),
+  });
+  const select = createVocabularySelector("tree", "species");
+  const words = () => select(store.getState()).map(({ text }) => text);
+  expect(words()).toEqual(["Oak", "Ash", "Elm"]);
+  store.dispatch(
+    observationsDeleted({ sessionId: SURVEY.id, ids: [idOf(2), idOf(3)] }),
+  );
+  expect(words()).toEqual(["Ash", "Elm"]);
+});
+
+test("Summary agrees with figures worked out on paper", () => {
+  const records = [
+    ...[10, 2, 4, 24].map((value, index) =>
+      lux(index + 1, value, index ? "meter" : "phone", { accuracyM: 4 }),
+    ),
+    lux(5, 1000, "visual", { accuracyM: 45, verified: true }),
+    ...[14.9, 15, 95].map((trunkDiameterCm, index) =>
+      record(
+        6 + index,
+        TREE,
+        { condition: "poor", trunkDiameterCm },
+        { accuracyM: 11 },
+      ),
+    ),
+    record(
+      9,
+      SIDEWALK,
+      { facilityType: "bin", condition: "good", accessible: false },
+      { accuracyM: null },
+    ),
+  ];
+  const summary = summarise(records, BUILT_IN_TYPES, {
+    greenM: 10,
+    amberM: 30,
+  });
+  const section = (title) =>
+    summary.types
+      .flatMap(({ sections }) => sections)
+      .find((each) => each.title === title);
+  const counts = (title) =>
+    Object.fromEntries(
+      section(title).classes.map(({ label, count }) => [label, count]),
+    );
+
+  expect(summary).toMatchObject({ total: 9, verified: 1 });
+  expect(summary.accuracy).toEqual({
+    spread: { min: 4, median: 7.5, mean: 11.75, max: 45 },
+    grades: { green: 4, amber: 3, red: 1 },
+    unknown: 1,
+  });
+  expect(section("Lux")).toMatchObject({
+    spread: { min: 2, median: 7, mean: 10, max: 24 },
+    uniformity: 0.2,
+  });
+  expect(section("Lux, visual estimates")).toMatchObject({
+    count: 1,
+    spread: { mean: 1000 },
+  });
+  expect(counts("Trunk diameter (cm)")).toEqual({
+    "<15": 1,
+    "15–30": 1,
+    "30–45": 0,
+    "45–60": 0,
+    "60–90": 0,
+    "90+": 1,
+  });
+  expect(counts("Condition")).toEqual({ Good: 0, Fair: 0, Poor: 3, Dead: 0 });
+  expect(counts("Accessible")).toEqual({ Yes: 0, No: 1 });
+});
+
+test("a user's field gets round classes, and many texts end in All others", () => {
+  expect(classesOf({ kind: "number" }, [43, 88]).labels).toEqual([
+    "<50",
+    "50–60",
+    "60–70",
+    "70–80",
+    "80+",
+  ]);
+  expect(classesOf({ kind: "number" }, [7, 7]).labels).toEqual(["<7", "7+"]);
+  expect(classesOf({ kind: "text" }, [..."abbcccd"], 3).labels).toEqual([
+    "c",
+    "b",
+    "All others",
+  ]);
+});
+
+test("a time shows at its own offset, or says what is unknown", () => {
+  expect(
+    capturedText({ capturedAt: NOON, tzOffsetMin: 345 }, { exact: true }),
+  ).toBe("1 Jun 2026, 17:45:00 UTC+05:45");
+  expect(capturedText({ capturedAt: NOON, tzOffsetMin: 780 })).toBe(
+    "2 Jun 2026, 01:00",
+  );
+  expect(capturedText({ capturedAt: NOON, tzOffsetMin: null })).toBe(
+    "1 Jun 2026, 12:00 UTC",
+  );
+  expect(capturedText({ capturedAt: null })).toBe("Time unknown");
+});

@@ -1,0 +1,311 @@
+import fc from "fast-check";
+
+import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { attributeColumns, surveyColumns } from "../../src/catalog/columns";
+import { attributeRows } from "../../src/catalog/describe";
+import {
+  formInputs,
+  formValuesOf,
+  observationSchema,
+  readObservationForm,
+} from "../../src/catalog/observationForm";
+import { usageIn } from "../../src/catalog/typeRevision";
+import {
+  fieldFormSchema,
+  fieldFormValues,
+  readFieldForm,
+} from "../../src/features/types/fieldForm";
+import { BLANK_DRAFT, STARTERS } from "../../src/features/types/starters";
+import { draftOf, typeFromDraft } from "../../src/features/types/typeDraft";
+import { readTypeFile, typeFile } from "../../src/features/types/typeFile";
+import { userText } from "./arbitraries";
+import {
+  exportText,
+  importText,
+  NOON,
+  pickedFile,
+  record,
+  textOf,
+} from "./support";
+
+const create = (draft, types = BUILT_IN_TYPES) => ({
+  ...typeFromDraft({ ...BLANK_DRAFT, ...draft }, { types }),
+  updatedAt: NOON,
+});
+const revise = (type, fields, records) => ({
+  ...typeFromDraft(
+    { ...type, fields },
+    { previous: type, usage: usageIn(records) },
+  ),
+  updatedAt: NOON,
+});
+const reopened = (text) => readTypeFile(pickedFile("type.json", text));
+const columnsOf = (type) => attributeColumns(type).map(({ name }) => name);
+
+const label = fc.oneof(
+  userText,
+  fc.constantFrom(
+    "Level",
+    "LEVEL",
+    "Other",
+    "constructor",
+    "to String",
+    "note",
+    "m",
+    "at utc",
+    "高度",
+    "3",
+  ),
+);
+const anyField = fc
+  .tuple(
+    fc.record({ label, required: fc.boolean(), carryOver: fc.boolean() }),
+    fc.oneof(
+      fc.constantFrom(
+        { kind: "text" },
+        { kind: "boolean" },
+        { kind: "number" },
+        { kind: "number", min: 0, max: 50, decimals: 3 },
+      ),
+      fc.record({
+        kind: fc.constant("choice"),
+        other: fc.boolean(),
+        options: fc.array(fc.record({ label }), { minLength: 1, maxLength: 3 }),
+      }),
+    ),
+  )
+  .map(([common, particular]) => ({ ...common, ...particular }));
+
+const EDITS = {
+  add: (field, { newField }) => [newField, field],
+  remove: () => [],
+  rename: (field, { newField }) => [{ ...field, label: newField.label }],
+  tighten: (field) => [
+    {
+      ...field,
+      required: true,
+      ...(field.kind === "number" && { min: 1, max: 3, decimals: 0 }),
+    },
+  ],
+  swapOptions: (field, { newField }) => [
+    field.options
+      ? {
+          ...field,
+          other: !field.other,
+          options: [...field.options.slice(1), { label: newField.label }],
+        }
+      : field,
+  ],
+};
+
+const anyStep = fc.record({
+  edit: fc.constantFrom(...Object.keys(EDITS)),
+  pick: fc.nat(99),
+  newField: anyField,
+  text: userText,
+});
+
+function captureWith(type, number, { pick, text }) {
+  const values = {};
+  // Twice, since a choice of "other" brings up another field.
+  for (let round = 0; round < 2; round++) {
+    for (const { name, field, options } of formInputs(type, values)) {
+      const digits = field.decimals === 0 ? "2" : String(pick / 8);
+      values[name] = options
+        ? options[pick % options.length].key
+        : field.kind === "number"
+          ? digits
+          : text;
+    }
+  }
+  observationSchema(type).validateSync(values);
+  return record(number, type, readObservationForm(type, values).attributes);
+}
+
+const heldBy = (records) =>
+  records.map(({ attributes }) =>
+    Object.fromEntries(
+      Object.entries(attributes).filter(([, value]) => value !== null),
+    ),
+  );
+
+test("any type, through any edits, captures, shares, exports and imports with no value lost", async () => {
+  const name = fc.oneof(label, fc.constantFrom("Tree", "Accuracy", "captured"));
+  const property = fc.asyncProperty(
+    name,
+    fc.array(anyField, { minLength: 1, maxLength: 4 }),
+    fc.array(anyStep, { minLength: 1, maxLength: 5 }),
+    async (typeName, fields, steps) => {
+      let type = create({ name: [...typeName].slice(0, 40).join(""), fields });
+      const records = [];
+      for (const step of steps) {
+        records.push(captureWith(type, records.length + 1, step));
+        const drafts = draftOf(type).fields;
+        type = revise(
+          type,
+          drafts.flatMap((field, index) =>
+            index === step.pick % drafts.length
+              ? EDITS[step.edit](field, step)
+              : field,
+          ),
+          records,
+        );
+      }
+
+      const held = heldBy(records);
+      const types = [...BUILT_IN_TYPES, type];
+      const names = surveyColumns(records, types, { withDetails: true }).map(
+        (column) => column.name.toLowerCase(),
+      );
+      expect(
+        new Set(names.filter((each) => /^[a-z]\w{0,62}$/.test(each))).size,
+      ).toBe(names.length);
+
+      records.forEach((each, index) => {
+        expect(attributeRows(type, each).map(({ key }) => key)).toEqual(
+          expect.arrayContaining(Object.keys(held[index])),
+        );
+        const values = { ...formValuesOf(type, each), note: "edited" };
+        observationSchema(type, each).validateSync(values);
+        expect(heldBy([readObservationForm(type, values, each)])[0]).toEqual(
+          held[index],
+        );
+      });
+
+      const elsewhere = [
+        ...BUILT_IN_TYPES,
+        await reopened(textOf(typeFile(type))),
+      ];
+      for (const format of ["csv", "geojson"]) {
+        expect(
+          heldBy(
+            importText(exportText(records, format, { types }), {
+              types: elsewhere,
+            }).records,
+          ),
+        ).toEqual(held);
+      }
+    },
+  );
+  await fc.assert(property, { seed: 7, numRuns: 150 });
+});
+
+test("keys are plain, and distinct whatever the labels' script or case", () => {
+  const fields = ["Höhe (m)", "HOHE M", "高度", "宽度", "2nd"].map((text) => ({
+    label: text,
+    kind: "text",
+  }));
+  const first = create({ name: "噪音", fields });
+  expect(columnsOf(first)).toEqual([
+    "custom_hoheM",
+    "custom_hoheM2",
+    "custom_field",
+    "custom_field2",
+    "custom_field2nd",
+  ]);
+  expect([
+    create({ name: "交通", fields }, [first]).key,
+    create({ name: "TREE", fields }).key,
+  ]).toEqual(["custom2", "tree2"]);
+});
+
+test("what was used is retired, what was not is removed, and a used kind is fixed", () => {
+  const type = create(STARTERS[0]);
+  const records = [record(1, type, { kerbType: "rolled", width: 90 })];
+  const [kerbType] = draftOf(type).fields;
+  const next = revise(
+    type,
+    [
+      {
+        ...kerbType,
+        label: "Profile",
+        other: false,
+        options: kerbType.options.slice(0, 1),
+      },
+    ],
+    records,
+  );
+  expect(next.fields).toMatchObject([
+    {
+      key: "kerbType",
+      label: "Profile",
+      options: [{ key: "flush" }, { key: "rolled", retired: true }],
+    },
+    { key: "width", retired: true },
+  ]);
+  expect(formInputs(next, {})).toMatchObject([{ options: [{ key: "flush" }] }]);
+  expect(() =>
+    revise(type, [{ key: "width", label: "Width", kind: "text" }], records),
+  ).toThrow("its kind can't change");
+});
+
+test("a type's columns appear only in surveys that use it", () => {
+  const type = create(STARTERS[2]);
+  const names = (records) =>
+    surveyColumns(records, [...BUILT_IN_TYPES, type]).map(({ name }) => name);
+  expect(names([])).toHaveLength(22);
+  expect(names([record(1, type)]).slice(22)).toEqual(columnsOf(type));
+});
+
+test.each(STARTERS)(
+  "the starting point $name passes the editor and a type file unchanged",
+  async (starter) => {
+    const type = create(starter);
+    expect(await reopened(textOf(typeFile(type)))).toEqual(type);
+    for (const field of starter.fields) {
+      fieldFormSchema([]).validateSync(fieldFormValues(field), {
+        strict: true,
+      });
+      expect(readFieldForm(fieldFormValues(field))).toEqual(field);
+    }
+  },
+);
+
+test.each([
+  [{ label: "width" }, '"width" is already in use'],
+  [{ min: "5", max: "1" }, "Must not be less than the minimum"],
+  [{ kind: "choice" }, "Add at least one option"],
+  [
+    { kind: "choice", options: [{ label: "A" }, { label: "a " }] },
+    '"a" is already in use',
+  ],
+])("the field editor refuses %j", (changes, message) => {
+  expect(() =>
+    fieldFormSchema(["Width"]).validateSync(
+      { ...fieldFormValues(), label: "Depth", ...changes },
+      { strict: true },
+    ),
+  ).toThrow(message);
+});
+
+test.each([
+  [(text) => text.slice(0, 50), /incomplete/],
+  [(text) => text + " ".repeat(1e6), /limit of 1 MB/],
+  [(text) => text.replace('"kerbramp"', '"tree"'), /built-in/],
+  [(text) => text.replace('"kerbramp"', '"constructor"'), /malformed: key/],
+  [
+    (text) => text.replace('"key": "width"', '"key": "toString"'),
+    /malformed: fields\[5\].key/,
+  ],
+  [(text) => text.replace('"key": "width"', '"key": "a,b"'), /plain letters/],
+  [
+    (text) => text.replace('"key": "width"', '"key": "lipheight"'),
+    /repeated key/,
+  ],
+  [(text) => text.replace('"boolean"', '"choice"'), /must have options/],
+  [
+    (text) => text.replace('"max": 500', '"max": "500"'),
+    /fields\[2\].max has the wrong form/,
+  ],
+  [
+    (text) => text.replace('"fields": [', '"fields": [null,'),
+    /malformed: fields\[0\]/,
+  ],
+])(
+  "a spoiled type file is refused with its cause (%#)",
+  async (spoil, message) => {
+    await expect(
+      reopened(spoil(textOf(typeFile(create(STARTERS[0]))))),
+    ).rejects.toThrow(message);
+  },
+);

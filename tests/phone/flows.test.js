@@ -1,0 +1,200 @@
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Platform,
+} from "react-native";
+import { State } from "react-native-gesture-handler";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+
+import { createApp } from "../../app/createApp";
+import { createStandIns } from "../../dev/standIns";
+
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const control = (name, role = "button") =>
+  screen.getAllByRole(role, { name }).at(-1);
+const type = (label, text) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const sees = (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+
+let backHandlers;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  backHandlers = new Set();
+  jest
+    .spyOn(BackHandler, "addEventListener")
+    .mockImplementation((_, handler) => {
+      backHandlers.add(handler);
+      return { remove: () => backHandlers.delete(handler) };
+    });
+});
+
+async function press(name, role) {
+  await userEvent.press(control(name, role));
+  await pass(500);
+}
+
+/** Android's back button goes to the newest handler first. */
+async function pressSystemBack() {
+  act(() => void [...backHandlers].reverse().some((handler) => handler()));
+  await pass(500);
+}
+
+/** Sends the event that each platform's native picker sends. */
+async function choose(label, position, newValue) {
+  if (Platform.OS === "ios") {
+    await press(label);
+    fireEvent(screen.UNSAFE_getByType("RNCPicker"), "change", {
+      nativeEvent: { newValue, newIndex: position },
+    });
+    await press("Done");
+  } else
+    fireEvent(screen.getByLabelText(label), "select", {
+      nativeEvent: { position },
+    });
+}
+
+async function start(standIns = createStandIns({ onHandOver() {} })) {
+  const App = createApp(standIns.services);
+  render(<App />);
+  await pass(100);
+  await pass(100);
+  return standIns;
+}
+
+async function fillTree(changes) {
+  const standIns = await start();
+  Object.assign(standIns.conditions, changes);
+  sees("No surveys yet");
+  await press("New survey");
+  type("Name", "Park transect");
+  await press("Save");
+  sees("0 observations");
+  await press("Add");
+  await press("Tree", "radio");
+  await choose("Condition", 1, "good");
+  return standIns;
+}
+
+async function gesture(id, ...events) {
+  act(() => fireGestureHandler(getByGestureTestId(id), events));
+  await pass(500);
+}
+
+test("a tree is captured, found on the map, verified, exported and there after a restart", async () => {
+  const standIns = await fillTree();
+  await press("Save");
+  await press("Done");
+  sees("8 m");
+
+  await press("Map", "radio");
+  fireEvent(screen.getByTestId("map"), "layout", {
+    nativeEvent: { layout: { width: 400, height: 600 } },
+  });
+  await pass(100);
+  await gesture(
+    "map-pan",
+    { state: State.BEGAN, translationX: 0 },
+    { state: State.ACTIVE, translationX: 0 },
+    { translationX: 100 },
+    { state: State.END, translationX: 100 },
+  );
+  await gesture("map-tap", { state: State.ACTIVE, x: 300, y: 300 });
+  await press("Verify");
+  await press("Back");
+
+  await press("Export");
+  await press("GeoJSON", "radio");
+  await press("Export");
+  expect(
+    JSON.parse(standIns.services.files.written[0].pieces.join("")).features,
+  ).toMatchObject([
+    {
+      geometry: { coordinates: [-0.127758, 51.507351] },
+      properties: { verified: true, tree_condition: "good" },
+    },
+  ]);
+
+  screen.unmount();
+  await start(standIns);
+  sees("1 verified");
+  await gesture("hold-Park transect", {});
+  await press("Delete");
+  await press("Delete");
+  sees("No surveys yet");
+});
+
+test("a poor fix asks first, and a failed write keeps the form for Retry", async () => {
+  const { conditions } = await fillTree({ accuracyM: 45 });
+  type("Species", "Oak");
+  conditions.failsStorage = true;
+  await press("Save");
+  await press("Save anyway");
+  expect(screen.getByLabelText("Species")).toHaveDisplayValue("Oak");
+  conditions.failsStorage = false;
+  await press("Retry");
+  sees("Oak · Good · ±45 m");
+});
+
+test("a denied permission turns Save off and links to settings", async () => {
+  const { log } = await fillTree({ access: "denied" });
+  expect(control("Save")).toBeDisabled();
+  await press("Open settings");
+  expect(log.settingsOpened).toBe(1);
+});
+
+test("errors and changes of fix quality are announced", async () => {
+  const { services } = await fillTree();
+  type("Trunk diameter (cm)", "0");
+  act(() => services.location.emit({ accuracyM: 20 }));
+  for (const text of ["Must be between 1 and 500 cm", "Fair"]) {
+    if (Platform.OS === "ios")
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        text,
+      );
+    else
+      expect(screen.getAllByText(text)[0]).toHaveProp(
+        "accessibilityLiveRegion",
+        "polite",
+      );
+  }
+});
+
+test("the system's back asks about a filled form, and location stops in the background and on leaving", async () => {
+  AppState.addEventListener.mockClear();
+  const { services, log } = await fillTree();
+  async function watchersWhen(state) {
+    act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+        listener(state),
+      ),
+    );
+    await pass(100);
+    return services.location.watchers.size;
+  }
+  expect([
+    await watchersWhen("inactive"),
+    await watchersWhen("background"),
+    await watchersWhen("active"),
+  ]).toEqual([1, 0, 1]);
+
+  await pressSystemBack();
+  sees("Discard what you entered?");
+  await pressSystemBack();
+  expect(screen.queryByText("Discard what you entered?")).toBeNull();
+  await pressSystemBack();
+  await press("Discard");
+  sees("0 observations");
+  expect([services.location.watchers.size, log.wakeLocks]).toEqual([0, 0]);
+});
