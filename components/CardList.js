@@ -1,38 +1,62 @@
+import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import { useLayoutEffect, useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  Activity,
+  Fragment,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { ADD_BUTTON_ROOM } from "./AddButton";
 import { COLUMN, GUTTER } from "./theme";
+
+const FIRST_REACH = 500;
 
 const idOf = (item) => item.id;
 
 // FlashList would hold the old first row in place and hide a new one above it.
 const SHOW_NEW_ROWS = { disabled: true };
 
+// A browser gives a covered screen no size. FlashList would then find room for every row, and mount them all.
+function RestWhenCovered({ children }) {
+  const hasSize = useIsFocused() || Platform.OS !== "web";
+  return <Activity mode={hasSize ? "visible" : "hidden"}>{children}</Activity>;
+}
+
 /** A recycling list of cards for items that have an `id`. It goes back to its top when `order` changes. */
-export function CardList({ items, renderCard, header, order, flush }) {
+export function CardList({ items, renderCard, header, order, inDialog }) {
   const list = useRef(null);
-  useLayoutEffect(() => void list.current.scrollToTop(), [order]);
+  useLayoutEffect(() => void list.current?.scrollToTop(), [order]);
+  // FlashList lays out every item that it is given, so it is given more only as they are neared.
+  const [reach, setReach] = useState(FIRST_REACH);
+  const reached = useMemo(() => items.slice(0, reach), [items, reach]);
+  const Holder = inDialog ? Fragment : RestWhenCovered;
   return (
     <View style={styles.column}>
-      <FlashList
-        ref={list}
-        testID="card-list"
-        data={items}
-        keyExtractor={idOf}
-        renderItem={({ item }) => (
-          <View style={flush ? styles.flushRow : styles.row}>
-            {renderCard(item)}
-          </View>
-        )}
-        ListHeaderComponent={
-          header ? <View style={styles.row}>{header}</View> : null
-        }
-        maintainVisibleContentPosition={SHOW_NEW_ROWS}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={flush ? undefined : styles.content}
-      />
+      <Holder>
+        <FlashList
+          ref={list}
+          testID="card-list"
+          data={reached}
+          onEndReached={() => reach < items.length && setReach(reach * 4)}
+          onEndReachedThreshold={10}
+          keyExtractor={idOf}
+          renderItem={({ item }) => (
+            <View style={inDialog ? styles.dialogRow : styles.row}>
+              {renderCard(item)}
+            </View>
+          )}
+          ListHeaderComponent={
+            header ? <View style={styles.row}>{header}</View> : null
+          }
+          maintainVisibleContentPosition={SHOW_NEW_ROWS}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={inDialog ? undefined : styles.content}
+        />
+      </Holder>
     </View>
   );
 }
@@ -41,5 +65,5 @@ const styles = StyleSheet.create({
   column: { ...COLUMN, flex: 1 },
   content: { paddingTop: 2, paddingBottom: ADD_BUTTON_ROOM },
   row: { paddingHorizontal: GUTTER, paddingTop: 8 },
-  flushRow: { paddingBottom: 8 },
+  dialogRow: { paddingBottom: 8 },
 });

@@ -1,30 +1,25 @@
-import { perObject } from "../utils/memo";
 import { metres } from "../utils/numbers";
 import { showValue } from "./fieldKinds";
 
 export const accuracyText = ({ accuracyM }) =>
   accuracyM === null ? "Unknown" : metres(accuracyM);
 
-const summaryFields = perObject((type) =>
-  type.fields.filter((field) => type.summary.includes(field.key)),
-);
+export const summaryFields = (type) =>
+  type.fields.filter((field) => type.summary.includes(field.key));
+
+export function summaryPart(field, value) {
+  // A bare "Yes" or "3" would not say what it is.
+  const needsLabel =
+    field.kind === "boolean" || (field.kind === "number" && !field.unit);
+  return (needsLabel ? `${field.label}: ` : "") + showValue(field, value);
+}
 
 /** The short line that stands for a record in a list. */
-export function summaryOf(type, { attributes }, joiner = " · ") {
-  let line = "";
-  for (const field of summaryFields(type)) {
-    const value = attributes[field.key] ?? null;
-    if (value === null) continue;
-    // A bare "Yes" or "3" would not say what it is.
-    const needsLabel =
-      field.kind === "boolean" || (field.kind === "number" && !field.unit);
-    line +=
-      (line && joiner) +
-      (needsLabel ? `${field.label}: ` : "") +
-      showValue(field, value);
-  }
-  return line;
-}
+export const summaryOf = (type, { attributes }) =>
+  summaryFields(type)
+    .filter(({ key }) => (attributes[key] ?? null) !== null)
+    .map((field) => summaryPart(field, attributes[field.key]))
+    .join(" · ");
 
 /** Label and text for each field that applies to the record or holds a value. */
 export const attributeRows = (type, { attributes }) =>

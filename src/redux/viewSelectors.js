@@ -1,11 +1,9 @@
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
-import { concernsOf, findDuplicates } from "../catalog/concerns";
-import { summaryOf } from "../catalog/describe";
+import { concernFinder } from "../catalog/concerns";
+import { searchObservations } from "../catalog/search";
 import { sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
-import { perObject } from "../utils/memo";
-import { fold } from "../utils/text";
 import { selectObservations } from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
 import { selectTypesByKey } from "./typesSlice";
@@ -32,15 +30,8 @@ export const selectConcernsOf = createLatest(
     selectTypesByKey,
     selectSettings,
   ],
-  (records, typesByKey, limits) => {
-    if (!records) return null;
-    const context = {
-      typesByKey,
-      limits,
-      duplicates: findDuplicates(records, typesByKey),
-    };
-    return (record) => concernsOf(record, context);
-  },
+  (records, typesByKey, limits) =>
+    records ? concernFinder(records, typesByKey, limits) : null,
 );
 
 const selectNarrowed = createLatest(
@@ -52,29 +43,14 @@ const selectNarrowed = createLatest(
   ],
   (records, type, status, reasonsOf) => {
     const filtered = filterObservations(records, { type, status });
-    return reasonsOf
-      ? filtered.filter((record) => reasonsOf(record).length > 0)
-      : filtered;
+    return reasonsOf ? filtered.filter(reasonsOf) : filtered;
   },
-);
-
-const selectSearchTextOf = createLatest([selectTypesByKey], (typesByKey) =>
-  perObject((record) => {
-    const type = typesByKey[record.type];
-    return fold(
-      `${type.name} ${summaryOf(type, record, " ")} ${record.note ?? ""}`,
-    );
-  }),
 );
 
 /** The open survey's records that pass its filters and search, oldest first. */
 export const selectMatching = createLatest(
-  [selectNarrowed, (state) => state.view.search, selectSearchTextOf],
-  (records, search, textOf) =>
-    (fold(search).match(/[^\s·]+/g) ?? []).reduce(
-      (left, word) => left.filter((record) => textOf(record).includes(word)),
-      records,
-    ),
+  [selectNarrowed, selectTypesByKey, (state) => state.view.search],
+  searchObservations,
 );
 
 const newestFirst = (records) => records.slice().reverse();

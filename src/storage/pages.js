@@ -20,32 +20,45 @@ export function withPages(shelves, sessionId, pages) {
 
 export const recordsOf = perObject(Object.values);
 
-// Records never change page, so each version of a survey hands its index on to
-// the next. An entry may outlive its record; the page has the last word.
-const indexes = new WeakMap();
+// What is known about each version of a survey's pages. Records never change page,
+// so a version hands its `index` on to the next; an entry may outlive its record,
+// and the page has the last word. `touched` lists the pages that differ from
+// those of the version whose `mark` is `parent`.
+const notesOn = perObject(() => ({
+  mark: Symbol(),
+  index: null,
+  parent: null,
+  touched: [],
+}));
 
 function indexOf(pages) {
   if (pages.length === 0) return new Map();
-  if (!indexes.has(pages)) {
-    const index = new Map();
+  const notes = notesOn(pages);
+  if (!notes.index) {
+    notes.index = new Map();
     pages.forEach((page, number) =>
-      recordsOf(page).forEach((record) => index.set(record.id, number)),
+      recordsOf(page).forEach((record) => notes.index.set(record.id, number)),
     );
-    indexes.set(pages, index);
   }
-  return indexes.get(pages);
+  return notes.index;
 }
 
 export const findRecord = (pages, id) => pages[indexOf(pages).get(id)]?.[id];
 
 function copyOnWrite(pages) {
   const next = pages.slice();
-  const index = indexOf(pages);
-  indexes.set(next, index);
-  const open = (number) =>
-    next[number] === pages[number]
-      ? (next[number] = { ...pages[number] })
-      : next[number];
+  const { index, touched } = Object.assign(notesOn(next), {
+    index: indexOf(pages),
+    parent: notesOn(pages).mark,
+  });
+  function open(number) {
+    if (next[number] === pages[number]) {
+      // With no prototype it starts as a dictionary, and the engine builds no shape for each id.
+      next[number] = Object.assign(Object.create(null), pages[number]);
+      touched.push(number);
+    }
+    return next[number];
+  }
   return { next, index, open };
 }
 
@@ -92,8 +105,11 @@ export function forEachChangedPage(shelvesBefore, shelvesAfter, visit) {
       shelfBefore,
       shelfAfter,
       (sessionId, before = NO_PAGES, after = NO_PAGES) => {
-        const count = Math.max(before.length, after.length);
-        for (let number = 0; number < count; number++) {
+        const { parent, touched } = notesOn(after);
+        const longer = after.length > before.length ? after : before;
+        for (const number of parent === notesOn(before).mark
+          ? touched
+          : longer.keys()) {
           if (before[number] !== after[number])
             visit(sessionId, number, before[number], after[number]);
         }

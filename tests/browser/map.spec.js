@@ -107,6 +107,17 @@ test("10,000 records on a few spots are few elements, and a tap offers all at th
   await app.open("seed=10000&layout=stacked");
   await app.openSurvey("Sample survey");
   await expect(app.rows.first()).toBeVisible();
+  await app.page.mouse.move(200, 500);
+  await app.page.mouse.wheel(0, 3000);
+  const placeInList = async () => {
+    await app.page.waitForTimeout(500);
+    await app.page.mouse.click(200, 500);
+    const place = await app.text(/ of 10,000$/).innerText();
+    await app.tap("Back");
+    return parseInt(place, 10);
+  };
+  const place = await placeInList();
+  expect([place > 20, await placeInList()]).toEqual([true, place]);
   expect(await app.rows.count()).toBeLessThan(30);
   await app.tap("Map", "radio");
   const [x, y] = (await paths(app).first().getAttribute("d"))

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { dataMerged } from "../../src/redux/dataMerged";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { readEntry } from "../../src/catalog/entryRules";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import Papa from "papaparse";
 
 import { needsQuestions } from "../../src/features/import/mapping";

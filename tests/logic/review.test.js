@@ -88,11 +88,11 @@ test("Needs a look gives each reason, and passes over rows of trees and transect
   });
   expect(numbers).toEqual([1, 2, 3, 4, 5]);
   expect(reasons()).toEqual([
-    ["Poor accuracy"],
-    ["Mock provider"],
-    ["Likely duplicate"],
-    ["Likely duplicate"],
-    ["Condition missing"],
+    "Poor accuracy",
+    "Mock provider",
+    "Likely duplicate",
+    "Likely duplicate",
+    "Condition missing",
   ]);
 });
 

@@ -102,7 +102,7 @@ export function SessionScreen({ navigation, route }) {
           <ObservationCard
             record={record}
             origin={view.origin}
-            concerns={concernsOf?.(record).join(", ")}
+            concerns={concernsOf?.(record) || undefined}
             isSelected={selection.ids?.has(record.id)}
             onPress={selection.ids ? selection.toggle : open}
             onHold={selection.toggle}

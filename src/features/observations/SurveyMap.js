@@ -122,7 +122,7 @@ export function SurveyMap({ records, tally, onOpen, children }) {
               ]}
             >
               <CardList
-                flush
+                inDialog
                 items={underTap}
                 renderCard={(record) => (
                   <ObservationCard record={record} onPress={open} />
