@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
-import { RADIUS, usePalette } from "./theme";
+import { NARROW, RADIUS, usePalette } from "./theme";
 
 const LOOKS = {
   primary: { tone: "inverse", fill: "accentFill", edge: "accentFill" },
@@ -63,7 +63,7 @@ export function BarButton({ icon, ...props }) {
   const room = width / fontScale;
   if (room < 300) return <IconButton {...props} icon={icon} tone="accent" />;
   return (
-    <Button {...props} icon={room < 360 ? undefined : icon} look="tinted" />
+    <Button {...props} icon={room < NARROW ? undefined : icon} look="tinted" />
   );
 }
 

@@ -1,13 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
-import {
-  Activity,
-  Fragment,
-  useLayoutEffect,
-  useMemo,
-  useRef,
-  useState,
-} from "react";
+import { Fragment, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { Freeze } from "react-freeze";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { ADD_BUTTON_ROOM } from "./AddButton";
@@ -23,7 +17,7 @@ const SHOW_NEW_ROWS = { disabled: true };
 // A browser gives a covered screen no size. FlashList would then find room for every row, and mount them all.
 function RestWhenCovered({ children }) {
   const hasSize = useIsFocused() || Platform.OS !== "web";
-  return <Activity mode={hasSize ? "visible" : "hidden"}>{children}</Activity>;
+  return <Freeze freeze={!hasSize}>{children}</Freeze>;
 }
 
 /** A recycling list of cards for items that have an `id`. It goes back to its top when `order` changes. */

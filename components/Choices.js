@@ -1,14 +1,20 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
-import { RADIUS, usePalette } from "./theme";
+import { NARROW, RADIUS, usePalette } from "./theme";
 
 function Option({ option, isChosen, role, onChange }) {
   const palette = usePalette();
   const { key, label, icon, colour, count } = option;
   const tone = isChosen ? "accent" : "muted";
+  const isNarrow = useWindowDimensions().width < NARROW;
   const isStacked = colour !== undefined || count !== undefined;
   return (
     <Tappable
@@ -41,7 +47,7 @@ function Option({ option, isChosen, role, onChange }) {
             {count !== undefined && <Text kind="strong">{count}</Text>}
           </View>
         )}
-        <Text kind="tag" tone={tone}>
+        <Text kind="tag" tone={tone} style={isNarrow && styles.compact}>
           {label}
         </Text>
       </View>
@@ -98,7 +104,8 @@ export function Strip({ children }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", columnGap: 6, flexGrow: 1 },
+  group: { flexDirection: "row", columnGap: 4, flexGrow: 1 },
+  compact: { fontSize: 12 },
   wrapping: { flexWrap: "wrap" },
   target: { flexGrow: 1, paddingVertical: 3, maxWidth: "100%" },
   face: {
@@ -107,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: 4,
-    paddingHorizontal: 7,
+    paddingHorizontal: 3,
     paddingVertical: 4,
     borderWidth: 1.5,
     borderRadius: RADIUS.button,
@@ -115,5 +122,5 @@ const styles = StyleSheet.create({
   stacked: { flexDirection: "column", gap: 0 },
   lead: { flexDirection: "row", alignItems: "center", gap: 4 },
   strip: { flexGrow: 0, flexShrink: 0 },
-  stripContent: { flexGrow: 1, gap: 6 },
+  stripContent: { flexGrow: 1, gap: 4 },
 });

@@ -19,6 +19,8 @@ export const FONT = {
 export const RADIUS = { field: 8, button: 12, card: 16, dialog: 20, pill: 999 };
 export const TARGET = 48;
 export const GUTTER = 12;
+/** Screens narrower than this get tighter controls. */
+export const NARROW = 360;
 /** Keeps lines readable on a tablet. */
 export const COLUMN = { width: "100%", maxWidth: 720, alignSelf: "center" };
 

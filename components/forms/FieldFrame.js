@@ -20,7 +20,7 @@ export function useBoxStyle(hasError) {
   };
 }
 
-export function FieldFrame({ label, optional, hint, error, children }) {
+export function FieldFrame({ label, optional, hint, error, below, children }) {
   return (
     <View style={styles.frame}>
       <View style={styles.heading}>
@@ -45,6 +45,7 @@ export function FieldFrame({ label, optional, hint, error, children }) {
           </Text>
         )
       )}
+      {below}
     </View>
   );
 }

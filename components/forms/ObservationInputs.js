@@ -56,5 +56,5 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
 }
 
 const styles = StyleSheet.create({
-  measure: { flexGrow: 0, maxWidth: "100%" },
+  measure: { flexGrow: 0, minWidth: 140, maxWidth: "100%" },
 });

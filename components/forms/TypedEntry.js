@@ -24,7 +24,13 @@ export function TypedEntry({
   const { value, setValue, error, touch } = useEntry(name);
   const { box, text } = useBoxStyle(error);
   return (
-    <FieldFrame label={label} optional={optional} hint={hint} error={error}>
+    <FieldFrame
+      label={label}
+      optional={optional}
+      hint={hint}
+      error={error}
+      below={children}
+    >
       <View style={styles.row}>
         <TextInput
           aria-label={label}
@@ -42,7 +48,6 @@ export function TypedEntry({
         />
         {beside}
       </View>
-      {children}
     </FieldFrame>
   );
 }

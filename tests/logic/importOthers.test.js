@@ -257,6 +257,13 @@ test.each([
   expect(readTime(text, {}).value).toBe("2026-03-04T15:30:00.000Z");
 });
 
+test("a spreadsheet's serial date is read once its zone is known", () => {
+  expect(readTime("46085,645833", {}).problem).toBe("Has no time zone");
+  expect(readTime("46085,645833", { zone: "utc" }).value).toBe(
+    "2026-03-04T15:30:00.000Z",
+  );
+});
+
 test.each([
   "2026-02-30 10:00Z",
   "2026-02-30T10:00:00.000Z",

@@ -18,6 +18,8 @@ const CLOCK =
   /(?:T|\s)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
 const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of)\b/gi;
 const EPOCH = /^\d{10}(\d{3})?$/;
+// A spreadsheet's days since 30 December 1899, as it saves a date that has lost its format.
+const SERIAL = /^\d{5}[.,]\d+$/;
 const LONGEST = 60;
 
 const fullYear = (digits) =>
@@ -46,6 +48,12 @@ function readDate(text) {
 
 function split(text) {
   if (text.length > LONGEST) return null;
+  if (SERIAL.test(text)) {
+    const seconds = Math.round(
+      (Number(text.replace(",", ".")) - 25569) * 86400,
+    );
+    return split(new Date(seconds * 1000).toISOString().slice(0, 19));
+  }
   const clock = CLOCK.exec(text);
   const date = readDate(clock ? text.slice(0, clock.index) : text);
   if (!date) return null;
@@ -123,7 +131,9 @@ export function readTime(text, { order, zone }) {
 }
 
 export const hasTimeOfDay = (text) =>
-  EPOCH.test(text) || (split(text) !== null && CLOCK.test(text));
+  EPOCH.test(text) ||
+  SERIAL.test(text) ||
+  (split(text) !== null && CLOCK.test(text));
 
 /** The `order` that a column's own values prove, and an example for each question that it leaves open. */
 export function studyTimes(texts) {

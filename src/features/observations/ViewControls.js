@@ -53,7 +53,7 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
   }
 
   const typeOptions = [
-    { key: null, label: "All types", count: grouped(tally.total) },
+    { key: null, label: "Total", count: grouped(tally.total) },
     ...types
       .filter(
         ({ key, builtIn }) => builtIn || tally.byType[key] || key === view.type,

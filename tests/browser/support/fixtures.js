@@ -15,6 +15,7 @@ const BENCH = [
 
 const test = base.extend({
   preview: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const server = await servePreview();
       await provide(server);
