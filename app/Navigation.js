@@ -107,7 +107,8 @@ export function Navigation() {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenLayout={guardScreen}
-        screenOptions={{ headerShown: false }}
+        // iOS 26 starts its back swipe anywhere, which would take drags from the map.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       >
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

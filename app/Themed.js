@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
+import { BehindDialogs } from "../components/BehindDialogs";
 import { PAPER_THEMES } from "../components/theme";
 import { useServices } from "../src/context/ServicesContext";
 
@@ -21,7 +22,7 @@ export function Themed({ preference, children }) {
   return (
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? "light" : "dark"} />
-      {children}
+      <BehindDialogs>{children}</BehindDialogs>
     </PaperProvider>
   );
 }

@@ -19,7 +19,7 @@ export function BlankState({ icon, title, text, buttons, children }) {
       <Text tone="muted" style={styles.centred}>
         {text}
       </Text>
-      {buttons && <ButtonRow buttons={buttons} style={styles.buttons} />}
+      {buttons && <ButtonRow snug buttons={buttons} style={styles.buttons} />}
       {children}
     </ScrollView>
   );
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
     paddingBottom: 80,
   },
   centred: { textAlign: "center", width: "100%", maxWidth: 360, flexShrink: 0 },
-  buttons: { marginTop: 8, maxWidth: "100%" },
+  buttons: { marginTop: 8, justifyContent: "center", maxWidth: "100%" },
 });

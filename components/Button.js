@@ -67,12 +67,15 @@ export function BarButton({ icon, ...props }) {
   );
 }
 
-/** Buttons side by side, stacking when their words don't fit. Falsy entries are left out. */
-export function ButtonRow({ buttons, style }) {
+/**
+ * Buttons side by side, stacking when their words don't fit. Falsy entries are left out.
+ * On a phone a row with growing children takes all the width, so a `snug` one has none.
+ */
+export function ButtonRow({ buttons, snug, style }) {
   return (
     <View style={[styles.row, style]}>
       {buttons.filter(Boolean).map((button) => (
-        <Button key={button.label} {...button} style={styles.grow} />
+        <Button key={button.label} {...button} style={!snug && styles.grow} />
       ))}
     </View>
   );

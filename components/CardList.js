@@ -37,6 +37,8 @@ export function CardList({ items, renderCard, header, order, inDialog }) {
           data={reached}
           onEndReached={() => reach < items.length && setReach(reach * 4)}
           onEndReachedThreshold={10}
+          // The default on phones. A browser's is twice as far.
+          drawDistance={250}
           keyExtractor={idOf}
           renderItem={({ item }) => (
             <View style={inDialog ? styles.dialogRow : styles.row}>

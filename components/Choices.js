@@ -10,7 +10,7 @@ import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { NARROW, RADIUS, usePalette } from "./theme";
 
-function Option({ option, isChosen, role, onChange }) {
+function Option({ option, isChosen, role, snug, onChange }) {
   const palette = usePalette();
   const { key, label, icon, colour, count } = option;
   const tone = isChosen ? "accent" : "muted";
@@ -22,12 +22,13 @@ function Option({ option, isChosen, role, onChange }) {
       aria-checked={isChosen}
       aria-label={count === undefined ? label : `${label}, ${count}`}
       onPress={() => onChange(key)}
-      style={styles.target}
+      style={[styles.target, !snug && styles.grow]}
     >
       <View
         style={[
           styles.face,
           isStacked && styles.stacked,
+          snug && styles.padded,
           {
             backgroundColor: isChosen ? palette.accentTint : palette.card,
             borderColor: isChosen ? palette.accent : palette.hairline,
@@ -56,17 +57,18 @@ function Option({ option, isChosen, role, onChange }) {
 }
 
 /** A segmented control over `options`: `{ key, label }`, with an icon, colour and count if wanted. */
-export function Choices({ label, options, value, onChange, oneLine, style }) {
+export function Choices({ label, options, value, onChange, oneLine, snug }) {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, !oneLine && styles.wrapping, style]}
+      style={[styles.group, !oneLine && styles.wrapping, !snug && styles.grow]}
     >
       {options.map((option) => (
         <Option
           key={String(option.key)}
           role="radio"
+          snug={snug}
           option={option}
           isChosen={option.key === value}
           onChange={onChange}
@@ -104,10 +106,12 @@ export function Strip({ children }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", columnGap: 4, flexGrow: 1 },
+  group: { flexDirection: "row", columnGap: 4 },
+  grow: { flexGrow: 1 },
+  padded: { paddingHorizontal: 8 },
   compact: { fontSize: 12 },
-  wrapping: { flexWrap: "wrap" },
-  target: { flexGrow: 1, paddingVertical: 3, maxWidth: "100%" },
+  wrapping: { flexWrap: "wrap", maxWidth: "100%" },
+  target: { paddingVertical: 3, maxWidth: "100%" },
   face: {
     flexGrow: 1,
     flexDirection: "row",

@@ -1,7 +1,15 @@
 import { useEffect } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCoverScreen } from "./BehindDialogs";
 import { ButtonRow } from "./Button";
 import { Spoken } from "./Spoken";
 import { TapGuard, useSettled } from "./TapGuard";
@@ -26,6 +34,15 @@ export function Dialog({
   const isSettled = useSettled();
   const Inside = guarded ? TapGuard : View;
   useEffect(() => void Keyboard.dismiss(), []);
+  useCoverScreen();
+
+  // In pixels: on iOS, Paper splits this style over two views, and percentages go wrong.
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const size = {
+    width: Math.min(width * 0.9, 440),
+    maxHeight: (height - top - bottom) * 0.92,
+  };
 
   return (
     <Portal>
@@ -37,6 +54,7 @@ export function Dialog({
         overlayAccessibilityLabel="Close dialog"
         contentContainerStyle={[
           styles.frame,
+          size,
           { backgroundColor: palette.card, borderColor: palette.hairline },
         ]}
       >
@@ -70,9 +88,6 @@ export function Dialog({
 const styles = StyleSheet.create({
   frame: {
     alignSelf: "center",
-    width: "90%",
-    maxWidth: 440,
-    maxHeight: "92%",
     borderRadius: RADIUS.dialog,
     borderWidth: 1,
   },

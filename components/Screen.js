@@ -8,6 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./Button";
+import { ScrollingBody } from "./ScrollingBody";
 import { Text } from "./Text";
 import { COLUMN, GUTTER, usePalette } from "./theme";
 
@@ -84,14 +85,7 @@ export function Screen({
         {fixed ? (
           children
         ) : (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
+          <ScrollingBody ref={scrollRef}>{children}</ScrollingBody>
         )}
       </View>
 
@@ -124,7 +118,6 @@ const styles = StyleSheet.create({
   },
   tabBar: { paddingLeft: 16, paddingRight: GUTTER },
   pinned: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: 4 },
-  body: { ...COLUMN, padding: GUTTER, gap: GUTTER },
   bottom: { borderTopWidth: 1, maxHeight: "55%" },
   footer: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 8, gap: 6 },
 });

@@ -1,19 +1,26 @@
-import { StyleSheet } from "react-native";
+import { useFormikContext } from "formik";
 
 import { Choices } from "../Choices";
 import { ChosenEntry } from "./OptionPicker";
 import { TypedEntry } from "./TypedEntry";
 import { useEntry } from "./useEntry";
 
-function MeasureChoice({ name, label, options }) {
+function MeasureChoice({ name, label, options, entryName }) {
+  const { values, initialValues, setFieldValue } = useFormikContext();
   const { value, setValue } = useEntry(name);
+  function choose(key) {
+    // A stored diameter must not be read again as a girth.
+    if (key !== value && values[entryName] === initialValues[entryName])
+      setFieldValue(entryName, "");
+    setValue(key);
+  }
   return (
     <Choices
       label={label}
       options={options}
       value={value}
-      onChange={setValue}
-      style={styles.measure}
+      onChange={choose}
+      snug
     />
   );
 }
@@ -44,7 +51,7 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
             {...shared}
             ref={(node) => void onInputRef?.(name, node)}
             numeric={field.kind === "number"}
-            beside={typedAs && <MeasureChoice {...typedAs} />}
+            beside={typedAs && <MeasureChoice {...typedAs} entryName={name} />}
           >
             {helperFor?.(input)}
           </TypedEntry>
@@ -54,7 +61,3 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  measure: { flexGrow: 0, minWidth: 140, maxWidth: "100%" },
-});

@@ -2,7 +2,7 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { fitCamera, project, zoomCamera } from "../../src/utils/mercator";
+import { project } from "../../src/utils/mercator";
 import { pointsAt } from "../../src/utils/thinning";
 import { IconButton } from "../Button";
 import { Text } from "../Text";
@@ -16,9 +16,11 @@ const LEAST_SPAN_M = 40;
 
 function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
   const palette = usePalette();
-  const fit = () =>
-    fitCamera(project(points), size, circleM ? circleM * 3.5 : LEAST_SPAN_M);
-  const { camera, live, drag, jumpTo } = useMapCamera(fit, size);
+  const { camera, live, drag, zoomBy, fit } = useMapCamera(
+    project(points),
+    size,
+    circleM ? circleM * 3.5 : LEAST_SPAN_M,
+  );
   const plate = {
     backgroundColor: palette.card,
     borderColor: palette.hairline,
@@ -77,24 +79,20 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
           style={[
             styles.plate,
             styles.buttons,
-            size.height < 260 && styles.sideways,
+            size.height < 230 && styles.sideways,
             plate,
           ]}
         >
-          <IconButton
-            label="Zoom in"
-            icon="plus"
-            onPress={() => jumpTo(zoomCamera(camera, 2, 0, 0))}
-          />
+          <IconButton label="Zoom in" icon="plus" onPress={() => zoomBy(2)} />
           <IconButton
             label="Zoom out"
             icon="minus"
-            onPress={() => jumpTo(zoomCamera(camera, 0.5, 0, 0))}
+            onPress={() => zoomBy(0.5)}
           />
           <IconButton
             label="Fit to points"
             icon="fit-to-screen-outline"
-            onPress={() => jumpTo(fit())}
+            onPress={fit}
           />
         </View>
       )}
@@ -103,7 +101,7 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
 }
 
 /**
- * Pins for `points` over tiles, fitted when it first appears. `lookOf(point)`
+ * Pins for `points` over tiles. `lookOf(point)`
  * gives one shared `{ id, shape, colour, isHollow }` for all like pins. With
  * `onPick(points)` the map can be moved and tapped; without, it is a picture.
  */

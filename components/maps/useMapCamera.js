@@ -1,17 +1,35 @@
-import { useMemo, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { panCamera, zoomCamera } from "../../src/utils/mercator";
+import { fitCamera, panCamera, zoomCamera } from "../../src/utils/mercator";
+import { thinPoints } from "../../src/utils/thinning";
 
 /**
  * `live` follows the fingers on the UI thread and only moves views about.
  * `camera` catches up when they lift, and that is when the map is drawn again.
+ * It fits the points until the user moves it, and again if new points leave it empty.
  */
-export function useMapCamera(initial, { width, height }) {
-  const [camera, setCamera] = useState(initial);
+export function useMapCamera(projected, size, leastSpanM) {
+  const { width, height } = size;
+  const [moved, setCamera] = useState(null);
+  const [seen, setSeen] = useState(projected);
+  if (seen !== projected) {
+    setSeen(projected);
+    if (moved && thinPoints(projected, moved, size).pins.length === 0)
+      setCamera(null);
+  }
+
+  const camera = useMemo(
+    () => moved ?? fitCamera(projected, size, leastSpanM),
+    [moved, projected, size, leastSpanM],
+  );
   const live = useSharedValue(camera);
+  // After a gesture, `live` is ahead of the camera and must be left alone.
+  useLayoutEffect(() => {
+    if (!moved) live.set(camera);
+  }, [live, moved, camera]);
 
   const drag = useMemo(
     () =>
@@ -40,10 +58,11 @@ export function useMapCamera(initial, { width, height }) {
     [live, width, height],
   );
 
-  function jumpTo(next) {
+  function zoomBy(factor) {
+    const next = zoomCamera(camera, factor, 0, 0);
     live.set(next);
     setCamera(next);
   }
 
-  return { camera, live, drag, jumpTo };
+  return { camera, live, drag, zoomBy, fit: () => setCamera(null) };
 }

@@ -66,10 +66,18 @@ async function saveToFolder(file) {
 
 // File.pickFileAsync reports errors as cancels, and on Android names a file by its content URI.
 async function pick({ multiple }) {
-  const { assets } = await getDocumentAsync({ multiple });
+  const { assets } = await getDocumentAsync({
+    multiple,
+    copyToCacheDirectory: true,
+  });
   return (assets ?? []).map(({ name, uri }) => {
     const file = new File(uri);
-    return { name, size: file.size, bytes: () => file.bytes() };
+    // This is the picker's copy in our cache, not the user's file.
+    return {
+      name,
+      size: file.size,
+      bytes: () => file.bytes().finally(() => file.delete()),
+    };
   });
 }
 

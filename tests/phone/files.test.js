@@ -138,5 +138,6 @@ test("picked files keep the names that the user sees", async () => {
     .mockResolvedValueOnce({ canceled: true, assets: null });
   const [{ name, size, bytes }] = await files.pick({ multiple: true });
   expect([name, size, [...(await bytes())]]).toEqual(["ana.csv", 1, [65]]);
+  expect(onDisk()).toEqual({});
   expect(await files.pick({ multiple: true })).toEqual([]);
 });
