@@ -73,6 +73,7 @@ module.exports = defineConfig([
     rules: {
       "no-unused-vars": "error",
       "prefer-const": "error",
+      "import/named": "error",
       "import/no-restricted-paths": ["error", { zones, basePath: __dirname }],
     },
   },

@@ -69,7 +69,7 @@ export const CORE_COLUMNS = [
   NOTE,
 ];
 
-export const DETAIL_COLUMNS = [
+const DETAIL_COLUMNS = [
   {
     name: "tz_offset_min",
     key: "tzOffsetMin",

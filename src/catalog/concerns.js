@@ -20,8 +20,9 @@ export function concernFinder(records, typesByKey, limits) {
     const fields = required[type];
     for (let index = 0; index < fields.length; index++) {
       const { key, label, when } = fields[index];
+      // A record made before its type had this field lacks the key, and stays as it is.
       if (
-        (attributes[key] ?? null) === null &&
+        attributes[key] === null &&
         (!when || attributes[when.field] === when.is)
       )
         reasons += `, ${label} missing`;

@@ -4,6 +4,15 @@ import { showValue } from "./fieldKinds";
 export const accuracyText = ({ accuracyM }) =>
   accuracyM === null ? "Unknown" : metres(accuracyM);
 
+/** Types as the options of a choice. */
+export const typeOptions = (types) =>
+  types.map(({ key, name, icon, colour }) => ({
+    key,
+    label: name,
+    icon,
+    colour,
+  }));
+
 export const summaryFields = (type) =>
   type.fields.filter((field) => type.summary.includes(field.key));
 

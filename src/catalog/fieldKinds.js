@@ -3,7 +3,7 @@ import {
   decimalsOf,
   mayBeThousands,
   plainNumber,
-  readNumber,
+  readNumeral,
 } from "../utils/numbers";
 import { fold, isLongerThan } from "../utils/text";
 
@@ -20,11 +20,11 @@ function rangeText({ min, max, unit }) {
 }
 
 function readNumberField(text, field, decimalComma) {
-  const value = readNumber(text, decimalComma);
+  const value = readNumeral(text, decimalComma);
   if (Number.isNaN(value)) {
     if (!mayBeThousands(text))
       return { problem: "Enter a number, such as 12.5" };
-    const digits = readNumber(text.replace(/[.,]/, ""));
+    const digits = readNumeral(text.replace(/[.,]/, ""));
     return {
       problem: `${text} could mean ${digits} or ${digits / 1000}. Type one of those`,
     };

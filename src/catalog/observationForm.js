@@ -79,8 +79,12 @@ export const observationSchema = (type, original) =>
 /** The attributes and note in values that have passed the schema. */
 export function readObservationForm(type, values, original) {
   const attributes = original ? cloneDeep(original.attributes) : {};
-  for (const field of type.fields)
-    attributes[field.key] = readField(type, field, values, original).value;
+  for (const field of type.fields) {
+    const { value } = readField(type, field, values, original);
+    // A field that was added after the record was made is not a blank in it.
+    if (!original || value !== null || field.key in attributes)
+      attributes[field.key] = value;
+  }
   return { attributes, note: readEntry(NOTE, values.note).value };
 }
 

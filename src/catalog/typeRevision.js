@@ -1,5 +1,5 @@
 import { Refusal } from "../utils/Refusal";
-import { claimName, fold } from "../utils/text";
+import { claimName, fold, hashOf, squash } from "../utils/text";
 import { RESERVED_TYPE_KEYS, TYPE_LIMITS } from "./typeSchema";
 
 const LOOSER = {
@@ -49,23 +49,32 @@ export function usageIn(records) {
   return usage;
 }
 
-/** A used field that `next` would give another kind, or whose column it would take. */
-export const kindClash = (previous, next, usage) =>
-  previous.fields.find(
-    (old) =>
+export const isOtherUnit = (old, unit) =>
+  Boolean(old && unit) && fold(old) !== fold(unit);
+
+/** A used field whose values `next` would read as another kind or unit, or whose column it would take. */
+export const meaningClash = (previous, next, usage) =>
+  previous.fields.find((old) => {
+    const field =
       usage.has(old.key) &&
-      next.fields.some(
-        ({ key, kind }) =>
-          key.toLowerCase() === old.key.toLowerCase() &&
-          (kind !== old.kind || key !== old.key),
-      ),
-  );
+      next.fields.find(
+        ({ key }) => key.toLowerCase() === old.key.toLowerCase(),
+      );
+    return (
+      field &&
+      (field.key !== old.key ||
+        field.kind !== old.kind ||
+        isOtherUnit(old.unit, field.unit))
+    );
+  });
 
 /** Replaces a type's definition so that nothing recorded under the old one is lost. */
 export function reviseType(previous, next, usage) {
-  const clash = kindClash(previous, next, usage);
+  const clash = meaningClash(previous, next, usage);
   if (clash)
-    throw new Refusal(`${clash.label} holds values, so its kind can't change.`);
+    throw new Refusal(
+      `${clash.label} holds values, so its kind and unit can't change.`,
+    );
   const revised = next.fields.map((field) => {
     const old = previous.fields.find(({ key }) => key === field.key);
     const used = usage.get(field.key);
@@ -99,11 +108,20 @@ export function plainKey(label, fallback, length) {
     .slice(0, length);
 }
 
-export const freeTypeKey = (name, types) =>
-  claimName(
-    plainKey(name, "custom", 18).toLowerCase(),
-    new Set([...RESERVED_TYPE_KEYS, ...types.map(({ key }) => key)]),
+export function freeTypeKey(name, types) {
+  // Letters of other scripts leave no trace in a key, so a hash keeps different phones' types apart.
+  const mark = /^[a-z0-9]+$/.test(squash(name))
+    ? ""
+    : hashOf(fold(name)).toString(36).slice(-3);
+  const taken = new Set([
+    ...RESERVED_TYPE_KEYS,
+    ...types.map(({ key }) => key),
+  ]);
+  return claimName(
+    plainKey(name, "custom", 18 - mark.length).toLowerCase() + mark,
+    taken,
   );
+}
 
 /** The type under a key and a name that none of `types` has. */
 export function besideTypes(type, types) {
@@ -114,7 +132,10 @@ export function besideTypes(type, types) {
   const isKeyTaken = types.some(({ key }) => key === type.key);
   return {
     ...type,
-    key: isKeyTaken ? freeTypeKey(type.key, types) : type.key,
+    ...(isKeyTaken && {
+      key: freeTypeKey(type.key, types),
+      sharedAs: type.key,
+    }),
     name: claimName(stem, names, " "),
   };
 }

@@ -144,6 +144,7 @@ const typeSchema = object({
   colour: string().required().oneOf(TYPE_COLOURS),
   shape: string().required().oneOf(Object.keys(PIN_SHAPES)),
   retired: boolean(),
+  sharedAs: string(),
   summary: array(string().required()).required(),
   fields: keyedList(fieldSchema)
     .required()

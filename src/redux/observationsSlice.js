@@ -8,7 +8,7 @@ import {
   withRecords,
 } from "../storage/pages";
 import { groupBy } from "../utils/collections";
-import { nowIso } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { dataMerged } from "./dataMerged";
 import { selectObservation } from "./observationSelectors";
 import { sessionDeleted } from "./sessionsSlice";
@@ -58,7 +58,7 @@ export const captureObservation =
     dispatch(
       observationsPut({
         records: [
-          buildObservation({ ...parts, ...placeOf(place), observer }, nowIso()),
+          buildObservation({ ...parts, ...placeOf(place), observer }, utcNow()),
         ],
       }),
     );
@@ -66,7 +66,7 @@ export const captureObservation =
 
 /** `changesFor(record, now)` gives the parts to replace, or nothing to leave the record be. */
 const revise = (sessionId, ids, changesFor) => (dispatch, getState) => {
-  const now = nowIso();
+  const now = utcNow();
   const records = [];
   for (const id of ids) {
     const record = selectObservation(getState(), sessionId, id);

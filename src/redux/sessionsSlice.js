@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { sortedBy } from "../utils/collections";
-import { nowIso } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { dataMerged } from "./dataMerged";
 
 export const sessionsSlice = createSlice({
@@ -10,7 +10,7 @@ export const sessionsSlice = createSlice({
   reducers: {
     sessionSaved: {
       prepare: ({ id, name, notes }) => ({
-        payload: { id, name, notes, updatedAt: nowIso() },
+        payload: { id, name, notes, updatedAt: utcNow() },
       }),
       reducer(sessions, { payload }) {
         sessions[payload.id] = {

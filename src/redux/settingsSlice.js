@@ -1,7 +1,7 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { DEFAULT_SETTINGS } from "../catalog/settings";
-import { nowIso } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { dataMerged } from "./dataMerged";
 
 // Holds only what the user has changed.
@@ -10,7 +10,7 @@ export const settingsSlice = createSlice({
   initialState: {},
   reducers: {
     settingsChanged: {
-      prepare: (changes) => ({ payload: { ...changes, updatedAt: nowIso() } }),
+      prepare: (changes) => ({ payload: { ...changes, updatedAt: utcNow() } }),
       reducer: (settings, { payload }) => ({ ...settings, ...payload }),
     },
   },

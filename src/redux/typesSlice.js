@@ -2,7 +2,7 @@ import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { keyedBy } from "../utils/collections";
-import { nowIso } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { dataMerged } from "./dataMerged";
 
 // Holds the user's own types. The built-in ones join them in the selectors.
@@ -11,7 +11,7 @@ export const typesSlice = createSlice({
   initialState: {},
   reducers: {
     typeSaved: {
-      prepare: (type) => ({ payload: { ...type, updatedAt: nowIso() } }),
+      prepare: (type) => ({ payload: { ...type, updatedAt: utcNow() } }),
       reducer(types, { payload }) {
         types[payload.key] = payload;
       },

@@ -1,4 +1,4 @@
-import { nowIso } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { openLedger } from "./ledger";
 import { forEachChange, forEachChangedPage, pagesOf, withPages } from "./pages";
 import { isSound, salvage } from "./soundness";
@@ -37,7 +37,7 @@ function assemble(documents) {
       id,
       name: "Recovered survey",
       notes: null,
-      createdAt: nowIso(),
+      createdAt: utcNow(),
       updatedAt: NEVER,
     };
     state.observations = withPages(

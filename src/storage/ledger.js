@@ -3,7 +3,7 @@ import { parseJson } from "../utils/text";
 
 // Named JSON documents over get/set/remove, changed all together or not at all.
 // docs/architecture.md describes the keys.
-export const FORMAT = 1;
+const FORMAT = 1;
 const HEAD = "head";
 const SLOT = /^(.+)\/[ab]$/;
 const SET_ASIDE = /^damaged\/\d+\/(.+)$/;

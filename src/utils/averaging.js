@@ -63,17 +63,30 @@ export function averageFixes(fixes) {
   };
 }
 
-/** True when the latest fixes all lie well away from where gathering began. */
-export function hasWalkedAway(fixes) {
-  if (fixes.length < AWAY_FIXES + 3) return false;
-  const anchor = medianPlace(
-    fixes.slice(0, Math.min(ANCHOR_FIXES, fixes.length - AWAY_FIXES)),
+/** Whether a fix's accuracy circle is clear of the one where gathering began. */
+function isAwayFrom(fixes, fix) {
+  const anchor = medianPlace(fixes.slice(0, ANCHOR_FIXES));
+  return (
+    metresBetween(anchor, fix) >
+    Math.max(LEAST_AWAY_M, anchor.accuracyM + fix.accuracyM)
   );
-  return fixes.slice(-AWAY_FIXES).every((fix) => {
-    const reach = Math.max(
-      LEAST_AWAY_M,
-      Math.hypot(anchor.accuracyM, fix.accuracyM),
-    );
-    return metresBetween(anchor, fix) > reach;
-  });
+}
+
+export const NOTHING_GATHERED = { fixes: [], hasMoved: false };
+
+/**
+ * Adds a fix to those gathered. When several in a row lie well away from where
+ * gathering began, the surveyor has moved: none counts until one is near again.
+ */
+export function gatherFix({ fixes, hasMoved }, fix) {
+  const all = [...fixes, fix];
+  if (hasMoved)
+    return isAwayFrom(fixes, fix)
+      ? { fixes, hasMoved }
+      : { fixes: all, hasMoved: false };
+  const earlier = all.slice(0, -AWAY_FIXES);
+  const isAway =
+    earlier.length > AWAY_FIXES &&
+    all.slice(-AWAY_FIXES).every((late) => isAwayFrom(earlier, late));
+  return { fixes: isAway ? earlier : all, hasMoved: isAway };
 }

@@ -1,6 +1,6 @@
 import { isOnEarth } from "./geometry";
 
-export const STALE_MS = 10_000;
+const STALE_MS = 10_000;
 // Cached fixes arrive in a burst, which says nothing about the receiver's clock.
 const LEAST_STEP_MS = 500;
 

@@ -21,7 +21,7 @@ export const mayBeThousands = (text) =>
  * Reads a number as people type it. Gives NaN if it is none, or could be two.
  * `decimalComma` says that the text's source is known to write 1,5 for 1.5.
  */
-export function readNumber(input, decimalComma = false) {
+export function readNumeral(input, decimalComma = false) {
   let text = input;
   if (decimalComma || !PLAIN.test(text)) {
     text = toAscii(text);

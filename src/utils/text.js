@@ -51,6 +51,14 @@ export function claimName(wanted, taken, joiner = "") {
   return name;
 }
 
+/** FNV-1a, in 32 bits. */
+export function hashOf(text) {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index++)
+    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return hash >>> 0;
+}
+
 /** JSON's value, or undefined where the text is not JSON. */
 export function parseJson(text) {
   try {

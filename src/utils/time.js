@@ -3,7 +3,7 @@ import { format } from "date-fns/format";
 const ISO_UTC =
   /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
 
-export const nowIso = () => new Date().toISOString();
+export const utcNow = () => new Date().toISOString();
 
 export const isIso = (text) =>
   typeof text === "string" &&
@@ -26,7 +26,7 @@ export const momentText = (date) => format(date, "d MMM yyyy, HH:mm");
 
 export const fileStamp = (date) => format(date, "yyyyMMdd-HHmm");
 
-export function zoneText(offsetMin) {
+function zoneText(offsetMin) {
   if (!offsetMin) return "UTC";
   const clock = new Date(Math.abs(offsetMin) * 60000)
     .toISOString()

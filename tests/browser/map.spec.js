@@ -81,6 +81,21 @@ test("pins are hollow until verified, follow pans and zooms, and open on a tap",
   await expect(tree).toHaveAttribute("fill", await tree.getAttribute("stroke"));
 });
 
+test("the map takes in a new point, and comes back to a filter's points", async ({
+  survey: app,
+}) => {
+  await app.capture([...TREE, { lat: 10, lon: 20 }]);
+  await app.tap("Map", "radio");
+  await app.capture([...BENCH, { lat: 10.01, lon: 20 }]);
+  await expect(paths(app)).toHaveCount(2);
+  await app.tap("Zoom in");
+  await expect(paths(app)).toHaveCount(0);
+  await app.tap("Tree, 1", "radio");
+  await expect(paths(app)).toBeInViewport();
+  await app.page.getByTestId("map").click();
+  await app.fact("Condition", "Good");
+});
+
 test("a pinch zooms in", async ({ install }) => {
   const app = await install({ hasTouch: true });
   await app.open("seed=50");

@@ -1,5 +1,9 @@
 import { seededRandom } from "../../dev/sampleData";
-import { averageFixes, hasWalkedAway } from "../../src/utils/averaging";
+import {
+  averageFixes,
+  gatherFix,
+  NOTHING_GATHERED,
+} from "../../src/utils/averaging";
 import { METRES_PER_DEGREE, metresBetween } from "../../src/utils/geometry";
 import { median } from "../../src/utils/numbers";
 
@@ -55,7 +59,23 @@ test.each([
 );
 
 test("noise and outliers are not taken for walking", () => {
-  expect(trials(0.1).filter(hasWalkedAway)).toEqual([]);
+  expect(
+    trials(0.1).filter(
+      (fixes) => fixes.reduce(gatherFix, NOTHING_GATHERED).hasMoved,
+    ).length,
+  ).toBe(0);
+});
+
+test("a long stay elsewhere counts for nothing once the surveyor is back", () => {
+  const stay = (count, metres) =>
+    Array(count).fill(fix(metres / METRES_PER_DEGREE, 0));
+  const away = [...stay(12, 0), ...stay(50, 25)].reduce(
+    gatherFix,
+    NOTHING_GATHERED,
+  );
+  const back = stay(2, 0).reduce(gatherFix, away);
+  expect([away.hasMoved, back.hasMoved]).toEqual([true, false]);
+  expect(averageFixes(back.fixes)).toMatchObject({ lat: 0, fixCount: 14 });
 });
 
 test("a fix twice as accurate counts four times", () => {

@@ -231,7 +231,7 @@ describe("while averaging", () => {
     const { averager, stream, save, saved } = await capturing();
     averager.start();
     await stream(20);
-    await stream(15, (second) => ({ lat: 51.507351 + second * 0.0000126 }));
+    await stream(20, (second) => ({ lat: 51.507351 + second * 0.0000126 }));
     save();
     expect(averager.get().hasMoved).toBe(true);
     expect(saved).toEqual([]);

@@ -8,7 +8,7 @@ import {
   observationSchema,
   readObservationForm,
 } from "../../src/catalog/observationForm";
-import { plainNumber, readNumber, realNumber } from "../../src/utils/numbers";
+import { plainNumber, readNumeral, realNumber } from "../../src/utils/numbers";
 import { BRIGHTNESS, SIDEWALK, TREE } from "./support";
 
 const [LUX] = BRIGHTNESS.fields;
@@ -122,7 +122,7 @@ test("any number is written with a point and no exponent, and reads back exactly
     fc.double({ noNaN: true, noDefaultInfinity: true }),
     (value) => {
       expect(realNumber(value)).toMatch(/^-?\d+\.\d+$/);
-      expect(readNumber(plainNumber(value))).toBe(value + 0);
+      expect(readNumeral(plainNumber(value))).toBe(value + 0);
     },
   );
   fc.assert(property, { seed: 1, numRuns: 500 });

@@ -5,7 +5,7 @@ import { timeFindings } from "../../src/features/import/mapping";
 import { readTime } from "../../src/features/import/times";
 import { Refusal } from "../../src/utils/Refusal";
 import { readText } from "../../src/utils/textFiles";
-import { exportText, importText, pickedFile } from "./support";
+import { exportText, idOf, importText, pickedFile } from "./support";
 
 const TABLE = [
   ["Species", "Latitude", "Longitude", "Trunk diameter (cm)", "Time", "Owner"],
@@ -153,6 +153,8 @@ test("a file cut or garbled anywhere is read or refused in words, and never cras
 
 test.each([
   "lat2,lon2\n48.2,16.4",
+  "Plot,7,Year,2026\nLatitude,Longitude,2024,2025\ndeg,deg,cm,cm\n48.2,16.4,30,31",
+  'stems,location\n"12.5, 14.5","48.2, 16.4"',
   "decimalLongitude,decimalLatitude\n16.4,48.2",
   "COORD. X;COORD. Y;LONGITUD;LATITUD\n439892,49;4475419,79;16.4;48.2",
   "POINT_X,POINT_Y\n16.4,48.2",
@@ -164,6 +166,31 @@ test.each([
   "sep=;\nlat;lon\n48,2;16,4",
 ])("the position is found in %j", (text) => {
   expect(importText(text).records).toMatchObject([{ lat: 48.2, lon: 16.4 }]);
+});
+
+test("a file with no header keeps its first point", () => {
+  expect(
+    importText("48.2,16.4\n48.3,16.5", { position: { lat: 0, lon: 1 } })
+      .records,
+  ).toHaveLength(2);
+});
+
+test("UUIDs and a type column alone don't make a file ours", () => {
+  const { records } = importText(
+    `id,type,lat,lon,species\n${idOf(1)},tree,1.5,2.5,Oak`,
+  );
+  expect(records).toMatchObject([
+    { attributes: { species: "Oak" }, extras: { id: idOf(1) } },
+  ]);
+});
+
+test("a date of three two-digit parts is asked about", () => {
+  expect(readTime("26-06-01 12:00Z", {}).problem).toBe(
+    "Could be more than one date",
+  );
+  expect(readTime("26-06-01 12:00Z", { order: "year" }).value).toBe(
+    "2026-06-01T12:00:00.000Z",
+  );
 });
 
 test("columns under each other's names are noticed by their values", () => {

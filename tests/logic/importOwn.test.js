@@ -173,12 +173,33 @@ test("a value that its field refuses leaves the stored one, and is kept as text"
   expect(importText(text, { existing: [merged] }).records).toEqual([]);
 });
 
-test("a row typed in without an id is added once", () => {
-  const text = edited((row) => [row, { ...row, id: "", lat: "52" }]);
-  const { records } = importText(text);
-  expect(records.map(({ lat }) => lat)).toEqual([STORED.lat, 52]);
-  expect(importText(text, { existing: records }).records).toEqual([]);
+test("a point moved in a GIS takes its new place, and is no longer verified", () => {
+  const text = edited((row) => ({
+    X: "-0.13",
+    Y: "51.6",
+    ...row,
+    verified: "1",
+  }));
+  expect(
+    importText(text, { existing: [{ ...STORED, verified: true }] }).changed,
+  ).toMatchObject([{ lat: 51.6, lon: -0.13, verified: false, extras: null }]);
 });
+
+test("a row with no type is named, and the rest come in", () => {
+  expect(
+    importText(edited((row) => [row, { ...row, id: "", type: "" }])).report,
+  ).toMatchObject({ added: 1, untyped: [3] });
+});
+
+test.each(["", STORED.id])(
+  "a row added by hand with the id %j is a new point, once",
+  (id) => {
+    const text = edited((row) => [row, { ...row, id, lat: "52" }]);
+    const { records } = importText(text);
+    expect(records.map(({ lat }) => lat)).toEqual([STORED.lat, 52]);
+    expect(importText(text, { existing: records }).records).toEqual([]);
+  },
+);
 
 test("exports pasted end to end import as one, each record knowing its survey", () => {
   const text = ["Ana", "Ben"]

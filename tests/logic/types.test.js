@@ -9,7 +9,11 @@ import {
   observationSchema,
   readObservationForm,
 } from "../../src/catalog/observationForm";
-import { usageIn } from "../../src/catalog/typeRevision";
+import { besideTypes, usageIn } from "../../src/catalog/typeRevision";
+import {
+  needsQuestions,
+  proposeMapping,
+} from "../../src/features/import/mapping";
 import {
   fieldFormSchema,
   fieldFormValues,
@@ -196,17 +200,54 @@ test("keys are plain, and distinct whatever the labels' script or case", () => {
     kind: "text",
   }));
   const first = create({ name: "噪音", fields });
-  expect(columnsOf(first)).toEqual([
-    "custom_hoheM",
-    "custom_hoheM2",
-    "custom_field",
-    "custom_field2",
-    "custom_field2nd",
+  expect(first.fields.map(({ key }) => key)).toEqual([
+    "hoheM",
+    "hoheM2",
+    "field",
+    "field2",
+    "field2nd",
   ]);
-  expect([
-    create({ name: "交通", fields }, [first]).key,
-    create({ name: "TREE", fields }).key,
-  ]).toEqual(["custom2", "tree2"]);
+  expect(first.key).toMatch(/^custom[a-z0-9]{3}$/);
+  expect(create({ name: "交通", fields }).key).not.toBe(first.key);
+  expect(create({ name: "TREE", fields }).key).toBe("tree2");
+});
+
+test("options keep their signs, and none takes the key of the offered Other", () => {
+  const options = ["-1", "1", "< 1.5 M", "Other"].map((text) => ({
+    label: text,
+  }));
+  const [vote] = create({
+    name: "Poll",
+    fields: [{ label: "Vote", kind: "choice", other: true, options }],
+  }).fields;
+  expect(vote.options.map(({ key }) => key)).toEqual([
+    "-1",
+    "1",
+    "< 1.5 m",
+    "other_2",
+    "other",
+  ]);
+});
+
+test("after keeping both of two like-named types, an import asks which its rows are", () => {
+  const [mine, theirs] = ["sone", "dB"].map((unit) =>
+    create({
+      name: "Noise",
+      fields: [{ label: "Level", kind: "number", unit }],
+    }),
+  );
+  const text = exportText([record(1, theirs, { level: 72 })], "csv", {
+    types: [...BUILT_IN_TYPES, theirs],
+  });
+  const types = [...BUILT_IN_TYPES, mine, besideTypes(theirs, [mine])];
+  const { table, records } = importText(text, {
+    types,
+    meanings: { noise: "noise2" },
+  });
+  expect(needsQuestions(table, proposeMapping(table, types))).toBe(true);
+  expect(records).toMatchObject([
+    { type: "noise2", attributes: { level: 72 }, extras: null },
+  ]);
 });
 
 test("what was used is retired, what was not is removed, and a used kind is fixed", () => {
@@ -234,9 +275,11 @@ test("what was used is retired, what was not is removed, and a used kind is fixe
     { key: "width", retired: true },
   ]);
   expect(formInputs(next, {})).toMatchObject([{ options: [{ key: "flush" }] }]);
-  expect(() =>
-    revise(type, [{ key: "width", label: "Width", kind: "text" }], records),
-  ).toThrow("its kind can't change");
+  for (const change of [{ kind: "text" }, { kind: "number", unit: "m" }]) {
+    expect(() =>
+      revise(type, [{ key: "width", label: "Width", ...change }], records),
+    ).toThrow("its kind and unit can't change");
+  }
 });
 
 test("a type's columns appear only in surveys that use it", () => {

@@ -3,7 +3,7 @@ import { buildObservation } from "../../catalog/observation";
 import {
   besideTypes,
   hasSameFields,
-  kindClash,
+  meaningClash,
   reviseType,
   usageIn,
 } from "../../catalog/typeRevision";
@@ -35,9 +35,11 @@ function mergeTypes(backup, state) {
         backup.observations.filter(({ type }) => type === ours.key),
       ),
     );
-    if (kindClash(ours, theirs, usage)) {
+    if (meaningClash(ours, theirs, usage)) {
       // An earlier restore may have set it beside ours already.
-      const twin = local.find((type) => hasSameFields(type, theirs));
+      const twin = local.find(
+        (type) => type.sharedAs === theirs.key && hasSameFields(type, theirs),
+      );
       const moved =
         twin ?? besideTypes(theirs, [...local, ...backup.types, ...types]);
       if (!twin) types.push(moved);

@@ -55,14 +55,14 @@ export function CaptureScreen({ route }) {
       const carried = entry.startNext();
       device.buzz();
       setSavedCount((count) => count + 1);
-      scroller.current?.scrollTo({ y: 0, animated: false });
-      if (!keepAdding) return setAsking(true);
+      setAsking(!keepAdding);
       const firstEmpty =
         textBoxes.current[
           formInputs(type, carried).find(({ name }) => !carried[name])?.name
         ];
-      if (firstEmpty) firstEmpty.focus();
-      else Keyboard.dismiss();
+      if (keepAdding && firstEmpty) return firstEmpty.focus();
+      Keyboard.dismiss();
+      scroller.current.scrollTo({ y: 0, animated: false });
     },
   });
 

@@ -23,7 +23,7 @@ export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
         { label: "Continue", look: "primary", onPress: onContinue },
       ]}
     >
-      {type && <Fact label="Type" text={type.name} />}
+      <Fact label="Type" text={type.name} />
       <Fact
         label="Begun"
         text={formatDistanceToNowStrict(draft.begunAt, { addSuffix: true })}

@@ -98,6 +98,7 @@ export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
               `${metresOrKm(metresBetween(from, place))} from ${fromName}`}
         </Text>
         <ButtonRow
+          snug
           style={styles.buttons}
           buttons={[
             averaging?.hasMoved && {

@@ -2,22 +2,17 @@ import { memo } from "react";
 
 import { Choices } from "../../../components/Choices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
+import { typeOptions } from "../../catalog/describe";
 
 // More than two rows of buttons would push the form off the screen.
 const MOST_BUTTONS = 5;
 
 export const TypeChoice = memo(function TypeChoice({ types, value, onChange }) {
-  const options = types.map(({ key, name, icon, colour }) => ({
-    key,
-    label: name,
-    icon,
-    colour,
-  }));
   const Control = types.length > MOST_BUTTONS ? OptionPicker : Choices;
   return (
     <Control
       label="Observation type"
-      options={options}
+      options={typeOptions(types)}
       value={value}
       onChange={onChange}
     />

@@ -1,4 +1,8 @@
-import { averageFixes, hasWalkedAway } from "../../utils/averaging";
+import {
+  averageFixes,
+  gatherFix,
+  NOTHING_GATHERED,
+} from "../../utils/averaging";
 import { isFresh } from "../../utils/fixes";
 import { createSignal } from "../../utils/signal";
 
@@ -14,15 +18,18 @@ export function createAverager(fixFeed) {
 
   function start() {
     stop();
-    let fixes = [];
+    let gathered = NOTHING_GATHERED;
+    let previous = null;
     function gather() {
       const { fix } = fixFeed.getState();
       // After a gap in the signal, the surveyor could be anywhere.
-      if (!fix || (fixes.length > 0 && !isFresh(fixes.at(-1)))) fixes = [];
-      if (fixFeed.storableFix()) fixes.push(fix);
+      if (!fix || (previous && !isFresh(previous))) gathered = NOTHING_GATHERED;
+      previous = fix;
+      if (fixFeed.storableFix()) gathered = gatherFix(gathered, fix);
+      const { fixes, hasMoved } = gathered;
       state.set({
         average: fixes.length > 0 ? averageFixes(fixes) : null,
-        hasMoved: hasWalkedAway(fixes),
+        hasMoved,
       });
     }
     unsubscribe = fixFeed.subscribe(gather);

@@ -19,10 +19,12 @@ export function useCaptureForm(sessionId, lastTypeKey) {
   const [typeKey, setTypeKey] = useState(
     () => (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
   );
-  const [offered, setOffered] = useState(() => drafts.get(sessionId));
+  const [offered, setOffered] = useState(
+    () => typesByKey[drafts.get(sessionId)?.typeKey] && drafts.get(sessionId),
+  );
   const beginning = useRef(null);
 
-  const type = typesByKey[typeKey] ?? types[0];
+  const type = typesByKey[typeKey];
   const schema = useMemo(() => observationSchema(type), [type]);
   const form = useCheckedForm({}, schema);
   const { values, initialValues } = form;

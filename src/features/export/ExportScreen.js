@@ -12,6 +12,7 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { surveyColumns } from "../../catalog/columns";
+import { typeOptions } from "../../catalog/describe";
 import { EXPORT_FORMATS } from "../../catalog/settings";
 import { useChange } from "../../hooks/useChange";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
@@ -83,7 +84,7 @@ export function ExportScreen({ route }) {
         <OptionPicker
           label="Type"
           blankLabel="All types"
-          options={types.map(({ key, name }) => ({ key, label: name }))}
+          options={typeOptions(types)}
           value={type}
           onChange={setType}
         />
@@ -100,6 +101,11 @@ export function ExportScreen({ route }) {
           value={status !== "verified"}
           onChange={(isOn) => setStatus(isOn ? "all" : "verified")}
         />
+        {(view.search !== "" || view.needsLook) && (
+          <Text kind="small" tone="muted">
+            Search and “Needs a look” don’t narrow an export.
+          </Text>
+        )}
       </Card>
       <Card title="File">
         <FieldFrame label="Format">

@@ -23,12 +23,13 @@ function rowsText(numbers) {
 }
 
 export function FileReport({
-  report: { name, added, present, differing, unusable, rejected },
+  report: { name, added, present, differing, untyped, unusable, rejected },
 }) {
   const causes = [...rejected];
   const lines = [
     ["Already there", present],
     ["There, but different", differing],
+    ["Left out, with no type", untyped],
     ...[...unusable].map(([why, rows]) => [`Position is ${why}`, rows]),
     ...causes
       .slice(0, MOST_CAUSES)

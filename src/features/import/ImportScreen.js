@@ -42,7 +42,9 @@ function ChooseStep({ task, onChoose }) {
 export function ImportScreen({ navigation, route }) {
   const flow = useImport(route.params?.sessionId);
   const { unsettled, plan, result, sessionId } = flow;
-  const { question } = useLeaveGuard(Boolean(unsettled));
+  const { question } = useLeaveGuard(
+    flow.sources.some(({ mapping }) => !mapping.isOwn) && !result,
+  );
 
   function openSurvey() {
     const [home] = navigation.getState().routes;

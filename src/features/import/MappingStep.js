@@ -7,22 +7,14 @@ import { SaveBar } from "../../../components/forms/SaveBar";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { typeOptions } from "../../catalog/describe";
 import { labelWithUnit } from "../../catalog/fieldKinds";
-import { selectActiveTypes } from "../../redux/typesSlice";
+import { selectActiveTypes, selectTypes } from "../../redux/typesSlice";
 import { ColumnPicker } from "./ColumnPicker";
 import { proposeMatches, targetsOf, timeFindings } from "./mapping";
 import { PositionCard } from "./PositionCard";
 import { positionAt } from "./positions";
-
-const ORDERS = [
-  { key: "day", label: "Day first" },
-  { key: "month", label: "Month first" },
-];
-
-const ZONES = [
-  { key: "utc", label: "UTC" },
-  { key: "phone", label: "This phone's time zone" },
-];
+import { QuestionsCard, questionsFor } from "./QuestionsCard";
 
 function remarkFor({ kind, unit }) {
   if (kind === "time") return "A date with no time counts as 00:00.";
@@ -34,14 +26,15 @@ export function MappingStep({ source, task, onSettle }) {
   const { table } = source;
   const types = useSelector(selectActiveTypes);
   const [mapping, setMapping] = useState(source.mapping);
-  const { isOwn, position, matches, typeKey, order = "", zone = "" } = mapping;
+  const { isOwn, position, matches, typeKey } = mapping;
   const set = (key) => (value) => setMapping({ ...mapping, [key]: value });
   const typeOf = (wanted) => types.find(({ key }) => key === wanted);
 
-  const { orderExample, zoneExample } = useMemo(
+  const findings = useMemo(
     () => timeFindings(table, { matches }),
     [table, matches],
   );
+  const questions = questionsFor(mapping, findings, useSelector(selectTypes));
   const points = useMemo(
     () =>
       table.rows
@@ -64,8 +57,8 @@ export function MappingStep({ source, task, onSettle }) {
   const reason =
     (!isOwn && !typeKey && "Choose an observation type") ||
     (points.length === 0 && "No row has a usable position") ||
-    (orderExample && !order && "Choose the order of the dates") ||
-    (zoneExample && !zone && "Choose the time zone") ||
+    (questions.some(({ value }) => !value) &&
+      "Answer what the file leaves open") ||
     undefined;
 
   return (
@@ -88,7 +81,7 @@ export function MappingStep({ source, task, onSettle }) {
           <OptionPicker
             label="Observation type"
             blankLabel="Choose…"
-            options={types.map(({ key, name }) => ({ key, label: name }))}
+            options={typeOptions(types)}
             value={typeKey}
             onChange={(key) =>
               setMapping({
@@ -114,29 +107,11 @@ export function MappingStep({ source, task, onSettle }) {
           </Text>
         </Card>
       )}
-      {(orderExample || zoneExample) && (
-        <Card title="Dates and times">
-          {orderExample && (
-            <OptionPicker
-              label="Date order"
-              hint={`${orderExample} could be read either way`}
-              blankLabel="Choose…"
-              options={ORDERS}
-              value={order}
-              onChange={set("order")}
-            />
-          )}
-          {zoneExample && (
-            <OptionPicker
-              label="Time zone"
-              hint={`${zoneExample} names no zone`}
-              blankLabel="Choose…"
-              options={ZONES}
-              value={zone}
-              onChange={set("zone")}
-            />
-          )}
-        </Card>
+      {questions.length > 0 && (
+        <QuestionsCard
+          questions={questions}
+          onAnswer={(changes) => setMapping({ ...mapping, ...changes })}
+        />
       )}
       {!isOwn && (
         <PositionCard

@@ -38,7 +38,6 @@ export function PositionCard({ table, position, points, onChange }) {
       />
       {points.length > 0 && (
         <MapInset
-          key={JSON.stringify(position)}
           label="Map of the file's points"
           points={points}
           lookOf={() => look}

@@ -1,4 +1,4 @@
-import { readNumber } from "../../utils/numbers";
+import { readNumeral } from "../../utils/numbers";
 
 const DEGREES =
   /^([NSEW+-]?)\s*([\d.]+)\s*[°º]?\s*(?:([\d.]+)\s*['′’]\s*(?:([\d.]+)\s*(?:["″”]|''))?)?\s*([NSEW]?)$/i;
@@ -14,7 +14,7 @@ const LONGEST_PAIR = 80;
 export function readDegrees(cell) {
   // No coordinate in degrees reaches a thousand, so a lone comma is a decimal mark.
   const text = cell.includes(".") ? cell : cell.replace(",", ".");
-  const plain = readNumber(text);
+  const plain = readNumeral(text);
   if (!Number.isNaN(plain) || text.length > LONGEST_PAIR) return plain;
   const [, before, degrees, minutes = 0, seconds = 0, after] =
     DEGREES.exec(text.trim()) ?? [];

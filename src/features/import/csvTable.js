@@ -1,9 +1,9 @@
 import Papa from "papaparse";
 
-import { readNumber } from "../../utils/numbers";
 import { Refusal } from "../../utils/Refusal";
 import { withUnixLines } from "../../utils/text";
-import { readPair } from "./coordinates";
+import { readDegrees, readPair } from "./coordinates";
+import { namesPosition } from "./positions";
 import {
   checkLimit,
   distinctHeaders,
@@ -17,20 +17,24 @@ const OPENING_ROWS = 60;
 
 const filled = (row) => row.filter((cell) => cell.trim() !== "").length;
 
-const holdsPosition = (row) =>
-  row.some(readPair) ||
-  row.filter((cell) => !Number.isNaN(readNumber(cell))).length >= 2;
+const isFraction = (cell) =>
+  readDegrees(cell) % 1 !== 0 && !Number.isNaN(readDegrees(cell));
 
-/** The header is the fullest row above the data. What stands above it is a title. */
+const holdsPosition = (row) =>
+  row.some(readPair) || row.filter(isFraction).length >= 2;
+
+/**
+ * The header is the fullest row that names a latitude and a longitude or, failing
+ * that, the fullest above the data. Above it is a title. -1 if there is none.
+ */
 function findHeader(rows) {
+  const named = rows.map((row) => (namesPosition(row) ? filled(row) : 0));
+  if (named.some(Boolean)) return named.indexOf(Math.max(...named));
   const firstData = rows.findIndex(holdsPosition);
   const counts = rows
-    .slice(0, firstData > 0 ? firstData : undefined)
+    .slice(0, firstData < 0 ? undefined : firstData)
     .map(filled);
-  if (firstData === 0) return 0;
-  return firstData > 0
-    ? counts.lastIndexOf(Math.max(...counts))
-    : counts.indexOf(Math.max(...counts));
+  return counts.indexOf(Math.max(...counts));
 }
 
 // Papa's own guess is thrown by a title row and by decimal commas. The right
@@ -43,8 +47,8 @@ function findLayout(text) {
       preview: OPENING_ROWS,
     });
     const headerAt = findHeader(data);
-    const width = data[headerAt].length;
-    const rows = data.slice(headerAt).filter(filled);
+    const rows = data.slice(Math.max(headerAt, 0)).filter(filled);
+    const width = rows[0]?.length;
     const fit = rows.reduce(
       (sum, { length }) =>
         sum + (Math.min(length, width) - 1) / Math.max(length, width),
@@ -84,9 +88,10 @@ export function csvTable(fileText, name) {
       `${name} has an unmatched quotation mark in row ${broken.row + 1}. Mend it and try again.`,
     );
 
-  const headers = data[headerAt].map((cell) => cell.trim());
+  const headerRow = data[headerAt] ?? [];
+  const headers = headerRow.map((cell) => cell.trim());
   const isHeaderAgain = (row) =>
-    data[headerAt].every((_, index) => (row[index] ?? "") === headers[index]);
+    headerRow.every((_, index) => (row[index] ?? "") === headers[index]);
   const rows = [];
   const rowNumbers = [];
   for (let at = headerAt + 1; at < data.length; at++) {

@@ -1,21 +1,22 @@
 import {
   attributeColumns,
+  columnName,
   CORE_COLUMNS,
   RECORD_COLUMNS,
 } from "../../catalog/columns";
 import { readValue } from "../../catalog/fieldKinds";
 import { isId } from "../../utils/ids";
-import { readNumber } from "../../utils/numbers";
+import { readNumeral } from "../../utils/numbers";
 import { fold, squash } from "../../utils/text";
-import { proposePosition } from "./positions";
+import { positionAt, proposePosition } from "./positions";
 import { mostly, samplesOf } from "./samples";
 import { hasTimeOfDay, studyTimes } from "./times";
 
 // A mapping says how to read a table: `position`, the `typeKey` of its rows (our
 // own files name it in each row), and `matches`, from our column names to its
-// indexes. `order` and `zone` are the user's answers about its times.
+// indexes. `order`, `zone` and `meanings` are the user's answers about its times and types.
 
-export const TIME_COLUMN = "captured_at_utc";
+const TIME_COLUMN = "captured_at_utc";
 
 /** What the columns of someone else's file can be matched to. */
 export const targetsOf = (type) => [
@@ -28,7 +29,7 @@ function suits(column, samples) {
   if (column.kind === "time") return mostly(samples, hasTimeOfDay);
   if (column.kind === "number")
     return samples.some(
-      (text) => !Number.isNaN(readNumber(text.replace(",", "."))),
+      (text) => !Number.isNaN(readNumeral(text.replace(",", "."))),
     );
   return samples.some((text) => !readValue(column, text).problem);
 }
@@ -61,32 +62,54 @@ export function proposeMatches(table, type) {
   return matches;
 }
 
+/** A GIS writes the geometry ahead of our columns, and if a point was moved, that is where it now is. */
+function ownPosition(table, matches) {
+  const [first, second] = table.headers;
+  const written =
+    (first === "WKT" && { lat: 0, lon: 0 }) ||
+    (first === "X" && second === "Y" && { lat: 1, lon: 0 });
+  return written && typeof positionAt(table, 0, written, true) !== "string"
+    ? written
+    : { lat: matches.lat, lon: matches.lon };
+}
+
 function ownMapping(table, types) {
   const headers = table.headers.map((header) =>
     header.toLowerCase().replace(/\s+/g, "_"),
   );
   const matches = {};
-  for (const { name } of [
-    ...RECORD_COLUMNS,
-    ...types.flatMap(attributeColumns),
-  ]) {
-    const index = headers.indexOf(name.toLowerCase());
-    if (index >= 0) matches[name] = index;
+  function match(name, header = name) {
+    const index = headers.indexOf(header.toLowerCase());
+    if (index >= 0) matches[name] ??= index;
   }
-  const has = (...names) => names.every((name) => name in matches);
+  const attributes = types.flatMap(attributeColumns);
+  for (const { name } of [...RECORD_COLUMNS, ...attributes]) match(name);
+  for (const type of types.filter(({ sharedAs }) => sharedAs)) {
+    for (const field of type.fields)
+      match(columnName(type, field), columnName({ key: type.sharedAs }, field));
+  }
+
+  const has = (name) => name in matches;
   const isOurs =
-    has("id", "type") &&
-    (table.geometries || has("lat", "lon")) &&
-    samplesOf(table, matches.id).some((text) => isId(text.toLowerCase())) &&
-    (has(TIME_COLUMN) ||
-      types.some(({ key }) => samplesOf(table, matches.type).includes(key)));
-  return (
-    isOurs && {
-      isOwn: true,
-      matches,
-      position: { lat: matches.lat, lon: matches.lon },
-    }
+    ["id", "type", ...(table.geometries ? [] : ["lat", "lon"])].every(has) &&
+    ["session", TIME_COLUMN, ...attributes.map(({ name }) => name)].some(has) &&
+    samplesOf(table, matches.id).some((text) => isId(text.toLowerCase()));
+  if (!isOurs) return null;
+
+  // A shared type that was kept beside one of the user's still has that one's key in other phones' files.
+  const contested = types.filter(
+    ({ sharedAs }) =>
+      sharedAs && table.rows.some((row) => row[matches.type] === sharedAs),
   );
+  const meanings = Object.fromEntries(
+    contested.map(({ sharedAs }) => [sharedAs, ""]),
+  );
+  return {
+    isOwn: true,
+    matches,
+    meanings,
+    position: ownPosition(table, matches),
+  };
 }
 
 export function proposeMapping(table, types) {
@@ -123,4 +146,6 @@ export function timeFindings(table, { matches }) {
 }
 
 export const needsQuestions = (table, mapping) =>
-  !mapping.isOwn || Boolean(timeFindings(table, mapping).orderExample);
+  !mapping.isOwn ||
+  Object.keys(mapping.meanings).length > 0 ||
+  Boolean(timeFindings(table, mapping).orderExample);

@@ -1,12 +1,13 @@
 import { surveyColumns } from "../../catalog/columns";
 import { buildObservation } from "../../catalog/observation";
 import { newId } from "../../utils/ids";
-import { nowIso } from "../../utils/time";
+import { hashOf } from "../../utils/text";
+import { utcNow } from "../../utils/time";
 import { positionAt } from "./positions";
 import { mergedRecord, withBlanks } from "./recordMerge";
 import { createRowReader } from "./rowReader";
 
-/** How a row without an id of ours is known again: its place and an FNV-1a hash of its other cells. */
+/** How a row without an id of ours is known again: its place and a hash of its other cells. */
 function fingerprint(row, { lat, lon }, source) {
   const text = row
     .filter(
@@ -14,10 +15,7 @@ function fingerprint(row, { lat, lon }, source) {
     )
     .join("\n")
     .replace(/,/g, ".");
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index++)
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  return [Math.round(lat * 1e6), Math.round(lon * 1e6), hash >>> 0].join(" ");
+  return [Math.round(lat * 1e6), Math.round(lon * 1e6), hashOf(text)].join(" ");
 }
 
 function note(lists, key, rowNumber) {
@@ -31,7 +29,7 @@ function note(lists, key, rowNumber) {
  * ones as the files would have them, and a report on each file by row number.
  */
 export function* planImport(sources, { sessionId, existing, types }) {
-  const now = nowIso();
+  const now = utcNow();
   const known = new Map();
   const seenRows = new Map();
   function remember(record) {
@@ -57,6 +55,7 @@ export function* planImport(sources, { sessionId, existing, types }) {
       added: 0,
       present: [],
       differing: [],
+      untyped: [],
       unusable: new Map(),
       rejected: new Map(),
     };
@@ -71,6 +70,7 @@ export function* planImport(sources, { sessionId, existing, types }) {
     });
     // Identical rows in one file are all kept, and are matched one for one the next time.
     const repeats = new Map();
+    const placesById = new Map();
 
     for (let index = 0; index < rows.length; index++) {
       if (index % 500 === 0)
@@ -87,7 +87,17 @@ export function* planImport(sources, { sessionId, existing, types }) {
       }
 
       const row = read(index, position);
+      if (!row) {
+        report.untyped.push(rowNumbers[index]);
+        continue;
+      }
+
       const { parts } = row;
+      // A row that was copied, id and all, and then given another place is another point.
+      const first = placesById.get(parts.id);
+      if (first && (first.lat !== position.lat || first.lon !== position.lon))
+        parts.id = null;
+      else if (parts.id) placesById.set(parts.id, position);
       if (known.has(parts.id)) {
         const merged = mergedRecord(
           changed.get(parts.id) ?? known.get(parts.id),

@@ -21,10 +21,20 @@ const LON_NAMES = [
   /easting/,
 ];
 
+const PAIR_NAMES = /wkt|geom|shape|coord|location|position|gps|\blat/;
+
 const wordsIn = (header) =>
   fold(header.replace(/([a-z])([A-Z])/g, "$1 $2"))
     .replace(/[^a-z]+/g, " ")
     .trim();
+
+/** Whether a row reads as a header, by holding the plain names for both parts of a position. */
+export function namesPosition(row) {
+  const [lat, lon] = [LAT_NAMES, LON_NAMES].map(([, plain]) =>
+    row.findIndex((cell) => plain.test(wordsIn(cell))),
+  );
+  return lat >= 0 && lon >= 0 && lat !== lon;
+}
 
 function pairAt({ rows, geometries }, index, { lat, lon }) {
   if (geometries) {
@@ -74,6 +84,11 @@ function samplePairs(table, source) {
   return pairs;
 }
 
+// Two whole numbers are more likely the stems of a tree than a place.
+const looksLikePlace = (cell) =>
+  isOtherGeometry(cell) ||
+  readPair(cell)?.some((part) => part % 1 !== 0 || /point/i.test(cell));
+
 function* candidatesIn(table) {
   if (table.geometries) return yield {};
   const headers = table.headers.map(wordsIn);
@@ -89,12 +104,13 @@ function* candidatesIn(table) {
     ].slice(0, 5);
   for (const lat of named(LAT_NAMES))
     for (const lon of named(LON_NAMES)) if (lat !== lon) yield { lat, lon };
-  for (const [index, header] of headers.entries()) {
+  for (const index of new Set([...named([PAIR_NAMES]), ...headers.keys()])) {
+    const header = headers[index];
     const samples = samplesOf(table, index, 20);
     // WKT has one order, whatever its header says.
     const isSwapped =
       /\b(lon|lng|x\b).*(lat|\by\b)/.test(header) && !/point/i.test(samples[0]);
-    if (mostly(samples, (cell) => readPair(cell) || isOtherGeometry(cell)))
+    if (mostly(samples, looksLikePlace))
       yield { lat: index, lon: index, isSwapped };
   }
 }

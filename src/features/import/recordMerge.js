@@ -14,7 +14,7 @@ const BOOKKEEPING = [
 const NEVER_BLANKED = ["accuracyM", "capturedAt"];
 
 // Spreadsheets and GIS tools round off last digits and milliseconds. That is no edit.
-function isSame(stored, incoming) {
+function agrees(stored, incoming) {
   if (typeof stored !== "number" || typeof incoming !== "number")
     return (stored ?? null) === incoming;
   return (
@@ -29,7 +29,7 @@ function differences(stored, incoming, isIgnored) {
   for (const key in incoming) {
     if (
       stored?.[key] === incoming[key] ||
-      isSame(stored?.[key], incoming[key]) ||
+      agrees(stored?.[key], incoming[key]) ||
       isIgnored?.(key)
     )
       continue;
@@ -68,6 +68,9 @@ export function mergedRecord(
   if (!changes && !newAttributes && !newExtras) return null;
   return buildObservation({
     ...stored,
+    // As after a re-capture, a point that has moved is no longer verified.
+    ...(changes &&
+      ("lat" in changes || "lon" in changes) && { verified: false }),
     ...changes,
     verifiedAt: stored.verifiedAt ?? parts.verifiedAt,
     attributes: withBlanks(

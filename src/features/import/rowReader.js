@@ -6,19 +6,12 @@ import { isId } from "../../utils/ids";
 import { perObject } from "../../utils/memo";
 import { mayBeThousands } from "../../utils/numbers";
 import { Refusal } from "../../utils/Refusal";
-import { readDegrees, readPair } from "./coordinates";
 import { timeFindings } from "./mapping";
 import { samplesOf } from "./samples";
 import { readTime } from "./times";
 
 const COMMA_DECIMAL = /,\d+$/;
 const POINT_DECIMAL = /\.\d+$/;
-// What ogr2ogr adds to a CSV when asked to write the geometry.
-const GEOMETRY_ECHOES = {
-  X: (text, { lon }) => readDegrees(text) - lon,
-  Y: (text, { lat }) => readDegrees(text) - lat,
-  WKT: (text, { lat }) => readPair(text)?.[0] - lat,
-};
 
 /** Whether a column writes 1,5: by its own values if they tell, or else by the rest of the file. */
 function decimalCommaJudge(table, { position }, numberColumns) {
@@ -37,6 +30,7 @@ function decimalCommaJudge(table, { position }, numberColumns) {
  * Makes `read(index, position)`, which gives a row's `parts` (only those that the
  * file has cells for), `attributes` and `extras`. Any cell that no field takes
  * becomes an extra; `onRejected(header, problem, index)` hears of those a field refused.
+ * It gives null for a row of ours whose type is blank.
  */
 export function createRowReader({
   table,
@@ -89,26 +83,25 @@ export function createRowReader({
     for (const index of [
       mapping.position.lat,
       mapping.position.lon,
+      matches.lat,
+      matches.lon,
       matches.type,
     ])
       if (index !== undefined) readers[index] = null;
     return readers;
   });
 
+  const meanings = new Map(Object.entries(mapping.meanings ?? {}));
   const typesByKey = new Map(types.map((type) => [type.key, type]));
 
   return (rowIndex, position) => {
     const row = table.rows[rowIndex];
-    const typeKey = isOwn
-      ? (row[matches.type] ?? "").toLowerCase()
-      : mapping.typeKey;
-    const type = typesByKey.get(typeKey);
+    const typeKey = isOwn ? row[matches.type]?.toLowerCase() : mapping.typeKey;
+    if (!typeKey) return null;
+    const type = typesByKey.get(meanings.get(typeKey) ?? typeKey);
     if (!type) {
-      const cause = typeKey
-        ? `is of the type "${typeKey.slice(0, 40)}", which this phone lacks. Open that type's file first, under Observation types in Settings`
-        : "has no type";
       throw new Refusal(
-        `Row ${table.rowNumbers[rowIndex]} of ${table.name} ${cause}.`,
+        `Row ${table.rowNumbers[rowIndex]} of ${table.name} is of the type "${typeKey.slice(0, 40)}", which this phone lacks. Open that type's file first, under Observation types in Settings.`,
       );
     }
 
@@ -129,9 +122,7 @@ export function createRowReader({
       if (result && !result.problem) {
         into[reader.key] = result.value;
         if (result.offset && !isOwn) parts.tzOffsetMin = result.offset;
-      } else if (!(
-        isOwn && Math.abs(GEOMETRY_ECHOES[keys[index]]?.(text, position)) < 1e-7
-      )) {
+      } else {
         if (result) onRejected(keys[index], result.problem, rowIndex);
         (extras ??= {})[keys[index]] = text;
       }

@@ -27,24 +27,38 @@ const fullYear = (digits) =>
     ? Number(digits) + (digits < "70" ? 2000 : 1900)
     : Number(digits);
 
-/** `[year, first, second, isOrdered]`: month then day if ordered, or else in an order not yet known. */
+/** The days that a text could mean, as `[year, month, day]` under the name of the part that comes first. */
 function readDate(text) {
   const spaced = text
     .replace(FILLER, "")
     .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
     .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
-  const parts = spaced.match(/\d+|[a-z]+/gi) ?? [];
-  if (parts.length !== 3) return null;
-  const [a, b, c] = parts;
-  const month = (part) =>
-    /\d/.test(part)
-      ? Number(part)
-      : MONTHS.indexOf(part.slice(0, 3).toLowerCase()) + 1;
-  if (/^\d{4}$/.test(a)) return [Number(a), month(b), Number(c), true];
-  if (/\D/.test(a)) return [fullYear(c), month(a), Number(b), true];
-  if (/\D/.test(b)) return [fullYear(c), month(b), Number(a), true];
-  return [fullYear(c), Number(a), Number(b), Number(a) === Number(b)];
+  const [a, b, c, ...rest] = spaced.match(/\d+|[a-z]+/gi) ?? [];
+  if (!c || rest.length > 0) return null;
+  const readings = Object.entries({
+    day: [c, b, a],
+    month: [c, a, b],
+    year: [a, b, c],
+  }).flatMap(([order, [y, m, d]]) => {
+    // Nobody writes 4 March 2026 as "26-Mar-04".
+    if (
+      !/^(\d\d|[12]\d{3})$/.test(y) ||
+      (order === "year" && y.length === 2 && /\D/.test(m))
+    )
+      return [];
+    const month = /\d/.test(m)
+      ? Number(m)
+      : MONTHS.indexOf(m.slice(0, 3).toLowerCase()) + 1;
+    const date = new Date(Date.UTC(fullYear(y), month - 1, d));
+    return date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(d)
+      ? [[order, [fullYear(y), month, Number(d)]]]
+      : [];
+  });
+  return readings.length > 0 ? Object.fromEntries(readings) : null;
 }
+
+const isAmbiguous = (readings) =>
+  new Set(Object.values(readings).map(String)).size > 1;
 
 function split(text) {
   if (text.length > LONGEST) return null;
@@ -106,20 +120,14 @@ export function readTime(text, { order, zone }) {
     };
   const parts = split(text);
   if (!parts) return { problem: "Not a date" };
-  const [year, first, second, isOrdered] = parts.date;
-  if (!isOrdered && !order) return { problem: "Could be day or month first" };
+  const date = isAmbiguous(parts.date)
+    ? parts.date[order]
+    : Object.values(parts.date)[0];
+  if (!date) return { problem: "Could be more than one date" };
   if (parts.offset === null && !zone) return { problem: "Has no time zone" };
 
-  const [month, day] =
-    isOrdered || order === "month" ? [first, second] : [second, first];
-  const wall = new Date(Date.UTC(year, month - 1, day, ...parts.clock));
-  if (
-    year < 1000 ||
-    year > 9998 ||
-    wall.getUTCMonth() !== month - 1 ||
-    wall.getUTCDate() !== day
-  )
-    return { problem: "Not a date" };
+  const [year, month, day] = date;
+  const wall = Date.UTC(year, month - 1, day, ...parts.clock);
   const offset =
     parts.offset ??
     (zone === "phone"
@@ -137,19 +145,16 @@ export const hasTimeOfDay = (text) =>
 
 /** The `order` that a column's own values prove, and an example for each question that it leaves open. */
 export function studyTimes(texts) {
-  const proven = new Set();
+  let orders = ["day", "month", "year"];
   const found = {};
   for (const text of texts) {
     const parts = !isIso(text) && split(text);
     if (!parts) continue;
-    const [, first, second, isOrdered] = parts.date;
+    orders = orders.filter((order) => parts.date[order]);
     if (parts.offset === null) found.zoneExample ??= text;
-    if (isOrdered) continue;
-    if (first > 12) proven.add("day");
-    if (second > 12) proven.add("month");
-    found.orderExample ??= text;
+    if (isAmbiguous(parts.date)) found.orderExample ??= text;
   }
-  return proven.size === 1
-    ? { order: [...proven][0], zoneExample: found.zoneExample }
+  return orders.length === 1
+    ? { order: orders[0], zoneExample: found.zoneExample }
     : found;
 }

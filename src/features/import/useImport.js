@@ -10,7 +10,7 @@ import { selectTypes } from "../../redux/typesSlice";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
 import { readText } from "../../utils/textFiles";
-import { nowIso } from "../../utils/time";
+import { utcNow } from "../../utils/time";
 import { needsQuestions, proposeMapping } from "./mapping";
 import { planImport, plannedRecords } from "./planImport";
 import { readTable } from "./readTable";
@@ -77,7 +77,7 @@ export function useImport(initialSessionId) {
   const commit = ({ name, filesWin }) =>
     task.start(async ({ step }) => {
       const { sessionId, plan } = state;
-      const now = nowIso();
+      const now = utcNow();
       const session = selectSession(store.getState(), sessionId) ?? {
         id: sessionId,
         name,

@@ -34,7 +34,6 @@ export function PlaceCard({ record, type, onRecapture }) {
   return (
     <Card title="Location">
       <MapInset
-        key={`${record.lat} ${record.lon} ${record.accuracyM}`}
         label="Map of the point and its accuracy circle"
         points={points}
         lookOf={() => look}

@@ -43,9 +43,10 @@ export function SurveyMap({ records, tally, onOpen, children }) {
     [colouredBy, records, types, palette],
   );
 
-  function colourBy(type, field) {
-    setChosenField({ type, field });
-    dispatch(viewChanged({ type: type.key }));
+  function colourBy(choice) {
+    setChosenField(choice);
+    if (choice || colouredBy)
+      dispatch(viewChanged({ type: choice?.type.key ?? null }));
   }
 
   function open(record) {
@@ -97,13 +98,13 @@ export function SurveyMap({ records, tally, onOpen, children }) {
             {
               label: "Type",
               icon: radioIcon(!colouredBy),
-              onPress: () => setChosenField(null),
+              onPress: () => colourBy(null),
             },
             ...types.flatMap((type) =>
               type.fields.map((field) => ({
                 label: `${type.name}: ${field.label}`,
                 icon: radioIcon(colouredBy?.field === field),
-                onPress: () => colourBy(type, field),
+                onPress: () => colourBy({ type, field }),
               })),
             ),
           ]}

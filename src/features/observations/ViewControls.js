@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { IconButton } from "../../../components/Button";
 import { Choices, Strip, Toggle } from "../../../components/Choices";
 import { useBoxStyle } from "../../../components/forms/FieldFrame";
+import { typeOptions } from "../../catalog/describe";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectView, STATUSES, viewChanged } from "../../redux/viewSlice";
 import { grouped } from "../../utils/numbers";
@@ -52,19 +53,16 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
     set("search")("");
   }
 
-  const typeOptions = [
+  const countedTypes = [
     { key: null, label: "Total", count: grouped(tally.total) },
-    ...types
-      .filter(
+    ...typeOptions(
+      types.filter(
         ({ key, builtIn }) => builtIn || tally.byType[key] || key === view.type,
-      )
-      .map(({ key, name, icon, colour }) => ({
-        key,
-        label: name,
-        icon,
-        colour,
-        count: grouped(tally.byType[key] ?? 0),
-      })),
+      ),
+    ).map((option) => ({
+      ...option,
+      count: grouped(tally.byType[option.key] ?? 0),
+    })),
   ];
 
   return (
@@ -80,7 +78,7 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
         <Strip>
           <Choices
             label="Type"
-            options={typeOptions}
+            options={countedTypes}
             value={view.type}
             onChange={set("type")}
             oneLine

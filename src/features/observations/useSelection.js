@@ -1,11 +1,11 @@
-import { usePreventRemove } from "@react-navigation/native";
+import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 
 /** Selection mode. `ids` is null while it is off, and `chosen` counts only records that are listed. */
 export function useSelection(listed) {
   const [ids, setIds] = useState(null);
   // Back leaves selection mode before it leaves the screen.
-  usePreventRemove(ids !== null, () => setIds(null));
+  usePreventRemove(useIsFocused() && ids !== null, () => setIds(null));
 
   const toggle = useCallback(
     ({ id }) =>

@@ -96,7 +96,7 @@ export function FieldEditorScreen({ navigation, route }) {
   const otherLabels = spliced(fields, index).map(({ label }) => label);
   const form = useCheckedForm(
     fieldFormValues(field),
-    fieldFormSchema(otherLabels),
+    fieldFormSchema(otherLabels, isUsed && field.unit),
   );
   const { kind, options } = form.values;
   const { leave, question } = useLeaveGuard(form.dirty);

@@ -5,7 +5,7 @@ import { Screen } from "../../../components/Screen";
 import {
   besideTypes,
   hasSameFields,
-  kindClash,
+  meaningClash,
   reviseType,
 } from "../../catalog/typeRevision";
 import { useChange } from "../../hooks/useChange";
@@ -41,20 +41,24 @@ export function SharedTypeScreen({ route }) {
       return {
         buttons: [{ label: "Add type", look: "primary", onPress: add }],
       };
+    const isCopy = (other) =>
+      other.sharedAs === type.key ||
+      (other === stored && other.name === type.name);
     if (
-      stored?.name === type.name &&
-      !stored.retired &&
-      hasSameFields(stored, type)
+      types.some(
+        (other) =>
+          isCopy(other) && !other.retired && hasSameFields(other, type),
+      )
     ) {
       return {
         notice: { tone: "green", text: "You already have this type." },
         buttons: [{ label: "Done", onPress: leave }],
       };
     }
-    const clash = stored && kindClash(stored, type, usage);
+    const clash = stored && meaningClash(stored, type, usage);
     const sentences = [
       clash &&
-        `Yours can't be replaced: its field "${clash.label}" holds values of another kind.`,
+        `Yours can't be replaced: its field "${clash.label}" holds values of another kind or unit.`,
       stored &&
         !clash &&
         "If you use the file's, your fields that hold values are kept as retired.",

@@ -2,6 +2,7 @@ import { array, object } from "yup";
 
 import { readEntry, ruleFrom } from "../../catalog/entryRules";
 import { valueText } from "../../catalog/fieldKinds";
+import { isOtherUnit } from "../../catalog/typeRevision";
 import { TYPE_LIMITS } from "../../catalog/typeSchema";
 import { labelProblem, labelRule } from "./labelRule";
 
@@ -39,8 +40,10 @@ export const fieldFormValues = (field = {}) => ({
   ...mapRules((_, key) => valueText(field[key])),
 });
 
-function numberProblem(rule, entry, values) {
+function numberProblem(rule, entry, values, usedUnit) {
   const { value, problem } = readEntry(rule, entry);
+  if (rule === NUMBER_RULES.unit && isOtherUnit(usedUnit, value))
+    return `Its values are in ${usedUnit}. Add a new field for another unit`;
   const least = readEntry(NUMBER_RULES.min, values.min).value ?? -Infinity;
   return (
     problem ??
@@ -62,13 +65,14 @@ function optionsProblem(options) {
   );
 }
 
-export const fieldFormSchema = (otherLabels) =>
+export const fieldFormSchema = (otherLabels, usedUnit) =>
   object({
     label: labelRule("Label", otherLabels),
     ...mapRules((rule) =>
       ruleFrom(
         (entry, values) =>
-          values.kind === "number" && numberProblem(rule, entry, values),
+          values.kind === "number" &&
+          numberProblem(rule, entry, values, usedUnit),
       ),
     ),
     options: array().when("kind", ([kind], list, { value: options }) => {

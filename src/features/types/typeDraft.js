@@ -1,7 +1,7 @@
 import { freeTypeKey, plainKey, reviseType } from "../../catalog/typeRevision";
 import { TYPE_LIMITS } from "../../catalog/typeSchema";
 import { PIN_SHAPES } from "../../utils/pinShapes";
-import { claimName, wordsOf } from "../../utils/text";
+import { claimName } from "../../utils/text";
 
 // A draft is a type as the editor holds it. What is new in it has no key yet,
 // and a choice's "other" is a flag, not an option with a text field of its own.
@@ -33,16 +33,10 @@ export const draftOf = (type) => ({
 });
 
 function keyedOptions(options, previousOptions) {
-  const taken = keysOf(options, previousOptions);
+  const taken = keysOf(options, previousOptions, OTHER);
   return options.map((option) => ({
     ...option,
-    key:
-      option.key ??
-      claimName(
-        wordsOf(option.label.toLowerCase()).join("_") || "option",
-        taken,
-        "_",
-      ),
+    key: option.key ?? claimName(option.label.toLowerCase(), taken, "_"),
   }));
 }
 
@@ -100,13 +94,17 @@ export function typeFromDraft(draft, { types, previous, usage }) {
     colour: draft.colour,
     shape: previous?.shape ?? leastUsedShape(types),
     retired: previous?.retired,
+    sharedAs: previous?.sharedAs,
     fields: keyedFields(draft.fields, previous),
   };
-  const leading = next.fields
+  const type = previous ? reviseType(previous, next, usage) : next;
+  const leading = type.fields
     .filter((field) => !field.retired && !field.when)
     .slice(0, 3);
-  next.summary = leading.flatMap(({ key }) =>
-    [key, companionOf(next, key)?.key ?? []].flat(),
-  );
-  return previous ? reviseType(previous, next, usage) : next;
+  return {
+    ...type,
+    summary: leading.flatMap(({ key }) =>
+      [key, companionOf(type, key)?.key ?? []].flat(),
+    ),
+  };
 }

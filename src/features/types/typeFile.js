@@ -10,7 +10,10 @@ export const typeFile = (type) => ({
   pieces: [
     [
       JSON.stringify(
-        { ...fileHeading("type"), type: { ...type, retired: undefined } },
+        {
+          ...fileHeading("type"),
+          type: { ...type, retired: undefined, sharedAs: undefined },
+        },
         null,
         1,
       ),

@@ -219,6 +219,16 @@ async function trouble(app, stop) {
   await app.open();
   await app.newSurvey();
   await app.capture(TREE);
+  await app.page.evaluate(() =>
+    Object.entries(localStorage).forEach(([key, text]) =>
+      localStorage.setItem(key, text.replace('"capturedAt":"', "$&junk")),
+    ),
+  );
+  app.expectedErrors = /Invalid time value/;
+  await app.open();
+  await app.openSurvey();
+  await app.sees("Something went wrong");
+  await stop("crash");
   await damage("page/");
   await app.open();
   await stop("damage");
