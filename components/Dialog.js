@@ -40,7 +40,7 @@ export function Dialog({
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const size = {
-    width: Math.min(width * 0.9, 440),
+    width: Math.min(width * 0.9, 370),
     maxHeight: (height - top - bottom) * 0.92,
   };
 

@@ -29,7 +29,7 @@ export function MapLegend({ entries }) {
 }
 
 const styles = StyleSheet.create({
-  scroll: { flex: 1, maxHeight: 85 },
+  scroll: { flex: 1, maxHeight: 96 },
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",

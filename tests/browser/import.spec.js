@@ -45,7 +45,7 @@ test("thirty exports merge into one survey, each record traceable, and twice add
   await app.finishImport();
   await app.tap("Search");
   await app.page.keyboard.type("dead");
-  await app.sees("1 of 30 observations");
+  await app.sees("1 of 30 shown");
 });
 
 test("a city's inventory is matched, imported whole or not at all, and completed on the ground", async ({

@@ -84,6 +84,8 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   await second.sees("Noise 2");
   await second.open();
   await second.startImport(exported);
+  await second.fill({ 'Type of the "noise" rows': "Noise" });
+  await second.tap("Continue");
   await second.finishImport();
 
   expect((await second.export("CSV")).text).toBe(exported.text);

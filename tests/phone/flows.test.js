@@ -19,6 +19,7 @@ import {
 
 import { createApp } from "../../app/createApp";
 import { createStandIns } from "../../dev/standIns";
+import * as observationForm from "../../src/catalog/observationForm";
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const control = (name, role = "button") =>
@@ -152,6 +153,16 @@ test("a denied permission turns Save off and links to settings", async () => {
   expect(control("Save")).toBeDisabled();
   await press("Open settings");
   expect(log.settingsOpened).toBe(1);
+});
+
+test("a new fix redraws the panel and not the form", async () => {
+  const { services } = await fillTree();
+  const drawForm = jest.spyOn(observationForm, "formInputs");
+  act(() => services.location.emit({ accuracyM: 20 }));
+  sees("±20 m");
+  expect(drawForm).not.toHaveBeenCalled();
+  type("Species", "Oak");
+  expect(drawForm).toHaveBeenCalled();
 });
 
 test("errors and changes of fix quality are announced", async () => {

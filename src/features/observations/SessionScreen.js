@@ -116,7 +116,11 @@ export function SessionScreen({ navigation, route }) {
     <Screen
       fixed
       title={session.name}
-      subtitle={`${listed.length < tally.total ? `${grouped(listed.length)} of ` : ""}${counted(tally.total, "observation")}`}
+      subtitle={
+        listed.length < tally.total
+          ? `${grouped(listed.length)} of ${grouped(tally.total)} shown`
+          : counted(tally.total, "observation")
+      }
       actions={
         <>
           <BarButton
