@@ -1,11 +1,17 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { memo } from "react";
 
 import { usePalette } from "./theme";
 
 export const ICON_FONT = MaterialCommunityIcons.font;
 
 /** Decoration only: the control around it carries the name. */
-export function Icon({ name, size = 22, tone = "text", colour }) {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = "text",
+  colour,
+}) {
   const palette = usePalette();
   return (
     <MaterialCommunityIcons
@@ -15,4 +21,4 @@ export function Icon({ name, size = 22, tone = "text", colour }) {
       color={colour ?? palette[tone]}
     />
   );
-}
+});

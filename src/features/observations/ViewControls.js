@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useDispatch, useSelector } from "react-redux";
@@ -39,66 +39,70 @@ function SearchBox({ value, onChange, onClose }) {
   );
 }
 
+/** One part of the view, as the `value` and `onChange` of a control. */
+function useViewPart(key) {
+  const dispatch = useDispatch();
+  return {
+    value: useSelector((state) => selectView(state)[key]),
+    onChange: (value) => dispatch(viewChanged({ [key]: value })),
+  };
+}
+
+const TypeStrip = memo(function TypeStrip({ tally: { total, byType } }) {
+  const chosen = useViewPart("type");
+  const types = useSelector(selectTypes).filter(
+    ({ key, builtIn }) => builtIn || byType[key] || key === chosen.value,
+  );
+  const options = [
+    { key: null, label: "Total", count: grouped(total) },
+    ...typeOptions(types).map((option) => ({
+      ...option,
+      count: grouped(byType[option.key] ?? 0),
+    })),
+  ];
+  return (
+    <Strip>
+      <Choices label="Type" options={options} {...chosen} oneLine />
+    </Strip>
+  );
+});
+
+const StatusStrip = memo(function StatusStrip() {
+  return (
+    <Strip>
+      <Choices
+        label="Status"
+        options={STATUSES}
+        {...useViewPart("status")}
+        oneLine
+      />
+      <Toggle label="Needs a look" {...useViewPart("needsLook")} />
+    </Strip>
+  );
+});
+
 /** The counts by type, which are also the type filter, over the other ways to narrow and order a survey. */
 export function ViewControls({ tally, mode, onMode, onSummary }) {
   const dispatch = useDispatch();
-  const view = useSelector(selectView);
-  const types = useSelector(selectTypes);
+  const search = useViewPart("search");
+  const sort = useViewPart("sort").value;
   const [isSearching, setSearching] = useState(false);
   const [isSorting, setSorting] = useState(false);
-  const set = (key) => (value) => dispatch(viewChanged({ [key]: value }));
 
   function closeSearch() {
     setSearching(false);
-    set("search")("");
+    search.onChange("");
   }
-
-  const countedTypes = [
-    { key: null, label: "Total", count: grouped(tally.total) },
-    ...typeOptions(
-      types.filter(
-        ({ key, builtIn }) => builtIn || tally.byType[key] || key === view.type,
-      ),
-    ).map((option) => ({
-      ...option,
-      count: grouped(tally.byType[option.key] ?? 0),
-    })),
-  ];
 
   return (
     <>
       {/* The keyboard needs the room while searching. */}
       {isSearching ? (
-        <SearchBox
-          value={view.search}
-          onChange={set("search")}
-          onClose={closeSearch}
-        />
+        <SearchBox {...search} onClose={closeSearch} />
       ) : (
-        <Strip>
-          <Choices
-            label="Type"
-            options={countedTypes}
-            value={view.type}
-            onChange={set("type")}
-            oneLine
-          />
-        </Strip>
+        <TypeStrip tally={tally} />
       )}
-      <Strip>
-        <Choices
-          label="Status"
-          options={STATUSES}
-          value={view.status}
-          onChange={set("status")}
-          oneLine
-        />
-        <Toggle
-          label="Needs a look"
-          value={view.needsLook}
-          onChange={set("needsLook")}
-        />
-      </Strip>
+      <StatusStrip />
       <Strip>
         <Choices
           label="View"
@@ -118,7 +122,7 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
           <IconButton
             label="Sort"
             icon="sort"
-            tone={view.sort === "newest" ? "text" : "accent"}
+            tone={sort === "newest" ? "text" : "accent"}
             onPress={() => setSorting(true)}
           />
           <IconButton
@@ -130,8 +134,8 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
       </Strip>
       {isSorting && (
         <SortDialog
-          sort={view.sort}
-          onChange={(sort) => dispatch(viewChanged({ sort, origin: null }))}
+          sort={sort}
+          onChange={(key) => dispatch(viewChanged({ sort: key, origin: null }))}
           onDismiss={() => setSorting(false)}
         />
       )}
