@@ -56,6 +56,9 @@ export const RESERVED_TYPE_KEYS = [
   ),
 ];
 
+/** Neither retired nor waiting on another field's value. A file under check may hold a null. */
+export const isAlwaysAsked = (field) => !field?.retired && !field?.when;
+
 // Keys index plain objects, which already answer to these.
 const INHERITED = Object.getOwnPropertyNames(Object.prototype);
 
@@ -153,8 +156,7 @@ const typeSchema = object({
       "count",
       `a type has at most ${TYPE_LIMITS.fields} fields`,
       (fields = []) =>
-        fields.filter((field) => !field?.retired && !field?.when).length <=
-        TYPE_LIMITS.fields,
+        fields.filter(isAlwaysAsked).length <= TYPE_LIMITS.fields,
     )
     .test(
       "when",

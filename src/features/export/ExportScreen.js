@@ -3,8 +3,8 @@ import { useSelector } from "react-redux";
 
 import { ButtonRow } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { Choices } from "../../../components/Choices";
 import { FieldFrame } from "../../../components/forms/FieldFrame";
+import { LabelledChoices } from "../../../components/forms/LabelledChoices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { Screen } from "../../../components/Screen";
 import { Spoken } from "../../../components/Spoken";
@@ -88,14 +88,12 @@ export function ExportScreen({ route }) {
           value={type}
           onChange={setType}
         />
-        <FieldFrame label="Status">
-          <Choices
-            label="Status"
-            options={STATUSES}
-            value={status}
-            onChange={setStatus}
-          />
-        </FieldFrame>
+        <LabelledChoices
+          label="Status"
+          options={STATUSES}
+          value={status}
+          onChange={setStatus}
+        />
         <SwitchRow
           label="Include unverified"
           value={status !== "verified"}
@@ -108,14 +106,12 @@ export function ExportScreen({ route }) {
         )}
       </Card>
       <Card title="File">
-        <FieldFrame label="Format">
-          <Choices
-            label="Format"
-            options={EXPORT_FORMATS}
-            value={formatKey}
-            onChange={setFormatKey}
-          />
-        </FieldFrame>
+        <LabelledChoices
+          label="Format"
+          options={EXPORT_FORMATS}
+          value={formatKey}
+          onChange={setFormatKey}
+        />
         <SwitchRow
           label="Include capture details"
           hint="More columns: time offset, altitude datum, averaging, source and observer"

@@ -17,8 +17,7 @@ const OPENING_ROWS = 60;
 
 const filled = (row) => row.filter((cell) => cell.trim() !== "").length;
 
-const isFraction = (cell) =>
-  readDegrees(cell) % 1 !== 0 && !Number.isNaN(readDegrees(cell));
+const isFraction = (cell) => Math.abs(readDegrees(cell) % 1) > 0;
 
 const holdsPosition = (row) =>
   row.some(readPair) || row.filter(isFraction).length >= 2;

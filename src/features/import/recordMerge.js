@@ -27,12 +27,7 @@ const isSameMoment = (a, b) => Math.abs(Date.parse(a) - Date.parse(b)) < 1000;
 function differences(stored, incoming, isIgnored) {
   let changes = null;
   for (const key in incoming) {
-    if (
-      stored?.[key] === incoming[key] ||
-      agrees(stored?.[key], incoming[key]) ||
-      isIgnored?.(key)
-    )
-      continue;
+    if (agrees(stored?.[key], incoming[key]) || isIgnored?.(key)) continue;
     (changes ??= {})[key] = incoming[key];
   }
   return changes;

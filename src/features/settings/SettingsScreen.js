@@ -2,9 +2,8 @@ import { useSelector } from "react-redux";
 import { object } from "yup";
 
 import { Card } from "../../../components/Card";
-import { Choices } from "../../../components/Choices";
 import { Fact } from "../../../components/Fact";
-import { FieldFrame } from "../../../components/forms/FieldFrame";
+import { LabelledChoices } from "../../../components/forms/LabelledChoices";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { LinkCard } from "../../../components/LinkCard";
 import { Screen } from "../../../components/Screen";
@@ -31,22 +30,18 @@ export function SettingsScreen({ navigation }) {
     <Screen isTab title="Settings">
       <ThresholdsCard />
       <Card title="Preferences">
-        <FieldFrame label="Default export format">
-          <Choices
-            label="Default export format"
-            options={EXPORT_FORMATS}
-            value={settings.defaultFormat}
-            onChange={set("defaultFormat")}
-          />
-        </FieldFrame>
-        <FieldFrame label="Theme">
-          <Choices
-            label="Theme"
-            options={THEMES}
-            value={settings.theme}
-            onChange={set("theme")}
-          />
-        </FieldFrame>
+        <LabelledChoices
+          label="Default export format"
+          options={EXPORT_FORMATS}
+          value={settings.defaultFormat}
+          onChange={set("defaultFormat")}
+        />
+        <LabelledChoices
+          label="Theme"
+          options={THEMES}
+          value={settings.theme}
+          onChange={set("theme")}
+        />
         <SettingsForm
           fields={OBSERVER}
           schema={observerSchema}

@@ -7,6 +7,7 @@ import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { isAlwaysAsked } from "../../catalog/typeSchema";
 import { useServices } from "../../context/ServicesContext";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectTypes } from "../../redux/typesSlice";
@@ -18,7 +19,7 @@ function TypeGroup({ title, types, onPress }) {
   if (types.length === 0) return null;
   const labelsOf = ({ fields }) =>
     fields
-      .filter((field) => !field.retired && !field.when)
+      .filter(isAlwaysAsked)
       .map(({ label }) => label)
       .join(", ");
   return (

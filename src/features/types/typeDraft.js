@@ -1,5 +1,5 @@
 import { freeTypeKey, plainKey, reviseType } from "../../catalog/typeRevision";
-import { TYPE_LIMITS } from "../../catalog/typeSchema";
+import { isAlwaysAsked, TYPE_LIMITS } from "../../catalog/typeSchema";
 import { PIN_SHAPES } from "../../utils/pinShapes";
 import { claimName } from "../../utils/text";
 
@@ -98,9 +98,7 @@ export function typeFromDraft(draft, { types, previous, usage }) {
     fields: keyedFields(draft.fields, previous),
   };
   const type = previous ? reviseType(previous, next, usage) : next;
-  const leading = type.fields
-    .filter((field) => !field.retired && !field.when)
-    .slice(0, 3);
+  const leading = type.fields.filter(isAlwaysAsked).slice(0, 3);
   return {
     ...type,
     summary: leading.flatMap(({ key }) =>
