@@ -14,6 +14,7 @@ import {
   needsQuestions,
   proposeMapping,
 } from "../../src/features/import/mapping";
+import { readTable } from "../../src/features/import/readTable";
 import {
   fieldFormSchema,
   fieldFormValues,
@@ -245,6 +246,11 @@ test("after keeping both of two like-named types, an import asks which its rows 
     meanings: { noise: "noise2" },
   });
   expect(needsQuestions(table, proposeMapping(table, types))).toBe(true);
+  const retyped = readTable(
+    text.slice(1).replace(",noise,", ",Noise,"),
+    "a.csv",
+  );
+  expect(proposeMapping(retyped, types).meanings).toEqual({ noise: "" });
   expect(records).toMatchObject([
     { type: "noise2", attributes: { level: 72 }, extras: null },
   ]);

@@ -99,7 +99,8 @@ function ownMapping(table, types) {
   // A shared type that was kept beside one of the user's still has that one's key in other phones' files.
   const contested = types.filter(
     ({ sharedAs }) =>
-      sharedAs && table.rows.some((row) => row[matches.type] === sharedAs),
+      sharedAs &&
+      table.rows.some((row) => row[matches.type]?.toLowerCase() === sharedAs),
   );
   const meanings = Object.fromEntries(
     contested.map(({ sharedAs }) => [sharedAs, ""]),
