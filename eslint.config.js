@@ -4,14 +4,22 @@ const globals = require("globals");
 const fs = require("node:fs");
 
 // Each folder may import only itself and the ones listed for it.
+const BASE = ["src/catalog", "src/utils"];
+const LOGIC = [
+  "src/location",
+  "src/map",
+  "src/formats",
+  "src/merge",
+  "src/analysis",
+  ...BASE,
+];
 const BELOW_FEATURES = [
   "components",
   "src/hooks",
   "src/context",
   "src/redux",
-  "src/catalog",
   "src/storage",
-  "src/utils",
+  ...LOGIC,
 ];
 const FEATURES = fs
   .readdirSync(`${__dirname}/src/features`)
@@ -21,12 +29,17 @@ const MAY_IMPORT = {
   ...Object.fromEntries(FEATURES.map((feature) => [feature, BELOW_FEATURES])),
   "src/hooks": BELOW_FEATURES,
   "src/context": BELOW_FEATURES,
-  "src/redux": ["src/catalog", "src/storage", "src/utils"],
+  components: LOGIC,
+  "src/redux": ["src/storage", ...LOGIC],
   "src/services": ["src/storage", "src/utils"],
+  "src/merge": ["src/formats", ...BASE],
+  "src/analysis": ["src/location", ...BASE],
+  "src/formats": BASE,
+  "src/location": BASE,
+  "src/map": BASE,
+  "src/storage": BASE,
   "src/catalog": ["src/utils"],
-  "src/storage": ["src/utils"],
   "src/utils": [],
-  components: ["src/utils"],
   "index.js": ["app", "src/services"],
 };
 const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({

@@ -1,4 +1,4 @@
-import { createFixFeed } from "../src/context/fixFeed";
+import { createFixFeed } from "../src/location/fixFeed";
 import { selectObservation } from "../src/redux/observationSelectors";
 import { selectSession } from "../src/redux/sessionsSlice";
 import { openStore } from "../src/redux/store";
@@ -13,7 +13,7 @@ export async function launch(services) {
       selectSession(store.getState(), sessionId) &&
       !selectObservation(store.getState(), sessionId, draft.id),
   );
-  // A draft whose removal failed must be gone before its record can be deleted.
+  // A draft whose removal failed must be gone before its observation can be deleted.
   store.subscribe(drafts.flush);
   return {
     store,

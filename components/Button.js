@@ -10,7 +10,7 @@ const LOOKS = {
   danger: { tone: "inverse", fill: "redFill", edge: "redFill" },
   dark: { tone: "inverse", fill: "darkFill", edge: "darkFill" },
   outline: { tone: "accent", fill: "card", edge: "border" },
-  wary: { tone: "red", fill: "card", edge: "border" },
+  dangerOutline: { tone: "red", fill: "card", edge: "border" },
   tinted: { tone: "accent", fill: "accentTint", edge: "accentTint" },
   disabled: { tone: "muted", fill: "ground", edge: "hairline" },
 };

@@ -7,7 +7,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { ADD_BUTTON_ROOM } from "./AddButton";
 import { COLUMN, GUTTER } from "./theme";
 
-const FIRST_REACH = 500;
+const FIRST_COUNT = 500;
 
 const idOf = (item) => item.id;
 
@@ -15,7 +15,7 @@ const idOf = (item) => item.id;
 const SHOW_NEW_ROWS = { disabled: true };
 
 // A browser gives a covered screen no size. FlashList would then find room for every row, and mount them all.
-function RestWhenCovered({ children }) {
+function FreezeWhenCovered({ children }) {
   const hasSize = useIsFocused() || Platform.OS !== "web";
   return <Freeze freeze={!hasSize}>{children}</Freeze>;
 }
@@ -25,17 +25,22 @@ export function CardList({ items, renderCard, header, order, inDialog }) {
   const list = useRef(null);
   useLayoutEffect(() => void list.current?.scrollToTop(), [order]);
   // FlashList lays out every item that it is given, so it is given more only as they are neared.
-  const [reach, setReach] = useState(FIRST_REACH);
-  const reached = useMemo(() => items.slice(0, reach), [items, reach]);
-  const Holder = inDialog ? Fragment : RestWhenCovered;
+  const [loadedCount, setLoadedCount] = useState(FIRST_COUNT);
+  const loaded = useMemo(
+    () => items.slice(0, loadedCount),
+    [items, loadedCount],
+  );
+  const Holder = inDialog ? Fragment : FreezeWhenCovered;
   return (
     <View style={styles.column}>
       <Holder>
         <FlashList
           ref={list}
           testID="card-list"
-          data={reached}
-          onEndReached={() => reach < items.length && setReach(reach * 4)}
+          data={loaded}
+          onEndReached={() =>
+            loadedCount < items.length && setLoadedCount(loadedCount * 4)
+          }
           onEndReachedThreshold={10}
           // The default on phones. A browser's is twice as far.
           drawDistance={250}

@@ -11,8 +11,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCoverScreen } from "./BehindDialogs";
 import { ButtonRow } from "./Button";
-import { Spoken } from "./Spoken";
-import { TapGuard, useSettled } from "./TapGuard";
+import { LiveText } from "./LiveText";
+import { TapGuard, useTapReady } from "./TapGuard";
 import { Text } from "./Text";
 import { RADIUS, usePalette } from "./theme";
 
@@ -31,7 +31,7 @@ export function Dialog({
   children,
 }) {
   const palette = usePalette();
-  const isSettled = useSettled();
+  const isSettled = useTapReady();
   const Inside = guarded ? TapGuard : View;
   useEffect(() => void Keyboard.dismiss(), []);
   useCoverScreen();
@@ -69,9 +69,9 @@ export function Dialog({
             style={styles.scroll}
             contentContainerStyle={styles.content}
           >
-            <Spoken kind="title" role="heading">
+            <LiveText kind="title" role="heading">
               {title}
-            </Spoken>
+            </LiveText>
             {text && <Text tone="muted">{text}</Text>}
             {children}
           </ScrollView>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ButtonRow } from "./Button";
 import { Icon } from "./Icon";
-import { Spoken } from "./Spoken";
+import { LiveText } from "./LiveText";
 import { Text } from "./Text";
 import { RADIUS, usePalette } from "./theme";
 
@@ -30,9 +30,9 @@ export function Notice({ tone = "accent", title, text, buttons }) {
               {title}
             </Text>
           )}
-          <Spoken tone={tone} role={tone === "red" ? "alert" : undefined}>
+          <LiveText tone={tone} role={tone === "red" ? "alert" : undefined}>
             {text}
-          </Spoken>
+          </LiveText>
         </View>
       </View>
       {buttons && <ButtonRow buttons={buttons} />}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { DOUBLE_TAP_MS } from "../src/utils/taps";
 
 /** False until a double tap that brought this view up must be over. */
-export function useSettled() {
+export function useTapReady() {
   const [isSettled, setSettled] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
@@ -20,11 +20,11 @@ export function TapGuard({ style, ...props }) {
     <View
       {...props}
       collapsable={false}
-      style={[style, !useSettled() && styles.deaf]}
+      style={[style, !useTapReady() && styles.blocked]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  deaf: { pointerEvents: "box-only" },
+  blocked: { pointerEvents: "box-only" },
 });

@@ -1,8 +1,8 @@
 import uuid from "react-native-uuid";
 
 import { buildObservation } from "../src/catalog/observation";
-import { BLANK_DRAFT } from "../src/features/types/starters";
-import { typeFromDraft } from "../src/features/types/typeDraft";
+import { typeFromEditable } from "../src/features/types/editableType";
+import { BLANK_TYPE } from "../src/features/types/starters";
 import { dataMerged } from "../src/redux/dataMerged";
 import { openStore } from "../src/redux/store";
 
@@ -44,7 +44,7 @@ const LAYOUTS = {
   ],
 };
 
-/** `{ sessions, records }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
+/** `{ sessions, observations }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
 export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
   const random = seededRandom(seed);
   const pick = (...items) => items[Math.floor(random() * items.length)];
@@ -83,7 +83,7 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
     createdAt: begun,
     updatedAt: begun,
   };
-  const records = Array.from({ length: count }, (_, index) => {
+  const observations = Array.from({ length: count }, (_, index) => {
     const type = pick("brightness", "tree", "sidewalk");
     const [lat, lon] = Array.isArray(layout)
       ? layout[index % layout.length]
@@ -119,15 +119,15 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
       capturedAt,
     );
   });
-  return { sessions: [session], records };
+  return { sessions: [session], observations };
 }
 
 /** Types with no required field. */
 const sampleTypes = (length) =>
   Array.from({ length }, (_, index) => ({
-    ...typeFromDraft(
+    ...typeFromEditable(
       {
-        ...BLANK_DRAFT,
+        ...BLANK_TYPE,
         name: `Theme ${index}`,
         fields: [{ label: "Count", kind: "number" }],
       },

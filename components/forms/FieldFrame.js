@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { Spoken } from "../Spoken";
+import { LiveText } from "../LiveText";
 import { Text } from "../Text";
 import { FONT, RADIUS, TARGET, usePalette } from "../theme";
 
@@ -35,9 +35,9 @@ export function FieldFrame({ label, optional, hint, error, below, children }) {
       </View>
       {children}
       {error ? (
-        <Spoken kind="tag" tone="red" role="alert">
+        <LiveText kind="tag" tone="red" role="alert">
           {error}
-        </Spoken>
+        </LiveText>
       ) : (
         Boolean(hint) && (
           <Text kind="small" tone="muted">

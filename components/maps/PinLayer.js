@@ -3,9 +3,9 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 
+import { metresPerPixel, project } from "../../src/map/mercator";
+import { thinPoints } from "../../src/map/thinning";
 import { groupBy } from "../../src/utils/collections";
-import { metresPerPixel, project } from "../../src/utils/mercator";
-import { thinPoints } from "../../src/utils/thinning";
 import { usePalette } from "../theme";
 import { MorePath, PinPath } from "./PinPath";
 

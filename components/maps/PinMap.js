@@ -2,8 +2,8 @@ import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { project } from "../../src/utils/mercator";
-import { pointsAt } from "../../src/utils/thinning";
+import { project } from "../../src/map/mercator";
+import { pointsAt } from "../../src/map/thinning";
 import { IconButton } from "../Button";
 import { Text } from "../Text";
 import { RADIUS, usePalette } from "../theme";

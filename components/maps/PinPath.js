@@ -1,6 +1,6 @@
 import { Path } from "react-native-svg";
 
-import { PIN_SHAPES } from "../../src/utils/pinShapes";
+import { PIN_SHAPES } from "../../src/catalog/pinShapes";
 import { usePalette } from "../theme";
 
 const PLUS = "m5-8h6m-3-3v6";
@@ -35,7 +35,7 @@ export function PinPath({
   );
 }
 
-/** The small plus beside pins that stand for more than one record. */
+/** The small plus beside pins that stand for more than one observation. */
 export function MorePath({ places }) {
   const palette = usePalette();
   return (

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { metresPerPixel } from "../../src/utils/mercator";
+import { metresPerPixel } from "../../src/map/mercator";
 import { rounded } from "../../src/utils/numbers";
 import { Text } from "../Text";
 import { usePalette } from "../theme";

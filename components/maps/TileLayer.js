@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "react-native-paper";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
-import { TILE_PX, tilesInView } from "../../src/utils/tiles";
+import { TILE_PX, tilesInView } from "../../src/map/tiles";
 
 // Each tile places itself from the live camera, so it never jumps or reloads at a redraw.
 const Tile = memo(function Tile({ uri, headers, x, y, side, live }) {

@@ -3,8 +3,8 @@ import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { fitCamera, panCamera, zoomCamera } from "../../src/utils/mercator";
-import { thinPoints } from "../../src/utils/thinning";
+import { fitCamera, panCamera, zoomCamera } from "../../src/map/mercator";
+import { thinPoints } from "../../src/map/thinning";
 
 /**
  * `live` follows the fingers on the UI thread and only moves views about.

@@ -1,7 +1,7 @@
 import { claimName } from "../utils/text";
 
 // A column is a field with a `name` in files. Its `key` is looked up on the
-// record, in its attributes (when it has a `typeKey`) or in its extras (`isExtra`).
+// observation, in its attributes (when it has a `typeKey`) or in its extras (`isExtra`).
 
 export const columnName = (type, field) => `${type.key}_${field.key}`;
 
@@ -103,7 +103,7 @@ const DETAIL_COLUMNS = [
   { name: "observer", key: "observer", kind: "text" },
 ];
 
-export const RECORD_COLUMNS = [...CORE_COLUMNS, ...DETAIL_COLUMNS];
+export const OBSERVATION_COLUMNS = [...CORE_COLUMNS, ...DETAIL_COLUMNS];
 
 export const attributeColumns = (type) =>
   type.fields.map((field) => ({
@@ -114,7 +114,7 @@ export const attributeColumns = (type) =>
 
 /** Imported columns keep their names unless one of ours has it, in any letter case. */
 function extraColumns(keys, types) {
-  const ours = [...RECORD_COLUMNS, ...types.flatMap(attributeColumns)];
+  const ours = [...OBSERVATION_COLUMNS, ...types.flatMap(attributeColumns)];
   const taken = new Set(ours.map((column) => column.name.toLowerCase()));
   return [...keys].sort().map((key) => ({
     name: claimName(
@@ -128,12 +128,16 @@ function extraColumns(keys, types) {
   }));
 }
 
-/** The columns of a survey's exports. They follow all its records, so a filter never moves them. */
-export function surveyColumns(records, types, { withDetails = false } = {}) {
+/** The columns of a survey's exports. They follow all its observations, so a filter never moves them. */
+export function surveyColumns(
+  observations,
+  types,
+  { withDetails = false } = {},
+) {
   const usedTypes = new Set();
   const extraKeys = new Set();
-  for (let index = 0; index < records.length; index++) {
-    const { type, extras } = records[index];
+  for (let index = 0; index < observations.length; index++) {
+    const { type, extras } = observations[index];
     usedTypes.add(type);
     if (extras) for (const key in extras) extraKeys.add(key);
   }

@@ -23,14 +23,14 @@ export function summaryPart(field, value) {
   return (needsLabel ? `${field.label}: ` : "") + showValue(field, value);
 }
 
-/** The short line that stands for a record in a list. */
+/** The short line that stands for an observation in a list. */
 export const summaryOf = (type, { attributes }) =>
   summaryFields(type)
     .filter(({ key }) => (attributes[key] ?? null) !== null)
     .map((field) => summaryPart(field, attributes[field.key]))
     .join(" · ");
 
-/** Label and text for each field that applies to the record or holds a value. */
+/** Label and text for each field that applies to the observation or holds a value. */
 export const attributeRows = (type, { attributes }) =>
   type.fields.flatMap((field) => {
     const value = attributes[field.key] ?? null;

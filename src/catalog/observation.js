@@ -1,4 +1,4 @@
-/** Everything about a record that comes from a fix and the moment it was taken. */
+/** Everything about an observation that comes from a fix and the moment it was taken. */
 export const placeOf = (source) => ({
   lat: source.lat,
   lon: source.lon,
@@ -12,7 +12,7 @@ export const placeOf = (source) => ({
   tzOffsetMin: source.tzOffsetMin,
 });
 
-/** The one shape of a record, whatever its type or origin. What is unknown is null. */
+/** The one shape of an observation, whatever its type or origin. What is unknown is null. */
 export const buildObservation = (parts, now) => ({
   id: parts.id,
   sessionId: parts.sessionId,

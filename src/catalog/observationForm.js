@@ -7,7 +7,7 @@ import { fieldRule, readEntry, ruleFrom } from "./entryRules";
 import { labelWithUnit, readValue, showValue, valueText } from "./fieldKinds";
 
 // A form's values are texts under column names, so one form can hold several
-// types at once. `original` is the record being edited, if there is one.
+// types at once. `original` is the observation being edited, if there is one.
 
 const YES_OR_NO = [
   { key: "true", label: "Yes" },
@@ -81,21 +81,21 @@ export function readObservationForm(type, values, original) {
   const attributes = original ? cloneDeep(original.attributes) : {};
   for (const field of type.fields) {
     const { value } = readField(type, field, values, original);
-    // A field that was added after the record was made is not a blank in it.
+    // A field that was added after the observation was made is not a blank in it.
     if (!original || value !== null || field.key in attributes)
       attributes[field.key] = value;
   }
   return { attributes, note: readEntry(NOTE, values.note).value };
 }
 
-export const formValuesOf = (type, record) => ({
+export const formValuesOf = (type, observation) => ({
   ...Object.fromEntries(
     type.fields.map((field) => [
       columnName(type, field),
-      valueText(record.attributes[field.key]),
+      valueText(observation.attributes[field.key]),
     ]),
   ),
-  note: record.note ?? "",
+  note: observation.note ?? "",
 });
 
 /** The values that describe the outing rather than the point, and so stay for the next one. */

@@ -16,13 +16,15 @@ const NO_LIMITS = {
 };
 
 /** The field with the loosest limits it has ever had, which all its old values meet. */
-export const atItsWidest = (field) =>
+export const withLoosestLimits = (field) =>
   field.widest ? { ...field, ...NO_LIMITS, ...field.widest } : field;
 
 function widestOf(...fields) {
   const limits = Object.entries(LOOSER).map(([key, looser]) => [
     key,
-    looser(...fields.flatMap((field) => [field[key], atItsWidest(field)[key]])),
+    looser(
+      ...fields.flatMap((field) => [field[key], withLoosestLimits(field)[key]]),
+    ),
   ]);
   // A limit that either field lacks comes out as NaN: there is none.
   return Object.fromEntries(limits.filter(([, limit]) => !Number.isNaN(limit)));
@@ -36,10 +38,10 @@ const keepingUsed = (previous, next, isUsed) => [
     .map((old) => ({ ...old, retired: true })),
 ];
 
-/** For each field that holds a value in these records, the set of its values. */
-export function usageIn(records) {
+/** For each field that holds a value in these observations, the set of its values. */
+export function usageIn(observations) {
   const usage = new Map();
-  for (const { attributes } of records) {
+  for (const { attributes } of observations) {
     for (const key in attributes) {
       if (attributes[key] === null) continue;
       if (!usage.has(key)) usage.set(key, new Set());
@@ -124,7 +126,7 @@ export function freeTypeKey(name, types) {
 }
 
 /** The type under a key and a name that none of `types` has. */
-export function besideTypes(type, types) {
+export function withUniqueName(type, types) {
   const names = new Set(types.map(({ name }) => name.toLowerCase()));
   const stem = names.has(type.name.toLowerCase())
     ? [...type.name].slice(0, TYPE_LIMITS.label - 4).join("")
@@ -155,9 +157,9 @@ const COMPARED = [
 export const hasSameFields = (a, b) =>
   JSON.stringify(a.fields, COMPARED) === JSON.stringify(b.fields, COMPARED);
 
-/** A plain definition for records whose own was lost to damage. */
-export function typeFromRecords(key, records) {
-  const fields = [...usageIn(records)].map(([fieldKey, [value]]) => ({
+/** A plain definition for observations whose own was lost to damage. */
+export function typeFromObservations(key, observations) {
+  const fields = [...usageIn(observations)].map(([fieldKey, [value]]) => ({
     key: fieldKey,
     label: fieldKey,
     kind: typeof value === "string" ? "text" : typeof value,

@@ -1,11 +1,11 @@
 import { array, boolean, number, object, string } from "yup";
 
-import { PIN_SHAPES } from "../utils/pinShapes";
 import { Refusal } from "../utils/Refusal";
 import { isLongerThan } from "../utils/text";
 import { BUILT_IN_TYPES } from "./builtInTypes";
-import { RECORD_COLUMNS } from "./columns";
+import { OBSERVATION_COLUMNS } from "./columns";
 import { FIELD_KINDS } from "./fieldKinds";
+import { PIN_SHAPES } from "./pinShapes";
 
 export const TYPE_LIMITS = {
   label: 40,
@@ -51,7 +51,7 @@ export const TYPE_ICONS = [
 // A type's key has no underscore and is none of these, so "<type>_<field>" is never another column.
 export const RESERVED_TYPE_KEYS = [
   ...BUILT_IN_TYPES.map((type) => type.key),
-  ...RECORD_COLUMNS.filter(({ name }) => name.includes("_")).map(
+  ...OBSERVATION_COLUMNS.filter(({ name }) => name.includes("_")).map(
     ({ name }) => name.split("_")[0],
   ),
 ];

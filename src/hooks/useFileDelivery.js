@@ -1,8 +1,8 @@
 import { useRef } from "react";
 
 import { useServices } from "../context/ServicesContext";
+import { writePieces } from "../formats/textFiles";
 import { DOUBLE_TAP_MS } from "../utils/taps";
-import { writePieces } from "../utils/textFiles";
 import { useTask } from "./useTask";
 
 /** A task that writes a file, `{ name, pieces }`, and hands it to the share sheet or a folder. */

@@ -8,7 +8,7 @@ export function useLocationWatch({ enabled = true, mayAsk = true } = {}) {
   const { fixFeed } = useServices();
   useFocusEffect(
     useCallback(
-      () => (enabled ? fixFeed.hold(mayAsk) : undefined),
+      () => (enabled ? fixFeed.watch(mayAsk) : undefined),
       [fixFeed, enabled, mayAsk],
     ),
   );

@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
-import { typeFromRecords } from "../catalog/typeRevision";
+import { typeFromObservations } from "../catalog/typeRevision";
 import { PAGE_SIZE } from "../storage/pages";
 import { groupBy } from "../utils/collections";
 import { counted } from "../utils/numbers";
@@ -27,7 +27,7 @@ export function assessDamage(names, loaded) {
     rebuiltTypes: Object.fromEntries(
       lost.map((key) => [
         key,
-        typeFromRecords(key, selectObservationsOfType(loaded, key)),
+        typeFromObservations(key, selectObservationsOfType(loaded, key)),
       ]),
     ),
   };

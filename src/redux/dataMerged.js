@@ -1,4 +1,4 @@
 import { createAction } from "@reduxjs/toolkit";
 
-/** An import or a restore, as one change: `{ sessions, records, types, settings }`, each optional. */
+/** An import or a restore, as one change: `{ sessions, observations, types, settings }`, each optional. */
 export const dataMerged = createAction("data/merged");

@@ -1,18 +1,18 @@
-import { findRecord, pagesOf, recordsOf } from "../storage/pages";
+import { findObservation, pagesOf, observationsOf } from "../storage/pages";
 import { sortedBy } from "../utils/collections";
-import { perObject } from "../utils/memo";
+import { weakMemo } from "../utils/memo";
 
-const tallyOfPage = perObject((page) => {
+const tallyOfPage = weakMemo((page) => {
   const tally = { total: 0, verified: 0, byType: {} };
-  for (const record of recordsOf(page)) {
+  for (const observation of observationsOf(page)) {
     tally.total++;
-    if (record.verified) tally.verified++;
-    tally.byType[record.type] = (tally.byType[record.type] ?? 0) + 1;
+    if (observation.verified) tally.verified++;
+    tally.byType[observation.type] = (tally.byType[observation.type] ?? 0) + 1;
   }
   return tally;
 });
 
-const tallyOfSurvey = perObject((pages) => {
+const tallyOfSurvey = weakMemo((pages) => {
   const sum = { total: 0, verified: 0, byType: {} };
   for (const { total, verified, byType } of pages.map(tallyOfPage)) {
     sum.total += total;
@@ -23,28 +23,29 @@ const tallyOfSurvey = perObject((pages) => {
   return sum;
 });
 
-// Records with no time count as the oldest.
+// Observations with no time count as the oldest.
 const follows = (earlier, later) =>
   (earlier.capturedAt ?? "") <= (later.capturedAt ?? "");
 
-const isPageInOrder = perObject((page) =>
-  recordsOf(page).every(
-    (record, index, all) => index === 0 || follows(all[index - 1], record),
+const isPageInOrder = weakMemo((page) =>
+  observationsOf(page).every(
+    (observation, index, all) =>
+      index === 0 || follows(all[index - 1], observation),
   ),
 );
 
-// Records are mostly stored in the order they were captured, so sorting is rare.
-const oldestFirst = perObject((pages) => {
-  const runs = pages.map(recordsOf).filter((run) => run.length > 0);
-  const records = [].concat(...runs);
+// Observations are mostly stored in the order they were captured, so sorting is rare.
+const oldestFirst = weakMemo((pages) => {
+  const runs = pages.map(observationsOf).filter((run) => run.length > 0);
+  const observations = [].concat(...runs);
   const isInOrder =
     pages.every(isPageInOrder) &&
     runs.every(
       (run, index) => index === 0 || follows(runs[index - 1].at(-1), run[0]),
     );
   return isInOrder
-    ? records
-    : sortedBy(records, ({ capturedAt }) =>
+    ? observations
+    : sortedBy(observations, ({ capturedAt }) =>
         capturedAt ? Date.parse(capturedAt) : -Infinity,
       );
 });
@@ -53,7 +54,7 @@ const oldestFirst = perObject((pages) => {
 export const selectTally = (state, sessionId) =>
   tallyOfSurvey(pagesOf(state.observations, sessionId));
 
-/** A survey's records, oldest first. */
+/** A survey's observations, oldest first. */
 export const selectObservations = (state, sessionId) =>
   oldestFirst(pagesOf(state.observations, sessionId));
 
@@ -61,15 +62,17 @@ export const selectEveryObservation = (state) =>
   Object.keys(state.sessions).flatMap((id) => selectObservations(state, id));
 
 export const selectObservationsOfType = (state, typeKey) =>
-  selectEveryObservation(state).filter((record) => record.type === typeKey);
+  selectEveryObservation(state).filter(
+    (observation) => observation.type === typeKey,
+  );
 
 export const selectObservation = (state, sessionId, id) =>
-  findRecord(pagesOf(state.observations, sessionId), id);
+  findObservation(pagesOf(state.observations, sessionId), id);
 
-/** The record that was added to a survey last. */
+/** The observation that was added to a survey last. */
 export function selectLastAdded(state, sessionId) {
   const page = pagesOf(state.observations, sessionId).findLast(
-    (candidate) => recordsOf(candidate).length > 0,
+    (candidate) => observationsOf(candidate).length > 0,
   );
-  return page && recordsOf(page).at(-1);
+  return page && observationsOf(page).at(-1);
 }

@@ -3,9 +3,9 @@ import { createAction } from "@reduxjs/toolkit";
 import { buildObservation, placeOf } from "../catalog/observation";
 import {
   pagesOf,
-  withoutRecords,
+  withoutObservations,
   withPages,
-  withRecords,
+  withObservations,
 } from "../storage/pages";
 import { groupBy } from "../utils/collections";
 import { utcNow } from "../utils/time";
@@ -19,21 +19,22 @@ const observationsPut = createAction("observations/put");
 /** Takes `{ sessionId, ids }`. */
 export const observationsDeleted = createAction("observations/deleted");
 
-// A plain reducer: Immer would walk and freeze every record that passes through.
+// A plain reducer: Immer would walk and freeze every observation that passes through.
 export function observationsReducer(shelves = {}, { type, payload }) {
   switch (type) {
     case observationsPut.type:
     case dataMerged.type: {
       let next = shelves;
-      groupBy(payload.records ?? [], (record) => record.sessionId).forEach(
-        (records, sessionId) => {
-          next = withPages(
-            next,
-            sessionId,
-            withRecords(pagesOf(next, sessionId), records),
-          );
-        },
-      );
+      groupBy(
+        payload.observations ?? [],
+        (observation) => observation.sessionId,
+      ).forEach((observations, sessionId) => {
+        next = withPages(
+          next,
+          sessionId,
+          withObservations(pagesOf(next, sessionId), observations),
+        );
+      });
       return next;
     }
     case observationsDeleted.type: {
@@ -41,7 +42,7 @@ export function observationsReducer(shelves = {}, { type, payload }) {
       return withPages(
         shelves,
         sessionId,
-        withoutRecords(pagesOf(shelves, sessionId), ids),
+        withoutObservations(pagesOf(shelves, sessionId), ids),
       );
     }
     case sessionDeleted.type:
@@ -57,24 +58,26 @@ export const captureObservation =
     const observer = selectSettings(getState()).observer || null;
     dispatch(
       observationsPut({
-        records: [
+        observations: [
           buildObservation({ ...parts, ...placeOf(place), observer }, utcNow()),
         ],
       }),
     );
   };
 
-/** `changesFor(record, now)` gives the parts to replace, or nothing to leave the record be. */
+/** `changesFor(observation, now)` gives the parts to replace, or nothing to leave the observation be. */
 const revise = (sessionId, ids, changesFor) => (dispatch, getState) => {
   const now = utcNow();
-  const records = [];
+  const observations = [];
   for (const id of ids) {
-    const record = selectObservation(getState(), sessionId, id);
-    const changes = record && changesFor(record, now);
+    const observation = selectObservation(getState(), sessionId, id);
+    const changes = observation && changesFor(observation, now);
     if (changes)
-      records.push(buildObservation({ ...record, ...changes, updatedAt: now }));
+      observations.push(
+        buildObservation({ ...observation, ...changes, updatedAt: now }),
+      );
   }
-  dispatch(observationsPut({ records }));
+  dispatch(observationsPut({ observations }));
 };
 
 export const editObservation = ({ sessionId, id, attributes, note }) =>
@@ -87,6 +90,6 @@ export const setVerified = ({ sessionId, ids, verified }) =>
   revise(
     sessionId,
     ids,
-    (record, now) =>
-      record.verified !== verified && { verified, verifiedAt: now },
+    (observation, now) =>
+      observation.verified !== verified && { verified, verifiedAt: now },
   );

@@ -77,7 +77,7 @@ export async function openStore(storage) {
 
   const store = configureStore({
     reducer,
-    // The development checks would walk every record at every dispatch.
+    // The development checks would walk every observation at every dispatch.
     middleware: (defaults) =>
       defaults({ immutableCheck: false, serializableCheck: false }).concat(
         writeThrough,

@@ -1,7 +1,8 @@
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
-import { concernFinder } from "../catalog/concerns";
-import { searchObservations } from "../catalog/search";
+import { concernFinder } from "../analysis/concerns";
+import { filterObservations } from "../analysis/filters";
+import { searchObservations } from "../analysis/search";
 import { sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
 import { selectObservations } from "./observationSelectors";
@@ -15,23 +16,15 @@ const createLatest = createSelectorCreator({
   devModeChecks: { identityFunctionCheck: "never" },
 });
 
-export function filterObservations(records, { type, status }) {
-  if (!type && status === "all") return records;
-  const unwanted = status === "all" ? null : status !== "verified";
-  return records.filter(
-    (record) => record.verified !== unwanted && (!type || record.type === type),
-  );
-}
-
-/** A function from a record to its reasons for needing a look, or null while that filter is off. */
+/** A function from an observation to its reasons for needing a look, or null while that filter is off. */
 export const selectConcernsOf = createLatest(
   [
     (state, id) => state.view.needsLook && selectObservations(state, id),
     selectTypesByKey,
     selectSettings,
   ],
-  (records, typesByKey, limits) =>
-    records ? concernFinder(records, typesByKey, limits) : null,
+  (observations, typesByKey, limits) =>
+    observations ? concernFinder(observations, typesByKey, limits) : null,
 );
 
 const selectNarrowed = createLatest(
@@ -41,34 +34,36 @@ const selectNarrowed = createLatest(
     (state) => state.view.status,
     selectConcernsOf,
   ],
-  (records, type, status, reasonsOf) => {
-    const filtered = filterObservations(records, { type, status });
+  (observations, type, status, reasonsOf) => {
+    const filtered = filterObservations(observations, { type, status });
     return reasonsOf ? filtered.filter(reasonsOf) : filtered;
   },
 );
 
-/** The open survey's records that pass its filters and search, oldest first. */
+/** The open survey's observations that pass its filters and search, oldest first. */
 export const selectMatching = createLatest(
   [selectNarrowed, selectTypesByKey, (state) => state.view.search],
   searchObservations,
 );
 
-const newestFirst = (records) => records.slice().reverse();
+const newestFirst = (observations) => observations.slice().reverse();
 
 const ORDERS = {
   newest: newestFirst,
-  oldest: (records) => records,
+  oldest: (observations) => observations,
   // Unknown accuracy comes last: it is not known to be poor.
-  accuracy: (records) =>
-    sortedBy(records, (record) => -(record.accuracyM ?? 0)),
-  nearest: (records, origin) =>
+  accuracy: (observations) =>
+    sortedBy(observations, (observation) => -(observation.accuracyM ?? 0)),
+  nearest: (observations, origin) =>
     origin
-      ? sortedBy(records, (record) => metresBetween(origin, record))
-      : newestFirst(records),
+      ? sortedBy(observations, (observation) =>
+          metresBetween(origin, observation),
+        )
+      : newestFirst(observations),
 };
 
-/** The matching records in the list's order. */
+/** The matching observations in the list's order. */
 export const selectListed = createLatest(
   [selectMatching, (state) => state.view.sort, (state) => state.view.origin],
-  (records, sort, origin) => ORDERS[sort](records, origin),
+  (observations, sort, origin) => ORDERS[sort](observations, origin),
 );

@@ -1,4 +1,4 @@
-import { forEachChangedPage, recordsOf } from "../storage/pages";
+import { forEachChangedPage, observationsOf } from "../storage/pages";
 import { fold } from "../utils/text";
 
 /**
@@ -11,8 +11,9 @@ export function createVocabularySelector(typeKey, fieldKey) {
   let ranked = [];
 
   function count(page, step) {
-    for (const record of page ? recordsOf(page) : []) {
-      const text = record.type === typeKey && record.attributes[fieldKey];
+    for (const observation of page ? observationsOf(page) : []) {
+      const text =
+        observation.type === typeKey && observation.attributes[fieldKey];
       if (!text) continue;
       if (!entries.has(text))
         entries.set(text, { text, folded: fold(text), uses: 0 });

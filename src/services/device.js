@@ -5,15 +5,15 @@ import * as SystemUI from "expo-system-ui";
 import { Appearance, Linking } from "react-native";
 
 // These are comforts. None of them failing is worth stopping a surveyor for.
-const quietly = (promise) => void promise.catch(() => {});
+const ignoreFailure = (promise) => void promise.catch(() => {});
 
 export function createDevice() {
-  quietly(SplashScreen.preventAutoHideAsync());
+  ignoreFailure(SplashScreen.preventAutoHideAsync());
   return {
     hideSplash: () => SplashScreen.hide(),
-    openSettings: () => quietly(Linking.openSettings()),
+    openSettings: () => ignoreFailure(Linking.openSettings()),
     buzz: () =>
-      quietly(
+      ignoreFailure(
         Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
       ),
     /** Makes the system's own parts, such as pickers and the share sheet, match the app. */
@@ -21,12 +21,12 @@ export function createDevice() {
       Appearance.setColorScheme(
         preference === "system" ? "unspecified" : preference,
       );
-      quietly(SystemUI.setBackgroundColorAsync(background));
+      ignoreFailure(SystemUI.setBackgroundColorAsync(background));
     },
     /** Gives the function that lets the screen sleep again. */
     stayAwake() {
-      quietly(activateKeepAwakeAsync("capture"));
-      return () => quietly(deactivateKeepAwake("capture"));
+      ignoreFailure(activateKeepAwakeAsync("capture"));
+      return () => ignoreFailure(deactivateKeepAwake("capture"));
     },
   };
 }

@@ -18,7 +18,7 @@ function mmkvAdapter(id) {
   };
 }
 
-// MMKV can discard a whole file if killed while compacting it, so records live in two.
+// MMKV can discard a whole file if killed while compacting it, so observations live in two.
 export const createRecordStorage = () =>
   mirror(mmkvAdapter("records-1"), mmkvAdapter("records-2"));
 

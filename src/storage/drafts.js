@@ -3,7 +3,7 @@ import { isObject, parseJson } from "../utils/text";
 const PREFIX = "draft/";
 
 /**
- * Half-filled forms, one for each survey, kept apart from the records. A fault
+ * Half-filled forms, one for each survey, kept apart from the observations. A fault
  * here never stops a capture. `isOpen(sessionId, draft)` says whether a stored
  * draft still has a survey and is still unsaved.
  */

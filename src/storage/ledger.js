@@ -46,10 +46,10 @@ export function openLedger(storage, { isSound, salvage }) {
   const documents = new Map();
   const liveKeys = new Map();
   // Tidying that has to be done, in this order, before anything else is written.
-  const chores = new Set();
-  const discard = (key) => chores.add(() => storage.remove(key));
+  const cleanup = new Set();
+  const discard = (key) => cleanup.add(() => storage.remove(key));
 
-  if (committed !== head) chores.add(() => storage.set(HEAD, wrap(committed)));
+  if (committed !== head) cleanup.add(() => storage.set(HEAD, wrap(committed)));
 
   for (const [name, slots] of groupBy(sound, (entry) => entry.name)) {
     const live = slots
@@ -64,23 +64,23 @@ export function openLedger(storage, { isSound, salvage }) {
   }
 
   broken.forEach(({ key, name, text }, index) => {
-    chores.add(() =>
+    cleanup.add(() =>
       storage.set(`damaged/${setAside.length + index}/${name}`, text),
     );
     const data = documents.has(name) ? undefined : salvage(name, text);
     if (data === undefined) return discard(key);
     documents.set(name, data);
     liveKeys.set(name, key);
-    chores.add(() => storage.set(key, wrap(committed, data)));
+    cleanup.add(() => storage.set(key, wrap(committed, data)));
   });
 
   if (broken.length > 0 && documents.size === 0)
     throw new Error("Nothing stored can be read");
 
-  function doChores() {
-    for (const chore of chores) {
-      chore();
-      chores.delete(chore);
+  function runCleanup() {
+    for (const step of cleanup) {
+      step();
+      cleanup.delete(step);
     }
   }
 
@@ -111,7 +111,7 @@ export function openLedger(storage, { isSound, salvage }) {
       throw error;
     } finally {
       try {
-        doChores();
+        runCleanup();
       } catch {
         // The outcome is settled. What is left is done before the next write.
       }
@@ -121,7 +121,7 @@ export function openLedger(storage, { isSound, salvage }) {
   /** Takes `[name, data]` pairs; null data deletes. Throws if nothing was changed. */
   function write(changes) {
     if (changes.length === 0) return;
-    doChores();
+    runCleanup();
     if (changes.length === 1 && changes[0][1] !== null)
       writeInPlace(...changes[0]);
     else writeThenSwitch(changes);

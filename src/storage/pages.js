@@ -1,4 +1,4 @@
-import { perObject } from "../utils/memo";
+import { weakMemo } from "../utils/memo";
 
 // A survey's keyed map of observations is cut into pages, and surveys are
 // shelved by the first character of their id. A change then copies and writes
@@ -18,13 +18,13 @@ export function withPages(shelves, sessionId, pages) {
   return { ...shelves, [sessionId[0]]: shelf };
 }
 
-export const recordsOf = perObject(Object.values);
+export const observationsOf = weakMemo(Object.values);
 
-// What is known about each version of a survey's pages. Records never change page,
-// so a version hands its `index` on to the next; an entry may outlive its record,
+// What is known about each version of a survey's pages. Observations never change page,
+// so a version hands its `index` on to the next; an entry may outlive its observation,
 // and the page has the last word. `touched` lists the pages that differ from
 // those of the version whose `mark` is `parent`.
-const notesOn = perObject(() => ({
+const notesOn = weakMemo(() => ({
   mark: Symbol(),
   index: null,
   parent: null,
@@ -37,13 +37,16 @@ function indexOf(pages) {
   if (!notes.index) {
     notes.index = new Map();
     pages.forEach((page, number) =>
-      recordsOf(page).forEach((record) => notes.index.set(record.id, number)),
+      observationsOf(page).forEach((observation) =>
+        notes.index.set(observation.id, number),
+      ),
     );
   }
   return notes.index;
 }
 
-export const findRecord = (pages, id) => pages[indexOf(pages).get(id)]?.[id];
+export const findObservation = (pages, id) =>
+  pages[indexOf(pages).get(id)]?.[id];
 
 function copyOnWrite(pages) {
   const next = pages.slice();
@@ -62,26 +65,26 @@ function copyOnWrite(pages) {
   return { next, index, open };
 }
 
-/** Replaces the records that are there, and adds the others at the end. */
-export function withRecords(pages, records) {
+/** Replaces the observations that are there, and adds the others at the end. */
+export function withObservations(pages, observations) {
   const { next, index, open } = copyOnWrite(pages);
   let last = pages.length - 1;
-  let room = last < 0 ? 0 : PAGE_SIZE - recordsOf(pages[last]).length;
-  for (const record of records) {
-    if (!next[index.get(record.id)]?.[record.id]) {
+  let room = last < 0 ? 0 : PAGE_SIZE - observationsOf(pages[last]).length;
+  for (const observation of observations) {
+    if (!next[index.get(observation.id)]?.[observation.id]) {
       if (room <= 0) {
         last++;
         room = PAGE_SIZE;
       }
       room--;
-      index.set(record.id, last);
+      index.set(observation.id, last);
     }
-    open(index.get(record.id))[record.id] = record;
+    open(index.get(observation.id))[observation.id] = observation;
   }
   return next;
 }
 
-export function withoutRecords(pages, ids) {
+export function withoutObservations(pages, ids) {
   const { next, index, open } = copyOnWrite(pages);
   for (const id of ids) {
     if (next[index.get(id)]?.[id]) delete open(index.get(id))[id];

@@ -1,5 +1,5 @@
 /** Remembers a function's result for each object, as long as that object lives. */
-export function perObject(compute) {
+export function weakMemo(compute) {
   const results = new WeakMap();
   return (object) => {
     let result = results.get(object);

@@ -3,7 +3,7 @@ import {
   averageFixes,
   gatherFix,
   NOTHING_GATHERED,
-} from "../../src/utils/averaging";
+} from "../../src/location/averaging";
 import { METRES_PER_DEGREE, metresBetween } from "../../src/utils/geometry";
 import { median } from "../../src/utils/numbers";
 

@@ -2,9 +2,9 @@ import { sampleSurvey } from "../../dev/sampleData";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { backupFile } from "../../src/features/backup/backupFile";
 import { planRestore } from "../../src/features/backup/planRestore";
-import { readBackup } from "../../src/features/backup/readBackup";
-import { BLANK_DRAFT } from "../../src/features/types/starters";
-import { typeFromDraft } from "../../src/features/types/typeDraft";
+import { typeFromEditable } from "../../src/features/types/editableType";
+import { BLANK_TYPE } from "../../src/features/types/starters";
+import { readBackup } from "../../src/formats/readBackup";
 import { dataMerged } from "../../src/redux/dataMerged";
 import { selectObservations } from "../../src/redux/observationSelectors";
 import { openStore } from "../../src/redux/store";
@@ -14,7 +14,7 @@ import {
   contentsOf,
   finish,
   NOON,
-  record,
+  observation,
   storeWith,
   SURVEY,
   textOf,
@@ -30,7 +30,7 @@ const restore = (store, text) =>
     ),
   );
 const noise = (...fields) => ({
-  ...typeFromDraft({ ...BLANK_DRAFT, name: "Noise", fields }, { types: [] }),
+  ...typeFromEditable({ ...BLANK_TYPE, name: "Noise", fields }, { types: [] }),
   updatedAt: NOON,
 });
 
@@ -45,8 +45,8 @@ test("a backup restores onto an empty store exactly", async () => {
   const store = await storeWith({
     types: [type],
     settings: { greenM: 5, updatedAt: NOON },
-    records: [
-      record(
+    observations: [
+      observation(
         1,
         type,
         { level: 61 },
@@ -68,7 +68,7 @@ test("restoring merges, the later change winning, and deletes nothing", async ()
   const theirs = await storeWith({
     sessions: [{ ...SURVEY, name: "Renamed", updatedAt: LATER }],
     settings: { greenM: 5, updatedAt: NOON },
-    records: [
+    observations: [
       tree(1, { note: "theirs", updatedAt: LATER }),
       tree(2, { note: "theirs" }),
       tree(4, { note: "theirs" }),
@@ -76,7 +76,7 @@ test("restoring merges, the later change winning, and deletes nothing", async ()
   });
   const ours = await storeWith({
     settings: { greenM: 7, updatedAt: LATER },
-    records: [
+    observations: [
       tree(1, { note: "ours" }),
       tree(2, { note: "ours", updatedAt: LATER }),
       tree(3, { note: "ours" }),
@@ -116,12 +116,14 @@ test.each([
     ];
     const ours = await storeWith({
       types: [mine],
-      records: [record(1, mine, { level: 61 })],
+      observations: [observation(1, mine, { level: 61 })],
     });
     const text = backupOf(
       await storeWith({
         types: [other],
-        records: [record(2, other, { [other.fields[0].key]: "loud" })],
+        observations: [
+          observation(2, other, { [other.fields[0].key]: "loud" }),
+        ],
       }),
     );
     restore(ours, text);
@@ -164,7 +166,7 @@ test.each([
 ])(
   "a spoiled backup is refused with its cause (%#)",
   async (spoil, message) => {
-    const text = backupOf(await storeWith({ records: [tree(1)] }));
+    const text = backupOf(await storeWith({ observations: [tree(1)] }));
     await expect(restoredOntoEmpty(spoil(text))).rejects.toThrow(message);
   },
 );

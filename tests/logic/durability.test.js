@@ -16,7 +16,7 @@ import { createRecordStorage } from "../../src/services/storage";
 import { idOf, SURVEY, tree } from "./support";
 
 // The real store and the real adapter, over MMKV files that misbehave. The model
-// is a flat map: "<survey>" to its name, "<survey> <record>" to its state.
+// is a flat map: "<survey>" to its name, "<survey> <observation>" to its state.
 
 let mockPhone;
 jest.mock("react-native-mmkv", () => ({
@@ -65,9 +65,9 @@ const observed = (state) =>
   snapshot([
     ...(state.settings.observer ? [["observer", state.settings.observer]] : []),
     ...Object.values(state.sessions).map(({ id, name }) => [id, name]),
-    ...selectEveryObservation(state).map((record) => [
-      `${record.sessionId} ${record.id}`,
-      stateOf(record),
+    ...selectEveryObservation(state).map((observation) => [
+      `${observation.sessionId} ${observation.id}`,
+      stateOf(observation),
     ]),
   ]);
 
@@ -82,14 +82,16 @@ function plan({ kind, survey, first, count }, model, serial) {
   const ids = present.slice(first % (present.length || 1)).slice(0, count);
 
   if (kind === "import") {
-    const records = Array.from({ length: count }, (_, n) =>
+    const observations = Array.from({ length: count }, (_, n) =>
       tree(first + n, { sessionId, note: label }),
     );
     model.set(sessionId, label);
-    records.forEach((record) => model.set(keyOf(record.id), stateOf(record)));
+    observations.forEach((observation) =>
+      model.set(keyOf(observation.id), stateOf(observation)),
+    );
     return dataMerged({
       sessions: [{ ...SURVEY, id: sessionId, name: label }],
-      records,
+      observations,
     });
   }
   if (kind === "settings") {
@@ -105,9 +107,9 @@ function plan({ kind, survey, first, count }, model, serial) {
     return sessionDeleted(sessionId);
   }
   if (kind === "capture" || ids.length === 0) {
-    const record = tree(1000 + serial, { sessionId, note: label });
-    model.set(keyOf(record.id), stateOf(record));
-    return captureObservation({ ...record, place: record });
+    const observation = tree(1000 + serial, { sessionId, note: label });
+    model.set(keyOf(observation.id), stateOf(observation));
+    return captureObservation({ ...observation, place: observation });
   }
   if (kind === "delete") {
     ids.forEach((id) => model.delete(keyOf(id)));

@@ -1,14 +1,14 @@
 import { sampleSurvey } from "../../dev/sampleData";
 import { createStandIns } from "../../dev/standIns";
-import { stampedFileName } from "../../src/utils/fileNames";
+import { stampedFileName } from "../../src/formats/fileNames";
+import { writePieces } from "../../src/formats/textFiles";
 import { Cancelled, runInSlices } from "../../src/utils/slices";
-import { writePieces } from "../../src/utils/textFiles";
 import {
   BRIGHTNESS,
   exportText,
   idOf,
   NOON,
-  record,
+  observation,
   SIDEWALK,
   SURVEY,
   TREE,
@@ -21,20 +21,20 @@ const HEADER =
   "tree_species,tree_condition,tree_trunkDiameterCm,tree_heightEstM," +
   "sidewalk_facilityType,sidewalk_facilityOther,sidewalk_condition,sidewalk_accessible";
 
-const RECORDS = [
-  record(
+const OBSERVATIONS = [
+  observation(
     1,
     BRIGHTNESS,
     { lux: 0, method: "meter", skyCondition: "night" },
     { lat: 0, lon: 0 },
   ),
-  record(
+  observation(
     2,
     TREE,
     { species: "樟", condition: "good", trunkDiameterCm: 30 },
     { lat: 1e-7, lon: -179.999, note: 'a "b",\nc', altitude: -2.5 },
   ),
-  record(
+  observation(
     3,
     SIDEWALK,
     { facilityType: "bench", condition: "good", accessible: false },
@@ -43,7 +43,7 @@ const RECORDS = [
 ];
 
 test("CSV has the 22 columns, RFC 4180 quoting and empty cells where they don't apply", () => {
-  expect(exportText(RECORDS, "csv").split("\r\n")).toEqual([
+  expect(exportText(OBSERVATIONS, "csv").split("\r\n")).toEqual([
     `\ufeff${HEADER}`,
     `${idOf(1)},Park transect,brightness,0.0,0.0,8.0,,${NOON},false,,0.0,meter,night,,,,,,,,,`,
     `${idOf(2)},Park transect,tree,0.0000001,-179.999,8.0,-2.5,${NOON},false,"a ""b"",\nc",,,,,樟,good,30.0,,,,,`,
@@ -53,7 +53,7 @@ test("CSV has the 22 columns, RFC 4180 quoting and empty cells where they don't 
 });
 
 test("GeoJSON has [lon, lat] points, the CSV's keys, nulls and exact text", () => {
-  const text = exportText(RECORDS, "geojson");
+  const text = exportText(OBSERVATIONS, "geojson");
   const { features, ...rest } = JSON.parse(text);
   expect(rest).toEqual({ type: "FeatureCollection" });
   expect(Object.keys(features[0].properties).join()).toBe(HEADER);
@@ -83,10 +83,12 @@ test("every text that a spreadsheet would run is guarded, and numbers are not", 
 });
 
 test("rows join up across pieces", () => {
-  const { records } = sampleSurvey(1001);
+  const { observations } = sampleSurvey(1001);
   expect(
-    JSON.parse(exportText(records, "geojson")).features.map(({ id }) => id),
-  ).toEqual(records.map(({ id }) => id));
+    JSON.parse(exportText(observations, "geojson")).features.map(
+      ({ id }) => id,
+    ),
+  ).toEqual(observations.map(({ id }) => id));
 });
 
 test.each([

@@ -1,8 +1,8 @@
 import { createStandIns } from "../../dev/standIns";
-import { createFixFeed } from "../../src/context/fixFeed";
-import { createAverager } from "../../src/features/capture/averager";
-import { createSaveFlow } from "../../src/features/capture/saveFlow";
-import { gradeAccuracy } from "../../src/utils/fixes";
+import { createAverager } from "../../src/location/averager";
+import { gradeAccuracy } from "../../src/location/fixes";
+import { createFixFeed } from "../../src/location/fixFeed";
+import { createSaveFlow } from "../../src/location/saveFlow";
 
 const DAY = 86_400_000;
 const limits = { greenM: 10, amberM: 30 };
@@ -26,7 +26,7 @@ async function capturing(changes) {
     store: jest.fn(),
     onSaved: (place) => saved.push(place),
   };
-  const release = feed.hold(true);
+  const release = feed.watch(true);
   await pass(0);
   async function stream(seconds, readingAt) {
     for (let second = 0; second < seconds; second++) {
@@ -76,7 +76,7 @@ test("two saves never share a fix, even across visits that are handed it again",
   location.emit({ timestamp });
   save();
   release();
-  feed.hold(true);
+  feed.watch(true);
   await pass(2);
   location.emit({ timestamp });
   save();
@@ -203,10 +203,10 @@ test("Save anyway and Retry store the fix and time of the press, once", async ()
   save();
   await stream(20, () => ({ lat: 2 }));
   job.store.mockImplementationOnce(() => JSON.parse("full"));
-  flow.insist(job);
+  flow.saveAnyway(job);
   expect(flow.get().name).toBe("failed");
-  flow.insist(job);
-  flow.insist(job);
+  flow.saveAnyway(job);
+  flow.saveAnyway(job);
   expect(saved).toMatchObject([
     { lat: 1, accuracyM: 45, capturedAt: "2026-06-01T12:00:00.000Z" },
   ]);

@@ -1,10 +1,10 @@
 import * as fc from "fast-check";
 import Papa from "papaparse";
 
-import { timeFindings } from "../../src/features/import/mapping";
-import { readTime } from "../../src/features/import/times";
+import { timeFindings } from "../../src/formats/mapping";
+import { readText } from "../../src/formats/textFiles";
+import { readTime } from "../../src/formats/times";
 import { Refusal } from "../../src/utils/Refusal";
-import { readText } from "../../src/utils/textFiles";
 import { exportText, idOf, importText, pickedFile } from "./support";
 
 const TABLE = [
@@ -14,8 +14,8 @@ const TABLE = [
   ["", 0, 9.5, "", "", "Two\nlines"],
 ];
 
-const essence = (records) =>
-  records.map(({ lat, lon, capturedAt, attributes, extras }) => ({
+const essence = (observations) =>
+  observations.map(({ lat, lon, capturedAt, attributes, extras }) => ({
     lat,
     lon,
     capturedAt,
@@ -33,10 +33,10 @@ const point = (coordinates, properties, rest) => ({
 });
 
 test("an inventory comes in with nothing invented and nothing dropped", () => {
-  const { records, report } = importText(
+  const { observations, report } = importText(
     "id,species,dbh,date,lat,lon,__proto__\n7,Oak,0,1998-06-26,51.5,-0.1,x,stray",
   );
-  expect(records).toMatchObject([
+  expect(observations).toMatchObject([
     {
       type: "tree",
       accuracyM: null,
@@ -49,7 +49,7 @@ test("an inventory comes in with nothing invented and nothing dropped", () => {
   expect([...report.rejected]).toEqual([
     ["dbh: Must be between 1 and 500 cm", [2]],
   ]);
-  const [head, row] = exportText(records, "csv")
+  const [head, row] = exportText(observations, "csv")
     .split("\r\n")
     .map((line) => line.split(","));
   expect(row.slice(5, 8)).toEqual(["", "", ""]);
@@ -64,7 +64,7 @@ test("an inventory comes in with nothing invented and nothing dropped", () => {
 });
 
 test("however a table is saved, it gives the clean file's result", () => {
-  const clean = essence(importText(Papa.unparse(TABLE)).records);
+  const clean = essence(importText(Papa.unparse(TABLE)).observations);
   expect(clean[1]).toMatchObject({
     lat: -33.9,
     capturedAt: "2026-04-03T08:00:00.000Z",
@@ -115,7 +115,7 @@ test("however a table is saved, it gives the clean file's result", () => {
       expect(
         essence(
           importText(bom + Papa.unparse([...above, head, ...rows], options))
-            .records,
+            .observations,
         ),
       ).toEqual(clean);
     },
@@ -135,11 +135,11 @@ test("a file cut or garbled anywhere is read or refused in words, and never cras
     fc.constantFrom("", '"', "\n", "null", "[", ",", "1e999"),
     (text, at, cut, junk) => {
       try {
-        const { records } = importText(
+        const { observations } = importText(
           text.slice(0, at) + junk + text.slice(at + cut),
           { typeKey: "tree" },
         );
-        return records.every(
+        return observations.every(
           ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
         );
       } catch (error) {
@@ -165,21 +165,23 @@ test.each([
   "lat;lon\n48°12'N;16° 24′ 0″ E",
   "sep=;\nlat;lon\n48,2;16,4",
 ])("the position is found in %j", (text) => {
-  expect(importText(text).records).toMatchObject([{ lat: 48.2, lon: 16.4 }]);
+  expect(importText(text).observations).toMatchObject([
+    { lat: 48.2, lon: 16.4 },
+  ]);
 });
 
 test("a file with no header keeps its first point", () => {
   expect(
     importText("48.2,16.4\n48.3,16.5", { position: { lat: 0, lon: 1 } })
-      .records,
+      .observations,
   ).toHaveLength(2);
 });
 
 test("UUIDs and a type column alone don't make a file ours", () => {
-  const { records } = importText(
+  const { observations } = importText(
     `id,type,lat,lon,species\n${idOf(1)},tree,1.5,2.5,Oak`,
   );
-  expect(records).toMatchObject([
+  expect(observations).toMatchObject([
     { attributes: { species: "Oak" }, extras: { id: idOf(1) } },
   ]);
 });
@@ -194,7 +196,7 @@ test("a date of three two-digit parts is asked about", () => {
 });
 
 test("columns under each other's names are noticed by their values", () => {
-  expect(importText("lat,lon\n-122.4,37.8").records).toMatchObject([
+  expect(importText("lat,lon\n-122.4,37.8").observations).toMatchObject([
     { lat: 37.8, lon: -122.4 },
   ]);
 });
@@ -217,7 +219,7 @@ test("GeoJSON keeps ids, heights and nested values, and names what is not a poin
     type: "Feature",
     geometry: { type: "LineString", coordinates: [] },
   };
-  const { records, report } = importText(
+  const { observations, report } = importText(
     collection(
       point(
         [5, 45, 210],
@@ -228,7 +230,7 @@ test("GeoJSON keeps ids, heights and nested values, and names what is not a poin
       { geometry: null },
     ),
   );
-  expect(records).toMatchObject([
+  expect(observations).toMatchObject([
     {
       lat: 45,
       lon: 5,
@@ -245,21 +247,22 @@ test("GeoJSON keeps ids, heights and nested values, and names what is not a poin
 
 test("identical rows are all kept, and a second import adds only what is new", () => {
   const text = "lat,lon,species\n1.5,2,Oak\n1.5,2,Oak";
-  const { records } = importText(text);
-  expect(new Set(records.map(({ id }) => id)).size).toBe(2);
+  const { observations } = importText(text);
+  expect(new Set(observations.map(({ id }) => id)).size).toBe(2);
   expect(
-    importText(`${text}\n1.5,2,Oak\n1.5,2,Elm`, { existing: records }).report,
+    importText(`${text}\n1.5,2,Oak\n1.5,2,Elm`, { existing: observations })
+      .report,
   ).toMatchObject({ added: 2, present: [2, 3] });
 });
 
 test("an ambiguous date, zone or number is named and kept, never guessed", () => {
   const text = 'lat,lon,time,lux\n1.5,2.5,03/04/2026 10:00,"1,500"';
-  const { table, mapping, records } = importText(text, { name: "a.csv" });
+  const { table, mapping, observations } = importText(text, { name: "a.csv" });
   expect(timeFindings(table, mapping)).toEqual({
     orderExample: "03/04/2026 10:00",
     zoneExample: "03/04/2026 10:00",
   });
-  expect(records).toMatchObject([
+  expect(observations).toMatchObject([
     {
       capturedAt: null,
       attributes: { lux: null },
@@ -267,8 +270,8 @@ test("an ambiguous date, zone or number is named and kept, never guessed", () =>
     },
   ]);
   expect(
-    importText(text, { name: "a.csv", order: "month", zone: "utc" }).records[0]
-      .capturedAt,
+    importText(text, { name: "a.csv", order: "month", zone: "utc" })
+      .observations[0].capturedAt,
   ).toBe("2026-03-04T10:00:00.000Z");
 });
 

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import Papa from "papaparse";
 
-import { needsQuestions } from "../../src/features/import/mapping";
+import { needsQuestions } from "../../src/formats/mapping";
 import { between, userText } from "./arbitraries";
 import {
   BRIGHTNESS,
@@ -9,7 +9,7 @@ import {
   idOf,
   importText,
   NOON,
-  record,
+  observation,
   SIDEWALK,
   TREE,
   tree,
@@ -20,7 +20,7 @@ const moment = fc
   .integer({ min: 0, max: 4e12 })
   .map((ms) => new Date(ms).toISOString());
 
-const anyRecords = fc
+const anyObservations = fc
   .array(
     fc.tuple(
       fc.oneof(
@@ -79,28 +79,30 @@ const anyRecords = fc
   )
   .map((rows) =>
     rows.map(([[type, attributes], parts], index) =>
-      record(index + 1, type, attributes, parts),
+      observation(index + 1, type, attributes, parts),
     ),
   );
 
 test.each(["csv", "geojson"])(
   "with capture details, any records go through %s and come back the same",
   (format) => {
-    const property = fc.property(anyRecords, (records) => {
-      const text = exportText(records, format, { withDetails: true });
+    const property = fc.property(anyObservations, (observations) => {
+      const text = exportText(observations, format, { withDetails: true });
       const first = importText(text);
       expect(needsQuestions(first.table, first.mapping)).toBe(false);
-      expect(first.records).toEqual(records);
-      expect(exportText(first.records, format, { withDetails: true })).toBe(
-        text,
+      expect(first.observations).toEqual(observations);
+      expect(
+        exportText(first.observations, format, { withDetails: true }),
+      ).toBe(text);
+      expect(importText(text, { existing: observations }).observations).toEqual(
+        [],
       );
-      expect(importText(text, { existing: records }).records).toEqual([]);
     });
     fc.assert(property, { seed: 6, numRuns: 150 });
   },
 );
 
-const STORED = record(
+const STORED = observation(
   1,
   TREE,
   { species: "Oak", condition: "good", trunkDiameterCm: 30.125 },
@@ -170,7 +172,7 @@ test("a value that its field refuses leaves the stored one, and is kept as text"
   expect(text).toContain(
     "sidewalk_accessible,tree_trunkDiameterCm_imported\r\n",
   );
-  expect(importText(text, { existing: [merged] }).records).toEqual([]);
+  expect(importText(text, { existing: [merged] }).observations).toEqual([]);
 });
 
 test("a point moved in a GIS takes its new place, and is no longer verified", () => {
@@ -195,9 +197,11 @@ test.each(["", STORED.id])(
   "a row added by hand with the id %j is a new point, once",
   (id) => {
     const text = edited((row) => [row, { ...row, id, lat: "52" }]);
-    const { records } = importText(text);
-    expect(records.map(({ lat }) => lat)).toEqual([STORED.lat, 52]);
-    expect(importText(text, { existing: records }).records).toEqual([]);
+    const { observations } = importText(text);
+    expect(observations.map(({ lat }) => lat)).toEqual([STORED.lat, 52]);
+    expect(importText(text, { existing: observations }).observations).toEqual(
+      [],
+    );
   },
 );
 
@@ -207,8 +211,8 @@ test("exports pasted end to end import as one, each record knowing its survey", 
       exportText([tree(index + 1)], "csv", { session: { name } }),
     )
     .join("");
-  const { records, report } = importText(text);
-  expect(records).toMatchObject([
+  const { observations, report } = importText(text);
+  expect(observations).toMatchObject([
     { id: idOf(1), sourceSurvey: "Ana" },
     { id: idOf(2), sourceSurvey: "Ben" },
   ]);

@@ -1,13 +1,13 @@
 import { sampleSurvey } from "../../dev/sampleData";
-import { metresBetween } from "../../src/utils/geometry";
 import {
   fitCamera,
   metresPerPixel,
   project,
   zoomCamera,
-} from "../../src/utils/mercator";
-import { pointsAt, thinPoints } from "../../src/utils/thinning";
-import { tilesInView } from "../../src/utils/tiles";
+} from "../../src/map/mercator";
+import { pointsAt, thinPoints } from "../../src/map/thinning";
+import { tilesInView } from "../../src/map/tiles";
+import { metresBetween } from "../../src/utils/geometry";
 
 const SIZE = { width: 390, height: 600 };
 
@@ -49,7 +49,7 @@ test.each(["city", "street", "stacked"])(
   "in a %s layout the pins are few, and every record is under one",
   (layout) => {
     const { projected, camera, pins } = fitted(
-      sampleSurvey(1500, { layout }).records,
+      sampleSurvey(1500, { layout }).observations,
     );
     expect(pins.length).toBeLessThan(300);
     expect(

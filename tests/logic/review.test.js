@@ -1,6 +1,6 @@
+import { classesOf } from "../../src/analysis/classes";
+import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
-import { classesOf } from "../../src/catalog/classes";
-import { summarise } from "../../src/features/summary/summarise";
 import { observationsDeleted } from "../../src/redux/observationsSlice";
 import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
@@ -11,7 +11,7 @@ import {
   BRIGHTNESS,
   idOf,
   NOON,
-  record,
+  observation,
   SIDEWALK,
   storeWith,
   SURVEY,
@@ -21,17 +21,17 @@ import {
 
 const north = (metres) => ({ lat: 51.5 + metres / METRES_PER_DEGREE });
 const lux = (number, value, method = "meter", parts) =>
-  record(
+  observation(
     number,
     BRIGHTNESS,
     { lux: value, method, skyCondition: "night" },
     parts,
   );
 const species = (number, name, parts) =>
-  record(number, TREE, { species: name, condition: "good" }, parts);
+  observation(number, TREE, { species: name, condition: "good" }, parts);
 
-async function viewOf(records, view) {
-  const store = await storeWith({ records });
+async function viewOf(observations, view) {
+  const store = await storeWith({ observations });
   store.dispatch(viewChanged(view));
   const listed = selectListed(store.getState(), SURVEY.id);
   return {
@@ -52,7 +52,7 @@ test.each([
   [{ search: "12.5 lux" }, [3]],
   [{ search: ".*" }, []],
 ])("the view %j lists %j", async (view, expected) => {
-  const records = [
+  const observations = [
     species(1, "Érable", {
       ...north(10),
       accuracyM: 3,
@@ -66,23 +66,23 @@ test.each([
     }),
     species(4, "Ash", { ...north(40), accuracyM: null, capturedAt: null }),
   ];
-  expect((await viewOf(records, view)).numbers).toEqual(expected);
+  expect((await viewOf(observations, view)).numbers).toEqual(expected);
 });
 
 test("Needs a look gives each reason, and passes over rows of trees and transects", async () => {
-  const records = [
+  const observations = [
     tree(1, { ...north(100), accuracyM: 31 }),
     tree(2, { ...north(200), mocked: true }),
     tree(3, { lon: 179.999999 }),
     tree(4, { lon: -179.999999 }),
-    record(5, TREE, {}, north(300)),
+    observation(5, TREE, {}, north(300)),
     species(6, "Another at the same spot", north(100)),
     ...[0, 1, 2, 3].flatMap((step) => [
       tree(10 + step, north(5 * step)),
       lux(20 + step, 4, "meter", north(step)),
     ]),
   ];
-  const { numbers, reasons } = await viewOf(records, {
+  const { numbers, reasons } = await viewOf(observations, {
     needsLook: true,
     sort: "oldest",
   });
@@ -98,7 +98,7 @@ test("Needs a look gives each reason, and passes over rows of trees and transect
 
 test("suggestions are most used first, and follow deletions", async () => {
   const store = await storeWith({
-    records: ["Ash", "Oak", "Oak", "Elm"].map((name, index) =>
+    observations: ["Ash", "Oak", "Oak", "Elm"].map((name, index) =>
       species(index + 1, name),
     ),
   });
@@ -112,27 +112,27 @@ test("suggestions are most used first, and follow deletions", async () => {
 });
 
 test("Summary agrees with figures worked out on paper", () => {
-  const records = [
+  const observations = [
     ...[10, 2, 4, 24].map((value, index) =>
       lux(index + 1, value, index ? "meter" : "phone", { accuracyM: 4 }),
     ),
     lux(5, 1000, "visual", { accuracyM: 45, verified: true }),
     ...[14.9, 15, 95].map((trunkDiameterCm, index) =>
-      record(
+      observation(
         6 + index,
         TREE,
         { condition: "poor", trunkDiameterCm },
         { accuracyM: 11 },
       ),
     ),
-    record(
+    observation(
       9,
       SIDEWALK,
       { facilityType: "bin", condition: "good", accessible: false },
       { accuracyM: null },
     ),
   ];
-  const summary = summarise(records, BUILT_IN_TYPES, {
+  const summary = summarise(observations, BUILT_IN_TYPES, {
     greenM: 10,
     amberM: 30,
   });

@@ -4,8 +4,9 @@ import {
   createMemoryStorage,
   withWriteSwitch,
 } from "../../dev/standIns/memoryStorage";
+import { typeFromEditable } from "../../src/features/types/editableType";
 import { STARTERS } from "../../src/features/types/starters";
-import { typeFromDraft } from "../../src/features/types/typeDraft";
+import { rawDataFile } from "../../src/formats/rawData";
 import { selectDamageReport } from "../../src/redux/damage";
 import {
   selectObservations,
@@ -23,12 +24,11 @@ import { openStore } from "../../src/redux/store";
 import { selectTypesByKey } from "../../src/redux/typesSlice";
 import { NewerFormat } from "../../src/storage/ledger";
 import { mirror } from "../../src/storage/mirror";
-import { rawDataFile } from "../../src/storage/rawData";
 import format1 from "./fixtures/format-1.json";
 import {
   contentsOf,
   idOf,
-  record,
+  observation,
   storeWith,
   SURVEY,
   textOf,
@@ -43,7 +43,7 @@ const capture = (number) =>
 const keyOf = (storage, part) =>
   storage.keys().find((key) => key.includes(part));
 
-async function filled(changes = { records: trees(150) }) {
+async function filled(changes = { observations: trees(150) }) {
   const storage = createMemoryStorage();
   return { storage, store: await storeWith(changes, storage) };
 }
@@ -62,7 +62,7 @@ test("format 1 opens whole, from either copy", async () => {
 });
 
 test("an ordinary save is one small write, and saving twice makes one record", async () => {
-  const { storage, store } = await filled({ records: trees(1000) });
+  const { storage, store } = await filled({ observations: trees(1000) });
   const set = jest.spyOn(storage, "set");
   store.dispatch(capture(5000));
   expect(set).toHaveBeenCalledTimes(1);
@@ -73,7 +73,7 @@ test("an ordinary save is one small write, and saving twice makes one record", a
 
 test("verify stamps, edit keeps, and re-capture and unverify clear the status", async () => {
   const { store } = await filled({
-    records: [tree(1, { fixCount: 12, altitude: 30 })],
+    observations: [tree(1, { fixCount: 12, altitude: 30 })],
   });
   const target = { sessionId, id: idOf(1), ids: [idOf(1)] };
   const after = (action) => (
@@ -122,7 +122,9 @@ test("with storage full and a copy wiped, it opens, and failed changes change no
     withWriteSwitch(copy, () => isFull),
   );
   const before = contentsOf(
-    (await storeWith({ records: trees(100) }, mirror(...copies))).getState(),
+    (
+      await storeWith({ observations: trees(100) }, mirror(...copies))
+    ).getState(),
   );
   copies[0].entries.clear();
   isFull = true;
@@ -139,7 +141,7 @@ test("with storage full and a copy wiped, it opens, and failed changes change no
 
 test("garbled bytes in one copy are mended from the other", async () => {
   const copies = [createMemoryStorage(), createMemoryStorage()];
-  await storeWith({ records: trees(3) }, mirror(...copies));
+  await storeWith({ observations: trees(3) }, mirror(...copies));
   const key = keyOf(copies[0], "page/");
   copies[0].set(key, copies[0].get(key).slice(0, -9));
   const state = (await openStore(mirror(...copies))).getState();
@@ -182,10 +184,10 @@ describe("damage to both copies", () => {
   });
 
   test("that loses a type leaves its values readable", async () => {
-    const type = typeFromDraft(STARTERS[0], { types: [] });
+    const type = typeFromEditable(STARTERS[0], { types: [] });
     const { storage } = await filled({
       types: [type],
-      records: [record(1, type, { width: 90, kerbType: "flush" })],
+      observations: [observation(1, type, { width: 90, kerbType: "flush" })],
     });
     storage.set(keyOf(storage, "type/"), "{");
     const { fields } = selectTypesByKey(
@@ -216,7 +218,7 @@ test.each([
   ],
 ])("when %s, opening fails and writes nothing", async (_, spoil, error) => {
   const copies = [createMemoryStorage(), createMemoryStorage()];
-  await storeWith({ records: trees(2) }, mirror(...copies));
+  await storeWith({ observations: trees(2) }, mirror(...copies));
   copies[1].entries.clear();
   spoil(copies[0]);
   const before = copies.map((copy) => new Map(copy.entries));

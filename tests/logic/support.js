@@ -2,13 +2,10 @@ import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { surveyColumns } from "../../src/catalog/columns";
 import { buildObservation } from "../../src/catalog/observation";
-import { exportFile } from "../../src/features/export/exportFile";
-import { proposeMapping } from "../../src/features/import/mapping";
-import {
-  planImport,
-  plannedRecords,
-} from "../../src/features/import/planImport";
-import { readTable } from "../../src/features/import/readTable";
+import { exportFile } from "../../src/formats/exportFile";
+import { proposeMapping } from "../../src/formats/mapping";
+import { readTable } from "../../src/formats/readTable";
+import { planImport, plannedObservations } from "../../src/merge/planImport";
 import { dataMerged } from "../../src/redux/dataMerged";
 import { selectObservations } from "../../src/redux/observationSelectors";
 import { openStore } from "../../src/redux/store";
@@ -28,8 +25,8 @@ export const SURVEY = {
   updatedAt: NOON,
 };
 
-/** A whole record of a type, with the attributes not given left blank. */
-export const record = (number, type, attributes, parts) =>
+/** A whole observation of a type, with the attributes not given left blank. */
+export const observation = (number, type, attributes, parts) =>
   buildObservation(
     {
       id: idOf(number),
@@ -50,7 +47,7 @@ export const record = (number, type, attributes, parts) =>
   );
 
 export const tree = (number, parts) =>
-  record(number, TREE, { condition: "good" }, parts);
+  observation(number, TREE, { condition: "good" }, parts);
 
 export async function storeWith(changes, storage = createMemoryStorage()) {
   const store = await openStore(storage);
@@ -63,7 +60,7 @@ export const contentsOf = (state) => ({
   sessions: state.sessions,
   settings: state.settings,
   types: state.types,
-  records: Object.fromEntries(
+  observations: Object.fromEntries(
     Object.keys(state.sessions).map((id) => [
       id,
       keyedBy(selectObservations(state, id), "id"),
@@ -82,16 +79,16 @@ export function finish(steps) {
 }
 
 export const exportText = (
-  records,
+  observations,
   formatKey,
   { types = BUILT_IN_TYPES, withDetails, session = SURVEY } = {},
 ) =>
   textOf(
     exportFile({
       session,
-      records,
+      observations,
       formatKey,
-      columns: surveyColumns(records, types, { withDetails }),
+      columns: surveyColumns(observations, types, { withDetails }),
     }),
   );
 
@@ -115,7 +112,7 @@ export function importText(
     table,
     mapping,
     report: plan.reports[0],
-    records: plannedRecords(plan, SURVEY.name, true),
+    observations: plannedObservations(plan, SURVEY.name, true),
   };
 }
 

@@ -9,38 +9,38 @@ import {
   observationSchema,
   readObservationForm,
 } from "../../src/catalog/observationForm";
-import { besideTypes, usageIn } from "../../src/catalog/typeRevision";
+import { usageIn, withUniqueName } from "../../src/catalog/typeRevision";
 import {
-  needsQuestions,
-  proposeMapping,
-} from "../../src/features/import/mapping";
-import { readTable } from "../../src/features/import/readTable";
+  editableOf,
+  typeFromEditable,
+} from "../../src/features/types/editableType";
 import {
   fieldFormSchema,
   fieldFormValues,
   readFieldForm,
 } from "../../src/features/types/fieldForm";
-import { BLANK_DRAFT, STARTERS } from "../../src/features/types/starters";
-import { draftOf, typeFromDraft } from "../../src/features/types/typeDraft";
-import { readTypeFile, typeFile } from "../../src/features/types/typeFile";
+import { BLANK_TYPE, STARTERS } from "../../src/features/types/starters";
+import { needsQuestions, proposeMapping } from "../../src/formats/mapping";
+import { readTable } from "../../src/formats/readTable";
+import { readTypeFile, typeFile } from "../../src/formats/typeFile";
 import { userText } from "./arbitraries";
 import {
   exportText,
   importText,
   NOON,
+  observation,
   pickedFile,
-  record,
   textOf,
 } from "./support";
 
-const create = (draft, types = BUILT_IN_TYPES) => ({
-  ...typeFromDraft({ ...BLANK_DRAFT, ...draft }, { types }),
+const create = (editable, types = BUILT_IN_TYPES) => ({
+  ...typeFromEditable({ ...BLANK_TYPE, ...editable }, { types }),
   updatedAt: NOON,
 });
-const revise = (type, fields, records) => ({
-  ...typeFromDraft(
+const revise = (type, fields, observations) => ({
+  ...typeFromEditable(
     { ...type, fields },
-    { previous: type, usage: usageIn(records) },
+    { previous: type, usage: usageIn(observations) },
   ),
   updatedAt: NOON,
 });
@@ -124,11 +124,15 @@ function captureWith(type, number, { pick, text }) {
     }
   }
   observationSchema(type).validateSync(values);
-  return record(number, type, readObservationForm(type, values).attributes);
+  return observation(
+    number,
+    type,
+    readObservationForm(type, values).attributes,
+  );
 }
 
-const heldBy = (records) =>
-  records.map(({ attributes }) =>
+const heldBy = (observations) =>
+  observations.map(({ attributes }) =>
     Object.fromEntries(
       Object.entries(attributes).filter(([, value]) => value !== null),
     ),
@@ -142,31 +146,31 @@ test("any type, through any edits, captures, shares, exports and imports with no
     fc.array(anyStep, { minLength: 1, maxLength: 5 }),
     async (typeName, fields, steps) => {
       let type = create({ name: [...typeName].slice(0, 40).join(""), fields });
-      const records = [];
+      const observations = [];
       for (const step of steps) {
-        records.push(captureWith(type, records.length + 1, step));
-        const drafts = draftOf(type).fields;
+        observations.push(captureWith(type, observations.length + 1, step));
+        const editableFields = editableOf(type).fields;
         type = revise(
           type,
-          drafts.flatMap((field, index) =>
-            index === step.pick % drafts.length
+          editableFields.flatMap((field, index) =>
+            index === step.pick % editableFields.length
               ? EDITS[step.edit](field, step)
               : field,
           ),
-          records,
+          observations,
         );
       }
 
-      const held = heldBy(records);
+      const held = heldBy(observations);
       const types = [...BUILT_IN_TYPES, type];
-      const names = surveyColumns(records, types, { withDetails: true }).map(
-        (column) => column.name.toLowerCase(),
-      );
+      const names = surveyColumns(observations, types, {
+        withDetails: true,
+      }).map((column) => column.name.toLowerCase());
       expect(
         new Set(names.filter((each) => /^[a-z]\w{0,62}$/.test(each))).size,
       ).toBe(names.length);
 
-      records.forEach((each, index) => {
+      observations.forEach((each, index) => {
         expect(attributeRows(type, each).map(({ key }) => key)).toEqual(
           expect.arrayContaining(Object.keys(held[index])),
         );
@@ -184,9 +188,9 @@ test("any type, through any edits, captures, shares, exports and imports with no
       for (const format of ["csv", "geojson"]) {
         expect(
           heldBy(
-            importText(exportText(records, format, { types }), {
+            importText(exportText(observations, format, { types }), {
               types: elsewhere,
-            }).records,
+            }).observations,
           ),
         ).toEqual(held);
       }
@@ -237,11 +241,11 @@ test("after keeping both of two like-named types, an import asks which its rows 
       fields: [{ label: "Level", kind: "number", unit }],
     }),
   );
-  const text = exportText([record(1, theirs, { level: 72 })], "csv", {
+  const text = exportText([observation(1, theirs, { level: 72 })], "csv", {
     types: [...BUILT_IN_TYPES, theirs],
   });
-  const types = [...BUILT_IN_TYPES, mine, besideTypes(theirs, [mine])];
-  const { table, records } = importText(text, {
+  const types = [...BUILT_IN_TYPES, mine, withUniqueName(theirs, [mine])];
+  const { table, observations } = importText(text, {
     types,
     meanings: { noise: "noise2" },
   });
@@ -251,15 +255,17 @@ test("after keeping both of two like-named types, an import asks which its rows 
     "a.csv",
   );
   expect(proposeMapping(retyped, types).meanings).toEqual({ noise: "" });
-  expect(records).toMatchObject([
+  expect(observations).toMatchObject([
     { type: "noise2", attributes: { level: 72 }, extras: null },
   ]);
 });
 
 test("what was used is retired, what was not is removed, and a used kind is fixed", () => {
   const type = create(STARTERS[0]);
-  const records = [record(1, type, { kerbType: "rolled", width: 90 })];
-  const [kerbType] = draftOf(type).fields;
+  const observations = [
+    observation(1, type, { kerbType: "rolled", width: 90 }),
+  ];
+  const [kerbType] = editableOf(type).fields;
   const next = revise(
     type,
     [
@@ -270,7 +276,7 @@ test("what was used is retired, what was not is removed, and a used kind is fixe
         options: kerbType.options.slice(0, 1),
       },
     ],
-    records,
+    observations,
   );
   expect(next.fields).toMatchObject([
     {
@@ -283,17 +289,19 @@ test("what was used is retired, what was not is removed, and a used kind is fixe
   expect(formInputs(next, {})).toMatchObject([{ options: [{ key: "flush" }] }]);
   for (const change of [{ kind: "text" }, { kind: "number", unit: "m" }]) {
     expect(() =>
-      revise(type, [{ key: "width", label: "Width", ...change }], records),
+      revise(type, [{ key: "width", label: "Width", ...change }], observations),
     ).toThrow("its kind and unit can't change");
   }
 });
 
 test("a type's columns appear only in surveys that use it", () => {
   const type = create(STARTERS[2]);
-  const names = (records) =>
-    surveyColumns(records, [...BUILT_IN_TYPES, type]).map(({ name }) => name);
+  const names = (observations) =>
+    surveyColumns(observations, [...BUILT_IN_TYPES, type]).map(
+      ({ name }) => name,
+    );
   expect(names([])).toHaveLength(22);
-  expect(names([record(1, type)]).slice(22)).toEqual(columnsOf(type));
+  expect(names([observation(1, type)]).slice(22)).toEqual(columnsOf(type));
 });
 
 test.each(STARTERS)(

@@ -2,9 +2,9 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 
+import { writePieces } from "../../src/formats/textFiles";
 import { createFiles } from "../../src/services/files";
 import { runInSlices } from "../../src/utils/slices";
-import { writePieces } from "../../src/utils/textFiles";
 
 const mockDisk = { files: new Map(), isFull: false };
 

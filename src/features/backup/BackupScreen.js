@@ -9,13 +9,13 @@ import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { useServices } from "../../context/ServicesContext";
+import { readBackup } from "../../formats/readBackup";
+import { readText } from "../../formats/textFiles";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { dataMerged } from "../../redux/dataMerged";
 import { counted, grouped } from "../../utils/numbers";
-import { readText } from "../../utils/textFiles";
 import { backupFile } from "./backupFile";
 import { planRestore } from "./planRestore";
-import { readBackup } from "./readBackup";
 
 export function BackupScreen() {
   const store = useStore();

@@ -1,10 +1,10 @@
-import { fileHeading } from "../../catalog/ownFiles";
+import { stampedFileName } from "../../formats/fileNames";
+import { fileHeading } from "../../formats/ownFiles";
+import { joinedPieces } from "../../formats/textFiles";
 import { selectEveryObservation } from "../../redux/observationSelectors";
 import { selectSessions } from "../../redux/sessionsSlice";
 import { selectChangedSettings } from "../../redux/settingsSlice";
 import { selectOwnTypes } from "../../redux/typesSlice";
-import { stampedFileName } from "../../utils/fileNames";
-import { joinedPieces } from "../../utils/textFiles";
 
 export function backupFile(state) {
   const opening = JSON.stringify({
@@ -17,7 +17,7 @@ export function backupFile(state) {
     name: stampedFileName("groundnote backup", "json"),
     pieces: joinedPieces(
       selectEveryObservation(state),
-      (record) => JSON.stringify(record),
+      (observation) => JSON.stringify(observation),
       {
         head: `${opening.slice(0, -1)},"observations":[\n`,
         between: ",\n",

@@ -1,12 +1,13 @@
 import { BUILT_IN_TYPES } from "../../catalog/builtInTypes";
 import { buildObservation } from "../../catalog/observation";
 import {
-  besideTypes,
   hasSameFields,
   meaningClash,
   reviseType,
   usageIn,
+  withUniqueName,
 } from "../../catalog/typeRevision";
+import { damagedBackup, isWholeObservation } from "../../formats/readBackup";
 import {
   selectObservation,
   selectObservationsOfType,
@@ -14,7 +15,6 @@ import {
 import { selectSession } from "../../redux/sessionsSlice";
 import { selectChangedSettings } from "../../redux/settingsSlice";
 import { selectTypes } from "../../redux/typesSlice";
-import { damagedBackup, isWholeRecord } from "./readBackup";
 
 const wins = (incoming, stored) =>
   !stored || incoming.updatedAt > (stored.updatedAt ?? "");
@@ -41,7 +41,7 @@ function mergeTypes(backup, state) {
         (type) => type.sharedAs === theirs.key && hasSameFields(type, theirs),
       );
       const moved =
-        twin ?? besideTypes(theirs, [...local, ...backup.types, ...types]);
+        twin ?? withUniqueName(theirs, [...local, ...backup.types, ...types]);
       if (!twin) types.push(moved);
       movedKeys.set(theirs.key, moved.key);
     } else if (wins(theirs, ours)) types.push(reviseType(ours, theirs, usage));
@@ -59,33 +59,40 @@ export function* planRestore(backup, state) {
   );
   const sessionIds = new Set(backup.sessions.map(({ id }) => id));
   const counts = { added: 0, updated: 0, kept: 0 };
-  const records = [];
+  const toStore = [];
 
   for (let index = 0; index < observations.length; index++) {
     if (index % 500 === 0) yield index / observations.length;
-    const record = observations[index];
+    const observation = observations[index];
     if (
-      !isWholeRecord(record, typesByKey) ||
-      !sessionIds.has(record.sessionId)
+      !isWholeObservation(observation, typesByKey) ||
+      !sessionIds.has(observation.sessionId)
     ) {
       throw damagedBackup(backup.fileName, `observation ${index + 1}`);
     }
-    const stored = selectObservation(state, record.sessionId, record.id);
-    if (wins(record, stored)) {
-      records.push(buildObservation(record));
+    const stored = selectObservation(
+      state,
+      observation.sessionId,
+      observation.id,
+    );
+    if (wins(observation, stored)) {
+      toStore.push(buildObservation(observation));
       counts[stored ? "updated" : "added"]++;
     } else counts.kept++;
   }
 
   const { types, movedKeys } = mergeTypes(backup, state);
   if (movedKeys.size > 0)
-    for (const record of records)
-      record.type = movedKeys.get(record.type) ?? record.type;
+    for (const observation of toStore)
+      observation.type = movedKeys.get(observation.type) ?? observation.type;
   const sessions = backup.sessions.filter((session) =>
     wins(session, selectSession(state, session.id)),
   );
   const settings = wins(backup.settings, selectChangedSettings(state))
     ? backup.settings
     : undefined;
-  return { counts, changes: { sessions, records, types, settings } };
+  return {
+    counts,
+    changes: { sessions, observations: toStore, types, settings },
+  };
 }

@@ -19,7 +19,7 @@ export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
       text="If you continue, it is saved where you stand when you press Save."
       onDismiss={onDismiss}
       buttons={[
-        { label: "Discard", look: "wary", onPress: onDiscard },
+        { label: "Discard", look: "dangerOutline", onPress: onDiscard },
         { label: "Continue", look: "primary", onPress: onContinue },
       ]}
     >

@@ -22,12 +22,15 @@ import { ObservationForm } from "./ObservationForm";
 export function EditScreen({ route }) {
   const { sessionId, id } = route.params;
   const change = useChange();
-  const record = useSelector((state) =>
+  const observation = useSelector((state) =>
     selectObservation(state, sessionId, id),
   );
-  const type = useSelector(selectTypesByKey)[record.type];
-  const schema = useMemo(() => observationSchema(type, record), [type, record]);
-  const form = useCheckedForm(formValuesOf(type, record), schema);
+  const type = useSelector(selectTypesByKey)[observation.type];
+  const schema = useMemo(
+    () => observationSchema(type, observation),
+    [type, observation],
+  );
+  const form = useCheckedForm(formValuesOf(type, observation), schema);
   const { leave, question } = useLeaveGuard(form.dirty);
 
   const save = () =>
@@ -35,7 +38,7 @@ export function EditScreen({ route }) {
       editObservation({
         sessionId,
         id,
-        ...readObservationForm(type, form.values, record),
+        ...readObservationForm(type, form.values, observation),
       }),
       leave,
     );
@@ -43,10 +46,10 @@ export function EditScreen({ route }) {
   return (
     <Screen
       title={`Edit ${type.name}`}
-      subtitle={capturedText(record)}
+      subtitle={capturedText(observation)}
       footer={<SaveBar reason={form.firstError} onPress={save} />}
     >
-      <ObservationForm form={form} type={type} original={record} />
+      <ObservationForm form={form} type={type} original={observation} />
       <Text kind="small" tone="muted">
         The captured location and time stay as they are.
       </Text>

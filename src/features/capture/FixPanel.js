@@ -4,19 +4,24 @@ import { useSelector } from "react-redux";
 
 import { ButtonRow } from "../../../components/Button";
 import { Icon } from "../../../components/Icon";
-import { Spoken } from "../../../components/Spoken";
+import { LiveText } from "../../../components/LiveText";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
 import { useFixFeed } from "../../hooks/useFixFeed";
+import {
+  ageOf,
+  GRADE_WORDS,
+  gradeAccuracy,
+  isFresh,
+} from "../../location/fixes";
 import { selectSettings } from "../../redux/settingsSlice";
-import { ageOf, GRADE_WORDS, gradeAccuracy, isFresh } from "../../utils/fixes";
 import { metresBetween, positionText } from "../../utils/geometry";
 import { counted, metres, metresOrKm } from "../../utils/numbers";
 import { LocationNotice } from "./LocationNotice";
 
 const HELP_AFTER_MS = 30_000;
 
-function useSecondHand() {
+function useTicker() {
   const [now, setNow] = useState(() => performance.now());
   useEffect(() => {
     const timer = setInterval(() => setNow(performance.now()), 1000);
@@ -42,7 +47,7 @@ export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
     useFixFeed("since"),
   ];
   const averaging = useSyncExternalStore(averager.subscribe, averager.get);
-  const now = useSecondHand();
+  const now = useTicker();
   if (blocker) return <LocationNotice blocker={blocker} />;
 
   const place = averaging?.average ?? fix;
@@ -64,9 +69,9 @@ export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
             name={grade ? "crosshairs-gps" : "crosshairs-question"}
             tone={tone}
           />
-          <Spoken kind="title" tone={tone}>
+          <LiveText kind="title" tone={tone}>
             {GRADE_WORDS[grade] ?? (fix ? "Stale" : "No fix yet")}
-          </Spoken>
+          </LiveText>
           {place && (
             <Text kind="title" tone={tone}>
               {`±${metres(place.accuracyM)}`}
@@ -84,10 +89,10 @@ export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
         {place ? positionText(place) : "Looking for your position…"}
       </Text>
       {now - (fix?.takenAt ?? since ?? now) > HELP_AFTER_MS && (
-        <Spoken kind="small" tone={tone}>
+        <LiveText kind="small" tone={tone}>
           Move under open sky and turn off battery saving. On Android, location
           also needs Google Play services.
-        </Spoken>
+        </LiveText>
       )}
       <View style={styles.line}>
         <Text kind="tag" tone={tone} style={styles.remark}>

@@ -8,7 +8,7 @@ import { Suggestions } from "./Suggestions";
 
 export function ObservationForm({ form, type, original, onInputRef }) {
   function helperFor({ name, field, offersLight }) {
-    // The light here and now says nothing about a record made elsewhere.
+    // The light here and now says nothing about an observation made elsewhere.
     if (offersLight && !original)
       return <LightReading name={name} decimals={field.decimals} />;
     return (

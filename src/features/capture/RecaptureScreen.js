@@ -18,7 +18,7 @@ import { useSaving } from "./useSaving";
 export function RecaptureScreen({ route }) {
   const { sessionId, id } = route.params;
   const dispatch = useDispatch();
-  const record = useSelector((state) =>
+  const observation = useSelector((state) =>
     selectObservation(state, sessionId, id),
   );
   const { leave } = useLeaveGuard(false);
@@ -38,7 +38,7 @@ export function RecaptureScreen({ route }) {
     >
       <FixPanel
         averager={saving.averager}
-        from={record}
+        from={observation}
         fromName="the stored point"
       />
       <Card title="Replace the stored location?">
@@ -46,9 +46,9 @@ export function RecaptureScreen({ route }) {
           The position, accuracy and time below will be replaced by where you
           stand now, and the observation goes back to unverified.
         </Text>
-        <Fact label="Position" text={positionText(record)} mono />
-        <Fact label="Accuracy" text={accuracyText(record)} />
-        <Fact label="Captured" text={capturedText(record)} />
+        <Fact label="Position" text={positionText(observation)} mono />
+        <Fact label="Accuracy" text={accuracyText(observation)} />
+        <Fact label="Captured" text={capturedText(observation)} />
       </Card>
     </Screen>
   );

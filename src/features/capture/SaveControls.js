@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Button, ButtonRow } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
-import { Spoken } from "../../../components/Spoken";
+import { LiveText } from "../../../components/LiveText";
 import { TapGuard } from "../../../components/TapGuard";
 import { Text } from "../../../components/Text";
 import { positionText } from "../../utils/geometry";
@@ -13,9 +13,9 @@ import { capturedText } from "../../utils/time";
 function Waiting({ onCancel }) {
   return (
     <TapGuard style={styles.row}>
-      <Spoken kind="strong" tone="amber" style={styles.main}>
+      <LiveText kind="strong" tone="amber" style={styles.main}>
         Waiting for a fresh fix
-      </Spoken>
+      </LiveText>
       <Button label="Cancel" onPress={onCancel} />
     </TapGuard>
   );
@@ -36,10 +36,10 @@ export function SaveControls({
   if (name === "failed") {
     return (
       <>
-        <Spoken kind="tag" tone="red" role="alert">
+        <LiveText kind="tag" tone="red" role="alert">
           Not saved: storage is full or unavailable. Your entries and this
           position are kept.
-        </Spoken>
+        </LiveText>
         <ButtonRow
           buttons={[
             { label: "Cancel", onPress: saving.cancel },
@@ -48,7 +48,7 @@ export function SaveControls({
               icon: "refresh",
               look: "primary",
               disabled: Boolean(formError),
-              onPress: saving.insist,
+              onPress: saving.saveAnyway,
             },
           ]}
         />
@@ -62,9 +62,9 @@ export function SaveControls({
       {(unsaved || status || reason) && (
         <View style={styles.remarks}>
           {(unsaved || status) && (
-            <Spoken kind="tag" tone={unsaved ? "red" : "green"}>
+            <LiveText kind="tag" tone={unsaved ? "red" : "green"}>
               {unsaved ?? status}
-            </Spoken>
+            </LiveText>
           )}
           {reason && (
             <Text kind="small" tone="muted" style={styles.reason}>
@@ -95,7 +95,11 @@ export function SaveControls({
               look: "primary",
               onPress: saving.cancel,
             },
-            { label: "Save anyway", look: "wary", onPress: saving.insist },
+            {
+              label: "Save anyway",
+              look: "dangerOutline",
+              onPress: saving.saveAnyway,
+            },
           ]}
         >
           <Fact label="Accuracy" text={metres(place.accuracyM)} />

@@ -4,9 +4,9 @@ import { useSelector } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
 import { useFixFeed, useLocationWatch } from "../../hooks/useFixFeed";
+import { createAverager } from "../../location/averager";
+import { createSaveFlow } from "../../location/saveFlow";
 import { selectSettings } from "../../redux/settingsSlice";
-import { createAverager } from "./averager";
-import { createSaveFlow } from "./saveFlow";
 
 /** What Capture and Re-capture share: a live location, averaging, and the steps of saving. */
 export function useSaving({ store, onSaved }) {
@@ -44,7 +44,7 @@ export function useSaving({ store, onSaved }) {
       (hasMoved && "You moved while averaging") ||
       undefined,
     save: () => flow.save(job),
-    insist: () => flow.insist(job),
+    saveAnyway: () => flow.saveAnyway(job),
     cancel: flow.cancel,
     interruptWait: flow.interruptWait,
   };

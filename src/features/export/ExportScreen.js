@@ -6,25 +6,25 @@ import { Card } from "../../../components/Card";
 import { FieldFrame } from "../../../components/forms/FieldFrame";
 import { LabelledChoices } from "../../../components/forms/LabelledChoices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
+import { LiveText } from "../../../components/LiveText";
 import { Screen } from "../../../components/Screen";
-import { Spoken } from "../../../components/Spoken";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { filterObservations } from "../../analysis/filters";
 import { surveyColumns } from "../../catalog/columns";
 import { typeOptions } from "../../catalog/describe";
 import { EXPORT_FORMATS } from "../../catalog/settings";
+import { exportFile } from "../../formats/exportFile";
+import { stampedFileName } from "../../formats/fileNames";
 import { useChange } from "../../hooks/useChange";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectObservations } from "../../redux/observationSelectors";
 import { selectSession } from "../../redux/sessionsSlice";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { selectTypes } from "../../redux/typesSlice";
-import { filterObservations } from "../../redux/viewSelectors";
 import { selectView, STATUSES } from "../../redux/viewSlice";
-import { stampedFileName } from "../../utils/fileNames";
 import { counted, grouped } from "../../utils/numbers";
-import { exportFile } from "./exportFile";
 
 export function ExportScreen({ route }) {
   const { sessionId } = route.params;
@@ -39,16 +39,16 @@ export function ExportScreen({ route }) {
   const [type, setType] = useState(view.type ?? "");
   const [status, setStatus] = useState(view.status);
 
-  const records = useMemo(
+  const observations = useMemo(
     () => filterObservations(all, { type, status }),
     [all, type, status],
   );
-  const leftOut = all.length - records.length;
-  const disabled = records.length === 0;
+  const leftOut = all.length - observations.length;
+  const disabled = observations.length === 0;
   const contents = () =>
     exportFile({
       session,
-      records,
+      observations,
       formatKey,
       columns: surveyColumns(all, types, { withDetails }),
     });
@@ -60,7 +60,7 @@ export function ExportScreen({ route }) {
       footer={
         <>
           <TaskStatus task={delivery} />
-          <Spoken kind="tag">{`${counted(records.length, "observation")} to export${leftOut > 0 ? `, ${grouped(leftOut)} left out` : ""}`}</Spoken>
+          <LiveText kind="tag">{`${counted(observations.length, "observation")} to export${leftOut > 0 ? `, ${grouped(leftOut)} left out` : ""}`}</LiveText>
           <ButtonRow
             buttons={[
               {

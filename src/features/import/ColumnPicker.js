@@ -1,5 +1,5 @@
 import { OptionPicker } from "../../../components/forms/OptionPicker";
-import { samplesOf } from "./samples";
+import { samplesOf } from "../../formats/samples";
 
 const shorten = (text) => (text.length > 30 ? `${text.slice(0, 29)}…` : text);
 

@@ -5,12 +5,12 @@ import { DiscardDialog } from "../../../components/DiscardDialog";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
+import { MAX_COLUMNS, MAX_ROWS } from "../../formats/tableLimits";
+import { MAX_FILE_MB } from "../../formats/textFiles";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { grouped } from "../../utils/numbers";
-import { MAX_FILE_MB } from "../../utils/textFiles";
 import { MappingStep } from "./MappingStep";
 import { ReviewStep } from "./ReviewStep";
-import { MAX_COLUMNS, MAX_ROWS } from "./tableLimits";
 import { useImport } from "./useImport";
 
 function ChooseStep({ task, onChoose }) {

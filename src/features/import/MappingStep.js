@@ -9,11 +9,11 @@ import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { typeOptions } from "../../catalog/describe";
 import { labelWithUnit } from "../../catalog/fieldKinds";
+import { proposeMatches, targetsOf, timeFindings } from "../../formats/mapping";
+import { positionAt } from "../../formats/positions";
 import { selectActiveTypes, selectTypes } from "../../redux/typesSlice";
 import { ColumnPicker } from "./ColumnPicker";
-import { proposeMatches, targetsOf, timeFindings } from "./mapping";
 import { PositionCard } from "./PositionCard";
-import { positionAt } from "./positions";
 import { QuestionsCard, questionsFor } from "./QuestionsCard";
 
 function remarkFor({ kind, unit }) {

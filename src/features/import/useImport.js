@@ -2,18 +2,18 @@ import { useState } from "react";
 import { useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
+import { needsQuestions, proposeMapping } from "../../formats/mapping";
+import { readTable } from "../../formats/readTable";
+import { readText } from "../../formats/textFiles";
 import { useTask } from "../../hooks/useTask";
+import { planImport, plannedObservations } from "../../merge/planImport";
 import { dataMerged } from "../../redux/dataMerged";
 import { selectObservations } from "../../redux/observationSelectors";
 import { selectSession } from "../../redux/sessionsSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
-import { readText } from "../../utils/textFiles";
 import { utcNow } from "../../utils/time";
-import { needsQuestions, proposeMapping } from "./mapping";
-import { planImport, plannedRecords } from "./planImport";
-import { readTable } from "./readTable";
 
 const UNREADABLE = "The file could not be read. Nothing was imported.";
 
@@ -89,7 +89,7 @@ export function useImport(initialSessionId) {
         store.dispatch(
           dataMerged({
             sessions: [session],
-            records: plannedRecords(plan, session.name, filesWin),
+            observations: plannedObservations(plan, session.name, filesWin),
           }),
         ),
       );

@@ -13,44 +13,44 @@ import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 import { metresOrKm } from "../../utils/numbers";
 import { capturedText } from "../../utils/time";
-import { AccuracyPill, VerifiedPill } from "./RecordPills";
+import { AccuracyPill, VerifiedPill } from "./ObservationPills";
 
 /** `isSelected` is undefined unless the list is in selection mode. */
 export const ObservationCard = memo(function ObservationCard({
-  record,
+  observation,
   isSelected,
   concerns,
   origin,
   onPress,
   onHold,
 }) {
-  const type = useSelector(selectTypesByKey)[record.type];
+  const type = useSelector(selectTypesByKey)[observation.type];
   const isSelecting = isSelected !== undefined;
   return (
     <Tappable
       testID="observation"
       role={isSelecting ? "checkbox" : "button"}
       aria-checked={isSelected}
-      onPress={() => onPress(record)}
-      onLongPress={onHold && (() => onHold(record))}
+      onPress={() => onPress(observation)}
+      onLongPress={onHold && (() => onHold(observation))}
       style={[useCardStyle(), styles.card]}
     >
       <IconDisc icon={type.icon} colour={type.colour} size={40} />
       <View style={styles.words}>
         <Text kind="strong" numberOfLines={2}>
-          {summaryOf(type, record) || type.name}
+          {summaryOf(type, observation) || type.name}
         </Text>
         <Text
           kind="small"
           tone="muted"
-        >{`${type.name} · ${capturedText(record)}`}</Text>
+        >{`${type.name} · ${capturedText(observation)}`}</Text>
         <PillRow>
-          <AccuracyPill accuracyM={record.accuracyM} />
-          <VerifiedPill verified={record.verified} />
+          <AccuracyPill accuracyM={observation.accuracyM} />
+          <VerifiedPill verified={observation.verified} />
           {origin && (
             <Pill
               tone="accent"
-              label={`${metresOrKm(metresBetween(origin, record))} away`}
+              label={`${metresOrKm(metresBetween(origin, observation))} away`}
             />
           )}
           {concerns && <Pill tone="amber" icon="alert" label={concerns} />}

@@ -20,24 +20,24 @@ import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectListed } from "../../redux/viewSelectors";
 import { grouped } from "../../utils/numbers";
 import { momentText } from "../../utils/time";
+import { VerifiedPill } from "./ObservationPills";
 import { PlaceCard } from "./PlaceCard";
-import { VerifiedPill } from "./RecordPills";
 
-function HistoryCard({ record }) {
+function HistoryCard({ observation }) {
   const facts = {
-    Observer: record.observer,
-    "Verified on": record.verifiedAt && momentText(record.verifiedAt),
-    Created: momentText(record.createdAt),
-    "Last changed": momentText(record.updatedAt),
-    "From file": record.sourceFile,
-    "From survey": record.sourceSurvey,
+    Observer: observation.observer,
+    "Verified on": observation.verifiedAt && momentText(observation.verifiedAt),
+    Created: momentText(observation.createdAt),
+    "Last changed": momentText(observation.updatedAt),
+    "From file": observation.sourceFile,
+    "From survey": observation.sourceSurvey,
   };
   return (
     <Card title="Record">
       {Object.entries(facts).map(([label, text]) =>
         text ? <Fact key={label} label={label} text={text} /> : null,
       )}
-      <Fact label="ID" text={record.id} mono />
+      <Fact label="ID" text={observation.id} mono />
     </Card>
   );
 }
@@ -46,20 +46,20 @@ export function ObservationScreen({ navigation, route }) {
   const { sessionId, id } = route.params;
   const store = useStore();
   const change = useChange();
-  const record = useSelector((state) =>
+  const observation = useSelector((state) =>
     selectObservation(state, sessionId, id),
   );
   const typesByKey = useSelector(selectTypesByKey);
   const [isDeleting, setDeleting] = useState(false);
-  // The list as it was on opening: verifying a record must not lose its place in it.
+  // The list as it was on opening: verifying an observation must not lose its place in it.
   const [listed] = useState(() => selectListed(store.getState(), sessionId));
   const index = useMemo(
     () => listed.findIndex((other) => other.id === id),
     [listed, id],
   );
-  if (!record) return null;
+  if (!observation) return null;
 
-  const type = typesByKey[record.type];
+  const type = typesByKey[observation.type];
   const target = { sessionId, ids: [id] };
   const goTo = (screen) => () => navigation.navigate(screen, { sessionId, id });
   const stepTo = (neighbour) => ({
@@ -87,11 +87,13 @@ export function ObservationScreen({ navigation, route }) {
             {...stepTo(listed[index - 1])}
           />
           <Button
-            {...(record.verified
+            {...(observation.verified
               ? { label: "Unverify" }
               : { label: "Verify", icon: "check-decagram", look: "primary" })}
             onPress={() =>
-              change(setVerified({ ...target, verified: !record.verified }))
+              change(
+                setVerified({ ...target, verified: !observation.verified }),
+              )
             }
             style={styles.main}
           />
@@ -106,7 +108,7 @@ export function ObservationScreen({ navigation, route }) {
       <Card>
         <View style={styles.heading}>
           <IconDisc icon={type.icon} colour={type.colour} />
-          <VerifiedPill verified={record.verified} />
+          <VerifiedPill verified={observation.verified} />
           <Button
             label="Edit"
             icon="pencil"
@@ -115,25 +117,29 @@ export function ObservationScreen({ navigation, route }) {
             style={styles.edit}
           />
         </View>
-        {attributeRows(type, record).map(({ key, label, text }) => (
+        {attributeRows(type, observation).map(({ key, label, text }) => (
           <Fact key={key} label={label} text={text} />
         ))}
-        {record.note !== null && (
+        {observation.note !== null && (
           <View>
             <Text tone="muted">Note</Text>
-            <Text selectable>{record.note}</Text>
+            <Text selectable>{observation.note}</Text>
           </View>
         )}
       </Card>
-      <PlaceCard record={record} type={type} onRecapture={goTo("Recapture")} />
-      {record.extras && (
+      <PlaceCard
+        observation={observation}
+        type={type}
+        onRecapture={goTo("Recapture")}
+      />
+      {observation.extras && (
         <Card title="Kept from the file">
-          {Object.entries(record.extras).map(([label, text]) => (
+          {Object.entries(observation.extras).map(([label, text]) => (
             <Fact key={label} label={label} text={text} />
           ))}
         </Card>
       )}
-      <HistoryCard record={record} />
+      <HistoryCard observation={observation} />
       {isDeleting && (
         <DeleteDialog
           title="Delete this observation?"

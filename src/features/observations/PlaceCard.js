@@ -26,18 +26,18 @@ function altitudeText({ altitude, altitudeAccuracyM, altitudeDatum }) {
   return parts.filter(Boolean).join(" ");
 }
 
-export function PlaceCard({ record, type, onRecapture }) {
+export function PlaceCard({ observation, type, onRecapture }) {
   const palette = usePalette();
   const tiles = useTiles();
-  const points = useMemo(() => [record], [record]);
-  const look = typeLooks(type, palette)[Number(record.verified)];
+  const points = useMemo(() => [observation], [observation]);
+  const look = typeLooks(type, palette)[Number(observation.verified)];
   return (
     <Card title="Location">
       <MapInset
         label="Map of the point and its accuracy circle"
         points={points}
         lookOf={() => look}
-        circleM={record.accuracyM}
+        circleM={observation.accuracyM}
         tiles={tiles}
       >
         <View style={[styles.chip, { backgroundColor: palette.darkFill }]}>
@@ -48,20 +48,23 @@ export function PlaceCard({ record, type, onRecapture }) {
             maxFontSizeMultiplier={1.3}
             style={styles.chipText}
           >
-            {positionText(record)}
+            {positionText(observation)}
           </Text>
         </View>
       </MapInset>
-      <Fact label="Accuracy" text={accuracyText(record)} />
-      <Fact label="Captured" text={capturedText(record, { exact: true })} />
-      <Fact label="Altitude" text={altitudeText(record)} />
-      {record.fixCount !== null && (
+      <Fact label="Accuracy" text={accuracyText(observation)} />
+      <Fact
+        label="Captured"
+        text={capturedText(observation, { exact: true })}
+      />
+      <Fact label="Altitude" text={altitudeText(observation)} />
+      {observation.fixCount !== null && (
         <Fact
           label="Averaged from"
-          text={counted(record.fixCount, "fix", "fixes")}
+          text={counted(observation.fixCount, "fix", "fixes")}
         />
       )}
-      {record.mocked && (
+      {observation.mocked && (
         <Fact label="Provider" text="Mock provider or external receiver" />
       )}
       <Button

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button, ButtonRow, IconButton } from "../../../components/Button";
 import { DeleteDialog } from "../../../components/DeleteDialog";
-import { Spoken } from "../../../components/Spoken";
+import { LiveText } from "../../../components/LiveText";
 import { useChange } from "../../hooks/useChange";
 import {
   observationsDeleted,
@@ -27,10 +27,10 @@ export function SelectionBar({ sessionId, selection, listedCount }) {
           icon="close"
           onPress={selection.stop}
         />
-        <Spoken
+        <LiveText
           kind="strong"
           style={styles.count}
-        >{`${grouped(ids.length)} selected`}</Spoken>
+        >{`${grouped(ids.length)} selected`}</LiveText>
         {ids.length < listedCount ? (
           <Button
             look="tinted"
@@ -49,7 +49,7 @@ export function SelectionBar({ sessionId, selection, listedCount }) {
         buttons={[
           {
             label: "Delete",
-            look: "wary",
+            look: "dangerOutline",
             disabled,
             onPress: () => setConfirming(true),
           },

@@ -98,12 +98,12 @@ export function SessionScreen({ navigation, route }) {
           view.search,
           view.sort,
         ].join()}
-        renderCard={(record) => (
+        renderCard={(observation) => (
           <ObservationCard
-            record={record}
+            observation={observation}
             origin={view.origin}
-            concerns={concernsOf?.(record) || undefined}
-            isSelected={selection.ids?.has(record.id)}
+            concerns={concernsOf?.(observation) || undefined}
+            isSelected={selection.ids?.has(observation.id)}
             onPress={selection.ids ? selection.toggle : open}
             onHold={selection.toggle}
           />
@@ -155,7 +155,7 @@ export function SessionScreen({ navigation, route }) {
     >
       <DraftNotice sessionId={sessionId} onPress={goTo("Capture")} />
       {mode === "map" && listed.length > 0 ? (
-        <SurveyMap records={matching} tally={tally} onOpen={open}>
+        <SurveyMap observations={matching} tally={tally} onOpen={open}>
           {addButton}
         </SurveyMap>
       ) : (

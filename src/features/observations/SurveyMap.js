@@ -19,7 +19,7 @@ import { colourByField, colourByType } from "./pinColouring";
 
 const CHOICE_ROW_PX = 110;
 
-export function SurveyMap({ records, tally, onOpen, children }) {
+export function SurveyMap({ observations, tally, onOpen, children }) {
   const palette = usePalette();
   const tiles = useTiles();
   const allTypes = useSelector(selectTypes);
@@ -38,9 +38,9 @@ export function SurveyMap({ records, tally, onOpen, children }) {
   const { lookOf, legend } = useMemo(
     () =>
       colouredBy
-        ? colourByField(colouredBy, records, palette)
+        ? colourByField(colouredBy, observations, palette)
         : colourByType(types, palette),
-    [colouredBy, records, types, palette],
+    [colouredBy, observations, types, palette],
   );
 
   function colourBy(choice) {
@@ -49,16 +49,16 @@ export function SurveyMap({ records, tally, onOpen, children }) {
       dispatch(viewChanged({ type: choice?.type.key ?? null }));
   }
 
-  function open(record) {
+  function open(observation) {
     setUnderTap(null);
-    onOpen(record);
+    onOpen(observation);
   }
 
   return (
     <>
       <PinMap
-        label={`Map of ${counted(records.length, "observation")}`}
-        points={records}
+        label={`Map of ${counted(observations.length, "observation")}`}
+        points={observations}
         lookOf={lookOf}
         tiles={tiles}
         onPick={(found) =>
@@ -125,8 +125,8 @@ export function SurveyMap({ records, tally, onOpen, children }) {
               <CardList
                 inDialog
                 items={underTap}
-                renderCard={(record) => (
-                  <ObservationCard record={record} onPress={open} />
+                renderCard={(observation) => (
+                  <ObservationCard observation={observation} onPress={open} />
                 )}
               />
             </View>

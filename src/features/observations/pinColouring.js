@@ -1,14 +1,15 @@
 import { looksOf, typeLooks } from "../../../components/maps/pinLooks";
-import { classesOf, valuesOf } from "../../catalog/classes";
+import { classesOf, valuesOf } from "../../analysis/classes";
 
-// Each gives the map its `lookOf(record)` and the legend its entries.
+// Each gives the map its `lookOf(observation)` and the legend its entries.
 
 export function colourByType(types, palette) {
   const looks = Object.fromEntries(
     types.map((type) => [type.key, typeLooks(type, palette)]),
   );
   return {
-    lookOf: (record) => looks[record.type][Number(record.verified)],
+    lookOf: (observation) =>
+      looks[observation.type][Number(observation.verified)],
     legend: types.map((type) => ({
       label: type.name,
       look: looks[type.key][1],
@@ -17,8 +18,8 @@ export function colourByType(types, palette) {
 }
 
 /** Colours the pins of one type by a field. Blanks go grey. */
-export function colourByField({ type, field }, records, palette) {
-  const values = valuesOf(field, records);
+export function colourByField({ type, field }, observations, palette) {
+  const values = valuesOf(field, observations);
   const { labels, indexOf, isOrdered } = classesOf(
     field,
     values,
@@ -37,10 +38,10 @@ export function colourByField({ type, field }, records, palette) {
   );
   const greys = looksOf("blank", type.shape, palette.unknown);
   return {
-    lookOf(record) {
-      const value = record.attributes[field.key] ?? null;
+    lookOf(observation) {
+      const value = observation.attributes[field.key] ?? null;
       return (value === null ? greys : classLooks[indexOf(value)])[
-        Number(record.verified)
+        Number(observation.verified)
       ];
     },
     legend: [
@@ -48,7 +49,7 @@ export function colourByField({ type, field }, records, palette) {
         label: field.unit ? `${label} ${field.unit}` : label,
         look: classLooks[index][1],
       })),
-      ...(values.length < records.length
+      ...(values.length < observations.length
         ? [{ label: "No value", look: greys[1] }]
         : []),
     ],

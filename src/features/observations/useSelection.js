@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 
-/** Selection mode. `ids` is null while it is off, and `chosen` counts only records that are listed. */
+/** Selection mode. `ids` is null while it is off, and `chosen` counts only observations that are listed. */
 export function useSelection(listed) {
   const [ids, setIds] = useState(null);
   // Back leaves selection mode before it leaves the screen.

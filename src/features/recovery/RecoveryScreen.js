@@ -5,9 +5,9 @@ import { BlankState } from "../../../components/BlankState";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { usePalette } from "../../../components/theme";
 import { useServices } from "../../context/ServicesContext";
+import { rawDataFile } from "../../formats/rawData";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { NewerFormat } from "../../storage/ledger";
-import { rawDataFile } from "../../storage/rawData";
 
 const NEWER = {
   icon: "update",
@@ -21,7 +21,7 @@ const UNREADABLE = {
   text: "Nothing has been changed or removed. Retry, or restart the phone. If that fails, save the raw data to a file before you reinstall the app.",
 };
 
-function Trouble(props) {
+function ErrorView(props) {
   const palette = usePalette();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: palette.ground }]}>
@@ -35,7 +35,7 @@ export function RecoveryScreen({ error, onRetry }) {
   const { storage } = useServices();
   const delivery = useFileDelivery();
   return (
-    <Trouble
+    <ErrorView
       {...(error instanceof NewerFormat ? NEWER : UNREADABLE)}
       buttons={[
         {
@@ -46,13 +46,13 @@ export function RecoveryScreen({ error, onRetry }) {
       ]}
     >
       <TaskStatus task={delivery} />
-    </Trouble>
+    </ErrorView>
   );
 }
 
 export function CrashScreen({ onBack, onRetry }) {
   return (
-    <Trouble
+    <ErrorView
       icon="alert-circle"
       title="Something went wrong"
       text="This screen could not be shown. Your saved observations are safe."

@@ -8,17 +8,17 @@ import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
+import { summarise } from "../../analysis/statistics";
+import { GRADE_WORDS } from "../../location/fixes";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSession } from "../../redux/sessionsSlice";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectMatching } from "../../redux/viewSelectors";
-import { GRADE_WORDS } from "../../utils/fixes";
 import { grouped } from "../../utils/numbers";
 import { CountBars } from "./CountBars";
 import { Figures, figureText, spreadFigures } from "./Figures";
 import { Histogram } from "./Histogram";
-import { summarise } from "./summarise";
 
 function FieldSummary({
   section: { title, count, blank, classes, spread, uniformity },
@@ -80,12 +80,12 @@ export function SummaryScreen({ route }) {
   const { sessionId } = route.params;
   const session = useSelector((state) => selectSession(state, sessionId));
   const tally = useSelector((state) => selectTally(state, sessionId));
-  const records = useSelector((state) => selectMatching(state, sessionId));
+  const observations = useSelector((state) => selectMatching(state, sessionId));
   const types = useSelector(selectTypes);
   const limits = useSelector(selectSettings);
   const summary = useMemo(
-    () => summarise(records, types, limits),
-    [records, types, limits],
+    () => summarise(observations, types, limits),
+    [observations, types, limits],
   );
   const { total, verified } = summary;
 

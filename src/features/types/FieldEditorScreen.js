@@ -183,7 +183,13 @@ export function FieldEditorScreen({ navigation, route }) {
           }
         />
       ) : (
-        field && <Button label="Remove field" look="wary" onPress={handBack} />
+        field && (
+          <Button
+            label="Remove field"
+            look="dangerOutline"
+            onPress={handBack}
+          />
+        )
       )}
       <DiscardDialog {...question} />
     </Screen>

@@ -3,7 +3,7 @@ import { LinkCard } from "../../../components/LinkCard";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import {
-  besideTypes,
+  withUniqueName,
   hasSameFields,
   meaningClash,
   reviseType,
@@ -21,23 +21,23 @@ export function SharedTypeScreen({ route }) {
   const { leave } = useLeaveGuard(false);
   const { types, stored, usage } = useTypeUsage(type.key);
 
-  const add = () => change(typeSaved(besideTypes(type, types)), leave);
+  const add = () => change(typeSaved(withUniqueName(type, types)), leave);
   const replace = () =>
     change(
       typeSaved(
-        besideTypes(
+        withUniqueName(
           reviseType(stored, type, usage),
           types.filter((other) => other !== stored),
         ),
       ),
       leave,
     );
-  const rival =
+  const sameNamed =
     stored ??
     types.find(({ name }) => name.toLowerCase() === type.name.toLowerCase());
 
   function decision() {
-    if (!rival)
+    if (!sameNamed)
       return {
         buttons: [{ label: "Add type", look: "primary", onPress: add }],
       };
@@ -62,12 +62,12 @@ export function SharedTypeScreen({ route }) {
       stored &&
         !clash &&
         "If you use the file's, your fields that hold values are kept as retired.",
-      `If you keep both, this one becomes "${besideTypes(type, types).name}", with columns of its own.`,
+      `If you keep both, this one becomes "${withUniqueName(type, types).name}", with columns of its own.`,
     ];
     return {
       notice: {
         tone: "amber",
-        title: `It differs from your type "${rival.name}"`,
+        title: `It differs from your type "${sameNamed.name}"`,
         text: sentences.filter(Boolean).join(" "),
       },
       buttons: [

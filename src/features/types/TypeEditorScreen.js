@@ -20,18 +20,18 @@ import { useChange } from "../../hooks/useChange";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { typeDeleted, typeSaved } from "../../redux/typesSlice";
 import { counted } from "../../utils/numbers";
+import { typeFromEditable } from "./editableType";
 import { FieldList } from "./FieldList";
 import { FormPreview } from "./FormPreview";
 import { labelRule } from "./labelRule";
 import { SwatchEntry } from "./SwatchEntry";
-import { typeFromDraft } from "./typeDraft";
 import { useTypeUsage } from "./useTypeUsage";
 
-/** Edits the route's `draft`. The route's `fields` are the draft's as the field editor hands them back. */
+/** Edits the route's `editable`. The route's `fields` are its fields as the field editor hands them back. */
 export function TypeEditorScreen({ navigation, route }) {
-  const { draft, fields = draft.fields } = route.params;
+  const { editable, fields = editable.fields } = route.params;
   const change = useChange();
-  const { types, stored, count, usage } = useTypeUsage(draft.key);
+  const { types, stored, count, usage } = useTypeUsage(editable.key);
   const [isDeleting, setDeleting] = useState(false);
 
   const schema = useMemo(
@@ -45,15 +45,15 @@ export function TypeEditorScreen({ navigation, route }) {
     [types, stored],
   );
   const form = useCheckedForm(
-    { name: draft.name, icon: draft.icon, colour: draft.colour },
+    { name: editable.name, icon: editable.icon, colour: editable.colour },
     schema,
   );
   const { name, icon, colour } = form.values;
   const { leave, question } = useLeaveGuard(
-    form.dirty || fields !== draft.fields,
+    form.dirty || fields !== editable.fields,
   );
 
-  const type = typeFromDraft(
+  const type = typeFromEditable(
     { name: name.trim(), icon, colour, fields },
     { types, previous: stored, usage },
   );
@@ -88,7 +88,11 @@ export function TypeEditorScreen({ navigation, route }) {
     >
       <FormikProvider value={form}>
         <Card>
-          <TypedEntry name="name" label="Name" autoFocus={draft.name === ""} />
+          <TypedEntry
+            name="name"
+            label="Name"
+            autoFocus={editable.name === ""}
+          />
         </Card>
         <Card title="Fields">
           <FieldList
@@ -124,7 +128,7 @@ export function TypeEditorScreen({ navigation, route }) {
       {stored && count === 0 && (
         <Button
           label="Delete type"
-          look="wary"
+          look="dangerOutline"
           onPress={() => setDeleting(true)}
         />
       )}

@@ -9,11 +9,11 @@ import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { isAlwaysAsked } from "../../catalog/typeSchema";
 import { useServices } from "../../context/ServicesContext";
+import { readTypeFile, typeFile } from "../../formats/typeFile";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectTypes } from "../../redux/typesSlice";
-import { BLANK_DRAFT, STARTERS } from "./starters";
-import { draftOf } from "./typeDraft";
-import { readTypeFile, typeFile } from "./typeFile";
+import { editableOf } from "./editableType";
+import { BLANK_TYPE, STARTERS } from "./starters";
 
 function TypeGroup({ title, types, onPress }) {
   if (types.length === 0) return null;
@@ -46,7 +46,7 @@ export function TypesScreen({ navigation }) {
   const types = useSelector(selectTypes);
   const task = useFileDelivery();
   const [menuFor, setMenuFor] = useState(null);
-  const edit = (draft) => navigation.navigate("TypeEditor", { draft });
+  const edit = (editable) => navigation.navigate("TypeEditor", { editable });
 
   const openFile = () =>
     task.start(async () => {
@@ -71,7 +71,7 @@ export function TypesScreen({ navigation }) {
                 label: "New type",
                 icon: "plus",
                 look: "primary",
-                onPress: () => edit(BLANK_DRAFT),
+                onPress: () => edit(BLANK_TYPE),
               },
             ]}
           />
@@ -105,7 +105,7 @@ export function TypesScreen({ navigation }) {
             {
               label: "Edit",
               icon: "pencil",
-              onPress: () => edit(draftOf(menuFor)),
+              onPress: () => edit(editableOf(menuFor)),
             },
             {
               label: "Share",

@@ -89,7 +89,7 @@ export const fieldFormSchema = (otherLabels, usedUnit) =>
     ),
   });
 
-/** The draft field, holding only what its kind uses. */
+/** The edited field, holding only what its kind uses. */
 export function readFieldForm(values) {
   const { key, kind, required, carryOver, retired, widest } = values;
   const particulars = {

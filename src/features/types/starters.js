@@ -16,14 +16,14 @@ const number = (label, unit, min, max, decimals, rules) => ({
 const text = (label, rules) => ({ label, kind: "text", ...rules });
 const required = { required: true };
 
-export const BLANK_DRAFT = {
+export const BLANK_TYPE = {
   name: "",
   icon: "map-marker",
   colour: "blue",
   fields: [],
 };
 
-/** Drafts that users copy and change. */
+/** Types that users copy and change. */
 export const STARTERS = [
   {
     name: "Kerb ramp",

@@ -1,0 +1,90 @@
+import { labelWithUnit } from "../catalog/fieldKinds";
+import { gradeAccuracy } from "../location/fixes";
+import { groupBy } from "../utils/collections";
+import { ascending, middleOf } from "../utils/numbers";
+import { classesOf, valuesOf } from "./classes";
+
+const MOST_CLASSES = 12;
+// Minimum over mean is how lighting standards state evenness.
+const ILLUMINANCE = /^(lux|lx)$/i;
+
+function spreadOf(values) {
+  if (values.length === 0) return null;
+  const sorted = ascending(values);
+  let sum = 0;
+  for (let index = 0; index < sorted.length; index++) sum += sorted[index];
+  return {
+    min: sorted[0],
+    median: middleOf(sorted),
+    mean: sum / sorted.length,
+    max: sorted[sorted.length - 1],
+  };
+}
+
+function summariseField(field, observations, title) {
+  const values = valuesOf(field, observations);
+  if (values.length === 0) return [];
+  const { labels, indexOf } = classesOf(field, values, MOST_CLASSES);
+  const classes = labels.map((label) => ({ label, count: 0 }));
+  for (let index = 0; index < values.length; index++)
+    classes[indexOf(values[index])].count++;
+  const spread = field.kind === "number" ? spreadOf(values) : null;
+  const uniformity =
+    spread?.mean > 0 && ILLUMINANCE.test(field.unit)
+      ? spread.min / spread.mean
+      : null;
+  return {
+    title,
+    count: values.length,
+    blank: observations.length - values.length,
+    classes,
+    spread,
+    uniformity,
+  };
+}
+
+function sectionsOf(field, observations) {
+  const title = labelWithUnit(field);
+  if (!field.apartWhen) return summariseField(field, observations, title);
+  const { field: key, is, label } = field.apartWhen;
+  const halves = groupBy(
+    observations,
+    (observation) => observation.attributes[key] === is,
+  );
+  return [
+    summariseField(field, halves.get(false) ?? [], title),
+    summariseField(field, halves.get(true) ?? [], `${title}, ${label}`),
+  ].flat();
+}
+
+/** Figures for any observations, derived from the kinds of their types' fields. */
+export function summarise(observations, types, limits) {
+  const accuracies = [];
+  const grades = { green: 0, amber: 0, red: 0 };
+  let verified = 0;
+  observations.forEach((observation) => {
+    if (observation.verified) verified++;
+    if (observation.accuracyM === null) return;
+    accuracies.push(observation.accuracyM);
+    grades[gradeAccuracy(observation.accuracyM, limits)]++;
+  });
+  const byType = groupBy(observations, (observation) => observation.type);
+  return {
+    total: observations.length,
+    verified,
+    accuracy: {
+      spread: spreadOf(accuracies),
+      grades,
+      unknown: observations.length - accuracies.length,
+    },
+    types: types
+      .filter((type) => byType.has(type.key))
+      .map((type) => ({
+        type,
+        count: byType.get(type.key).length,
+        sections: type.fields.flatMap((field) =>
+          sectionsOf(field, byType.get(type.key)),
+        ),
+      })),
+  };
+}

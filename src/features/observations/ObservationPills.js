@@ -1,0 +1,26 @@
+import { useSelector } from "react-redux";
+
+import { Pill } from "../../../components/Pill";
+import { gradeAccuracy } from "../../location/fixes";
+import { selectSettings } from "../../redux/settingsSlice";
+import { metres } from "../../utils/numbers";
+
+export function VerifiedPill({ verified }) {
+  return verified ? (
+    <Pill tone="green" icon="check-decagram" label="Verified" />
+  ) : (
+    <Pill label="Unverified" />
+  );
+}
+
+export function AccuracyPill({ accuracyM }) {
+  const limits = useSelector(selectSettings);
+  if (accuracyM === null) return <Pill label="Accuracy unknown" />;
+  return (
+    <Pill
+      tone={gradeAccuracy(accuracyM, limits)}
+      icon="crosshairs-gps"
+      label={metres(accuracyM)}
+    />
+  );
+}

@@ -1,0 +1,160 @@
+import { isIso } from "../utils/time";
+
+const MONTHS = [
+  "jan",
+  "feb",
+  "mar",
+  "apr",
+  "may",
+  "jun",
+  "jul",
+  "aug",
+  "sep",
+  "oct",
+  "nov",
+  "dec",
+];
+const CLOCK =
+  /(?:T|\s)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of)\b/gi;
+const EPOCH = /^\d{10}(\d{3})?$/;
+// A spreadsheet's days since 30 December 1899, as it saves a date that has lost its format.
+const SERIAL = /^\d{5}[.,]\d+$/;
+const LONGEST = 60;
+
+const fullYear = (digits) =>
+  digits.length === 2
+    ? Number(digits) + (digits < "70" ? 2000 : 1900)
+    : Number(digits);
+
+/** The days that a text could mean, as `[year, month, day]` under the name of the part that comes first. */
+function readDate(text) {
+  const spaced = text
+    .replace(FILLER, "")
+    .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
+  const [a, b, c, ...rest] = spaced.match(/\d+|[a-z]+/gi) ?? [];
+  if (!c || rest.length > 0) return null;
+  const readings = Object.entries({
+    day: [c, b, a],
+    month: [c, a, b],
+    year: [a, b, c],
+  }).flatMap(([order, [y, m, d]]) => {
+    // Nobody writes 4 March 2026 as "26-Mar-04".
+    if (
+      !/^(\d\d|[12]\d{3})$/.test(y) ||
+      (order === "year" && y.length === 2 && /\D/.test(m))
+    )
+      return [];
+    const month = /\d/.test(m)
+      ? Number(m)
+      : MONTHS.indexOf(m.slice(0, 3).toLowerCase()) + 1;
+    const date = new Date(Date.UTC(fullYear(y), month - 1, d));
+    return date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(d)
+      ? [[order, [fullYear(y), month, Number(d)]]]
+      : [];
+  });
+  return readings.length > 0 ? Object.fromEntries(readings) : null;
+}
+
+const isAmbiguous = (readings) =>
+  new Set(Object.values(readings).map(String)).size > 1;
+
+function split(text) {
+  if (text.length > LONGEST) return null;
+  if (SERIAL.test(text)) {
+    const seconds = Math.round(
+      (Number(text.replace(",", ".")) - 25569) * 86400,
+    );
+    return split(new Date(seconds * 1000).toISOString().slice(0, 19));
+  }
+  const clock = CLOCK.exec(text);
+  const date = readDate(clock ? text.slice(0, clock.index) : text);
+  if (!date) return null;
+  const [
+    ,
+    hours = 0,
+    minutes = 0,
+    seconds = "0",
+    half,
+    utc,
+    sign,
+    zoneHours,
+    zoneMinutes = 0,
+  ] = clock ?? [];
+  if (
+    hours > (half ? 12 : 23) ||
+    minutes > 59 ||
+    parseInt(seconds, 10) > 59 ||
+    zoneHours > 14 ||
+    zoneMinutes > 59
+  )
+    return null;
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  return {
+    date,
+    clock: [
+      hour,
+      Number(minutes),
+      0,
+      Math.round(Number(seconds.replace(",", ".")) * 1000),
+    ],
+    offset: sign
+      ? Number(`${sign}1`) * (zoneHours * 60 + Number(zoneMinutes))
+      : utc
+        ? 0
+        : null,
+  };
+}
+
+/**
+ * `{ value, offset }` for a date and time as people spell them, or `{ problem }`. `order`
+ * ("day" or "month" first) and `zone` ("utc" or "phone") settle what the text leaves open.
+ */
+export function readTime(text, { order, zone }) {
+  if (isIso(text)) return { value: text, offset: 0 };
+  if (EPOCH.test(text))
+    return {
+      value: new Date(Number(text.padEnd(13, "0"))).toISOString(),
+      offset: 0,
+    };
+  const parts = split(text);
+  if (!parts) return { problem: "Not a date" };
+  const date = isAmbiguous(parts.date)
+    ? parts.date[order]
+    : Object.values(parts.date)[0];
+  if (!date) return { problem: "Could be more than one date" };
+  if (parts.offset === null && !zone) return { problem: "Has no time zone" };
+
+  const [year, month, day] = date;
+  const wall = Date.UTC(year, month - 1, day, ...parts.clock);
+  const offset =
+    parts.offset ??
+    (zone === "phone"
+      ? Math.round(
+          -new Date(year, month - 1, day, ...parts.clock).getTimezoneOffset(),
+        )
+      : 0);
+  return { value: new Date(wall - offset * 60000).toISOString(), offset };
+}
+
+export const hasTimeOfDay = (text) =>
+  EPOCH.test(text) ||
+  SERIAL.test(text) ||
+  (split(text) !== null && CLOCK.test(text));
+
+/** The `order` that a column's own values prove, and an example for each question that it leaves open. */
+export function studyTimes(texts) {
+  let orders = ["day", "month", "year"];
+  const found = {};
+  for (const text of texts) {
+    const parts = !isIso(text) && split(text);
+    if (!parts) continue;
+    orders = orders.filter((order) => parts.date[order]);
+    if (parts.offset === null) found.zoneExample ??= text;
+    if (isAmbiguous(parts.date)) found.orderExample ??= text;
+  }
+  return orders.length === 1
+    ? { order: orders[0], zoneExample: found.zoneExample }
+    : found;
+}

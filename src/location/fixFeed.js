@@ -1,0 +1,81 @@
+import { createSignal } from "../utils/signal";
+import { isFresh } from "./fixes";
+import { watchLocation } from "./locationWatch";
+
+// `blocker` is "denied", "approximate", "off" or null. `since` is when watching began.
+const IDLE = { fix: null, blocker: null, since: null };
+
+/**
+ * The app's one stream of fixes. It runs only while a screen holds it and the
+ * app is in front, and it outlives screens so that no fix is stored twice.
+ */
+export function createFixFeed(location) {
+  const state = createSignal(IDLE);
+  const watchers = new Set();
+  let stop = null;
+  let isInFront = true;
+  let hasAsked = false;
+  let lastStored = null;
+
+  const publish = (changes) => state.set({ ...state.get(), ...changes });
+
+  const isNewer = (fix, than) =>
+    !than || (fix.timestamp !== than.timestamp && fix.takenAt >= than.takenAt);
+
+  function start() {
+    publish({ since: performance.now() });
+    return watchLocation(location, {
+      shouldAsk() {
+        if (hasAsked || ![...watchers].some((watcher) => watcher.mayAsk))
+          return false;
+        hasAsked = true;
+        return true;
+      },
+      onBlocker: (blocker) =>
+        blocker !== state.get().blocker &&
+        publish({ blocker, fix: null, since: performance.now() }),
+      onFix: (fix) =>
+        !state.get().blocker &&
+        isNewer(fix, state.get().fix) &&
+        publish({ fix }),
+    });
+  }
+
+  function settle() {
+    const isWanted = isInFront && watchers.size > 0;
+    if (isWanted && !stop) stop = start();
+    if (!isWanted && stop) {
+      stop();
+      stop = null;
+      // The monotonic clock may stand still while the phone sleeps, so the fix can't be aged.
+      publish(IDLE);
+    }
+  }
+
+  return {
+    getState: state.get,
+    subscribe: state.subscribe,
+    /** Gives the function that lets go. */
+    watch(mayAsk) {
+      const watcher = { mayAsk };
+      watchers.add(watcher);
+      settle();
+      return () => {
+        watchers.delete(watcher);
+        settle();
+      };
+    },
+    setInFront(value) {
+      isInFront = value;
+      settle();
+    },
+    /** The current fix, if it is fresh and newer than the last one stored. */
+    storableFix() {
+      const { fix } = state.get();
+      return fix && isFresh(fix) && isNewer(fix, lastStored) ? fix : null;
+    },
+    markStored(fix) {
+      lastStored = fix;
+    },
+  };
+}
