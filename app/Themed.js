@@ -4,8 +4,15 @@ import { useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
 
 import { BehindDialogs } from "../components/BehindDialogs";
+import { Icon } from "../components/Icon";
 import { PAPER_THEMES } from "../components/theme";
 import { useServices } from "../src/context/ServicesContext";
+
+const PAPER_SETTINGS = {
+  icon: ({ name, size, color }) => (
+    <Icon name={name} size={size} colour={color} />
+  ),
+};
 
 /** `preference` is "light", "dark" or "system". */
 export function Themed({ preference, children }) {
@@ -20,7 +27,7 @@ export function Themed({ preference, children }) {
   }, [device, preference, theme]);
 
   return (
-    <PaperProvider theme={theme}>
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
       <StatusBar style={theme.dark ? "light" : "dark"} />
       <BehindDialogs>{children}</BehindDialogs>
     </PaperProvider>

@@ -1,13 +1,22 @@
 import { StyleSheet } from "react-native";
+import { FAB } from "react-native-paper";
 
-import { Button } from "./Button";
-import { RADIUS } from "./theme";
+import { RADIUS, usePalette } from "./theme";
 
 /** What a list leaves free at its end, so that its last row clears the button. */
 export const ADD_BUTTON_ROOM = 88;
 
-export function AddButton(props) {
-  return <Button {...props} icon="plus" look="dark" style={styles.floating} />;
+export function AddButton({ label, onPress }) {
+  const palette = usePalette();
+  return (
+    <FAB
+      icon="plus"
+      label={label}
+      color={palette.inverse}
+      onPress={() => onPress()}
+      style={[styles.floating, { backgroundColor: palette.darkFill }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -15,9 +24,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: 16,
     bottom: 16,
-    minHeight: 56,
-    paddingHorizontal: 22,
     borderRadius: RADIUS.pill,
-    boxShadow: "0 3px 8px rgba(0, 0, 0, 0.3)",
   },
 });

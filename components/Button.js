@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { IconButton as PaperIconButton } from "react-native-paper";
 
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
-import { NARROW, RADIUS, usePalette } from "./theme";
+import { NARROW, RADIUS, TARGET, usePalette } from "./theme";
 
 const LOOKS = {
   primary: { tone: "inverse", fill: "accentFill", edge: "accentFill" },
@@ -15,6 +16,7 @@ const LOOKS = {
   disabled: { tone: "muted", fill: "ground", edge: "hairline" },
 };
 
+/** Paper's own button keeps to one line, and so cuts its words at large text sizes. */
 export function Button({
   label,
   icon,
@@ -44,16 +46,16 @@ export function Button({
   );
 }
 
-export function IconButton({ label, icon, tone = "text", disabled, ...props }) {
+export function IconButton({ label, tone = "text", onPress, ...props }) {
   return (
-    <Tappable
+    <PaperIconButton
       {...props}
-      aria-label={label}
-      disabled={disabled}
-      style={[styles.round, disabled && styles.faded]}
-    >
-      <Icon name={icon} size={24} tone={tone} />
-    </Tappable>
+      accessibilityLabel={label}
+      iconColor={usePalette()[tone]}
+      hitSlop={0}
+      onPress={() => onPress()}
+      style={styles.round}
+    />
   );
 }
 
@@ -95,11 +97,11 @@ const styles = StyleSheet.create({
   },
   label: { fontSize: 15, textAlign: "center" },
   round: {
-    alignItems: "center",
-    justifyContent: "center",
+    width: TARGET,
+    height: TARGET,
+    margin: 0,
     borderRadius: RADIUS.pill,
   },
-  faded: { opacity: 0.3 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   grow: { flexGrow: 1 },
 });

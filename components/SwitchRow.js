@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
+import { Switch } from "react-native-paper";
 
-import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 
@@ -25,11 +25,9 @@ export function SwitchRow({ label, hint, value, onChange, style }) {
           </Text>
         )}
       </View>
-      <Icon
-        name={value ? "toggle-switch" : "toggle-switch-off-outline"}
-        size={46}
-        tone={value ? "accent" : "border"}
-      />
+      <View aria-hidden inert style={styles.untouchable}>
+        <Switch value={value} />
+      </View>
     </Tappable>
   );
 }
@@ -42,6 +40,7 @@ const styles = StyleSheet.create({
     gap: 8,
     maxWidth: "100%",
   },
+  untouchable: { pointerEvents: "none" },
   words: { flexShrink: 1 },
   label: { fontSize: 15 },
 });

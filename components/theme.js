@@ -108,9 +108,12 @@ const DARK = {
 
 const paperTheme = (base, palette) => ({
   ...base,
-  fonts: configureFonts({
-    config: { fontFamily: FONT.body, fontWeight: "normal" },
-  }),
+  fonts: {
+    ...configureFonts({
+      config: { fontFamily: FONT.body, fontWeight: "normal" },
+    }),
+    labelLarge: { fontFamily: FONT.heavy, fontSize: 15, lineHeight: 21 },
+  },
   colors: {
     ...base.colors,
     ...palette,

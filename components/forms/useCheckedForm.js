@@ -1,6 +1,8 @@
-import { useFormik, yupToFormErrors } from "formik";
+import { setIn, useFormik } from "formik";
 import { useMemo } from "react";
 import { ValidationError } from "yup";
+
+import { problemText } from "../wording/problems";
 
 function check(values, schema) {
   try {
@@ -13,9 +15,13 @@ function check(values, schema) {
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     return {
-      errors: yupToFormErrors(error),
+      errors: error.inner.reduce(
+        (errors, { path, message }) =>
+          setIn(errors, path, problemText(message)),
+        {},
+      ),
       isValid: false,
-      firstError: error.errors[0],
+      firstError: problemText(error.errors[0]),
     };
   }
 }

@@ -1,4 +1,4 @@
-import { summaryFields, summaryPart } from "../catalog/describe";
+import { summaryFields, summaryPart } from "../catalog/summary";
 import { fold } from "../utils/text";
 
 /** Values repeat across a survey, so each is worded and folded once, not once for each observation. */

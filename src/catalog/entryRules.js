@@ -8,16 +8,15 @@ export function readEntry(field, entry = "") {
   const text = withUnixLines(entry).trim();
   if (text !== "") return readValue(field, text);
   return field.required
-    ? { problem: `${field.label} is required` }
+    ? { problem: { code: "required", label: field.label } }
     : { value: null };
 }
 
-/** A Yup rule from `problemOf(entry, allEntries)`, which gives a message or nothing. */
+/** A Yup rule from `problemOf(entry, allEntries)`, which gives a problem or nothing. */
 export const ruleFrom = (problemOf) =>
   mixed().test((entry, { parent, createError }) => {
     const problem = problemOf(entry, parent);
-    // As a function, so that Yup does not fill in "${...}" found in a user's label.
-    return problem ? createError({ message: () => problem }) : true;
+    return problem ? createError({ message: problem }) : true;
   });
 
 export const fieldRule = (field) =>

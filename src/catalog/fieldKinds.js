@@ -1,5 +1,4 @@
 import {
-  counted,
   decimalsOf,
   mayBeThousands,
   plainNumber,
@@ -11,39 +10,33 @@ import { fold, isLongerThan } from "../utils/text";
 const YES = /^(true|yes|y|t|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
 const NO = /^(false|no|n|f|0|falsch|faux|falso|onwaar)$/i;
 
-function rangeText({ min, max, unit }) {
-  const withUnit = (value) =>
-    unit ? `${plainNumber(value)} ${unit}` : plainNumber(value);
-  if (max === undefined) return `${withUnit(min)} or more`;
-  if (min === undefined) return `${withUnit(max)} or less`;
-  return `between ${plainNumber(min)} and ${withUnit(max)}`;
-}
+const invalid = (code, values) => ({ problem: { code, ...values } });
 
-function readNumberField(text, field, decimalComma) {
+function readNumberField(
+  text,
+  { min, max, unit, positive, decimals },
+  decimalComma,
+) {
   const value = readNumeral(text, decimalComma);
-  if (Number.isNaN(value)) {
-    if (!mayBeThousands(text))
-      return { problem: "Enter a number, such as 12.5" };
-    const digits = readNumeral(text.replace(/[.,]/, ""));
-    return {
-      problem: `${text} could mean ${digits} or ${digits / 1000}. Type one of those`,
-    };
-  }
-  if (value < field.min || value > field.max)
-    return { problem: `Must be ${rangeText(field)}` };
-  if (field.positive && value <= 0) return { problem: "Must be more than 0" };
-  if (field.decimals === undefined) return { value };
+  if (Number.isNaN(value))
+    return mayBeThousands(text)
+      ? invalid("ambiguousNumber", {
+          text,
+          digits: readNumeral(text.replace(/[.,]/, "")),
+        })
+      : invalid("notNumber");
+  if (value < min || value > max)
+    return invalid("outOfRange", { min, max, unit });
+  if (positive && value <= 0) return invalid("notPositive");
+  if (decimals === undefined) return { value };
   // "1.500" may have been meant as 1500, so its zeros count.
-  const decimals =
+  const typed =
     !decimalComma && text.endsWith("0") && mayBeThousands(text)
       ? 3
       : decimalsOf(value);
-  if (decimals <= field.decimals) return { value };
-  return {
-    problem: field.decimals
-      ? `Use at most ${counted(field.decimals, "decimal")}`
-      : "Enter a whole number",
-  };
+  return typed <= decimals
+    ? { value }
+    : invalid("tooManyDecimals", { decimals });
 }
 
 function readChoice(text, { options }) {
@@ -52,7 +45,7 @@ function readChoice(text, { options }) {
     options.find(({ key, label }) =>
       [fold(key), fold(label)].includes(fold(text)),
     );
-  return option ? { value: option.key } : { problem: "Not one of the choices" };
+  return option ? { value: option.key } : invalid("notOption");
 }
 
 /**
@@ -64,7 +57,7 @@ export const FIELD_KINDS = {
     name: "Text",
     read: (text, { maxLength }) =>
       isLongerThan(text, maxLength)
-        ? { problem: `Use at most ${maxLength} characters` }
+        ? invalid("tooLong", { maxLength })
         : { value: text },
     show: (value) => value,
     holds: (value) => typeof value === "string",
@@ -88,7 +81,7 @@ export const FIELD_KINDS = {
     read: (text) =>
       YES.test(text) || NO.test(text)
         ? { value: YES.test(text) }
-        : { problem: "Not yes or no" },
+        : invalid("notYesOrNo"),
     show: (value) => (value ? "Yes" : "No"),
     holds: (value) => typeof value === "boolean",
   },

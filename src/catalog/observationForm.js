@@ -36,7 +36,7 @@ function readConverted(field, entry) {
   const { problem } = readValue(field, plainNumber(converted));
   return problem
     ? {
-        problem: `${field.label} would be ${showValue(field, converted)}. ${problem}`,
+        problem: { code: "converted", field, value: converted, problem },
       }
     : { value: converted };
 }

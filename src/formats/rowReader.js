@@ -73,7 +73,7 @@ export function createRowReader({
         read = (text) =>
           isId(text.toLowerCase())
             ? { value: text.toLowerCase() }
-            : { problem: "Not a UUID" };
+            : { problem: { code: "notId" } };
       readers[index] = {
         read,
         key: column.key ?? column.name,

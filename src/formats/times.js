@@ -119,12 +119,12 @@ export function readTime(text, { order, zone }) {
       offset: 0,
     };
   const parts = split(text);
-  if (!parts) return { problem: "Not a date" };
+  if (!parts) return { problem: { code: "notDate" } };
   const date = isAmbiguous(parts.date)
     ? parts.date[order]
     : Object.values(parts.date)[0];
-  if (!date) return { problem: "Could be more than one date" };
-  if (parts.offset === null && !zone) return { problem: "Has no time zone" };
+  if (!date) return { problem: { code: "ambiguousDate" } };
+  if (parts.offset === null && !zone) return { problem: { code: "noZone" } };
 
   const [year, month, day] = date;
   const wall = Date.UTC(year, month - 1, day, ...parts.clock);

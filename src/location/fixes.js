@@ -43,5 +43,3 @@ export function gradeAccuracy(accuracyM, { greenM, amberM }) {
   if (accuracyM <= greenM) return "green";
   return accuracyM <= amberM ? "amber" : "red";
 }
-
-export const GRADE_WORDS = { green: "Good", amber: "Fair", red: "Poor" };

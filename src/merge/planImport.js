@@ -63,7 +63,11 @@ export function* planImport(sources, { sessionId, existing, types }) {
       rejected: new Map(),
     };
     const onRejected = (header, problem, index) =>
-      note(report.rejected, `${header}: ${problem}`, rowNumbers[index]);
+      note(
+        report.rejected,
+        JSON.stringify([header, problem]),
+        rowNumbers[index],
+      );
     const read = createRowReader({
       table,
       mapping,

@@ -34,9 +34,11 @@ const selectNarrowed = createLatest(
     (state) => state.view.status,
     selectConcernsOf,
   ],
-  (observations, type, status, reasonsOf) => {
+  (observations, type, status, concernsOf) => {
     const filtered = filterObservations(observations, { type, status });
-    return reasonsOf ? filtered.filter(reasonsOf) : filtered;
+    return concernsOf
+      ? filtered.filter((observation) => concernsOf(observation).length > 0)
+      : filtered;
   },
 );
 

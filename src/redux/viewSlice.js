@@ -1,11 +1,5 @@
 import { createSlice } from "@reduxjs/toolkit";
 
-export const STATUSES = [
-  { key: "all", label: "All" },
-  { key: "unverified", label: "Unverified" },
-  { key: "verified", label: "Verified" },
-];
-
 export const NO_FILTERS = {
   type: null,
   status: "all",

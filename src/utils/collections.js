@@ -1,12 +1,13 @@
+export function addToGroup(groups, key, item) {
+  const group = groups.get(key);
+  if (group) group.push(item);
+  else groups.set(key, [item]);
+}
+
 /** Hermes has no Map.groupBy. */
 export function groupBy(items, keyOf) {
   const groups = new Map();
-  for (let index = 0; index < items.length; index++) {
-    const key = keyOf(items[index]);
-    const group = groups.get(key);
-    if (group) group.push(items[index]);
-    else groups.set(key, [items[index]]);
-  }
+  items.forEach((item) => addToGroup(groups, keyOf(item), item));
   return groups;
 }
 

@@ -34,6 +34,7 @@ for (const [title, tour] of Object.entries(TOURS)) {
             .filter(
               (node) =>
                 node.offsetParent &&
+                !node.closest("[role=switch] [inert]") &&
                 Math.min(node.offsetWidth, node.offsetHeight) < 48,
             )
             .map((node) => node.outerHTML),

@@ -1,5 +1,6 @@
 import * as fc from "fast-check";
 
+import { problemText } from "../../components/wording/problems";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { readEntry } from "../../src/catalog/entryRules";
 import {
@@ -49,7 +50,7 @@ test.each([
   ["1e999", "Enter a number"],
   ["1,2,3", "Enter a number"],
 ])("lux typed as %j is refused with %j", (text, message) => {
-  expect(readEntry(LUX, text).problem).toContain(message);
+  expect(problemText(readEntry(LUX, text).problem)).toContain(message);
 });
 
 test.each([

@@ -47,7 +47,7 @@ test("an inventory comes in with nothing invented and nothing dropped", () => {
     },
   ]);
   expect([...report.rejected]).toEqual([
-    ["dbh: Must be between 1 and 500 cm", [2]],
+    [expect.stringMatching(/dbh.*outOfRange/), [2]],
   ]);
   const [head, row] = exportText(observations, "csv")
     .split("\r\n")
@@ -187,9 +187,7 @@ test("UUIDs and a type column alone don't make a file ours", () => {
 });
 
 test("a date of three two-digit parts is asked about", () => {
-  expect(readTime("26-06-01 12:00Z", {}).problem).toBe(
-    "Could be more than one date",
-  );
+  expect(readTime("26-06-01 12:00Z", {}).problem.code).toBe("ambiguousDate");
   expect(readTime("26-06-01 12:00Z", { order: "year" }).value).toBe(
     "2026-06-01T12:00:00.000Z",
   );
@@ -288,7 +286,7 @@ test.each([
 });
 
 test("a spreadsheet's serial date is read once its zone is known", () => {
-  expect(readTime("46085,645833", {}).problem).toBe("Has no time zone");
+  expect(readTime("46085,645833", {}).problem.code).toBe("noZone");
   expect(readTime("46085,645833", { zone: "utc" }).value).toBe(
     "2026-03-04T15:30:00.000Z",
   );
@@ -301,7 +299,7 @@ test.each([
   "2026-01-01 25:00Z",
   "soon",
 ])("%j is not a time", (text) => {
-  expect(readTime(text, {})).toEqual({ problem: "Not a date" });
+  expect(readTime(text, {})).toEqual({ problem: { code: "notDate" } });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { concernText } from "../../components/wording/observations";
 import { classesOf } from "../../src/analysis/classes";
 import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
@@ -36,7 +37,10 @@ async function viewOf(observations, view) {
   const listed = selectListed(store.getState(), SURVEY.id);
   return {
     numbers: listed.map(({ id }) => Number(id.slice(-12))),
-    reasons: () => listed.map(selectConcernsOf(store.getState(), SURVEY.id)),
+    reasons: () =>
+      listed
+        .map(selectConcernsOf(store.getState(), SURVEY.id))
+        .map((concerns) => concerns.map(concernText).join(", ")),
   };
 }
 

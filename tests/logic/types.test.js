@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 
+import { attributeRows } from "../../components/wording/observations";
+import { problemText } from "../../components/wording/problems";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { attributeColumns, surveyColumns } from "../../src/catalog/columns";
-import { attributeRows } from "../../src/catalog/describe";
 import {
   formInputs,
   formValuesOf,
@@ -327,12 +328,14 @@ test.each([
     '"a" is already in use',
   ],
 ])("the field editor refuses %j", (changes, message) => {
-  expect(() =>
-    fieldFormSchema(["Width"]).validateSync(
-      { ...fieldFormValues(), label: "Depth", ...changes },
-      { strict: true },
-    ),
-  ).toThrow(message);
+  return expect(
+    fieldFormSchema(["Width"])
+      .validate(
+        { ...fieldFormValues(), label: "Depth", ...changes },
+        { strict: true },
+      )
+      .catch(({ errors }) => problemText(errors[0])),
+  ).resolves.toBe(message);
 });
 
 test.each([

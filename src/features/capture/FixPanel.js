@@ -7,13 +7,9 @@ import { Icon } from "../../../components/Icon";
 import { LiveText } from "../../../components/LiveText";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
+import { GRADE_WORDS } from "../../../components/wording/observations";
 import { useFixFeed } from "../../hooks/useFixFeed";
-import {
-  ageOf,
-  GRADE_WORDS,
-  gradeAccuracy,
-  isFresh,
-} from "../../location/fixes";
+import { ageOf, gradeAccuracy, isFresh } from "../../location/fixes";
 import { selectSettings } from "../../redux/settingsSlice";
 import { metresBetween, positionText } from "../../utils/geometry";
 import { counted, metres, metresOrKm } from "../../utils/numbers";

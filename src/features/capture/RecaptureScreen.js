@@ -5,7 +5,7 @@ import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
-import { accuracyText } from "../../catalog/describe";
+import { accuracyText } from "../../../components/wording/observations";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { selectObservation } from "../../redux/observationSelectors";
 import { recaptureObservation } from "../../redux/observationsSlice";

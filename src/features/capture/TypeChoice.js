@@ -2,7 +2,7 @@ import { memo } from "react";
 
 import { Choices } from "../../../components/Choices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
-import { typeOptions } from "../../catalog/describe";
+import { typeOptions } from "../../../components/wording/observations";
 
 // More than two rows of buttons would push the form off the screen.
 const MOST_BUTTONS = 5;

@@ -11,9 +11,12 @@ import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import {
+  STATUSES,
+  typeOptions,
+} from "../../../components/wording/observations";
 import { filterObservations } from "../../analysis/filters";
 import { surveyColumns } from "../../catalog/columns";
-import { typeOptions } from "../../catalog/describe";
 import { EXPORT_FORMATS } from "../../catalog/settings";
 import { exportFile } from "../../formats/exportFile";
 import { stampedFileName } from "../../formats/fileNames";
@@ -23,7 +26,7 @@ import { selectObservations } from "../../redux/observationSelectors";
 import { selectSession } from "../../redux/sessionsSlice";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { selectTypes } from "../../redux/typesSlice";
-import { selectView, STATUSES } from "../../redux/viewSlice";
+import { selectView } from "../../redux/viewSlice";
 import { counted, grouped } from "../../utils/numbers";
 
 export function ExportScreen({ route }) {

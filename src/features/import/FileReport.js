@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
+import { problemText } from "../../../components/wording/problems";
 import { grouped } from "../../utils/numbers";
 
 const MOST_RUNS = 30;
@@ -22,6 +23,8 @@ function rowsText(numbers) {
   return `${numbers.length === 1 ? "Row" : "Rows"} ${runs.join(", ")}${rest > 0 ? ` and ${grouped(rest)} more` : ""}`;
 }
 
+const causeText = (header, problem) => `${header}: ${problemText(problem)}. `;
+
 export function FileReport({
   report: { name, added, present, differing, untyped, unusable, rejected },
 }) {
@@ -33,7 +36,11 @@ export function FileReport({
     ...[...unusable].map(([why, rows]) => [`Position is ${why}`, rows]),
     ...causes
       .slice(0, MOST_CAUSES)
-      .map(([cause, rows]) => ["Kept as text", rows, `${cause}. `]),
+      .map(([cause, rows]) => [
+        "Kept as text",
+        rows,
+        causeText(...JSON.parse(cause)),
+      ]),
     [
       "Kept as text",
       causes.slice(MOST_CAUSES).flatMap(([, rows]) => rows),

@@ -7,7 +7,7 @@ import { SaveBar } from "../../../components/forms/SaveBar";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
-import { typeOptions } from "../../catalog/describe";
+import { typeOptions } from "../../../components/wording/observations";
 import { labelWithUnit } from "../../catalog/fieldKinds";
 import { proposeMatches, targetsOf, timeFindings } from "../../formats/mapping";
 import { positionAt } from "../../formats/positions";

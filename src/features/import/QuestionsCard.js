@@ -1,6 +1,6 @@
 import { Card } from "../../../components/Card";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
-import { typeOptions } from "../../catalog/describe";
+import { typeOptions } from "../../../components/wording/observations";
 
 const ORDERS = [
   { key: "day", label: "Day first" },

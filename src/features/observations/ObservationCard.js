@@ -8,7 +8,7 @@ import { IconDisc } from "../../../components/IconDisc";
 import { Pill, PillRow } from "../../../components/Pill";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
-import { summaryOf } from "../../catalog/describe";
+import { summaryOf } from "../../catalog/summary";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 import { metresOrKm } from "../../utils/numbers";

@@ -9,7 +9,7 @@ import { Fact } from "../../../components/Fact";
 import { IconDisc } from "../../../components/IconDisc";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
-import { attributeRows } from "../../catalog/describe";
+import { attributeRows } from "../../../components/wording/observations";
 import { useChange } from "../../hooks/useChange";
 import { selectObservation } from "../../redux/observationSelectors";
 import {

@@ -7,6 +7,7 @@ import { BarButton, IconButton } from "../../../components/Button";
 import { CardList } from "../../../components/CardList";
 import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
+import { concernText } from "../../../components/wording/observations";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSession } from "../../redux/sessionsSlice";
@@ -102,7 +103,9 @@ export function SessionScreen({ navigation, route }) {
           <ObservationCard
             observation={observation}
             origin={view.origin}
-            concerns={concernsOf?.(observation) || undefined}
+            concerns={
+              concernsOf?.(observation).map(concernText).join(", ") || undefined
+            }
             isSelected={selection.ids?.has(observation.id)}
             onPress={selection.ids ? selection.toggle : open}
             onHold={selection.toggle}

@@ -6,9 +6,12 @@ import { useDispatch, useSelector } from "react-redux";
 import { IconButton } from "../../../components/Button";
 import { Choices, Strip, Toggle } from "../../../components/Choices";
 import { useBoxStyle } from "../../../components/forms/FieldFrame";
-import { typeOptions } from "../../catalog/describe";
+import {
+  STATUSES,
+  typeOptions,
+} from "../../../components/wording/observations";
 import { selectTypes } from "../../redux/typesSlice";
-import { selectView, STATUSES, viewChanged } from "../../redux/viewSlice";
+import { selectView, viewChanged } from "../../redux/viewSlice";
 import { grouped } from "../../utils/numbers";
 import { SortDialog } from "./SortDialog";
 

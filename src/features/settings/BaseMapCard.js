@@ -14,13 +14,9 @@ const FIELDS = {
 
 function templateProblem(template) {
   // Phones refuse plain http.
-  if (!/^https:\/\/\S+$/i.test(template))
-    return "Must start with https:// and have no spaces";
+  if (!/^https:\/\/\S+$/i.test(template)) return { code: "notHttps" };
   const parts = template.match(/\{[^}]*\}/g) ?? [];
-  return (
-    parts.sort().join("") !== "{x}{y}{z}" &&
-    "Must hold {z}, {x} and {y}, and no other part in braces"
-  );
+  return parts.sort().join("") !== "{x}{y}{z}" && { code: "notTileTemplate" };
 }
 
 const schema = object({

@@ -16,8 +16,9 @@ const schema = object({
     const { value, problem } = readEntry(FIELDS.greenM, entry);
     return (
       problem ??
-      (value >= readEntry(FIELDS.amberM, values.amberM).value &&
-        "Must be less than the amber limit")
+      (value >= readEntry(FIELDS.amberM, values.amberM).value && {
+        code: "notBelowAmber",
+      })
     );
   }),
   amberM: fieldRule(FIELDS.amberM),

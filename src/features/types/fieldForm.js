@@ -43,14 +43,13 @@ export const fieldFormValues = (field = {}) => ({
 function numberProblem(rule, entry, values, usedUnit) {
   const { value, problem } = readEntry(rule, entry);
   if (rule === NUMBER_RULES.unit && isOtherUnit(usedUnit, value))
-    return `Its values are in ${usedUnit}. Add a new field for another unit`;
+    return { code: "unitFixed", unit: usedUnit };
   const least = readEntry(NUMBER_RULES.min, values.min).value ?? -Infinity;
   return (
     problem ??
     (rule === NUMBER_RULES.max &&
       value !== null &&
-      value < least &&
-      "Must not be less than the minimum")
+      value < least && { code: "belowMinimum" })
   );
 }
 
@@ -59,9 +58,11 @@ function optionsProblem(options) {
     (option) => isMeant(option) && !option.retired,
   ).length;
   return (
-    (count === 0 && "Add at least one option") ||
-    (count > TYPE_LIMITS.options &&
-      `Use at most ${TYPE_LIMITS.options} options`)
+    (count === 0 && { code: "noOptions" }) ||
+    (count > TYPE_LIMITS.options && {
+      code: "tooManyOptions",
+      limit: TYPE_LIMITS.options,
+    })
   );
 }
 

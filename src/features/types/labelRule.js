@@ -11,8 +11,7 @@ export function labelProblem(label, entry, others) {
     problem ??
     (others.some(
       (other) => other.trim().toLowerCase() === value.toLowerCase(),
-    ) &&
-      `"${value}" is already in use`)
+    ) && { code: "inUse", text: value })
   );
 }
 

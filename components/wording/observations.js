@@ -1,0 +1,45 @@
+import { showValue } from "../../src/catalog/fieldKinds";
+import { metres } from "../../src/utils/numbers";
+
+export const GRADE_WORDS = { green: "Good", amber: "Fair", red: "Poor" };
+
+export const STATUSES = [
+  { key: "all", label: "All" },
+  { key: "unverified", label: "Unverified" },
+  { key: "verified", label: "Verified" },
+];
+
+export const accuracyText = ({ accuracyM }) =>
+  accuracyM === null ? "Unknown" : metres(accuracyM);
+
+/** Types as the options of a choice. */
+export const typeOptions = (types) =>
+  types.map(({ key, name, icon, colour }) => ({
+    key,
+    label: name,
+    icon,
+    colour,
+  }));
+
+/** Label and text for each field that applies to the observation or holds a value. */
+export const attributeRows = (type, { attributes }) =>
+  type.fields.flatMap((field) => {
+    const { key, label } = field;
+    const value = attributes[key] ?? null;
+    if (value !== null) return { key, label, text: showValue(field, value) };
+    if (field.retired || field.when) return [];
+    return {
+      key,
+      label,
+      text: field.kind === "boolean" ? "Not assessed" : "Not recorded",
+    };
+  });
+
+const CONCERNS = {
+  poorAccuracy: () => "Poor accuracy",
+  mocked: () => "Mock provider",
+  duplicate: () => "Likely duplicate",
+  missing: ({ field }) => `${field.label} missing`,
+};
+
+export const concernText = (concern) => CONCERNS[concern.code](concern);
