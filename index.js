@@ -6,15 +6,11 @@ import { createFiles } from "./src/services/files";
 import { createLightMeter } from "./src/services/lightMeter";
 import { createLocationSource } from "./src/services/location";
 import { createMapTiles } from "./src/services/mapTiles";
-import {
-  createDraftStorage,
-  createRecordStorage,
-} from "./src/services/storage";
+import { createStorage } from "./src/services/storage";
 
 registerRootComponent(
   createApp({
-    storage: createRecordStorage(),
-    draftStorage: createDraftStorage(),
+    storage: createStorage(),
     location: createLocationSource(),
     files: createFiles(),
     lightMeter: createLightMeter(),

@@ -1,6 +1,7 @@
 // Packages that are published as untranspiled source.
 const SOURCE_PACKAGES =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|gifted-charts-core|@reduxjs|react-redux|immer|standard-navigation";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|gifted-charts-core|@reduxjs|react-redux|immer|standard-navigation|@exodus";
+const transformIgnorePatterns = [`node_modules/(?!(${SOURCE_PACKAGES}))`];
 
 const phone = (platform) => ({
   displayName: platform,
@@ -8,13 +9,17 @@ const phone = (platform) => ({
   testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/tests/phone/support/setup.js"],
-  transformIgnorePatterns: [`node_modules/(?!(${SOURCE_PACKAGES}))`],
+  transformIgnorePatterns,
 });
 
 module.exports = {
   testTimeout: 120_000,
   projects: [
-    { displayName: "logic", testMatch: ["<rootDir>/tests/logic/**/*.test.js"] },
+    {
+      displayName: "logic",
+      testMatch: ["<rootDir>/tests/logic/**/*.test.js"],
+      transformIgnorePatterns,
+    },
     phone("android"),
     phone("ios"),
   ],

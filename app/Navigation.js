@@ -12,16 +12,17 @@ import { CaptureScreen } from "../src/features/capture/CaptureScreen";
 import { EditScreen } from "../src/features/capture/EditScreen";
 import { RecaptureScreen } from "../src/features/capture/RecaptureScreen";
 import { ExportScreen } from "../src/features/export/ExportScreen";
+import { ShareSurveyScreen } from "../src/features/export/ShareSurveyScreen";
 import { ImportScreen } from "../src/features/import/ImportScreen";
 import { ObservationScreen } from "../src/features/observations/ObservationScreen";
-import { SessionScreen } from "../src/features/observations/SessionScreen";
+import { withLoadedSurvey } from "../src/features/observations/SurveyLoading";
+import { SurveyScreen } from "../src/features/observations/SurveyScreen";
 import { CrashScreen } from "../src/features/recovery/RecoveryScreen";
 import { SettingsScreen } from "../src/features/settings/SettingsScreen";
 import { SummaryScreen } from "../src/features/summary/SummaryScreen";
-import { SessionsScreen } from "../src/features/surveys/SessionsScreen";
 import { SurveyFormScreen } from "../src/features/surveys/SurveyFormScreen";
+import { SurveysScreen } from "../src/features/surveys/SurveysScreen";
 import { FieldEditorScreen } from "../src/features/types/FieldEditorScreen";
-import { SharedTypeScreen } from "../src/features/types/SharedTypeScreen";
 import { TypeEditorScreen } from "../src/features/types/TypeEditorScreen";
 import { TypesScreen } from "../src/features/types/TypesScreen";
 
@@ -59,7 +60,7 @@ function Home() {
     >
       <Tabs.Screen
         name="Sessions"
-        component={SessionsScreen}
+        component={SurveysScreen}
         options={withIcon("map-marker-multiple")}
       />
       <Tabs.Screen
@@ -74,19 +75,19 @@ function Home() {
 const SCREENS = {
   Home,
   SurveyForm: SurveyFormScreen,
-  Session: SessionScreen,
+  Survey: SurveyScreen,
   Capture: CaptureScreen,
-  Observation: ObservationScreen,
-  Edit: EditScreen,
-  Recapture: RecaptureScreen,
-  Summary: SummaryScreen,
-  Export: ExportScreen,
+  Observation: withLoadedSurvey(ObservationScreen),
+  Edit: withLoadedSurvey(EditScreen),
+  Recapture: withLoadedSurvey(RecaptureScreen),
+  Summary: withLoadedSurvey(SummaryScreen),
+  Export: withLoadedSurvey(ExportScreen),
+  ShareSurvey: ShareSurveyScreen,
   Import: ImportScreen,
   Backup: BackupScreen,
   Types: TypesScreen,
   TypeEditor: TypeEditorScreen,
   FieldEditor: FieldEditorScreen,
-  SharedType: SharedTypeScreen,
 };
 
 export function Navigation() {

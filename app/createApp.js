@@ -13,8 +13,10 @@ import { ServicesContext, useServices } from "../src/context/ServicesContext";
 import {
   CrashScreen,
   RecoveryScreen,
+  UpdatingScreen,
 } from "../src/features/recovery/RecoveryScreen";
 import { selectSettings } from "../src/redux/settingsSlice";
+import { createProgress } from "../src/utils/progress";
 import { launch } from "./launch";
 import { Navigation } from "./Navigation";
 import { Themed } from "./Themed";
@@ -55,7 +57,13 @@ function Launcher({ services }) {
   const [result, setResult] = useState(null);
 
   useEffect(() => {
-    launch(services).then(setResult, (error) => setResult({ error }));
+    const allowSleep = services.device.stayAwake();
+    const progress = createProgress({
+      onProgress: (done) => setResult({ done }),
+    });
+    launch(services, progress)
+      .then(setResult, (error) => setResult({ error }))
+      .finally(allowSleep);
   }, [services, attempt]);
 
   if (!result || !(hasFonts || fontError)) return null;
@@ -67,10 +75,14 @@ function Launcher({ services }) {
         </Provider>
       ) : (
         <Themed preference="system">
-          <RecoveryScreen
-            error={result.error}
-            onRetry={() => setAttempt(attempt + 1)}
-          />
+          {result.error ? (
+            <RecoveryScreen
+              error={result.error}
+              onRetry={() => setAttempt(attempt + 1)}
+            />
+          ) : (
+            <UpdatingScreen done={result.done} />
+          )}
         </Themed>
       )}
     </ServicesContext>

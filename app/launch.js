@@ -1,20 +1,20 @@
 import { createFixFeed } from "../src/location/fixFeed";
-import { selectObservation } from "../src/redux/observationSelectors";
-import { selectSession } from "../src/redux/sessionsSlice";
+import { selectEntry } from "../src/redux/observationSelectors";
 import { openStore } from "../src/redux/store";
+import { selectSurvey } from "../src/redux/surveysSlice";
 import { openDrafts } from "../src/storage/drafts";
 
 /** Opens the store, and adds to the services what depends on it or lasts as long as it does. */
-export async function launch(services) {
-  const store = await openStore(services.storage);
+export async function launch(services, progress) {
+  const store = await openStore(services.storage, progress);
   const drafts = openDrafts(
-    services.draftStorage,
-    (sessionId, draft) =>
-      selectSession(store.getState(), sessionId) &&
-      !selectObservation(store.getState(), sessionId, draft.id),
+    services.storage.open("drafts"),
+    (surveyId, draft) =>
+      selectSurvey(store.getState(), surveyId) &&
+      !selectEntry(store.getState(), surveyId, draft.id),
   );
-  // A draft whose removal failed must be gone before its observation can be deleted.
   store.subscribe(drafts.flush);
+  services.files.clearCache();
   return {
     store,
     services: {

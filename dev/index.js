@@ -4,11 +4,7 @@ import { useEffect, useState } from "react";
 import { createApp } from "../app/createApp";
 import { createLocationSource } from "../src/services/location";
 import { createMapTiles } from "../src/services/mapTiles";
-import {
-  createDraftStorage,
-  createRecordStorage,
-} from "../src/services/storage";
-import { mirror } from "../src/storage/mirror";
+import { createStorage } from "../src/services/storage";
 import { ControlPanel } from "./ControlPanel";
 import { storeSample } from "./sampleData";
 import { createStandIns } from "./standIns";
@@ -16,14 +12,13 @@ import { chooseFiles, download } from "./standIns/browserFiles";
 import { startWalk } from "./standIns/location";
 import { createMemoryStorage } from "./standIns/memoryStorage";
 
-const { location, tiles, storage, seed, layout } = Object.fromEntries(
+const { location, tiles, storage, seed, layout, copies } = Object.fromEntries(
   new URLSearchParams(window.location.search),
 );
 
 const { conditions, log, services } = createStandIns({
-  ...(storage === "memory" || seed
-    ? { storage: mirror(createMemoryStorage(), createMemoryStorage()) }
-    : { storage: createRecordStorage(), draftStorage: createDraftStorage() }),
+  storage:
+    storage === "memory" || seed ? createMemoryStorage() : createStorage(),
   onHandOver: download,
   pick: chooseFiles,
 });
@@ -45,6 +40,7 @@ async function fill() {
   if (seed)
     await storeSample(services.storage, Number(seed), {
       layout,
+      copies,
       ...window.groundnote.sample,
     });
   performance.measure("fill", { start });

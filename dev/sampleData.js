@@ -1,10 +1,13 @@
 import uuid from "react-native-uuid";
 
 import { buildObservation } from "../src/catalog/observation";
+import { newSurvey } from "../src/catalog/survey";
 import { typeFromEditable } from "../src/features/types/editableType";
 import { BLANK_TYPE } from "../src/features/types/starters";
-import { dataMerged } from "../src/redux/dataMerged";
+import { stageImport } from "../src/redux/importing";
 import { openStore } from "../src/redux/store";
+import { sortedBy } from "../src/utils/collections";
+import { createProgress } from "../src/utils/progress";
 
 const SPECIES = [
   "London plane",
@@ -44,7 +47,7 @@ const LAYOUTS = {
   ],
 };
 
-/** `{ sessions, observations }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
+/** `{ survey, observations }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
 export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
   const random = seededRandom(seed);
   const pick = (...items) => items[Math.floor(random() * items.length)];
@@ -75,14 +78,11 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
     }),
   };
 
-  const begun = new Date(START).toISOString();
-  const session = {
-    id: newId(),
-    name: "Sample survey",
-    notes: null,
-    createdAt: begun,
-    updatedAt: begun,
-  };
+  const survey = newSurvey(
+    newId(),
+    "Sample survey",
+    new Date(START).toISOString(),
+  );
   const observations = Array.from({ length: count }, (_, index) => {
     const type = pick("brightness", "tree", "sidewalk");
     const [lat, lon] = Array.isArray(layout)
@@ -105,21 +105,18 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
       verifiedAt: capturedAt,
       note: random() < 0.2 ? pick(...NOTES) : null,
     };
-    return buildObservation(
-      {
-        id: newId(),
-        sessionId: session.id,
-        type,
-        capturedAt,
-        tzOffsetMin: 60,
-        attributes: attributes[type](),
-        ...fix,
-        ...review,
-      },
+    return buildObservation({
+      id: newId(),
+
+      type,
       capturedAt,
-    );
+      tzOffsetMin: 60,
+      attributes: attributes[type](),
+      ...fix,
+      ...review,
+    });
   });
-  return { sessions: [session], observations };
+  return { survey, observations };
 }
 
 /** Types with no required field. */
@@ -136,15 +133,38 @@ const sampleTypes = (length) =>
     updatedAt: new Date(START).toISOString(),
   }));
 
+/** Puts a survey in the store as restoring a backup of it would. */
+export async function addSurvey(
+  store,
+  { survey, observations = [], types = [], ...rest },
+) {
+  const surveys = [
+    { survey, count: observations.length, batches: () => [observations] },
+  ];
+  const backup = { kind: "backup", name: "sample", surveys, types, ...rest };
+  (
+    await store.dispatch(stageImport({ sources: [backup] }, createProgress()))
+  ).commit();
+}
+
 export async function storeSample(
   storage,
   count,
-  { ownTypes = 0, ...options } = {},
+  { ownTypes = 0, copies = 1, isShuffled, ...options } = {},
 ) {
-  (await openStore(storage)).dispatch(
-    dataMerged({
-      ...sampleSurvey(count, options),
+  const store = await openStore(storage);
+  const { survey, observations } = sampleSurvey(count, options);
+  for (let copy = 0; copy < copies; copy++) {
+    await addSurvey(store, {
+      survey:
+        copy === 0
+          ? survey
+          : { ...survey, id: uuid.v4(), name: `Sample survey ${copy + 1}` },
+      // As if merged from thirty files.
+      observations: isShuffled
+        ? sortedBy(observations, (_, index) => index % 30)
+        : observations,
       types: sampleTypes(ownTypes),
-    }),
-  );
+    });
+  }
 }

@@ -10,7 +10,7 @@ export const STATUSES = [
 ];
 
 export const accuracyText = ({ accuracyM }) =>
-  accuracyM === null ? "Unknown" : metres(accuracyM);
+  accuracyM === undefined ? "Unknown" : metres(accuracyM);
 
 /** Types as the options of a choice. */
 export const typeOptions = (types) =>

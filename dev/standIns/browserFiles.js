@@ -13,13 +13,6 @@ export const chooseFiles = ({ multiple }) =>
       multiple,
     });
     input.oncancel = () => resolve([]);
-    input.onchange = () =>
-      resolve(
-        [...input.files].map((file) => ({
-          name: file.name,
-          size: file.size,
-          bytes: async () => new Uint8Array(await file.arrayBuffer()),
-        })),
-      );
+    input.onchange = () => resolve([...input.files]);
     input.click();
   });

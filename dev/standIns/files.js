@@ -1,19 +1,34 @@
 /**
- * Files kept in memory, in `written`. `onHandOver(file, route)` hears of each
- * share and save, and `pick` stands in for the file chooser.
+ * Files kept in memory, in `written`. `onHandOver(file, route)` hears of each share
+ * and save, and `pick` stands in for the file chooser by giving named Blobs.
  */
 export function createFakeFiles(conditions, { onHandOver, pick }) {
   const written = [];
+  const blobs = [];
+  const describe = (blob) => ({
+    name: blob.name,
+    size: blob.size,
+    modifiedAt: blob.lastModified,
+    uri: blobs.push(blob) - 1,
+  });
   return {
     written,
-    pick,
+    pick: async (options) => (await pick(options)).map(describe),
+    open: async (picked) => ({
+      ...picked,
+      read: async (offset, length) =>
+        new Uint8Array(
+          await blobs[picked.uri].slice(offset, offset + length).arrayBuffer(),
+        ),
+    }),
+    clearCache: () => void written.splice(0),
     create(name) {
       const file = { name, pieces: [] };
       return {
-        append(text) {
+        append(bytes) {
           if (conditions.failsFileWrites)
             throw new Error("No space left on device");
-          file.pieces.push(text);
+          file.pieces.push(bytes);
         },
         finish() {
           written.push(file);

@@ -5,7 +5,7 @@ import { createMemoryStorage, withWriteSwitch } from "./memoryStorage";
 /** A stand-in for every service, steered by `conditions`. `log` counts what the device was asked to do. */
 export function createStandIns({
   storage = createMemoryStorage(),
-  draftStorage = createMemoryStorage(),
+
   ...fileHooks
 }) {
   const conditions = {
@@ -27,7 +27,7 @@ export function createStandIns({
 
   const services = {
     storage: withWriteSwitch(storage, () => conditions.failsStorage),
-    draftStorage: withWriteSwitch(draftStorage, () => conditions.failsStorage),
+
     location: createFakeLocation(conditions),
     files: createFakeFiles(conditions, fileHooks),
     mapTiles: { source: () => null },

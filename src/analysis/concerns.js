@@ -8,6 +8,14 @@ export function concernFinder(observations, typesByKey, limits) {
     fields.filter((field) => field.required && !field.retired),
   );
 
+  // A captured observation has what its type asked for at the time, and a file can't lack a column that it never had.
+  const givenByFile = new Set();
+  for (const { sourceFile, type, attributes } of observations) {
+    if (!sourceFile) continue;
+    for (const { key } of requiredOf(typesByKey[type]))
+      if (key in attributes) givenByFile.add(`${type}/${key}/${sourceFile}`);
+  }
+
   return (observation) => {
     const { type, attributes, accuracyM, mocked } = observation;
     const concerns = [];
@@ -16,11 +24,10 @@ export function concernFinder(observations, typesByKey, limits) {
     if (duplicates.has(observation)) concerns.push({ code: "duplicate" });
     for (const field of requiredOf(typesByKey[type])) {
       const { key, when } = field;
-      // An observation made before its type had this field lacks the key, and stays as it is.
-      if (
-        attributes[key] === null &&
-        (!when || attributes[when.field] === when.is)
-      )
+      const isAsked = when
+        ? attributes[when.field] === when.is
+        : givenByFile.has(`${type}/${key}/${observation.sourceFile}`);
+      if (!(key in attributes) && isAsked)
         concerns.push({ code: "missing", field });
     }
     return concerns;

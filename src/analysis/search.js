@@ -21,7 +21,7 @@ function wordFinder(type, word) {
         );
       if (isFound) return true;
     }
-    return note !== null && fold(note).includes(word);
+    return note !== undefined && fold(note).includes(word);
   };
 }
 

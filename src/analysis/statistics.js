@@ -64,7 +64,7 @@ export function summarise(observations, types, limits) {
   let verified = 0;
   observations.forEach((observation) => {
     if (observation.verified) verified++;
-    if (observation.accuracyM === null) return;
+    if (observation.accuracyM === undefined) return;
     accuracies.push(observation.accuracyM);
     grades[gradeAccuracy(observation.accuracyM, limits)]++;
   });

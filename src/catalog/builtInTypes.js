@@ -1,3 +1,5 @@
+import { keyedBy } from "../utils/collections";
+
 /** Options whose key is their label in lower case. */
 const options = (...labels) =>
   labels.map((label) => ({ key: label.toLowerCase(), label }));
@@ -155,3 +157,7 @@ export const BUILT_IN_TYPES = [
     ],
   },
 ];
+
+/** The built-in types and the given ones, by key. */
+export const typesByKeyWith = (ownTypes) =>
+  keyedBy([...BUILT_IN_TYPES, ...ownTypes], "key");

@@ -100,3 +100,6 @@ export const valueText = (value) =>
 /** "Trunk diameter (cm)", but not "Lux (lux)". */
 export const labelWithUnit = ({ label, unit }) =>
   unit && fold(unit) !== fold(label) ? `${label} (${unit})` : label;
+
+/** What a type's field is called in files and forms. */
+export const columnName = (type, field) => `${type.key}_${field.key}`;

@@ -2,9 +2,15 @@ import cloneDeep from "lodash.clonedeep";
 import { object } from "yup";
 
 import { plainNumber, rounded } from "../utils/numbers";
-import { columnName, NOTE } from "./columns";
 import { fieldRule, readEntry, ruleFrom } from "./entryRules";
-import { labelWithUnit, readValue, showValue, valueText } from "./fieldKinds";
+import {
+  columnName,
+  labelWithUnit,
+  readValue,
+  showValue,
+  valueText,
+} from "./fieldKinds";
+import { NOTE } from "./observation";
 
 // A form's values are texts under column names, so one form can hold several
 // types at once. `original` is the observation being edited, if there is one.
@@ -79,12 +85,8 @@ export const observationSchema = (type, original) =>
 /** The attributes and note in values that have passed the schema. */
 export function readObservationForm(type, values, original) {
   const attributes = original ? cloneDeep(original.attributes) : {};
-  for (const field of type.fields) {
-    const { value } = readField(type, field, values, original);
-    // A field that was added after the observation was made is not a blank in it.
-    if (!original || value !== null || field.key in attributes)
-      attributes[field.key] = value;
-  }
+  for (const field of type.fields)
+    attributes[field.key] = readField(type, field, values, original).value;
   return { attributes, note: readEntry(NOTE, values.note).value };
 }
 

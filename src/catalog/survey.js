@@ -1,6 +1,9 @@
 import { object } from "yup";
 
+import { isId } from "../utils/ids";
+import { isIso, NEVER, utcNow } from "../utils/time";
 import { fieldRule } from "./entryRules";
+import { FIELD_KINDS } from "./fieldKinds";
 
 export const SURVEY_NAME = {
   label: "Name",
@@ -10,3 +13,45 @@ export const SURVEY_NAME = {
 };
 
 export const surveySchema = object({ name: fieldRule(SURVEY_NAME) });
+
+/** What a column kept from a file holds. Its cells are always stored as the file's text. */
+const HEADING_KINDS = ["text", "integer", "real", "boolean", "json"];
+
+/** The kind that holds the values of both. */
+export function widerKind(a, b) {
+  if (!a || !b || a === b) return a ?? b;
+  return [a, b].every((kind) => kind === "integer" || kind === "real")
+    ? "real"
+    : "text";
+}
+
+const isText = FIELD_KINDS.text.holds;
+
+export const isValidSurvey = (survey) =>
+  isId(survey?.id) &&
+  isText(survey.name) &&
+  isText(survey.notes ?? "") &&
+  isIso(survey.createdAt) &&
+  isIso(survey.updatedAt) &&
+  Array.isArray(survey.headings) &&
+  survey.headings.every(
+    (heading) => isText(heading?.name) && HEADING_KINDS.includes(heading.kind),
+  );
+
+export const newSurvey = (id, name, now) => ({
+  id,
+  name,
+  createdAt: now,
+  updatedAt: now,
+  headings: [],
+});
+
+/** Stands in for a survey whose own entry was lost. A backup brings the true name back. */
+export const recoveredSurvey = (id, width) => ({
+  ...newSurvey(id, "Recovered survey", utcNow()),
+  updatedAt: NEVER,
+  headings: Array.from({ length: width }, (_, index) => ({
+    name: `column_${index + 1}`,
+    kind: "text",
+  })),
+});

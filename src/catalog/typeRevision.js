@@ -1,5 +1,8 @@
-import { Refusal } from "../utils/Refusal";
+import { isEqual } from "../utils/collections";
+import { idFromText, newId } from "../utils/ids";
 import { claimName, fold, hashOf, squash } from "../utils/text";
+import { NEVER } from "../utils/time";
+import { UserError } from "../utils/UserError";
 import { RESERVED_TYPE_KEYS, TYPE_LIMITS } from "./typeSchema";
 
 const LOOSER = {
@@ -30,6 +33,12 @@ function widestOf(...fields) {
   return Object.fromEntries(limits.filter(([, limit]) => !Number.isNaN(limit)));
 }
 
+/** `field`, remembering any limits of `other` that are looser than its own. */
+export function withLimitsOf(other, field) {
+  const widest = widestOf(other, field);
+  return isEqual(widest, widestOf(field)) ? field : { ...field, widest };
+}
+
 /** `next`, followed by the used items that it has dropped, now retired. */
 const keepingUsed = (previous, next, isUsed) => [
   ...next,
@@ -39,11 +48,9 @@ const keepingUsed = (previous, next, isUsed) => [
 ];
 
 /** For each field that holds a value in these observations, the set of its values. */
-export function usageIn(observations) {
-  const usage = new Map();
+export function usageIn(observations, usage = new Map()) {
   for (const { attributes } of observations) {
     for (const key in attributes) {
-      if (attributes[key] === null) continue;
       if (!usage.has(key)) usage.set(key, new Set());
       usage.get(key).add(attributes[key]);
     }
@@ -73,10 +80,7 @@ export const meaningClash = (previous, next, usage) =>
 /** Replaces a type's definition so that nothing recorded under the old one is lost. */
 export function reviseType(previous, next, usage) {
   const clash = meaningClash(previous, next, usage);
-  if (clash)
-    throw new Refusal(
-      `${clash.label} holds values, so its kind and unit can't change.`,
-    );
+  if (clash) throw new UserError("meaningFixed", { label: clash.label });
   const revised = next.fields.map((field) => {
     const old = previous.fields.find(({ key }) => key === field.key);
     const used = usage.get(field.key);
@@ -88,7 +92,7 @@ export function reviseType(previous, next, usage) {
           used.has(key),
         ),
       };
-    return { ...field, widest: widestOf(old, field) };
+    return withLimitsOf(old, field);
   });
   const isUsed = ({ key }) =>
     usage.has(key) ||
@@ -136,7 +140,7 @@ export function withUniqueName(type, types) {
     ...type,
     ...(isKeyTaken && {
       key: freeTypeKey(type.key, types),
-      sharedAs: type.key,
+      sharedAs: type.sharedAs ?? type.key,
     }),
     name: claimName(stem, names, " "),
   };
@@ -157,14 +161,40 @@ const COMPARED = [
 export const hasSameFields = (a, b) =>
   JSON.stringify(a.fields, COMPARED) === JSON.stringify(b.fields, COMPARED);
 
+/** A type's identity for life, from what it is when made. Untouched copies of a starter share it. */
+export function typeIdOf({ key, sharedAs, name, fields }) {
+  const meanings = fields.map((field) => [
+    field.key,
+    field.kind,
+    field.unit,
+    field.options?.map(({ label }) => label),
+  ]);
+  // A type that was kept beside another has had a number added to its name.
+  return idFromText(
+    JSON.stringify([
+      sharedAs ?? key,
+      sharedAs ? name.replace(/ \d+$/, "") : name,
+      meanings,
+    ]),
+  );
+}
+
+/** The type, with another id if one of `types` has its own. */
+export const withUniqueId = (type, types) =>
+  types.some(({ id }) => id === type.id)
+    ? withUniqueId({ ...type, id: idFromText(type.id) }, types)
+    : type;
+
 /** A plain definition for observations whose own was lost to damage. */
-export function typeFromObservations(key, observations) {
-  const fields = [...usageIn(observations)].map(([fieldKey, [value]]) => ({
+export function rebuiltType(key, usage) {
+  const fields = [...usage].map(([fieldKey, [value]]) => ({
     key: fieldKey,
     label: fieldKey,
     kind: typeof value === "string" ? "text" : typeof value,
   }));
   return {
+    id: newId(),
+    isRebuilt: true,
     key,
     name: key,
     icon: "map-marker",
@@ -175,6 +205,6 @@ export function typeFromObservations(key, observations) {
       fields.length > 0
         ? fields
         : [{ key: "value", label: "Value", kind: "text" }],
-    updatedAt: new Date(0).toISOString(),
+    updatedAt: NEVER,
   };
 }

@@ -1,9 +1,9 @@
 import { array, boolean, number, object, string } from "yup";
 
-import { Refusal } from "../utils/Refusal";
+import { isId } from "../utils/ids";
 import { isLongerThan } from "../utils/text";
+import { UserError } from "../utils/UserError";
 import { BUILT_IN_TYPES } from "./builtInTypes";
-import { OBSERVATION_COLUMNS } from "./columns";
 import { FIELD_KINDS } from "./fieldKinds";
 import { PIN_SHAPES } from "./pinShapes";
 
@@ -48,12 +48,11 @@ export const TYPE_ICONS = [
   "terrain",
 ];
 
-// A type's key has no underscore and is none of these, so "<type>_<field>" is never another column.
+// Type and field keys have no underscore, so "<type>_<field>" has exactly one. These begin
+// our own columns that have one. The list can never grow: a new column takes two or none.
 export const RESERVED_TYPE_KEYS = [
   ...BUILT_IN_TYPES.map((type) => type.key),
-  ...OBSERVATION_COLUMNS.filter(({ name }) => name.includes("_")).map(
-    ({ name }) => name.split("_")[0],
-  ),
+  ...["accuracy", "altitude", "averaged", "source"],
 ];
 
 /** Neither retired nor waiting on another field's value. A file under check may hold a null. */
@@ -61,6 +60,11 @@ export const isAlwaysAsked = (field) => !field?.retired && !field?.when;
 
 // Keys index plain objects, which already answer to these.
 const INHERITED = Object.getOwnPropertyNames(Object.prototype);
+
+const TYPE_KEY = /^[a-z][a-z0-9]{0,21}$/;
+
+export const isTypeKey = (key) =>
+  TYPE_KEY.test(key) && !INHERITED.includes(key);
 
 const words = (most) =>
   string().test(
@@ -108,6 +112,7 @@ const fieldSchema = object({
   carryOver: boolean(),
   suggest: boolean(),
   retired: boolean(),
+  sharedAs: string(),
   unit: words(TYPE_LIMITS.unit),
   ...limits,
   widest: object(limits).default(undefined),
@@ -130,12 +135,10 @@ const fieldSchema = object({
   );
 
 const typeSchema = object({
+  id: string().required().test("id", "id is not a UUID", isId),
   key: string()
     .required()
-    .matches(
-      /^[a-z][a-z0-9]{0,21}$/,
-      "key must be plain lower-case letters and digits",
-    )
+    .matches(TYPE_KEY, "key must be plain lower-case letters and digits")
     .notOneOf(
       [...RESERVED_TYPE_KEYS, ...INHERITED],
       "key belongs to a built-in type or column",
@@ -147,6 +150,8 @@ const typeSchema = object({
   colour: string().required().oneOf(TYPE_COLOURS),
   shape: string().required().oneOf(Object.keys(PIN_SHAPES)),
   retired: boolean(),
+  isShared: boolean(),
+  isRebuilt: boolean(),
   sharedAs: string(),
   summary: array(string().required()).required(),
   fields: keyedList(fieldSchema)
@@ -173,20 +178,15 @@ const typeSchema = object({
   updatedAt: string().required().datetime(),
 });
 
+export const isValidType = (type) =>
+  typeSchema.required().isValidSync(type, { strict: true });
+
 /** A user's type from a file, with anything unknown left out. Refuses a malformed one. */
-export function checkedType(candidate, fileName) {
+export function checkedType(candidate, name) {
   try {
-    typeSchema
-      .required("it holds no type")
-      .validateSync(candidate, { strict: true });
-  } catch (error) {
-    const cause =
-      error.type === "typeError"
-        ? `${error.path || "the type"} has the wrong form`
-        : error.message;
-    throw new Refusal(
-      `${fileName} holds an observation type that is malformed: ${cause}.`,
-    );
+    typeSchema.required().validateSync(candidate, { strict: true });
+  } catch ({ path }) {
+    throw new UserError("malformedType", { name, path });
   }
   return typeSchema.cast(candidate, { stripUnknown: true });
 }

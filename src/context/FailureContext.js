@@ -1,8 +1,9 @@
 import { createContext, useState } from "react";
 
 import { Dialog } from "../../components/Dialog";
+import { errorText } from "../../components/wording/errors";
 
-/** A function that takes `{ retry }` and tells the user that a change could not be stored. */
+/** A function that takes `{ error, retry }` and tells the user that a change could not be stored. */
 export const FailureContext = createContext(null);
 
 export function FailureProvider({ children }) {
@@ -20,7 +21,7 @@ export function FailureProvider({ children }) {
       {failure && (
         <Dialog
           title="Nothing was changed"
-          text="Storage is full or unavailable, so this change could not be saved. Free some space on the phone and retry."
+          text={errorText(failure.error)}
           onDismiss={close}
           buttons={[
             { label: "Cancel", onPress: close },

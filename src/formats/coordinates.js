@@ -12,6 +12,9 @@ const LONGEST_PAIR = 80;
 
 /** Decimal degrees, or degrees, minutes and seconds. NaN if it is neither. */
 export function readDegrees(cell) {
+  // Only a decimal numeral gives a fraction.
+  const decimal = +cell;
+  if (decimal % 1) return decimal;
   // No coordinate in degrees reaches a thousand, so a lone comma is a decimal mark.
   const text = cell.includes(".") ? cell : cell.replace(",", ".");
   const plain = readNumeral(text);

@@ -13,3 +13,12 @@ export function stampedFileName(title, ending, date = new Date()) {
   const slug = letters.join("").replace(/-$/, "") || "survey";
   return `${slug}_${fileStamp(date)}.${ending}`;
 }
+
+/** When one of our files was written, by the stamp in its name, or "". */
+export function timeInFileName(name = "") {
+  const [, year, month, day, hour, minute] =
+    /_(\d{4})(\d\d)(\d\d)-(\d\d)(\d\d)/.exec(name) ?? [];
+  return (
+    new Date(`${year}-${month}-${day}T${hour}:${minute}:00`).toJSON() ?? ""
+  );
+}

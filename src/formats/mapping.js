@@ -1,13 +1,13 @@
-import {
-  attributeColumns,
-  columnName,
-  CORE_COLUMNS,
-  OBSERVATION_COLUMNS,
-} from "../catalog/columns";
 import { readValue } from "../catalog/fieldKinds";
 import { isId } from "../utils/ids";
 import { readNumeral } from "../utils/numbers";
 import { fold, squash } from "../utils/text";
+import {
+  attributeColumns,
+  CORE_COLUMNS,
+  OBSERVATION_COLUMNS,
+  TYPE_ID_COLUMN,
+} from "./columns";
 import { positionAt, proposePosition } from "./positions";
 import { mostly, samplesOf } from "./samples";
 import { hasTimeOfDay, studyTimes } from "./times";
@@ -24,7 +24,9 @@ export const targetsOf = (type) => [
   ...CORE_COLUMNS.filter((column) => column.label),
 ];
 
-function suits(column, samples) {
+function suits(column, samples, { isSampled }) {
+  // Its values may all come after the sample.
+  if (samples.length === 0) return isSampled && column.kind !== "time";
   // A bare date is as often the day of planting as the day of the survey.
   if (column.kind === "time") return mostly(samples, hasTimeOfDay);
   if (column.kind === "number")
@@ -55,7 +57,7 @@ export function proposeMatches(table, type) {
       (index) =>
         index >= 0 &&
         !Object.values(matches).includes(index) &&
-        suits(column, samplesOf(table, index)),
+        suits(column, samplesOf(table, index), table),
     );
     if (match !== undefined) matches[column.name] = match;
   }
@@ -73,22 +75,24 @@ function ownPosition(table, matches) {
     : { lat: matches.lat, lon: matches.lon };
 }
 
-function ownMapping(table, types) {
+/** The index of each of these columns that one of our own exports has. */
+export function ownMatches(table, names) {
   const headers = table.headers.map((header) =>
     header.toLowerCase().replace(/\s+/g, "_"),
   );
-  const matches = {};
-  function match(name, header = name) {
-    const index = headers.indexOf(header.toLowerCase());
-    if (index >= 0) matches[name] ??= index;
-  }
-  const attributes = types.flatMap(attributeColumns);
-  for (const { name } of [...OBSERVATION_COLUMNS, ...attributes]) match(name);
-  for (const type of types.filter(({ sharedAs }) => sharedAs)) {
-    for (const field of type.fields)
-      match(columnName(type, field), columnName({ key: type.sharedAs }, field));
-  }
+  return Object.fromEntries(
+    names
+      .map((name) => [name, headers.indexOf(name.toLowerCase())])
+      .filter(([, index]) => index >= 0),
+  );
+}
 
+function ownMapping(table, types) {
+  const attributes = types.flatMap(attributeColumns);
+  const matches = ownMatches(
+    table,
+    [...OBSERVATION_COLUMNS, ...attributes].map(({ name }) => name),
+  );
   const has = (name) => name in matches;
   const isOurs =
     ["id", "type", ...(table.geometries ? [] : ["lat", "lon"])].every(has) &&
@@ -100,6 +104,7 @@ function ownMapping(table, types) {
   const contested = types.filter(
     ({ sharedAs }) =>
       sharedAs &&
+      !has(TYPE_ID_COLUMN.name) &&
       table.rows.some((row) => row[matches.type]?.toLowerCase() === sharedAs),
   );
   const meanings = Object.fromEntries(

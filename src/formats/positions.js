@@ -1,6 +1,6 @@
 import { isOnEarth } from "../utils/geometry";
-import { Refusal } from "../utils/Refusal";
 import { fold } from "../utils/text";
+import { UserError } from "../utils/UserError";
 import { isOtherGeometry, readDegrees, readPair } from "./coordinates";
 import { mostly, samplesOf } from "./samples";
 
@@ -39,7 +39,7 @@ export function namesPosition(row) {
 function pairAt({ rows, geometries }, index, { lat, lon }) {
   if (geometries) {
     const point = geometries[index];
-    if (!point?.length) return point === null ? "not a point" : "blank";
+    if (!point?.length) return point === null ? "notPoint" : "blank";
     return [point[1], point[0]].map((part) =>
       typeof part === "number" ? part + 0 : readDegrees(String(part)),
     );
@@ -48,23 +48,26 @@ function pairAt({ rows, geometries }, index, { lat, lon }) {
   if (!row[lat] || !row[lon]) return "blank";
   if (lat !== lon) return [readDegrees(row[lat]), readDegrees(row[lon])];
   return (
-    readPair(row[lat]) ??
-    (isOtherGeometry(row[lat]) ? "not a point" : "not a number")
+    readPair(row[lat]) ?? (isOtherGeometry(row[lat]) ? "notPoint" : "notNumber")
   );
 }
 
-/** A row's `{ lat, lon }`, or the words for why it has none. */
+/** A row's `{ lat, lon }`, or the code for why it has none. */
 export function positionAt(table, index, source, allowZero = false) {
   const pair = pairAt(table, index, source);
   if (typeof pair === "string") return pair;
   const lat = pair[source.isSwapped ? 1 : 0];
   const lon = pair[source.isSwapped ? 0 : 1];
-  if (Number.isNaN(lat + lon)) return "not a number";
-  if (!isOnEarth(lat, lon)) return "out of range";
-  return lat === 0 && lon === 0 && !allowZero
-    ? "a 0,0 placeholder"
-    : { lat, lon };
+  if (Number.isNaN(lat + lon)) return "notNumber";
+  if (!isOnEarth(lat, lon)) return "outOfRange";
+  return lat === 0 && lon === 0 && !allowZero ? "zero" : { lat, lon };
 }
+
+/** The usable positions in a table's sample. */
+export const samplePoints = (table, { position, isOwn }) =>
+  table.rows
+    .map((_, index) => positionAt(table, index, position, isOwn))
+    .filter((found) => typeof found !== "string");
 
 function samplePairs(table, source) {
   const pairs = [];
@@ -132,7 +135,9 @@ export function proposePosition(table) {
       projected ??= pairs[0];
   }
   if (!projected) return { isSwapped: false };
-  throw new Refusal(
-    `${table.name} holds projected coordinates, such as ${Math.round(projected[1])}, ${Math.round(projected[0])}, not degrees. Save it again from your GIS as WGS84 (EPSG:4326).`,
-  );
+  throw new UserError("projected", {
+    name: table.name,
+    x: projected[1],
+    y: projected[0],
+  });
 }

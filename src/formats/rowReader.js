@@ -1,132 +1,158 @@
-import { attributeColumns, OBSERVATION_COLUMNS } from "../catalog/columns";
-import { readValue } from "../catalog/fieldKinds";
-import { withLoosestLimits } from "../catalog/typeRevision";
-import { isId } from "../utils/ids";
+import { keyedBy } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
-import { mayBeThousands } from "../utils/numbers";
-import { Refusal } from "../utils/Refusal";
+import { UserError } from "../utils/UserError";
+import { withCellReaders } from "./cellReaders";
+import {
+  attributeColumns,
+  OBSERVATION_COLUMNS,
+  TYPE_ID_COLUMN,
+} from "./columns";
 import { unguardText } from "./formulaGuard";
-import { timeFindings } from "./mapping";
-import { samplesOf } from "./samples";
-import { readTime } from "./times";
+import { ownMatches } from "./mapping";
 
-const COMMA_DECIMAL = /,\d+$/;
-const POINT_DECIMAL = /\.\d+$/;
+// Most columns repeat a few values. Each is read once, and its observations share one string.
+const MOST_REMEMBERED = 2000;
 
-/** Whether a column writes 1,5: by its own values if they tell, or else by the rest of the file. */
-function decimalCommaJudge(table, { position }, numberColumns) {
-  const shows = (mark) => (index) =>
-    samplesOf(table, index).some(
-      (text) => mark.test(text) && !mayBeThousands(text),
-    );
-  const inPositions =
-    position.lat !== position.lon &&
-    samplesOf(table, position.lat).some((text) => COMMA_DECIMAL.test(text));
-  const inFile = inPositions || numberColumns.some(shows(COMMA_DECIMAL));
-  return (index) => inFile && !shows(POINT_DECIMAL)(index);
+/** Gives `typeOf(row, rowNumber)`: `{ type, fileKey }`, the same object for like rows, or null if one of ours has no type. */
+function typeFinder(table, { isOwn, matches, typeKey, meanings = {} }, types) {
+  const found = new Map();
+  const idColumn = matches[TYPE_ID_COLUMN.name];
+  return (row, rowNumber) => {
+    const cell = isOwn ? row[matches.type] : typeKey;
+    if (!cell) return null;
+    const name = row[idColumn] ? cell + row[idColumn] : cell;
+    if (!found.has(name)) {
+      const fileKey = cell.toLowerCase();
+      // A row added by hand has no type id, but others of its type may.
+      const id = (
+        row[idColumn] ||
+        table.rows.find(
+          (other) => other[matches.type] === fileKey && other[idColumn],
+        )?.[idColumn]
+      )?.toLowerCase();
+      const type = types.find((each) =>
+        id ? each.id === id : each.key === (meanings[fileKey] ?? fileKey),
+      );
+      if (!type)
+        throw new UserError("unknownType", {
+          name: table.name,
+          row: rowNumber,
+          key: fileKey.slice(0, 40),
+        });
+      found.set(name, { type, fileKey });
+    }
+    return found.get(name);
+  };
 }
 
 /**
- * Makes `read(index, position)`, which gives a row's `parts` (only those that the
- * file has cells for), `attributes` and `extras`. Any cell that no field takes
- * becomes an extra; `onRejected(header, problem, index)` hears of those a field refused.
- * It gives null for a row of ours whose type is blank.
+ * Makes `read(row, position, rowNumber)`, which gives `{ observation, columns }`, or
+ * null for a row with no type. The observation has an id only if the row does. Any cell that
+ * no field takes is kept under `headingIndex(column)`; `onRefused(column, problem, rowNumber)`
+ * hears of those that a field refused.
  */
 export function createRowReader({
   table,
   mapping,
   types,
-  extraKeys,
-  onRejected,
+  headingIndex,
+  onRefused,
 }) {
-  const { matches, isOwn } = mapping;
-  const found = timeFindings(table, mapping);
-  const answers = {
-    order: found.order ?? mapping.order,
-    zone: found.zone ?? mapping.zone,
-  };
+  const { matches, isOwn, position: source } = mapping;
   const isGuarded = isOwn && !table.geometries;
-  const keys = table.headers.map((text) => {
-    const header = isGuarded ? unguardText(text) : text;
-    return (isOwn && extraKeys.get(header)) || header;
+  const typeOf = typeFinder(table, mapping, types);
+  const skipped = new Set([
+    source.lat,
+    source.lon,
+    matches.lat,
+    matches.lon,
+    matches.type,
+    matches[TYPE_ID_COLUMN.name],
+  ]);
+  const matched = new Set(Object.values(matches));
+
+  const columnAt = (index, field) => ({
+    index,
+    key: field?.key,
+    isAttribute: Boolean(field?.typeKey),
+    read: field?.read,
+    results: new Map(),
+    // Someone else's columns are kept even if blank. In our own, a blank one may be another type's.
+    heading:
+      field ||
+      matched.has(index) ||
+      (isOwn &&
+        /^[a-z0-9]+_(?!imported)[a-zA-Z0-9]+$/.test(table.headers[index]))
+        ? -1
+        : headingIndex(index),
   });
 
-  const readersOf = weakMemo((type) => {
-    const columns = [...OBSERVATION_COLUMNS, ...attributeColumns(type)].filter(
-      ({ name }) => name in matches,
-    );
-    const hasDecimalComma = decimalCommaJudge(
+  const layoutOf = weakMemo(({ type, fileKey }) => {
+    const wanted = [
+      ...OBSERVATION_COLUMNS,
+      ...attributeColumns({ ...type, key: fileKey }),
+    ];
+    const indexes = isOwn
+      ? ownMatches(
+          table,
+          wanted.map(({ name }) => name),
+        )
+      : matches;
+    const fields = withCellReaders(
+      wanted
+        .filter(({ name }) => name in indexes)
+        .map((field) => ({ ...field, index: indexes[field.name] })),
       table,
       mapping,
-      columns
-        .filter(({ kind }) => kind === "number")
-        .map(({ name }) => matches[name]),
     );
-    const readers = keys.map(() => undefined);
-    for (const column of columns) {
-      const index = matches[column.name];
-      const field = isOwn ? withLoosestLimits(column) : column;
-      const decimalComma = column.kind === "number" && hasDecimalComma(index);
-      let read = (text) => readValue(field, text, decimalComma);
-      if (column.kind === "time") read = (text) => readTime(text, answers);
-      if (column.name === "id")
-        read = (text) =>
-          isId(text.toLowerCase())
-            ? { value: text.toLowerCase() }
-            : { problem: { code: "notId" } };
-      readers[index] = {
-        read,
-        key: column.key ?? column.name,
-        isAttribute: Boolean(column.typeKey),
-      };
-    }
-    for (const index of [
-      mapping.position.lat,
-      mapping.position.lon,
-      matches.lat,
-      matches.lon,
-      matches.type,
-    ])
-      if (index !== undefined) readers[index] = null;
-    return readers;
+    return { fields: keyedBy(fields, "index"), columns: [], width: 0 };
   });
 
-  const meanings = new Map(Object.entries(mapping.meanings ?? {}));
-  const typesByKey = new Map(types.map((type) => [type.key, type]));
+  function readCell(column, cell) {
+    const result = column.read(isGuarded ? unguardText(cell) : cell);
+    if (column.results.size < MOST_REMEMBERED) column.results.set(cell, result);
+    return result;
+  }
 
-  return (rowIndex, position) => {
-    const row = table.rows[rowIndex];
-    const typeKey = isOwn ? row[matches.type]?.toLowerCase() : mapping.typeKey;
-    if (!typeKey) return null;
-    const type = typesByKey.get(meanings.get(typeKey) ?? typeKey);
-    if (!type) {
-      throw new Refusal(
-        `Row ${table.rowNumbers[rowIndex]} of ${table.name} is of the type "${typeKey.slice(0, 40)}", which this phone lacks. Open that type's file first, under Observation types in Settings.`,
-      );
-    }
+  return (row, { lat, lon }, rowNumber) => {
+    const found = typeOf(row, rowNumber);
+    if (!found) return null;
+    const layout = layoutOf(found);
+    const { columns } = layout;
+    for (; layout.width < table.headers.length; layout.width++)
+      if (!skipped.has(layout.width))
+        columns.push(columnAt(layout.width, layout.fields[layout.width]));
 
-    const readers = readersOf(type);
-    const parts = { type: type.key, lat: position.lat, lon: position.lon };
     const attributes = {};
-    let extras = null;
-    for (let index = 0; index < readers.length; index++) {
-      const reader = readers[index];
-      if (reader === null || row[index] === undefined) continue;
-      const into = reader?.isAttribute ? attributes : parts;
-      if (row[index] === "") {
-        if (reader) into[reader.key] = null;
-        continue;
+    const cells = [];
+    const observation = {
+      id: undefined,
+      type: found.type.key,
+      lat,
+      lon,
+      verified: false,
+      attributes,
+    };
+
+    for (let at = 0; at < columns.length; at++) {
+      const column = columns[at];
+      const cell = row[column.index];
+      if (!cell) continue;
+      if (column.read) {
+        const result = column.results.get(cell) ?? readCell(column, cell);
+        if (!result.problem) {
+          (column.isAttribute ? attributes : observation)[column.key] =
+            result.value;
+          if (result.offset && !isOwn) observation.tzOffsetMin = result.offset;
+          continue;
+        }
+        onRefused(column.index, result.problem, rowNumber);
       }
-      const text = isGuarded ? unguardText(row[index]) : row[index];
-      const result = reader?.read(text);
-      if (result && !result.problem) {
-        into[reader.key] = result.value;
-        if (result.offset && !isOwn) parts.tzOffsetMin = result.offset;
-      } else {
-        if (result) onRejected(keys[index], result.problem, rowIndex);
-        (extras ??= {})[keys[index]] = text;
-      }
+      if (column.heading < 0) column.heading = headingIndex(column.index);
+      while (cells.length < column.heading) cells.push("");
+      cells[column.heading] = isGuarded ? unguardText(cell) : cell;
     }
-    return { type, parts, attributes, extras };
+    if (cells.length > 0) observation.cells = cells;
+    return { observation, columns };
   };
 }

@@ -1,15 +1,22 @@
-import { grouped } from "../utils/numbers";
-import { Refusal } from "../utils/Refusal";
 import { claimName } from "../utils/text";
+import { UserError } from "../utils/UserError";
 
-export const MAX_ROWS = 500_000;
 export const MAX_COLUMNS = 5000;
 
-export function checkLimit(count, limit, noun, fileName) {
-  if (count > limit)
-    throw new Refusal(
-      `${fileName} has more than the limit of ${grouped(limit)} ${noun}. Split it into smaller files.`,
-    );
+const SAMPLE_ROWS = 2000;
+const SAMPLE_CELLS = 100_000;
+
+export function checkWidth(count, name) {
+  if (count > MAX_COLUMNS)
+    throw new UserError("tooManyColumns", { name, limit: MAX_COLUMNS });
+}
+
+/** Adds a batch to a table's sample, and says whether there was still room. */
+export function addToSample(sample, batch, width) {
+  if (sample.rows.length >= Math.min(SAMPLE_ROWS, SAMPLE_CELLS / width))
+    return false;
+  for (const key in sample) sample[key] = sample[key].concat(batch[key]);
+  return true;
 }
 
 /** Gives every column a name of its own, so that none can hide another. */

@@ -10,8 +10,8 @@ export function useChange() {
   return function change(action, onStored) {
     try {
       dispatch(action);
-    } catch {
-      return reportFailure({ retry: () => change(action, onStored) });
+    } catch (error) {
+      return reportFailure({ error, retry: () => change(action, onStored) });
     }
     onStored?.();
   };

@@ -1,32 +1,31 @@
 import { useRef } from "react";
 
 import { useServices } from "../context/ServicesContext";
-import { writePieces } from "../formats/textFiles";
+import { writeFile } from "../formats/streams";
 import { DOUBLE_TAP_MS } from "../utils/taps";
+import { UserError } from "../utils/UserError";
 import { useTask } from "./useTask";
 
-/** A task that writes a file, `{ name, pieces }`, and hands it to the share sheet or a folder. */
+/** A task that writes a file, `{ name, write }`, and hands it to the share sheet or a folder. */
 export function useFileDelivery() {
   const { files } = useServices();
   const task = useTask();
   const last = useRef(null);
 
-  function deliver({ name, pieces }, route, handOver) {
+  function deliver(contents, route, handOver) {
     // A small file can be done before the second tap of a double tap lands.
-    const request = { what: route + name, at: performance.now() };
+    const request = { what: route + contents.name, at: performance.now() };
     if (
       last.current?.what === request.what &&
       request.at - last.current.at < DOUBLE_TAP_MS
     )
       return;
-    task.start(async ({ slice }) => {
-      const file = await slice(
-        "Writing the file",
-        writePieces(files, name, pieces),
-      );
+    task.start(async (step) => {
+      const file = await writeFile(files, contents, step("Writing the file"));
+      step(null);
       last.current = request;
       return handOver(file);
-    }, "Export failed, storage unavailable");
+    });
   }
 
   const share = (contents) =>
@@ -42,7 +41,9 @@ export function useFileDelivery() {
 
   const saveToFolder = (contents) =>
     deliver(contents, "folder", async (file) => {
-      const name = await files.saveToFolder(file);
+      const name = await files.saveToFolder(file).catch((cause) => {
+        throw new UserError("exportFailed", { cause });
+      });
       return name && { tone: "green", text: `Saved ${name}` };
     });
 

@@ -1,54 +1,56 @@
 import { useEffect, useRef, useState } from "react";
 
-import { Refusal } from "../utils/Refusal";
-import { Cancelled, runInSlices } from "../utils/slices";
-
-const painted = () =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
+import { errorText } from "../../components/wording/errors";
+import { useServices } from "../context/ServicesContext";
+import { Cancelled, createProgress } from "../utils/progress";
+import { createSignal } from "../utils/signal";
 
 /**
- * Runs one long job at a time, for TaskStatus to show. `start(job, failureText)`
- * calls `job({ slice, step })`: `slice(title, generator)` runs work that reports
- * progress, and `step(title, work)` runs work that can't. Both can be cancelled
- * until they finish. What the job returns, or why it failed, becomes `outcome`.
+ * Runs one long job at a time, for TaskStatus to show. `start(job, failureTitle)` calls
+ * `job(step)`, and `step(title)` gives the `progress` for the next piece of work, which Cancel
+ * makes throw. What the job returns, or why it failed, becomes `outcome`.
  */
 export function useTask() {
-  const [progress, setProgress] = useState(null);
+  const { device } = useServices();
+  // Apart from React's state, so that only the progress dialog is drawn again.
+  const [progress] = useState(() => createSignal(null));
   const [outcome, setOutcome] = useState(null);
   const running = useRef(null);
 
   useEffect(() => () => running.current?.abort(), []);
 
-  async function start(job, failureText) {
+  async function start(job, failureTitle) {
     if (running.current) return;
     running.current = new AbortController();
     const { signal } = running.current;
+    // Android stops timers while the screen sleeps.
+    const allowSleep = device.stayAwake();
 
-    const slice = (title, steps) =>
-      runInSlices(steps, {
+    function step(title) {
+      progress.set(title && { title, done: 0 });
+      return createProgress({
         signal,
-        onProgress: (done) => setProgress({ title, done }),
-      }).finally(() => setProgress(null));
-
-    async function step(title, work) {
-      setProgress({ title });
-      await painted();
-      if (signal.aborted) throw new Cancelled();
-      return work();
+        onProgress(done) {
+          if (done >= progress.get()?.done + 0.01)
+            progress.set({ title, done });
+        },
+      });
     }
 
     setOutcome(null);
     try {
-      setOutcome((await job({ slice, step })) ?? null);
+      setOutcome((await job(step)) ?? null);
     } catch (error) {
       if (!(error instanceof Cancelled))
         setOutcome({
           tone: "red",
-          text: error instanceof Refusal ? error.message : failureText,
+          title: failureTitle,
+          text: errorText(error),
         });
     } finally {
       running.current = null;
-      setProgress(null);
+      progress.set(null);
+      allowSleep();
     }
   }
 

@@ -1,152 +1,186 @@
-import { surveyColumns } from "../catalog/columns";
-import { buildObservation } from "../catalog/observation";
-import { positionAt } from "../formats/positions";
-import { createRowReader } from "../formats/rowReader";
-import { newId } from "../utils/ids";
-import { hashOf } from "../utils/text";
+import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
+import { checkLimits, OWN_FILE_HEADROOM } from "../catalog/limits";
+import { differingParts } from "../catalog/observationParts";
+import { newSurvey } from "../catalog/survey";
+import { timeInFileName } from "../formats/fileNames";
+import { samplePoints } from "../formats/positions";
+import { addToGroup, isEqual } from "../utils/collections";
+import { stepOf } from "../utils/progress";
 import { utcNow } from "../utils/time";
-import { mergedObservation, withBlanks } from "./mergeRow";
+import { mergeSettings, phoneOffers } from "./mergeSettings";
+import { mergeSurvey } from "./mergeSurvey";
+import { mergeTable } from "./mergeTable";
+import { mergeType } from "./mergeTypes";
 
-/** How a row without an id of ours is known again: its place and a hash of its other cells. */
-function fingerprint(row, { lat, lon }, source) {
-  const text = row
-    .filter(
-      (cell, index) => cell && index !== source.lat && index !== source.lon,
-    )
-    .join("\n")
-    .replace(/,/g, ".");
-  return [Math.round(lat * 1e6), Math.round(lon * 1e6), hashOf(text)].join(" ");
+const newReport = ({ name, kind, strays = 0 }) => ({
+  name,
+  kind,
+  added: 0,
+  updated: 0,
+  deleted: 0,
+  present: 0,
+  damaged: strays,
+  leftOut: new Map(),
+  refused: new Map(),
+});
+
+/** The side that is taken in a difference: the user's for it or for its group, or else the proposed one. */
+export const sideOf = ({ key, group, side }, choices) =>
+  choices[key] ?? choices[group] ?? side;
+
+/** Older files first, whatever order they were chosen in. */
+function inOrder(sources) {
+  const orderOf = ({ name, modifiedAt = 0 }) =>
+    `${timeInFileName(name).padEnd(24)} ${String(modifiedAt).padStart(16)} ${name}`;
+  return [...sources].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 }
 
-function note(lists, key, rowNumber) {
-  if (!lists.has(key)) lists.set(key, []);
-  lists.get(key).push(rowNumber);
+/** Refuses, before any is read, files that plainly hold more than their survey can. */
+function checkEstimates(parts, headroom) {
+  for (const { count, table, mapping } of parts) {
+    if (!table) {
+      checkLimits({ surveyObservations: count }, headroom);
+      continue;
+    }
+    // Half, since a sample's rows may be shorter than the rest.
+    const rows =
+      (table.rowCount * samplePoints(table, mapping).length) /
+      table.rows.length /
+      2;
+    const kept = mapping.isOwn
+      ? 0
+      : table.headers.length - Object.keys(mapping.matches).length - 2;
+    checkLimits(
+      { surveyObservations: rows, surveyCells: rows * kept },
+      headroom,
+    );
+  }
 }
 
 /**
- * Works out what importing `{ table, mapping }` sources into a survey would do,
- * writing nothing. Yields its progress. Returns the `added` observations, the `changed`
- * ones as the files would have them, and a report on each file by row number.
+ * The one merge, for tables, shared surveys, type files and backups. A backup's surveys keep
+ * their ids, and all else goes to `surveyId`. `openTarget(survey, headroom, progress)` gives
+ * where a survey's result is put. `choices` has the user's side by a difference's key or group.
  */
-export function* planImport(sources, { sessionId, existing, types }) {
+export async function planImport(
+  { sources, surveyId, choices = {}, state, openTarget },
+  progress,
+) {
   const now = utcNow();
-  const known = new Map();
-  const seenRows = new Map();
-  function remember(observation) {
-    known.set(observation.id, observation);
-    if (observation.sourceRow)
-      seenRows.set(
-        observation.sourceRow,
-        (seenRows.get(observation.sourceRow) ?? 0) + 1,
-      );
-  }
-  existing.forEach(remember);
-  const extraKeys = new Map(
-    surveyColumns(existing, types).flatMap((column) =>
-      column.isExtra ? [[column.name, column.key]] : [],
-    ),
-  );
+  const plan = {
+    reports: [],
+    differences: [],
+    newTypes: [],
+    surveys: [],
+    types: [],
+    settings: state.settings,
+    phoneOffers: {},
+  };
+  let types = [...BUILT_IN_TYPES, ...Object.values(state.types)];
+  const partsBySurvey = new Map();
 
-  const added = [];
-  const changed = new Map();
-  const reports = [];
+  const decider = (file, survey, target) => (difference) => {
+    const { ours, part } = difference;
+    const key = [file, survey?.id, ours.id, part].join("/");
+    // What the file is compared with may itself have come from one of these files.
+    const original = target ? target.original(ours.id) : ours;
+    const isFromFile =
+      original !== ours &&
+      (!original ||
+        !part ||
+        original.deletedAt ||
+        differingParts(original, ours).includes(part));
+    const earlierFile = isFromFile
+      ? (target.writerOf(ours.id) ?? ours.sourceFile)
+      : undefined;
+    plan.differences.push({ ...difference, key, file, earlierFile, survey });
+    return sideOf(plan.differences.at(-1), choices);
+  };
 
-  for (const { table, mapping } of sources) {
-    const { name, rows, rowNumbers } = table;
-    const report = {
-      name,
-      added: 0,
-      present: [],
-      differing: [],
-      untyped: [],
-      unusable: new Map(),
-      rejected: new Map(),
-    };
-    const onRejected = (header, problem, index) =>
-      note(
-        report.rejected,
-        JSON.stringify([header, problem]),
-        rowNumbers[index],
-      );
-    const read = createRowReader({
-      table,
-      mapping,
-      types,
-      extraKeys,
-      onRejected,
-    });
-    // Identical rows in one file are all kept, and are matched one for one the next time.
-    const repeats = new Map();
-    const placesById = new Map();
-
-    for (let index = 0; index < rows.length; index++) {
-      if (index % 500 === 0)
-        yield (reports.length + index / rows.length) / sources.length;
-      const position = positionAt(
-        table,
-        index,
-        mapping.position,
-        mapping.isOwn,
-      );
-      if (typeof position === "string") {
-        note(report.unusable, position, rowNumbers[index]);
-        continue;
-      }
-
-      const row = read(index, position);
-      if (!row) {
-        report.untyped.push(rowNumbers[index]);
-        continue;
-      }
-
-      const { parts } = row;
-      // A row that was copied, id and all, and then given another place is another point.
-      const first = placesById.get(parts.id);
-      if (first && (first.lat !== position.lat || first.lon !== position.lon))
-        parts.id = null;
-      else if (parts.id) placesById.set(parts.id, position);
-      if (known.has(parts.id)) {
-        const merged = mergedObservation(
-          changed.get(parts.id) ?? known.get(parts.id),
-          row,
-          name,
-          now,
-        );
-        if (merged) changed.set(parts.id, merged);
-        (merged ? report.differing : report.present).push(rowNumbers[index]);
-        continue;
-      }
-
-      if (!parts.id) {
-        parts.sourceRow = fingerprint(rows[index], position, mapping.position);
-        repeats.set(parts.sourceRow, (repeats.get(parts.sourceRow) ?? 0) + 1);
-        if (repeats.get(parts.sourceRow) <= seenRows.get(parts.sourceRow)) {
-          report.present.push(rowNumbers[index]);
-          continue;
-        }
-        parts.id = newId();
-      }
-
-      parts.sessionId = sessionId;
-      parts.attributes = withBlanks(row.type, row.attributes);
-      parts.extras = row.extras;
-      parts.sourceFile ??= name;
-      parts.sourceSurvey ??= parts.session;
-      const observation = buildObservation(parts, now);
-      remember(observation);
-      added.push(observation);
-      report.added++;
+  for (const source of inOrder(sources)) {
+    const report = newReport(source);
+    plan.reports.push(report);
+    if (source.kind === "table") {
+      addToGroup(partsBySurvey, surveyId, { ...source, report });
+      continue;
     }
-    reports.push(report);
+    const typeMatches = new Map();
+    for (const theirs of source.types) {
+      const { type, fieldKeys, isNew, sameNamed } = mergeType(types, theirs, {
+        ...source,
+        decide: decider(source.name),
+      });
+      types = [...types.filter(({ key }) => key !== type.key), type];
+      typeMatches.set(theirs.key, { key: type.key, fieldKeys });
+      if (isNew) plan.newTypes.push({ type, sameNamed });
+    }
+    for (const part of source.surveys)
+      addToGroup(
+        partsBySurvey,
+        source.kind === "backup" ? part.survey.id : surveyId,
+        { ...part, source, typeMatches, report },
+      );
+    if (source.kind === "backup") {
+      plan.settings = mergeSettings(plan.settings, source.settings ?? {});
+      Object.assign(
+        plan.phoneOffers,
+        phoneOffers(state.phone, source.phone ?? {}),
+      );
+    }
   }
-  return { added, changed: [...changed.values()], reports };
-}
 
-/** The observations to store for a plan, given the survey's name and which side wins where they differ. */
-export function plannedObservations({ added, changed }, surveyName, filesWin) {
-  return (filesWin ? added.concat(changed) : added).map((observation) =>
-    observation.sourceSurvey === surveyName
-      ? { ...observation, sourceSurvey: null }
-      : observation,
+  for (const [index, [id, parts]] of [...partsBySurvey].entries()) {
+    const step = (from, to) => (done) =>
+      progress((index + from + done * (to - from)) / partsBySurvey.size);
+    const ours = state.surveys[id];
+    // A hand-in does not rename the survey that it joins.
+    const survey =
+      parts.reduce(
+        (best, part) =>
+          part.survey?.id === id &&
+          (!best ||
+            (part.source.kind === "backup" &&
+              part.survey.updatedAt > best.updatedAt))
+            ? part.survey
+            : best,
+        ours,
+      ) ?? newSurvey(id, "", now);
+    const headroom =
+      parts.length === 1 &&
+      (parts[0].source?.kind === "backup" ||
+        (!ours && (parts[0].source || parts[0].mapping.isOwn)))
+        ? OWN_FILE_HEADROOM
+        : 1;
+    checkEstimates(parts, headroom);
+
+    const start = ours ? 0.15 : 0;
+    const target = await openTarget(
+      { id, headings: ours?.headings ?? [] },
+      headroom,
+      step(0, start),
+    );
+    const result = { ...survey, headings: target.headings };
+    for (const [at, part] of parts.entries()) {
+      const context = {
+        target,
+        types,
+        now,
+        report: part.report,
+        decide: decider(part.report.name, result, target),
+      };
+      target.setWriter(part.report.name);
+      await (part.table ? mergeTable : mergeSurvey)(
+        part,
+        context,
+        stepOf(step(start, 0.95), at, parts.length),
+      );
+    }
+    await target.finish(step(0.95, 1));
+    if (!isEqual(result, ours)) plan.surveys.push(result);
+  }
+
+  plan.types = types.filter(
+    (type) => !type.builtIn && type !== state.types[type.key],
   );
+  return plan;
 }

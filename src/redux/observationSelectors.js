@@ -1,78 +1,34 @@
-import { findObservation, pagesOf, observationsOf } from "../storage/pages";
-import { sortedBy } from "../utils/collections";
-import { weakMemo } from "../utils/memo";
+import { tallyIn } from "../storage/archive";
+import { findEntry, lastAdded, oldestFirst } from "../storage/pages";
 
-const tallyOfPage = weakMemo((page) => {
-  const tally = { total: 0, verified: 0, byType: {} };
-  for (const observation of observationsOf(page)) {
-    tally.total++;
-    if (observation.verified) tally.verified++;
-    tally.byType[observation.type] = (tally.byType[observation.type] ?? 0) + 1;
-  }
-  return tally;
-});
+/** The survey's pages and how far they have loaded, if it is the open one. */
+export const selectOpenSurvey = ({ observations: { open } }, surveyId) =>
+  open && open.surveyId === surveyId ? open : null;
 
-const tallyOfSurvey = weakMemo((pages) => {
-  const sum = { total: 0, verified: 0, byType: {} };
-  for (const { total, verified, byType } of pages.map(tallyOfPage)) {
-    sum.total += total;
-    sum.verified += verified;
-    for (const key in byType)
-      sum.byType[key] = (sum.byType[key] ?? 0) + byType[key];
-  }
-  return sum;
-});
+export const selectIsLoaded = (state, surveyId) =>
+  Boolean(selectOpenSurvey(state, surveyId)?.isLoaded);
 
-// Observations with no time count as the oldest.
-const follows = (earlier, later) =>
-  (earlier.capturedAt ?? "") <= (later.capturedAt ?? "");
+/** A survey's counts, whether or not it is loaded. */
+export const selectTally = (state, surveyId) =>
+  tallyIn(state.observations, surveyId);
 
-const isPageInOrder = weakMemo((page) =>
-  observationsOf(page).every(
-    (observation, index, all) =>
-      index === 0 || follows(all[index - 1], observation),
-  ),
-);
+/** A survey's observations, oldest first. Null, and never an empty list, until they are loaded. */
+export const selectObservations = (state, surveyId) =>
+  selectIsLoaded(state, surveyId)
+    ? oldestFirst(state.observations.open.pages)
+    : null;
 
-// Observations are mostly stored in the order they were captured, so sorting is rare.
-const oldestFirst = weakMemo((pages) => {
-  const runs = pages.map(observationsOf).filter((run) => run.length > 0);
-  const observations = [].concat(...runs);
-  const isInOrder =
-    pages.every(isPageInOrder) &&
-    runs.every(
-      (run, index) => index === 0 || follows(runs[index - 1].at(-1), run[0]),
-    );
-  return isInOrder
-    ? observations
-    : sortedBy(observations, ({ capturedAt }) =>
-        capturedAt ? Date.parse(capturedAt) : -Infinity,
-      );
-});
+/** An observation, or its deletion marker. */
+export function selectEntry(state, surveyId, id) {
+  const open = selectOpenSurvey(state, surveyId);
+  return open ? findEntry(open.pages, id) : undefined;
+}
 
-/** `{ total, verified, byType }` for a survey. */
-export const selectTally = (state, sessionId) =>
-  tallyOfSurvey(pagesOf(state.observations, sessionId));
-
-/** A survey's observations, oldest first. */
-export const selectObservations = (state, sessionId) =>
-  oldestFirst(pagesOf(state.observations, sessionId));
-
-export const selectEveryObservation = (state) =>
-  Object.keys(state.sessions).flatMap((id) => selectObservations(state, id));
-
-export const selectObservationsOfType = (state, typeKey) =>
-  selectEveryObservation(state).filter(
-    (observation) => observation.type === typeKey,
-  );
-
-export const selectObservation = (state, sessionId, id) =>
-  findObservation(pagesOf(state.observations, sessionId), id);
+export function selectObservation(state, surveyId, id) {
+  const entry = selectEntry(state, surveyId, id);
+  return entry?.deletedAt ? undefined : entry;
+}
 
 /** The observation that was added to a survey last. */
-export function selectLastAdded(state, sessionId) {
-  const page = pagesOf(state.observations, sessionId).findLast(
-    (candidate) => observationsOf(candidate).length > 0,
-  );
-  return page && observationsOf(page).at(-1);
-}
+export const selectLastAdded = (state, surveyId) =>
+  lastAdded(selectOpenSurvey(state, surveyId)?.pages ?? []);

@@ -1,95 +1,150 @@
 import { createAction } from "@reduxjs/toolkit";
 
-import { buildObservation, placeOf } from "../catalog/observation";
 import {
-  pagesOf,
-  withoutObservations,
-  withPages,
-  withObservations,
-} from "../storage/pages";
-import { groupBy } from "../utils/collections";
-import { utcNow } from "../utils/time";
-import { dataMerged } from "./dataMerged";
-import { selectObservation } from "./observationSelectors";
-import { sessionDeleted } from "./sessionsSlice";
+  buildObservation,
+  deletionMarker,
+  placeOf,
+} from "../catalog/observation";
+import {
+  reviseObservation,
+  stampOf,
+  withPart,
+} from "../catalog/observationParts";
+import { tallyWith } from "../catalog/tally";
+import { findEntry, withEntries, withoutMarkers } from "../storage/pages";
+import { withoutNulls } from "../utils/collections";
+import { laterThan, utcNow } from "../utils/time";
+import { dataImported } from "./dataImported";
+import {
+  selectIsLoaded,
+  selectObservation,
+  selectOpenSurvey,
+} from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
+import { closeSurvey, openSurvey } from "./surveyLoading";
+import { surveyDeleted } from "./surveysSlice";
 
-const observationsPut = createAction("observations/put");
+const entriesPut = createAction("observations/put");
 
-/** Takes `{ sessionId, ids }`. */
-export const observationsDeleted = createAction("observations/deleted");
+export const surveyOpened = createAction("loading/opened");
+export const loadUpdated = createAction("loading/updated");
+export const surveyClosed = createAction("loading/closed");
 
-// A plain reducer: Immer would walk and freeze every observation that passes through.
-export function observationsReducer(shelves = {}, { type, payload }) {
+const closed = (state) =>
+  state.open
+    ? {
+        tallies: { ...state.tallies, [state.open.surveyId]: state.open.tally },
+        open: null,
+      }
+    : state;
+
+/**
+ * Every survey's tally, and the pages of the one that is `open`: `{ surveyId, pages, tally,
+ * isLoaded, progress, error }`. A plain reducer, since Immer would walk and freeze every observation.
+ */
+export function observationsReducer(
+  state = { tallies: {}, open: null },
+  { type, payload },
+) {
+  const { open } = state;
   switch (type) {
-    case observationsPut.type:
-    case dataMerged.type: {
-      let next = shelves;
-      groupBy(
-        payload.observations ?? [],
-        (observation) => observation.sessionId,
-      ).forEach((observations, sessionId) => {
-        next = withPages(
-          next,
-          sessionId,
-          withObservations(pagesOf(next, sessionId), observations),
-        );
-      });
-      return next;
-    }
-    case observationsDeleted.type: {
-      const { sessionId, ids } = payload;
-      return withPages(
-        shelves,
-        sessionId,
-        withoutObservations(pagesOf(shelves, sessionId), ids),
+    case entriesPut.type: {
+      const replaced = payload.flatMap(
+        ({ id }) => findEntry(open.pages, id) ?? [],
       );
+      const tally = tallyWith(
+        open.tally,
+        withoutMarkers(payload),
+        withoutMarkers(replaced),
+      );
+      return {
+        ...state,
+        open: { ...open, tally, pages: withEntries(open.pages, payload) },
+      };
     }
-    case sessionDeleted.type:
-      return withPages(shelves, payload, undefined);
+    case surveyOpened.type:
+      return { ...closed(state), open: payload };
+    case loadUpdated.type:
+      return { ...state, open: { ...open, ...payload } };
+    case surveyClosed.type:
+      return closed(state);
+    case dataImported.type:
+      return {
+        tallies: { ...closed(state).tallies, ...payload.tallies },
+        open: null,
+      };
+    case surveyDeleted.type:
+      return {
+        tallies: withoutNulls({ ...state.tallies, [payload]: null }),
+        open: open?.surveyId === payload ? null : open,
+      };
     default:
-      return shelves;
+      return state;
   }
 }
 
 export const captureObservation =
-  ({ place, ...parts }) =>
+  ({ surveyId, id, type, place, attributes, note }) =>
   (dispatch, getState) => {
+    dispatch(openSurvey(surveyId));
+    const { error } = selectOpenSurvey(getState(), surveyId);
+    if (error) {
+      // With its last page unread, a write would go over what is stored.
+      dispatch(closeSurvey());
+      throw error;
+    }
     const observer = selectSettings(getState()).observer || null;
     dispatch(
-      observationsPut({
-        observations: [
-          buildObservation({ ...parts, ...placeOf(place), observer }, utcNow()),
-        ],
-      }),
+      entriesPut([
+        buildObservation({
+          id,
+          type,
+          ...placeOf(place),
+          attributes,
+          note,
+          observer,
+        }),
+      ]),
     );
   };
 
-/** `changesFor(observation, now)` gives the parts to replace, or nothing to leave the observation be. */
-const revise = (sessionId, ids, changesFor) => (dispatch, getState) => {
+/** `change(observation, now)` gives what replaces it. */
+const changeEach = (surveyId, ids, change) => (dispatch, getState) => {
+  const state = getState();
+  if (!selectIsLoaded(state, surveyId))
+    throw new Error("The survey is not loaded");
   const now = utcNow();
-  const observations = [];
-  for (const id of ids) {
-    const observation = selectObservation(getState(), sessionId, id);
-    const changes = observation && changesFor(observation, now);
-    if (changes)
-      observations.push(
-        buildObservation({ ...observation, ...changes, updatedAt: now }),
-      );
+  const entries = [];
+  for (const id of new Set(ids)) {
+    const observation = selectObservation(state, surveyId, id);
+    const next = observation && change(observation, now);
+    if (next !== observation) entries.push(next);
   }
-  dispatch(observationsPut({ observations }));
+  if (entries.length > 0) dispatch(entriesPut(entries));
 };
 
-export const editObservation = ({ sessionId, id, attributes, note }) =>
-  revise(sessionId, [id], () => ({ attributes, note }));
-
-export const recaptureObservation = ({ sessionId, id, place }) =>
-  revise(sessionId, [id], () => ({ ...placeOf(place), verified: false }));
-
-export const setVerified = ({ sessionId, ids, verified }) =>
-  revise(
-    sessionId,
-    ids,
-    (observation, now) =>
-      observation.verified !== verified && { verified, verifiedAt: now },
+const revise = (surveyId, id, changes) =>
+  changeEach(surveyId, [id], (observation, now) =>
+    reviseObservation(observation, changes, now),
   );
+
+export const editObservation = ({ surveyId, id, attributes, note }) =>
+  revise(surveyId, id, { attributes, note });
+
+export const recaptureObservation = ({ surveyId, id, place }) =>
+  revise(surveyId, id, { ...placeOf(place), verified: false });
+
+export const setVerified = ({ surveyId, ids, verified }) =>
+  changeEach(surveyId, ids, (observation, now) =>
+    observation.verified === verified
+      ? observation
+      : withPart(
+          observation,
+          "status",
+          { verified, verifiedAt: now },
+          laterThan(stampOf(observation, "status"), now),
+        ),
+  );
+
+export const deleteObservations = ({ surveyId, ids }) =>
+  changeEach(surveyId, ids, deletionMarker);

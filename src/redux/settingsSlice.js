@@ -1,31 +1,54 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createAction, createSelector, createSlice } from "@reduxjs/toolkit";
 
-import { DEFAULT_SETTINGS } from "../catalog/settings";
-import { utcNow } from "../utils/time";
-import { dataMerged } from "./dataMerged";
+import {
+  DEFAULT_SETTINGS,
+  PHONE_SETTINGS,
+  PORTABLE_SETTINGS,
+  settingsIn,
+} from "../catalog/settings";
+import { laterThan, utcNow } from "../utils/time";
+import { dataImported } from "./dataImported";
 
-// Holds only what the user has changed.
+export const settingsChanged = createAction("settings/changed", (changes) => ({
+  payload: changes,
+  meta: { now: utcNow() },
+}));
+
+// Both slices hold only what the user has changed. Portable settings are stamped, so that they merge one by one.
 export const settingsSlice = createSlice({
   name: "settings",
   initialState: {},
-  reducers: {
-    settingsChanged: {
-      prepare: (changes) => ({ payload: { ...changes, updatedAt: utcNow() } }),
-      reducer: (settings, { payload }) => ({ ...settings, ...payload }),
-    },
-  },
   extraReducers: (builder) =>
-    builder.addCase(
-      dataMerged,
-      (settings, { payload }) => payload.settings ?? settings,
-    ),
+    builder
+      .addCase(settingsChanged, (settings, { payload, meta }) => {
+        for (const [key, value] of Object.entries(
+          settingsIn(PORTABLE_SETTINGS, payload),
+        )) {
+          settings[key] = value;
+          settings.stamps ??= {};
+          settings.stamps[key] = laterThan(settings.stamps[key], meta.now);
+        }
+      })
+      .addCase(
+        dataImported,
+        (settings, { payload }) => payload.settings ?? settings,
+      ),
 });
 
-export const { settingsChanged } = settingsSlice.actions;
-
-export const selectChangedSettings = (state) => state.settings;
+export const phoneSlice = createSlice({
+  name: "phone",
+  initialState: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(
+        settingsChanged,
+        (phone, { payload }) =>
+          void Object.assign(phone, settingsIn(PHONE_SETTINGS, payload)),
+      )
+      .addCase(dataImported, (phone, { payload }) => payload.phone ?? phone),
+});
 
 export const selectSettings = createSelector(
-  [selectChangedSettings],
-  (changed) => ({ ...DEFAULT_SETTINGS, ...changed }),
+  [(state) => state.settings, (state) => state.phone],
+  (settings, phone) => ({ ...DEFAULT_SETTINGS, ...settings, ...phone }),
 );

@@ -3,17 +3,26 @@ import {
   configureStore,
   createAction,
 } from "@reduxjs/toolkit";
-import { persistReducer, persistStore } from "redux-persist";
+import { persistReducer, persistStore, REHYDRATE } from "redux-persist";
 
 import { openArchive } from "../storage/archive";
-import { assessDamage } from "./damage";
+import { migrateStore } from "../storage/migrateStore";
+import { createProgress } from "../utils/progress";
+import { damageSlice } from "./damageSlice";
 import { observationsReducer } from "./observationsSlice";
-import { sessionsSlice } from "./sessionsSlice";
-import { settingsSlice } from "./settingsSlice";
+import { phoneSlice, settingsSlice } from "./settingsSlice";
+import { surveysSlice } from "./surveysSlice";
 import { typesSlice } from "./typesSlice";
 import { viewSlice } from "./viewSlice";
 
-const STORED = ["sessions", "observations", "types", "settings"];
+const STORED = [
+  "surveys",
+  "observations",
+  "types",
+  "settings",
+  "phone",
+  "damage",
+];
 
 const rolledBack = createAction("store/rolledBack");
 
@@ -21,19 +30,20 @@ const rolledBack = createAction("store/rolledBack");
  * Loads the store, or rejects having written nothing. Once it is open, a
  * dispatch that returns is in storage, and one that throws changed nothing.
  */
-export async function openStore(storage) {
+export async function openStore(storage, progress = createProgress()) {
+  await migrateStore(storage, progress);
   // Read before redux-persist starts: it answers a failed load by saving empty state.
-  const archive = openArchive(storage);
-  const damage = assessDamage(archive.damaged, archive.saved());
+  const archive = await openArchive(storage, progress);
   let failure = null;
 
   const slices = combineReducers({
-    sessions: sessionsSlice.reducer,
+    surveys: surveysSlice.reducer,
     observations: observationsReducer,
     types: typesSlice.reducer,
     settings: settingsSlice.reducer,
+    phone: phoneSlice.reducer,
+    damage: damageSlice.reducer,
     view: viewSlice.reducer,
-    damage: () => damage,
   });
 
   const reducer = persistReducer(
@@ -44,7 +54,7 @@ export async function openStore(storage) {
       deserialize: false,
       timeout: 0,
       storage: {
-        getItem: async () => archive.saved(),
+        getItem: async () => archive.state,
         async setItem(_key, state) {
           try {
             archive.save(state);
@@ -63,13 +73,15 @@ export async function openStore(storage) {
     ({ getState }) =>
     (next) =>
     (action) => {
+      if (action.type === REHYDRATE) return next(action);
       const before = getState();
       const result = next(action);
       if (STORED.every((key) => getState()[key] === before[key])) return result;
-      persistor.flush();
-      if (!failure) return result;
-      const error = failure;
       failure = null;
+      persistor.flush();
+      // Loading must work on a full disk. What it mended is stored with the next change.
+      if (!failure || action.type.startsWith("loading/")) return result;
+      const error = failure;
       next(rolledBack(before));
       persistor.flush();
       throw error;
@@ -79,9 +91,11 @@ export async function openStore(storage) {
     reducer,
     // The development checks would walk every observation at every dispatch.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).concat(
-        writeThrough,
-      ),
+      defaults({
+        thunk: { extraArgument: archive },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(writeThrough),
     devTools: false,
   });
 

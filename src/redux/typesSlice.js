@@ -2,8 +2,8 @@ import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { keyedBy } from "../utils/collections";
-import { utcNow } from "../utils/time";
-import { dataMerged } from "./dataMerged";
+import { laterThan, utcNow } from "../utils/time";
+import { dataImported } from "./dataImported";
 
 // Holds the user's own types. The built-in ones join them in the selectors.
 export const typesSlice = createSlice({
@@ -13,28 +13,34 @@ export const typesSlice = createSlice({
     typeSaved: {
       prepare: (type) => ({ payload: { ...type, updatedAt: utcNow() } }),
       reducer(types, { payload }) {
-        types[payload.key] = payload;
+        types[payload.key] = {
+          ...payload,
+          updatedAt: laterThan(
+            types[payload.key]?.updatedAt,
+            payload.updatedAt,
+          ),
+        };
       },
+    },
+    typesShared(types, { payload: keys }) {
+      for (const key of keys) types[key].isShared = true;
     },
     typeDeleted(types, { payload: key }) {
       delete types[key];
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(dataMerged, (types, { payload }) => {
+    builder.addCase(dataImported, (types, { payload }) => {
       for (const type of payload.types ?? []) types[type.key] = type;
     }),
 });
 
-export const { typeSaved, typeDeleted } = typesSlice.actions;
+export const { typeSaved, typesShared, typeDeleted } = typesSlice.actions;
 
 // In order of key, so that every phone puts their columns in the same order.
 export const selectOwnTypes = createSelector(
-  [(state) => state.types, (state) => state.damage.rebuiltTypes],
-  (types, rebuilt) =>
-    Object.values({ ...rebuilt, ...types }).sort((a, b) =>
-      a.key < b.key ? -1 : 1,
-    ),
+  [(state) => state.types],
+  (types) => Object.values(types).sort((a, b) => (a.key < b.key ? -1 : 1)),
 );
 
 export const selectTypes = createSelector([selectOwnTypes], (own) => [

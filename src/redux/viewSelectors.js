@@ -35,6 +35,7 @@ const selectNarrowed = createLatest(
     selectConcernsOf,
   ],
   (observations, type, status, concernsOf) => {
+    if (!observations) return null;
     const filtered = filterObservations(observations, { type, status });
     return concernsOf
       ? filtered.filter((observation) => concernsOf(observation).length > 0)
@@ -42,10 +43,11 @@ const selectNarrowed = createLatest(
   },
 );
 
-/** The open survey's observations that pass its filters and search, oldest first. */
+/** The open survey's observations that pass its filters and search, oldest first. Null until it is loaded. */
 export const selectMatching = createLatest(
   [selectNarrowed, selectTypesByKey, (state) => state.view.search],
-  searchObservations,
+  (observations, typesByKey, query) =>
+    observations && searchObservations(observations, typesByKey, query),
 );
 
 const newestFirst = (observations) => observations.slice().reverse();
@@ -67,5 +69,9 @@ const ORDERS = {
 /** The matching observations in the list's order. */
 export const selectListed = createLatest(
   [selectMatching, (state) => state.view.sort, (state) => state.view.origin],
-  (observations, sort, origin) => ORDERS[sort](observations, origin),
+  (observations, sort, origin) =>
+    observations && ORDERS[sort](observations, origin),
 );
+
+/** Lets go of the lists above, which would keep a closed survey in memory. */
+export const forgetLists = (state) => void selectListed(state, null);

@@ -1,40 +1,30 @@
-import { forEachChangedPage, observationsOf } from "../storage/pages";
-import { fold } from "../utils/text";
+import { selectTally } from "./observationSelectors";
+import { readSurvey } from "./surveyLoading";
+import { selectSurveys } from "./surveysSlice";
+
+// Larger surveys are imported inventories, and their files are slow to open.
+const LARGEST_SURVEY = 10_000;
+const MOST_SURVEYS = 10;
+const MOST_PAGES = 32;
 
 /**
- * Makes a selector of what this phone has recorded in one text field, most used
- * first. It recounts only the pages that changed, so a save stays quick.
+ * What this phone has lately recorded in one text field, in this survey and others:
+ * a Map from each text to its count.
  */
-export function createVocabularySelector(typeKey, fieldKey) {
-  const entries = new Map();
-  let counted = {};
-  let ranked = [];
-
-  function count(page, step) {
-    for (const observation of page ? observationsOf(page) : []) {
-      const text =
-        observation.type === typeKey && observation.attributes[fieldKey];
-      if (!text) continue;
-      if (!entries.has(text))
-        entries.set(text, { text, folded: fold(text), uses: 0 });
-      entries.get(text).uses += step;
+export const readVocabulary =
+  (surveyId, typeKey, fieldKey, progress) => async (dispatch, getState) => {
+    const counts = new Map();
+    function count({ entries }) {
+      for (const { type, attributes } of entries) {
+        const text = type === typeKey && attributes[fieldKey];
+        if (text) counts.set(text, (counts.get(text) ?? 0) + 1);
+      }
     }
-  }
-
-  return ({ observations }) => {
-    if (observations === counted) return ranked;
-    forEachChangedPage(
-      counted,
-      observations,
-      (_sessionId, _number, before, after) => {
-        count(before, -1);
-        count(after, 1);
-      },
-    );
-    counted = observations;
-    ranked = [...entries.values()]
-      .filter((entry) => entry.uses > 0)
-      .sort((a, b) => b.uses - a.uses);
-    return ranked;
+    const others = selectSurveys(getState()).filter(({ id }) => {
+      const { total, byType } = selectTally(getState(), id);
+      return id !== surveyId && byType[typeKey] && total <= LARGEST_SURVEY;
+    });
+    for (const { id } of [{ id: surveyId }, ...others.slice(0, MOST_SURVEYS)])
+      await dispatch(readSurvey(id, count, progress, MOST_PAGES));
+    return counts;
   };
-}

@@ -4,6 +4,8 @@ import * as SplashScreen from "expo-splash-screen";
 import * as SystemUI from "expo-system-ui";
 import { Appearance, Linking } from "react-native";
 
+import { newId } from "../utils/ids";
+
 // These are comforts. None of them failing is worth stopping a surveyor for.
 const ignoreFailure = (promise) => void promise.catch(() => {});
 
@@ -25,8 +27,9 @@ export function createDevice() {
     },
     /** Gives the function that lets the screen sleep again. */
     stayAwake() {
-      ignoreFailure(activateKeepAwakeAsync("capture"));
-      return () => ignoreFailure(deactivateKeepAwake("capture"));
+      const tag = newId();
+      ignoreFailure(activateKeepAwakeAsync(tag));
+      return () => ignoreFailure(deactivateKeepAwake(tag));
     },
   };
 }

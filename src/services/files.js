@@ -1,26 +1,39 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import { newId } from "../utils/ids";
 
 const CONTENT_TYPES = {
   ".csv": { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
   ".geojson": { mimeType: "application/geo+json", UTI: "public.json" },
   ".json": { mimeType: "application/json", UTI: "public.json" },
+  ".groundnote": {
+    mimeType: "application/octet-stream",
+    UTI: "org.groundnote.file",
+  },
 };
+
+/** Everything that the app puts in its cache is in this folder, so that it can all be cleared. */
+function cacheFolder() {
+  const folder = new Directory(Paths.cache, "files");
+  folder.create({ idempotent: true });
+  return folder;
+}
 
 function create(name) {
   // The real name is given only to a whole file, so a kill can't leave half of one.
-  const partial = new File(Paths.cache, "unfinished.part");
-  partial.create({ overwrite: true });
+  const partial = new File(cacheFolder(), `${newId()}.part`);
+  partial.create();
   // On iOS, File.write's append raises an exception that JavaScript can't catch
   // when the disk is full. A handle reports it as an error.
   const handle = partial.open();
-  const encoder = new TextEncoder();
   return {
-    append: (text) => handle.writeBytes(encoder.encode(text)),
+    append: (bytes) => handle.writeBytes(bytes),
     finish() {
       handle.close();
-      const file = new File(Paths.cache, name);
+      const file = new File(cacheFolder(), name);
       partial.moveSync(file, { overwrite: true });
       return file;
     },
@@ -46,19 +59,23 @@ async function saveToFolder(file) {
   });
   if (!folder) return null;
 
+  const nameOf = (entry) => entry.name.normalize("NFC");
   const taken = new Set(
-    folder.list().map((entry) => entry.name.normalize("NFC")),
+    folder.list().map((entry) => nameOf(entry).toLowerCase()),
   );
-  let { name } = file;
-  for (let n = 2; taken.has(name); n++)
-    name = file.name.replace(/\.\w+$/, `-${n}$&`);
+  let name = nameOf(file);
+  for (let n = 2; taken.has(name.toLowerCase()); n++)
+    name = nameOf(file).replace(/\.\w+$/, `-${n}$&`);
+  if (name !== nameOf(file))
+    file.moveSync(new File(cacheFolder(), name), { overwrite: true });
 
-  // With any other type, Android may add an ending of its own to the name.
-  const copy = folder.createFile(name, "application/octet-stream");
   try {
-    copy.write(await file.bytes());
+    await file.copy(folder);
   } catch (error) {
-    copy.delete();
+    folder
+      .list()
+      .find((entry) => nameOf(entry) === name)
+      ?.delete();
     throw error;
   }
   return name;
@@ -66,20 +83,72 @@ async function saveToFolder(file) {
 
 // File.pickFileAsync reports errors as cancels, and on Android names a file by its content URI.
 async function pick({ multiple }) {
+  // Android would make the picker's copy on the UI thread, whatever the file's size.
   const { assets } = await getDocumentAsync({
     multiple,
-    copyToCacheDirectory: true,
+    copyToCacheDirectory: false,
   });
-  return (assets ?? []).map(({ name, uri }) => {
-    const file = new File(uri);
-    // This is the picker's copy in our cache, not the user's file.
-    return {
-      name,
-      size: file.size,
-      bytes: () => file.bytes().finally(() => file.delete()),
-    };
-  });
+  return (assets ?? []).map(({ name, uri, size, lastModified }) => ({
+    name,
+    size,
+    modifiedAt: lastModified,
+    uri: takeOver(uri),
+  }));
 }
 
-/** `share` gives false if there is no share sheet; `saveToFolder` gives the name used, or null if cancelled. */
-export const createFiles = () => ({ create, share, saveToFolder, pick });
+/** iOS hands over a copy, which is moved to where it will be cleared. Android's address is the user's own file. */
+function takeOver(uri) {
+  if (Platform.OS !== "ios") return uri;
+  const file = new File(cacheFolder(), newId());
+  new File(uri).moveSync(file);
+  return file.uri;
+}
+
+async function open(picked) {
+  let file = new File(picked.uri);
+  if (Platform.OS !== "ios") {
+    // A content address may be a pipe, which can't be read by ranges.
+    const copy = new File(cacheFolder(), newId());
+    await file.copy(copy);
+    file = copy;
+  }
+  return {
+    ...picked,
+    uri: file.uri,
+    size: file.size,
+    async read(offset, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = offset;
+        return handle.readBytes(length);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+function clearCache() {
+  try {
+    cacheFolder().delete();
+    // Earlier releases left their exports and picked files in the cache itself.
+    for (const entry of Paths.cache.list())
+      if (/\.(csv|geojson|json|part)$|^DocumentPicker$/.test(entry.name))
+        entry.delete();
+  } catch {
+    // The next launch tries again.
+  }
+}
+
+/**
+ * `pick` gives plain `{ name, size, modifiedAt, uri }`, and `open` adds `read(offset, length)`.
+ * `share` gives false if there is no share sheet; `saveToFolder` gives the name used, or null if cancelled.
+ */
+export const createFiles = () => ({
+  create,
+  share,
+  saveToFolder,
+  pick,
+  open,
+  clearCache,
+});

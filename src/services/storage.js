@@ -1,25 +1,32 @@
-import { createMMKV } from "react-native-mmkv";
-
-import { mirror } from "../storage/mirror";
+import { createMMKV, existsMMKV } from "react-native-mmkv";
 
 function mmkvAdapter(id) {
-  let instance;
-  // Opened on first use, so that a failure reaches the recovery screen and Retry tries again.
-  const mmkv = () => (instance ??= createMMKV({ id }));
+  const mmkv = createMMKV({ id });
+  // MMKV's remove and clearAll do not throw when they fail.
   return {
-    get: (key) => mmkv().getString(key),
-    set: (key, text) => mmkv().set(key, text),
+    get: (key) => mmkv.getString(key),
+    set: (key, text) => mmkv.set(key, text),
     remove(key) {
-      mmkv().remove(key);
-      // MMKV's remove does not throw when it fails.
-      if (mmkv().contains(key)) throw new Error(`Could not remove ${key}`);
+      mmkv.remove(key);
+      if (mmkv.contains(key)) throw new Error(`Could not remove ${key}`);
     },
-    keys: () => mmkv().getAllKeys(),
+    keys: () => mmkv.getAllKeys(),
+    // This shrinks the file. deleteMMKV would free an instance that the library's own listeners still call.
+    clear() {
+      mmkv.clearAll();
+      if (mmkv.length > 0) throw new Error(`Could not clear ${id}`);
+    },
   };
 }
 
-// MMKV can discard a whole file if killed while compacting it, so observations live in two.
-export const createRecordStorage = () =>
-  mirror(mmkvAdapter("records-1"), mmkvAdapter("records-2"));
-
-export const createDraftStorage = () => mmkvAdapter("drafts");
+/** Key-value files by name. `open` gives one's adapter, and makes the file if need be. */
+export function createStorage() {
+  const adapters = new Map();
+  return {
+    exists: (name) => adapters.has(name) || existsMMKV(name),
+    open(name) {
+      if (!adapters.has(name)) adapters.set(name, mmkvAdapter(name));
+      return adapters.get(name);
+    },
+  };
+}

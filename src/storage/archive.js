@@ -1,106 +1,204 @@
-import { utcNow } from "../utils/time";
-import { openLedger } from "./ledger";
-import { forEachChange, forEachChangedPage, pagesOf, withPages } from "./pages";
-import { isSound, salvage } from "./soundness";
+import { EMPTY_TALLY } from "../catalog/tally";
+import { forEachChange } from "../utils/collections";
+import { UserError } from "../utils/UserError";
+import { openCopies, openLedger } from "./ledger";
+import { pageOf } from "./pages";
+import { readIndex } from "./readIndex";
+import { recover } from "./recovery";
+import { createVolumes, NO_CONTENTS } from "./volumes";
 
-// Older than any real change, so that restoring a backup brings the true name back.
-const NEVER = new Date(0).toISOString();
-
-function assemble(documents) {
-  const state = {
-    sessions: {},
-    observations: {},
-    types: {},
-    settings: documents.get("settings") ?? {},
+/** Makes a failed write an error that the user can be told about. */
+export function reportingFailures(storage) {
+  const reporting = (write) => (key, text) => {
+    try {
+      write(key, text);
+    } catch (cause) {
+      throw new UserError("storageFailed", { cause });
+    }
   };
-  const pageCounts = new Map();
-  const expectPages = (id, count) =>
-    pageCounts.set(id, Math.max(pageCounts.get(id) ?? 0, count));
+  return {
+    exists: storage.exists,
+    open(name) {
+      const copy = storage.open(name);
+      return {
+        ...copy,
+        set: reporting(copy.set),
+        remove: reporting(copy.remove),
+      };
+    },
+  };
+}
 
-  for (const [name, data] of documents) {
-    const [kind, id, number] = name.split("/");
-    if (kind === "type") state.types[id] = data;
-    if (kind === "page") expectPages(id, Number(number) + 1);
-    if (kind === "survey") {
-      state.sessions[id] = data.session;
-      expectPages(id, data.pages);
+export const tallyIn = ({ tallies, open }, surveyId) =>
+  (open?.surveyId === surveyId ? open.tally : tallies[surveyId]) ?? EMPTY_TALLY;
+
+/**
+ * The app's state in storage. Opening reads the index, and throws having written
+ * nothing if it can't. `save(state)` writes what has changed, whole or not at all.
+ */
+export async function openArchive(device, progress) {
+  const storage = reportingFailures(device);
+  const index = openLedger(openCopies(storage, "index"));
+  const { stored, contents, ...found } = readIndex(index);
+  const volumes = createVolumes(storage, contents);
+  const { state, abandoned } = await recover(
+    { storage, volumes, contents, trash: found.trash },
+    stored,
+    found.broken,
+    progress,
+  );
+  if (
+    found.broken.length > 0 &&
+    found.broken.length === index.names().length &&
+    [...contents.values()].every(({ tally }) => tally.total === 0)
+  )
+    throw new UserError("unreadableStore");
+
+  index.tryCleanup();
+  abandoned.forEach(volumes.clear);
+
+  let saved = stored;
+  let { broken } = found;
+  // The files of deleted surveys are listed until they are empty, or launch would recover them.
+  let listedTrash = found.trash;
+  let trash = listedTrash.filter((name) => !volumes.clear(name));
+  let ahead = null;
+  // The pages in memory that are as they are in storage, with their sizes there.
+  const storedBytes = new WeakMap();
+
+  function changedDocuments(next, staging) {
+    const documents = new Map(broken.map((name) => [name, undefined]));
+    const surveyIds = new Set(staging.surveyIds());
+    for (const name of ["settings", "phone", "damage"])
+      if (next[name] !== saved[name]) documents.set(name, next[name]);
+    forEachChange(saved.types, next.types, (key, type) =>
+      documents.set(`type/${key}`, type),
+    );
+    forEachChange(saved.surveys, next.surveys, (id, survey) => {
+      documents.set(`session/${id}`, survey);
+      surveyIds.add(id);
+    });
+    const checkTally = (id) => {
+      if (tallyIn(next.observations, id) !== tallyIn(saved.observations, id))
+        surveyIds.add(id);
+    };
+    forEachChange(
+      saved.observations.tallies,
+      next.observations.tallies,
+      checkTally,
+    );
+    if (next.observations.open) checkTally(next.observations.open.surveyId);
+
+    const nextContents = [...surveyIds].map((id) => [
+      id,
+      next.surveys[id] && {
+        ...staging.contentsOf(id),
+        tally: tallyIn(next.observations, id),
+      },
+    ]);
+    for (const [id, value] of nextContents)
+      documents.set(`contents/${id}`, value);
+    return { documents, nextContents };
+  }
+
+  function writeOpenPages(open, staging) {
+    const before =
+      saved.observations.open?.surveyId === open?.surveyId
+        ? saved.observations.open?.pages
+        : [];
+    const written = [];
+    if (open?.pages === before) return written;
+    open?.pages.forEach((page, number) => {
+      if (page === before[number] || !page || storedBytes.has(page)) return;
+      written.push([
+        page,
+        staging.writePage(
+          open.surveyId,
+          number,
+          Object.values(page),
+          storedBytes.get(before[number]),
+        ),
+      ]);
+    });
+    return written;
+  }
+
+  /** `oldFiles` are emptied once the change is stored. */
+  function save(next, oldFiles = []) {
+    const isAhead = Boolean(ahead);
+    const staging = ahead ?? volumes.stage();
+    // The save that follows a rollback must not take them in.
+    ahead = null;
+    let transaction;
+    try {
+      const written = writeOpenPages(next.observations.open, staging);
+      const { documents, nextContents } = changedDocuments(next, staging);
+      if (documents.size > 0) {
+        const nextTrash = [
+          ...trash,
+          ...oldFiles,
+          ...nextContents.flatMap(
+            ([id, value]) => (!value && contents.get(id)?.volume) || [],
+          ),
+        ];
+        if (nextTrash.length + listedTrash.length > 0)
+          documents.set("trash", nextTrash);
+        transaction = index.begin();
+        documents.forEach((value, name) =>
+          transaction.set(name, JSON.stringify(value)),
+        );
+        transaction.commit();
+
+        staging.confirm();
+        for (const [id, value] of nextContents)
+          if (value) contents.set(id, value);
+          else contents.delete(id);
+        for (const [page, bytes] of written) storedBytes.set(page, bytes);
+        broken = [];
+        listedTrash = nextTrash;
+        trash = nextTrash.filter((name) => !volumes.clear(name));
+      }
+      // redux-persist goes on changing the object that it hands over.
+      saved = { ...next };
+    } catch (error) {
+      transaction?.discard();
+      if (!isAhead) staging.discard();
+      throw error;
     }
   }
 
-  const missing = [];
-  for (const [id, length] of pageCounts) {
-    const names = Array.from({ length }, (_, number) => `page/${id}/${number}`);
-    missing.push(
-      ...[`survey/${id}`, ...names].filter((name) => !documents.has(name)),
-    );
-    state.sessions[id] ??= {
-      id,
-      name: "Recovered survey",
-      notes: null,
-      createdAt: utcNow(),
-      updatedAt: NEVER,
-    };
-    state.observations = withPages(
-      state.observations,
-      id,
-      names.map((name) => documents.get(name) ?? {}),
-    );
-  }
-  return { state, missing };
-}
-
-function changesBetween(before, after) {
-  const changes = [];
-  const surveys = new Set();
-  if (before.settings !== after.settings)
-    changes.push(["settings", after.settings]);
-  forEachChange(before.types, after.types, (key, _, type) =>
-    changes.push([`type/${key}`, type ?? null]),
-  );
-  forEachChange(before.sessions, after.sessions, (id) => surveys.add(id));
-  forEachChangedPage(
-    before.observations,
-    after.observations,
-    (id, number, old, page) => {
-      changes.push([`page/${id}/${number}`, page ?? null]);
-      if (!old) surveys.add(id);
-    },
-  );
-  for (const id of surveys) {
-    const session = after.sessions[id];
-    // The count of pages is how a lost page is noticed.
-    changes.push([
-      `survey/${id}`,
-      session
-        ? { session, pages: pagesOf(after.observations, id).length }
-        : null,
-    ]);
-  }
-  return changes;
-}
-
-/**
- * Loads the app's state, or throws having written nothing. `save(state)` writes
- * what differs from `saved()`. `damaged` names the documents that were hurt or lost.
- */
-export function openArchive(storage) {
-  const { documents, damaged, write } = openLedger(storage, {
-    isSound,
-    salvage,
-  });
-  const { state, missing } = assemble(documents);
-  storage.heal?.();
-  let saved = state;
   return {
-    damaged: [
-      ...damaged,
-      ...missing.filter((name) => !damaged.includes(name)),
-    ].sort(),
-    saved: () => saved,
-    save(next) {
-      write(changesBetween(saved, next));
-      // redux-persist goes on changing the object that it hands over.
-      saved = { ...next };
+    state,
+    save,
+    stage: volumes.stage,
+    /** Runs `change`, whose save takes in the staged pages. If it fails, they can be tried again. */
+    saveWith(staging, change) {
+      ahead = staging;
+      try {
+        change();
+      } finally {
+        ahead = null;
+      }
+    },
+    wasTrash: (name) => found.trash.includes(name),
+    contentsOf: (surveyId) => contents.get(surveyId) ?? NO_CONTENTS,
+    readPage: volumes.readPage,
+    /** A page for the open survey. One that was salvaged counts as changed, and so is written again. */
+    loadPage(surveyId, number, typesByKey) {
+      const { entries, bytes, isDamaged } = volumes.readPage(
+        surveyId,
+        number,
+        typesByKey,
+      );
+      const page = pageOf(entries);
+      if (!isDamaged) storedBytes.set(page, bytes);
+      return { page, entries };
+    },
+    /** Brings a survey's two copies level. */
+    async repair(surveyId, repairProgress) {
+      if (!contents.get(surveyId)?.volume) return;
+      while (volumes.ledgerOf(contents.get(surveyId)).tryCleanup(16))
+        await repairProgress(1);
     },
   };
 }

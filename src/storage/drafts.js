@@ -4,7 +4,7 @@ const PREFIX = "draft/";
 
 /**
  * Half-filled forms, one for each survey, kept apart from the observations. A fault
- * here never stops a capture. `isOpen(sessionId, draft)` says whether a stored
+ * here never stops a capture. `isOpen(surveyId, draft)` says whether a stored
  * draft still has a survey and is still unsaved.
  */
 export function openDrafts(storage, isOpen) {
@@ -13,16 +13,13 @@ export function openDrafts(storage, isOpen) {
 
   function flush() {
     try {
-      for (const sessionId of unwritten) {
-        if (drafts.has(sessionId)) {
+      for (const surveyId of unwritten) {
+        if (drafts.has(surveyId)) {
           // Also keeps MMKV from rewriting its file in place, as it does for a lone key.
           if (!storage.get("format")) storage.set("format", "1");
-          storage.set(
-            PREFIX + sessionId,
-            JSON.stringify(drafts.get(sessionId)),
-          );
-        } else storage.remove(PREFIX + sessionId);
-        unwritten.delete(sessionId);
+          storage.set(PREFIX + surveyId, JSON.stringify(drafts.get(surveyId)));
+        } else storage.remove(PREFIX + surveyId);
+        unwritten.delete(surveyId);
       }
     } catch {
       // Tried again at the next change.
@@ -33,11 +30,11 @@ export function openDrafts(storage, isOpen) {
     for (const key of storage
       .keys()
       .filter((name) => name.startsWith(PREFIX))) {
-      const sessionId = key.slice(PREFIX.length);
+      const surveyId = key.slice(PREFIX.length);
       const draft = parseJson(storage.get(key));
-      if (isObject(draft?.values) && isOpen(sessionId, draft))
-        drafts.set(sessionId, draft);
-      else unwritten.add(sessionId);
+      if (isObject(draft?.values) && isOpen(surveyId, draft))
+        drafts.set(surveyId, draft);
+      else unwritten.add(surveyId);
     }
   } catch {
     // Drafts that can't be read stay where they are for the next launch.
@@ -45,14 +42,17 @@ export function openDrafts(storage, isOpen) {
   flush();
 
   return {
-    get: (sessionId) => drafts.get(sessionId),
-    keep(sessionId, draft) {
-      drafts.set(sessionId, draft);
-      unwritten.add(sessionId);
+    get(surveyId) {
+      const draft = drafts.get(surveyId);
+      return draft && isOpen(surveyId, draft) ? draft : undefined;
+    },
+    keep(surveyId, draft) {
+      drafts.set(surveyId, draft);
+      unwritten.add(surveyId);
       flush();
     },
-    drop(sessionId) {
-      if (drafts.delete(sessionId)) unwritten.add(sessionId);
+    drop(surveyId) {
+      if (drafts.delete(surveyId)) unwritten.add(surveyId);
       flush();
     },
     flush,

@@ -1,135 +1,189 @@
-import { groupBy } from "../utils/collections";
+import { FORMAT } from "../catalog/migrations";
 import { parseJson } from "../utils/text";
+import { UserError } from "../utils/UserError";
 
-// Named JSON documents over get/set/remove, changed all together or not at all.
-// docs/architecture.md describes the keys.
-const FORMAT = 1;
+// Named texts, kept in two copies and changed all together or not at all. A text is
+// written once, under "<name>@<commit>", and counts when a head reaches its commit.
 const HEAD = "head";
-const SLOT = /^(.+)\/[ab]$/;
-const SET_ASIDE = /^damaged\/\d+\/(.+)$/;
+const KEY = /^([^@]+)@((\d+)\.\w+)$/;
+const DELETED = "null";
 
-export class NewerFormat extends Error {}
+/** The two storage files behind a ledger. MMKV can discard one if killed while compacting it. */
+export const copyNames = (name) => [`${name}-1`, `${name}-2`];
 
-const wrap = (commit, data) => JSON.stringify({ format: FORMAT, commit, data });
+export const openCopies = (storage, name) => copyNames(name).map(storage.open);
 
-function scan(storage, isSound) {
-  const found = { head: undefined, sound: [], broken: [], setAside: [] };
-  for (const key of storage.keys()) {
-    const text = storage.get(key);
-    if (text === undefined) continue;
-    if (SET_ASIDE.test(key)) {
-      found.setAside.push(SET_ASIDE.exec(key)[1]);
-      continue;
-    }
-    const { format, commit, data } = parseJson(text) ?? {};
-    if (format > FORMAT) throw new NewerFormat();
-    const isWrapped = format === FORMAT && Number.isInteger(commit);
-    const name = SLOT.exec(key)?.[1];
-    if (key === HEAD && isWrapped) found.head = commit;
-    else if (name && isWrapped && (data === null || isSound(name, data)))
-      found.sound.push({ key, name, commit, data });
-    else if (name) found.broken.push({ key, name, text });
-  }
-  return found;
+export const hasCopies = (storage, name) =>
+  copyNames(name).some(storage.exists);
+
+function scan(copy) {
+  const { format, commit } = parseJson(copy.get(HEAD)) ?? {};
+  if (format > FORMAT) throw new UserError("newerStore");
+  const versions = copy.keys().flatMap((key) => {
+    const [, name, commitId, number] = KEY.exec(key) ?? [];
+    return name ? { key, name, commitId, number: Number(number) } : [];
+  });
+  // Oldest first, so that a deletion's mark is removed after what it deleted.
+  versions.sort((a, b) => a.number - b.number);
+  return { copy, versions, head: Number.isInteger(commit) ? commit : -1 };
+}
+
+/** The last commit's number, and the key that holds each name. */
+function findLive(scans, confirmedId) {
+  const top = Math.max(...scans.map(({ head }) => head));
+  const newest = Math.max(
+    ...scans.map(({ versions }) => versions.at(-1)?.number ?? 0),
+  );
+  const known = Math.max(top, parseInt(confirmedId ?? "0", 10));
+  // At most one change is ever unfinished, so a head further behind is itself wrong.
+  const isHeadLost = top < 0 || newest > known + 1;
+  const counted = scans
+    .flatMap(({ head, versions }) =>
+      versions.filter(
+        ({ number, commitId }) =>
+          isHeadLost ||
+          commitId === confirmedId ||
+          (head === top && number <= top),
+      ),
+    )
+    .sort((a, b) => a.number - b.number);
+  return {
+    number: isHeadLost ? Math.max(known, newest) : known,
+    keys: new Map(counted.map(({ name, key }) => [name, key])),
+  };
 }
 
 /**
- * Reads everything and writes nothing. `isSound(name, data)` judges a document;
- * `salvage(name, text)` gives what can be had from a broken one, or undefined.
+ * Opens a ledger by its keys alone, and writes nothing. `confirmedId` is a commit
+ * that another ledger vouches for, though no head here may have reached it.
  */
-export function openLedger(storage, { isSound, salvage }) {
-  const { head, sound, broken, setAside } = scan(storage, isSound);
-  const newest = sound.reduce((most, entry) => Math.max(most, entry.commit), 0);
-  // At most one change is ever unfinished, so a head further behind is itself wrong.
-  let committed = head >= newest - 1 ? head : newest;
-
-  const documents = new Map();
-  const liveKeys = new Map();
-  // Tidying that has to be done, in this order, before anything else is written.
+export function openLedger(copies, confirmedId) {
+  const scans = copies.map(scan);
+  const live = findLive(scans, confirmedId);
+  // What has to be done, in this order, before anything else is written.
   const cleanup = new Set();
-  const discard = (key) => cleanup.add(() => storage.remove(key));
+  let current = null;
 
-  if (committed !== head) cleanup.add(() => storage.set(HEAD, wrap(committed)));
+  const setHead = (copy, commit) =>
+    copy.set(HEAD, JSON.stringify({ format: FORMAT, commit }));
+  const inEachCopy = (step) =>
+    copies.forEach((copy) => cleanup.add(() => step(copy)));
 
-  for (const [name, slots] of groupBy(sound, (entry) => entry.name)) {
-    const live = slots
-      .sort((a, b) => b.commit - a.commit)
-      .find((slot) => slot.commit <= committed);
-    for (const slot of slots) if (slot !== live) discard(slot.key);
-    if (live?.data === null) discard(live.key);
-    else if (live) {
-      documents.set(name, live.data);
-      liveKeys.set(name, live.key);
+  scans.forEach(({ copy, head, versions }, index) => {
+    const held = new Set(versions.map(({ key }) => key));
+    for (const key of live.keys.values()) {
+      if (!held.has(key))
+        cleanup.add(() => copy.set(key, copies[1 - index].get(key)));
     }
-  }
-
-  broken.forEach(({ key, name, text }, index) => {
-    cleanup.add(() =>
-      storage.set(`damaged/${setAside.length + index}/${name}`, text),
+    const spare = versions.filter(
+      ({ name, key }) => live.keys.get(name) !== key,
     );
-    const data = documents.has(name) ? undefined : salvage(name, text);
-    if (data === undefined) return discard(key);
-    documents.set(name, data);
-    liveKeys.set(name, key);
-    cleanup.add(() => storage.set(key, wrap(committed, data)));
+    const remove = ({ key }) => cleanup.add(() => copy.remove(key));
+    // Before the head moves, only what it would wrongly bring to life.
+    const isReplaced = ({ name, number }) =>
+      number <= head && live.keys.has(name);
+    spare.filter((version) => !isReplaced(version)).forEach(remove);
+    if (head !== live.number) cleanup.add(() => setHead(copy, live.number));
+    spare.filter(isReplaced).forEach(remove);
   });
 
-  if (broken.length > 0 && documents.size === 0)
-    throw new Error("Nothing stored can be read");
-
-  function runCleanup() {
+  function runCleanup(most = Infinity) {
+    let count = 0;
     for (const step of cleanup) {
+      if (count++ === most) return;
       step();
       cleanup.delete(step);
     }
   }
 
-  function writeInPlace(name, data) {
-    const key = liveKeys.get(name) ?? `${name}/a`;
-    storage.set(key, wrap(committed, data));
-    liveKeys.set(name, key);
-  }
-
-  function writeThenSwitch(changes) {
-    const spares = [];
+  /** Does up to `most` steps of the cleanup, and says whether to go on. What fails is done before the next write. */
+  function tryCleanup(most) {
     try {
-      for (const [name, data] of changes) {
-        const spare = `${name}/${liveKeys.get(name)?.endsWith("a") ? "b" : "a"}`;
-        storage.set(spare, wrap(committed + 1, data));
-        spares.push(spare);
-      }
-      storage.set(HEAD, wrap(committed + 1));
-      committed++;
-      changes.forEach(([name, data], index) => {
-        if (liveKeys.has(name)) discard(liveKeys.get(name));
-        liveKeys.delete(name);
-        if (data === null) discard(spares[index]);
-        else liveKeys.set(name, spares[index]);
-      });
-    } catch (error) {
-      spares.forEach(discard);
-      throw error;
-    } finally {
-      try {
-        runCleanup();
-      } catch {
-        // The outcome is settled. What is left is done before the next write.
-      }
+      runCleanup(most);
+      return cleanup.size > 0;
+    } catch {
+      return false;
     }
   }
 
-  /** Takes `[name, data]` pairs; null data deletes. Throws if nothing was changed. */
-  function write(changes) {
-    if (changes.length === 0) return;
-    runCleanup();
-    if (changes.length === 1 && changes[0][1] !== null)
-      writeInPlace(...changes[0]);
-    else writeThenSwitch(changes);
+  /**
+   * `{ value, text }` from the first copy whose text `parse` accepts. If it gives
+   * undefined for both, there is no value, and the texts are kept under "damaged/".
+   */
+  function read(name, parse) {
+    const key = live.keys.get(name);
+    if (!key) return {};
+    const texts = [];
+    for (const copy of copies) {
+      const text = copy.get(key) ?? "";
+      const value = text === DELETED ? null : parse(text);
+      if (value !== undefined) {
+        if (texts.length > 0) cleanup.add(() => copies[0].set(key, text));
+        return { value, text };
+      }
+      texts.push(text);
+    }
+    texts.forEach((text, index) =>
+      cleanup.add(() =>
+        copies[index].set(`damaged/${key.replace("@", "/")}`, text),
+      ),
+    );
+    return { text: texts[0].length >= texts[1].length ? texts[0] : texts[1] };
   }
 
-  return {
-    documents,
-    damaged: [...setAside, ...broken.map((entry) => entry.name)],
-    write,
-  };
+  /** Starts a change, and discards any other that is unfinished. */
+  function begin() {
+    current?.discard();
+    runCleanup();
+    // The random part tells a commit from an earlier attempt at the same number.
+    const id = `${live.number + 1}.${Math.random().toString(36).slice(2, 8)}0`;
+    const written = new Map();
+
+    function checkCurrent() {
+      if (current !== transaction) throw new UserError("changedMeanwhile");
+    }
+
+    function end() {
+      current = null;
+      tryCleanup();
+    }
+
+    const transaction = {
+      id,
+      checkCurrent,
+      set(name, text = DELETED) {
+        checkCurrent();
+        written.set(name, text !== DELETED);
+        for (const copy of copies) copy.set(`${name}@${id}`, text);
+      },
+      /** Makes the change count. Throws if it does not. */
+      commit() {
+        setHead(copies[0], live.number + 1);
+        transaction.confirm();
+      },
+      /** For a change that already counts, because another ledger has stored its id. */
+      confirm() {
+        live.number++;
+        inEachCopy((copy) => setHead(copy, live.number));
+        for (const [name, isKept] of written) {
+          const [old, key] = [live.keys.get(name), `${name}@${id}`];
+          if (old) inEachCopy((copy) => copy.remove(old));
+          live.keys.delete(name);
+          if (isKept) live.keys.set(name, key);
+          else inEachCopy((copy) => copy.remove(key));
+        }
+        end();
+      },
+      discard() {
+        if (current !== transaction) return;
+        for (const name of written.keys())
+          inEachCopy((copy) => copy.remove(`${name}@${id}`));
+        end();
+      },
+    };
+    current = transaction;
+    return transaction;
+  }
+
+  return { names: () => [...live.keys.keys()], read, begin, tryCleanup };
 }

@@ -1,122 +1,140 @@
-import { weakMemo } from "../utils/memo";
+import { EMPTY_TALLY, tallyWith } from "../catalog/tally";
+import { forEachChange } from "../utils/collections";
+import { stepOf } from "../utils/progress";
+import { sortInSteps } from "../utils/sortInSteps";
 
-// A survey's keyed map of observations is cut into pages, and surveys are
-// shelved by the first character of their id. A change then copies and writes
-// little, however much is stored: shelves[character][sessionId][page][id].
+// A survey's keyed map of observations is cut into pages, so that a change copies
+// and writes little however much is stored. An entry is an observation or a deletion marker.
 export const PAGE_SIZE = 64;
 
-const NO_PAGES = [];
-const NOTHING = {};
-
-export const pagesOf = (shelves, sessionId) =>
-  shelves[sessionId[0]]?.[sessionId] ?? NO_PAGES;
-
-/** With no pages given, the survey is taken off its shelf. */
-export function withPages(shelves, sessionId, pages) {
-  const shelf = { ...shelves[sessionId[0]], [sessionId]: pages };
-  if (!pages) delete shelf[sessionId];
-  return { ...shelves, [sessionId[0]]: shelf };
+export function pageOf(entries) {
+  // With no prototype it starts as a dictionary, and the engine builds no shape for each id.
+  const page = Object.create(null);
+  entries.forEach((entry) => (page[entry.id] = entry));
+  return page;
 }
 
-export const observationsOf = weakMemo(Object.values);
+export const withoutMarkers = (entries) =>
+  entries.filter((entry) => !entry.deletedAt);
 
-// What is known about each version of a survey's pages. Observations never change page,
-// so a version hands its `index` on to the next; an entry may outlive its observation,
-// and the page has the last word. `touched` lists the pages that differ from
-// those of the version whose `mark` is `parent`.
-const notesOn = weakMemo(() => ({
-  mark: Symbol(),
-  index: null,
-  parent: null,
-  touched: [],
-}));
+const observationsIn = (page) => withoutMarkers(Object.values(page ?? {}));
 
-function indexOf(pages) {
-  if (pages.length === 0) return new Map();
-  const notes = notesOn(pages);
-  if (!notes.index) {
-    notes.index = new Map();
-    pages.forEach((page, number) =>
-      observationsOf(page).forEach((observation) =>
-        notes.index.set(observation.id, number),
-      ),
-    );
+// Shared by every version of a survey's pages. Entries never change page, so `numbers`
+// holds for all; one may outlive a failed save, and the page has the last word.
+// `list` is the observations of the version `listed`, oldest first.
+const indexes = new WeakMap();
+
+function withIndex(pages, index, from = pages.length) {
+  for (let number = from; number < pages.length; number++)
+    for (const id in pages[number]) index.numbers.set(id, number);
+  indexes.set(pages, index);
+  return pages;
+}
+
+const newIndex = () => ({ numbers: new Map(), listed: [], list: [] });
+
+// Observations with no time count as the oldest.
+const timeOf = (observation) => observation.capturedAt ?? "";
+
+/** Pages of which only the last is at hand. That is enough to add to them. */
+export function lastPageOnly(count, last) {
+  const pages = new Array(count).fill(undefined);
+  if (count > 0) pages[count - 1] = last;
+  return withIndex(pages, newIndex(), Math.max(count - 1, 0));
+}
+
+/** Reads, indexes, counts and orders the first `count` pages. */
+export async function loadPages(count, readPage, progress) {
+  const index = newIndex();
+  const observations = [];
+  let tally = EMPTY_TALLY;
+  for (let number = 0; number < count; number++) {
+    const { page, entries } = readPage(number);
+    index.listed.push(page);
+    entries.forEach(({ id }) => index.numbers.set(id, number));
+    const found = withoutMarkers(entries);
+    observations.push(...found);
+    tally = tallyWith(tally, found);
+    await progress((0.9 * number) / count);
   }
-  return notes.index;
+  index.list = await sortInSteps(observations, timeOf, stepOf(progress, 9, 10));
+  return { pages: withIndex(index.listed, index), tally };
 }
 
-export const findObservation = (pages, id) =>
-  pages[indexOf(pages).get(id)]?.[id];
+/** What `loadPages` gave, followed by the pages of `current` that were already at hand. */
+export function joinPages({ pages, tally }, current) {
+  const rest = current.slice(pages.length);
+  return {
+    pages: withIndex(pages.concat(rest), indexes.get(pages), pages.length),
+    tally: tallyWith(tally, rest.flatMap(observationsIn)),
+  };
+}
 
-function copyOnWrite(pages) {
+export const findEntry = (pages, id) =>
+  pages[indexes.get(pages).numbers.get(id)]?.[id];
+
+/** Replaces the entries that are there, and adds the others at the end. */
+export function withEntries(pages, entries) {
+  const index = indexes.get(pages);
   const next = pages.slice();
-  const { index, touched } = Object.assign(notesOn(next), {
-    index: indexOf(pages),
-    parent: notesOn(pages).mark,
-  });
-  function open(number) {
-    if (next[number] === pages[number]) {
-      // With no prototype it starts as a dictionary, and the engine builds no shape for each id.
-      next[number] = Object.assign(Object.create(null), pages[number]);
-      touched.push(number);
-    }
-    return next[number];
-  }
-  return { next, index, open };
-}
-
-/** Replaces the observations that are there, and adds the others at the end. */
-export function withObservations(pages, observations) {
-  const { next, index, open } = copyOnWrite(pages);
   let last = pages.length - 1;
-  let room = last < 0 ? 0 : PAGE_SIZE - observationsOf(pages[last]).length;
-  for (const observation of observations) {
-    if (!next[index.get(observation.id)]?.[observation.id]) {
+  let room = last < 0 ? 0 : PAGE_SIZE - Object.keys(pages[last]).length;
+  for (const entry of entries) {
+    if (!next[index.numbers.get(entry.id)]?.[entry.id]) {
       if (room <= 0) {
         last++;
         room = PAGE_SIZE;
       }
       room--;
-      index.set(observation.id, last);
+      index.numbers.set(entry.id, last);
     }
-    open(index.get(observation.id))[observation.id] = observation;
+    const number = index.numbers.get(entry.id);
+    if (next[number] === pages[number])
+      next[number] = Object.assign(pageOf([]), pages[number]);
+    next[number][entry.id] = entry;
   }
-  return next;
+  return withIndex(next, index);
 }
 
-export function withoutObservations(pages, ids) {
-  const { next, index, open } = copyOnWrite(pages);
-  for (const id of ids) {
-    if (next[index.get(id)]?.[id]) delete open(index.get(id))[id];
+function insertInOrder(list, observation) {
+  let [low, high] = [0, list.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (timeOf(list[middle]) <= timeOf(observation)) low = middle + 1;
+    else high = middle;
   }
-  return next;
+  list.splice(low, 0, observation);
 }
 
-/** Calls `visit(key, before, after)` for each entry of a keyed map that differs. */
-export function forEachChange(before = NOTHING, after = NOTHING, visit) {
-  if (before === after) return;
-  for (const key in after)
-    if (before[key] !== after[key]) visit(key, before[key], after[key]);
-  for (const key in before)
-    if (!(key in after)) visit(key, before[key], undefined);
-}
-
-/** Calls `visit(sessionId, number, before, after)` for each page that differs. */
-export function forEachChangedPage(shelvesBefore, shelvesAfter, visit) {
-  forEachChange(shelvesBefore, shelvesAfter, (_, shelfBefore, shelfAfter) =>
-    forEachChange(
-      shelfBefore,
-      shelfAfter,
-      (sessionId, before = NO_PAGES, after = NO_PAGES) => {
-        const { parent, touched } = notesOn(after);
-        const longer = after.length > before.length ? after : before;
-        for (const number of parent === notesOn(before).mark
-          ? touched
-          : longer.keys()) {
-          if (before[number] !== after[number])
-            visit(sessionId, number, before[number], after[number]);
-        }
-      },
-    ),
+/** The observations, oldest first. The last list is amended, so nothing is sorted twice. */
+export function oldestFirst(pages) {
+  const index = indexes.get(pages);
+  if (index.listed === pages) return index.list;
+  const replaced = new Map();
+  const inserted = [];
+  pages.forEach((page, number) =>
+    forEachChange(index.listed[number] ?? {}, page, (id, entry) => {
+      const old = index.listed[number]?.[id];
+      const observation = entry?.deletedAt ? undefined : entry;
+      const staysPut =
+        old &&
+        observation &&
+        !old.deletedAt &&
+        timeOf(old) === timeOf(observation);
+      if (old) replaced.set(old, staysPut ? observation : false);
+      if (observation && !staysPut) inserted.push(observation);
+    }),
   );
+  const list =
+    replaced.size > 0
+      ? index.list.map((old) => replaced.get(old) ?? old).filter(Boolean)
+      : index.list.slice();
+  inserted.forEach((observation) => insertInOrder(list, observation));
+  return Object.assign(index, { listed: pages, list }).list;
 }
+
+/** The observation that was added last, among the pages at hand. */
+export const lastAdded = (pages) =>
+  observationsIn(pages.findLast((page) => observationsIn(page).length > 0)).at(
+    -1,
+  );

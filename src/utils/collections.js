@@ -22,3 +22,37 @@ export function sortedBy(items, numberOf) {
 
 export const keyedBy = (items, key) =>
   Object.fromEntries(items.map((item) => [item[key], item]));
+
+export const mapValues = (object, change) =>
+  Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, change(value, key)]),
+  );
+
+export const sumOf = (items, numberOf) =>
+  items.reduce((sum, item) => sum + numberOf(item), 0);
+
+/** A copy without the keys that hold null or undefined. */
+export function withoutNulls(object) {
+  const copy = {};
+  for (const key in object) {
+    const value = object[key];
+    if (value !== null && value !== undefined) copy[key] = value;
+  }
+  return copy;
+}
+
+/** Whether two JSON values are the same, whatever the order of their keys. */
+export const isEqual = (a, b) =>
+  a === b ||
+  (Boolean(a && b) &&
+    typeof a === "object" &&
+    typeof b === "object" &&
+    Object.keys({ ...a, ...b }).every((key) => isEqual(a[key], b[key])));
+
+/** Calls `visit(key, after)` for each entry that differs between two keyed maps. */
+export function forEachChange(before, after, visit) {
+  if (before === after) return;
+  for (const key in after)
+    if (before[key] !== after[key]) visit(key, after[key]);
+  for (const key in before) if (!(key in after)) visit(key, undefined);
+}

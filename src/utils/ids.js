@@ -1,7 +1,26 @@
 import uuid from "react-native-uuid";
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+import { hashOf } from "./text";
+
+const UUID = /^[0-9a-f]{8}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{4}-[0-9a-f]{12}$/;
 
 export const newId = () => uuid.v4();
 
 export const isId = (text) => typeof text === "string" && UUID.test(text);
+
+const HEX = Array.from({ length: 256 }, (_, byte) =>
+  byte.toString(16).padStart(2, "0"),
+);
+
+const hex16 = (number) => HEX[(number >> 8) & 255] + HEX[number & 255];
+
+/** A version 8 UUID that is the same wherever these four 32-bit numbers are. */
+export function derivedId(w, x, y, z) {
+  const a = Math.imul(w ^ (y >>> 7), 0x9e3779b1) ^ x;
+  const b = Math.imul(x ^ (a >>> 15), 0x85ebca6b) ^ y;
+  const c = Math.imul(y ^ (b >>> 13), 0xc2b2ae35) ^ z;
+  return `${hex16(a >> 16)}${hex16(a)}-${hex16(b >> 16)}-8000-8000-${hex16(b)}${hex16(c >> 16)}${hex16(c)}`;
+}
+
+export const idFromText = (text) =>
+  derivedId(hashOf(text), hashOf(`#${text}`), text.length, 0);

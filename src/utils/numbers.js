@@ -1,7 +1,10 @@
-const PLAIN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
+const PLAIN = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const THOUSANDS_OR_DECIMAL = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
 const GROUPED =
   /^[+-]?[1-9]\d{0,2}([.,'’\s])\d{3}(?:\1\d{3})*(?:(?!\1)[.,]\d+)?$/;
+
+// Room for any number written out without an exponent.
+const LONGEST_NUMERAL = 400;
 
 // Arabic, Persian and full-width digits all keep their value in the last four bits.
 const toAscii = (text) =>
@@ -22,6 +25,7 @@ export const mayBeThousands = (text) =>
  * `decimalComma` says that the text's source is known to write 1,5 for 1.5.
  */
 export function readNumeral(input, decimalComma = false) {
+  if (input.length > LONGEST_NUMERAL) return NaN;
   let text = input;
   if (decimalComma || !PLAIN.test(text)) {
     text = toAscii(text);

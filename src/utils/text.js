@@ -1,3 +1,5 @@
+import { weakMemo } from "./memo";
+
 const NOT_ASCII = /[^ -~]/;
 // Letters whose accent is part of the glyph, so Unicode does not split it off.
 const BARE = {
@@ -37,16 +39,15 @@ export const isLongerThan = (text, limit) =>
 export const withUnixLines = (text) =>
   text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text;
 
+const lastNumbers = weakMemo(() => new Map());
+
 /** Numbers `wanted` until it is free in any letter case, and adds it to `taken`, a lower-case set. */
 export function claimName(wanted, taken, joiner = "") {
   let name = wanted;
-  for (
-    let n = 2;
-    taken.has(name.toLowerCase()) || name in Object.prototype;
-    n++
-  ) {
-    name = `${wanted}${joiner}${n}`;
-  }
+  let number = lastNumbers(taken).get(wanted.toLowerCase()) ?? 1;
+  while (taken.has(name.toLowerCase()) || name in Object.prototype)
+    name = `${wanted}${joiner}${++number}`;
+  lastNumbers(taken).set(wanted.toLowerCase(), number);
   taken.add(name.toLowerCase());
   return name;
 }

@@ -5,6 +5,13 @@ const ISO_UTC =
 
 export const utcNow = () => new Date().toISOString();
 
+/** Older than any real change. */
+export const NEVER = new Date(0).toISOString();
+
+/** `time`, or just after `last` if a clock that runs behind would not be later. */
+export const laterThan = (last, time) =>
+  !last || time > last ? time : new Date(Date.parse(last) + 1).toISOString();
+
 export const isIso = (text) =>
   typeof text === "string" &&
   ISO_UTC.test(text) &&
@@ -39,12 +46,12 @@ export function capturedText(
   { capturedAt, tzOffsetMin },
   { exact = false } = {},
 ) {
-  if (capturedAt === null) return "Time unknown";
+  if (!capturedAt) return "Time unknown";
   const wall = new Date(
     Date.parse(capturedAt) + (tzOffsetMin ?? 0) * 60000,
   ).toISOString();
   const text = `${dayText(`${wall.slice(0, 10)}T12:00:00`)}, ${wall.slice(11, exact ? 19 : 16)}`;
-  return exact || tzOffsetMin === null
+  return exact || tzOffsetMin === undefined
     ? `${text} ${zoneText(tzOffsetMin)}`
     : text;
 }

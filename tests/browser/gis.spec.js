@@ -69,6 +69,6 @@ test("exports that went through ogr2ogr are recognised, with no questions and no
     ),
     ogr2ogr(geojson, "d.geojson", "-lco", "RFC7946=YES"),
   );
-  await app.fact("Already in the survey", "160");
+  await app.fact("Already here", "160");
   await app.sees("There is nothing new to import");
 });

@@ -102,9 +102,9 @@ test("a pinch zooms in", async ({ install }) => {
   await app.openSurvey("Sample survey");
   await app.tap("Map", "radio");
   await app.sees("2 km");
-  const session = await app.page.context().newCDPSession(app.page);
+  const devTools = await app.page.context().newCDPSession(app.page);
   const touch = (type, gap) =>
-    session.send("Input.dispatchTouchEvent", {
+    devTools.send("Input.dispatchTouchEvent", {
       type,
       touchPoints: gap
         ? [-1, 1].map((side) => ({ x: 195 + side * gap, y: 500 }))

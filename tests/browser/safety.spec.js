@@ -139,32 +139,40 @@ test("neither the shown time nor the exported bytes change with the zone or the 
 test("data from a newer version gets a recovery screen that writes nothing", async ({
   survey: app,
 }) => {
-  await rewriteStored(app, '"format":1', '"format":2');
+  await rewriteStored(app, '"format":2', '"format":3');
   const before = await stored(app);
   await app.open();
   await app.tap("Retry");
   await app.sees("Your data is from a newer version");
   expect((await app.download("Save raw data")).text).toContain("Park transect");
   expect(await stored(app)).toEqual(before);
-  await rewriteStored(app, '"format":2', '"format":1');
+  await rewriteStored(app, '"format":3', '"format":2');
   await app.tap("Retry");
   await app.sees("Park transect");
 });
 
 test("a crash in one screen shows a way back", async ({ survey: app }) => {
-  app.expectedErrors = /Invalid time value/;
   await app.capture(TREE);
-  await rewriteStored(
-    app,
-    '"extras":null,"createdAt":"',
-    '"extras":null,"createdAt":"junk',
-  );
-  await app.open();
-  await app.openSurvey();
+  await app.breakMaps();
   await app.openRow("Tree");
   await app.sees("Something went wrong");
   await app.tap("Go back");
   await expect(app.rows).toHaveCount(1);
+});
+
+test("one damaged time is reported, and the rest of the survey works", async ({
+  survey: app,
+}) => {
+  await app.capture(TREE, LUX);
+  await rewriteStored(app, '"capturedAt":"', "$&junk");
+  await app.open();
+  await app.openSurvey();
+  await app.sees(/^1 observation in "Park transect" could not be read/);
+  await app.tap("Dismiss");
+  await expect(app.rows).toHaveText([/12.5 lux/]);
+  await app.open();
+  await app.sees("1 observation");
+  await app.misses("Some stored data was damaged");
 });
 
 test("a stale fix says so, Save waits with Cancel, and help comes after 30 s", async ({

@@ -75,17 +75,11 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   await second.sees(/type "noise", which this phone lacks/);
   await openTypes(second);
   await second.upload("Open a type file", typeFile);
-  await second.tap("Add type");
-  await second.upload("Open a type file", {
-    ...typeFile,
-    text: typeFile.text.replace("Loudness", "Volume"),
-  });
-  await second.tap("Keep both");
-  await second.sees("Noise 2");
+  await second.tap("Import");
+  await second.tap("Done");
+  await second.sees("Noise");
   await second.open();
   await second.startImport(exported);
-  await second.fill({ 'Type of the "noise" rows': "Noise" });
-  await second.tap("Continue");
   await second.finishImport();
 
   expect((await second.export("CSV")).text).toBe(exported.text);

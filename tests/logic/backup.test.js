@@ -1,172 +1,129 @@
-import { sampleSurvey } from "../../dev/sampleData";
-import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
-import { backupFile } from "../../src/features/backup/backupFile";
-import { planRestore } from "../../src/features/backup/planRestore";
-import { typeFromEditable } from "../../src/features/types/editableType";
-import { BLANK_TYPE } from "../../src/features/types/starters";
-import { readBackup } from "../../src/formats/readBackup";
-import { dataMerged } from "../../src/redux/dataMerged";
-import { selectObservations } from "../../src/redux/observationSelectors";
-import { openStore } from "../../src/redux/store";
-import { selectOwnTypes } from "../../src/redux/typesSlice";
-import format1 from "./fixtures/format-1.json";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+
+import { addSurvey, sampleSurvey } from "../../dev/sampleData";
+import { deleteObservations } from "../../src/redux/observationsSlice";
+import { settingsChanged } from "../../src/redux/settingsSlice";
+import { isEqual, mapValues } from "../../src/utils/collections";
 import {
-  contentsOf,
-  finish,
-  NOON,
+  importText,
+  messageOf,
   observation,
-  storeWith,
+  ownType,
+  Phone,
+  pickedFile,
   SURVEY,
-  textOf,
   tree,
+  trees,
 } from "./support";
 
-const LATER = "2026-07-01T00:00:00.000Z";
-const backupOf = (store) => textOf(backupFile(store.getState()));
-const restore = (store, text) =>
-  store.dispatch(
-    dataMerged(
-      finish(planRestore(readBackup(text, "b.json"), store.getState())).changes,
+const NOISE = ownType({
+  name: "Noise",
+  fields: [
+    { label: "Level", kind: "number", max: 500 },
+    { label: "Loud", kind: "boolean" },
+  ],
+});
+
+/** A backup with each of its texts changed. */
+async function spoiled(change) {
+  const { bytes } = await (
+    await Phone.with({ types: [NOISE], observations: trees(2) })
+  ).backup();
+  return pickedFile(
+    "b.groundnote",
+    zipSync(
+      mapValues(unzipSync(bytes), (entry) => strToU8(change(strFromU8(entry)))),
     ),
   );
-const noise = (...fields) => ({
-  ...typeFromEditable({ ...BLANK_TYPE, name: "Noise", fields }, { types: [] }),
-  updatedAt: NOON,
-});
-
-async function restoredOntoEmpty(text) {
-  const storage = createMemoryStorage();
-  restore(await openStore(storage), text);
-  return contentsOf((await openStore(storage)).getState());
 }
 
-test("a backup restores onto an empty store exactly", async () => {
-  const type = noise({ label: "Level", kind: "number" });
-  const store = await storeWith({
-    types: [type],
-    settings: { greenM: 5, updatedAt: NOON },
-    observations: [
-      observation(
-        1,
-        type,
-        { level: 61 },
-        { extras: { a: "b" }, sourceRow: "1 2 3" },
-      ),
-    ],
-  });
-  store.dispatch(dataMerged(sampleSurvey(600)));
-  expect(await restoredOntoEmpty(backupOf(store))).toEqual(
-    contentsOf(store.getState()),
-  );
-});
-
-test("a backup in format 1 restores whole", async () => {
-  expect(await restoredOntoEmpty(format1.backup)).toEqual(format1.contents);
-});
-
-test("restoring merges, the later change winning, and deletes nothing", async () => {
-  const theirs = await storeWith({
-    sessions: [{ ...SURVEY, name: "Renamed", updatedAt: LATER }],
-    settings: { greenM: 5, updatedAt: NOON },
-    observations: [
-      tree(1, { note: "theirs", updatedAt: LATER }),
-      tree(2, { note: "theirs" }),
-      tree(4, { note: "theirs" }),
-    ],
-  });
-  const ours = await storeWith({
-    settings: { greenM: 7, updatedAt: LATER },
-    observations: [
-      tree(1, { note: "ours" }),
-      tree(2, { note: "ours", updatedAt: LATER }),
-      tree(3, { note: "ours" }),
-    ],
-  });
-  restore(ours, backupOf(theirs));
-  const state = ours.getState();
-  expect(selectObservations(state, SURVEY.id).map(({ note }) => note)).toEqual([
-    "theirs",
-    "ours",
-    "ours",
-    "theirs",
-  ]);
-  expect([state.sessions[SURVEY.id].name, state.settings.greenM]).toEqual([
-    "Renamed",
-    7,
-  ]);
-});
-
-test.each([
-  [
-    "other fields, both sets are kept",
-    { label: "Source", kind: "text" },
-    { noise: ["level", "source"] },
-  ],
-  [
-    "a field of another kind, they stand side by side",
-    { label: "Level", kind: "text" },
-    { noise: ["level"], noise2: ["level"] },
-  ],
-])(
-  "when two phones' types share a key but have %s",
-  async (_, field, expected) => {
-    const [mine, other] = [
-      noise({ label: "Level", kind: "number" }),
-      noise(field),
-    ];
-    const ours = await storeWith({
-      types: [mine],
-      observations: [observation(1, mine, { level: 61 })],
-    });
-    const text = backupOf(
-      await storeWith({
-        types: [other],
-        observations: [
-          observation(2, other, { [other.fields[0].key]: "loud" }),
+test.each([600, 20_001])(
+  "a backup with %d observations restores onto an empty phone exactly",
+  async (count) => {
+    const phone = await Phone.with({
+      survey: {
+        ...SURVEY,
+        notes: "It’s wet",
+        headings: [
+          { name: "b", kind: "text" },
+          { name: "a", kind: "real" },
         ],
-      }),
-    );
-    restore(ours, text);
-    restore(ours, text);
-    const types = selectOwnTypes(ours.getState());
+      },
+      types: [NOISE],
+      observations: [
+        observation(1, NOISE, { level: 61 }, { cells: ["", "1.50"] }),
+        tree(2),
+      ],
+    });
+    await phone.change(deleteObservations, 2);
+    phone.dispatch(settingsChanged({ greenM: 5 }));
+    await addSurvey(phone.store, sampleSurvey(count));
+    const other = await Phone.open();
+    await other.import(await phone.backup());
     expect(
-      Object.fromEntries(
-        types.map(({ key, fields }) => [key, fields.map((each) => each.key)]),
+      isEqual(
+        await (await other.restarted()).contents(),
+        await phone.contents(),
       ),
-    ).toEqual(expected);
-    expect(
-      selectObservations(ours.getState(), SURVEY.id).map(({ type }) => type),
-    ).toEqual(["noise", types.at(-1).key]);
+    ).toBe(true);
+  },
+);
+
+test("a heading is stored and backed up once, however many rows have it", async () => {
+  const { phone } = await importText(
+    `lat,lon,species,A long heading\n${"1.5,2.5,Oak,x\n".repeat(200)}`,
+  );
+  const texts = Object.values(unzipSync((await phone.backup()).bytes)).map(
+    (entry) => strFromU8(entry),
+  );
+  expect(texts.join().match(/A long heading/g)).toHaveLength(1);
+});
+
+test.each([
+  ['"lat":51.5', '"lat":151.5'],
+  ['"condition":"good"', '"condition":{}'],
+  ['"type":"tree"', '"type":"constructor"'],
+  ['"capturedAt":"', '"capturedAt":"junk'],
+])(
+  "an observation with %s spoiled is counted, and the rest are restored",
+  async (from, to) => {
+    const { report } = await (
+      await Phone.open()
+    ).import(await spoiled((text) => text.replace(from, to)));
+    expect(report).toMatchObject({ added: 1, damaged: 1 });
   },
 );
 
 test.each([
-  [(text) => text.slice(0, -20), /incomplete/],
-  [(text) => text.replace('"format":1', '"format":2'), /newer version/],
-  [
-    (text) => text.replace('"lat":51.5', '"lat":151.5'),
-    /observation 1 can't be read/,
-  ],
-  [
-    (text) => text.replace('"note":null', '"note":{}'),
-    /observation 1 can't be read/,
-  ],
-  [
-    (text) => text.replace('"type":"tree"', '"type":"constructor"'),
-    /observation 1 can't be read/,
-  ],
-  [
-    (text) => text.replace('"settings":{}', '"settings":{"greenM":50}'),
-    /its settings/,
-  ],
-  [
-    (text) => text.replace('"name":"Park transect"', '"name":7'),
-    /one of its surveys/,
-  ],
+  ['"format":2', '"format":3', /newer version/],
+  ['"settings":{}', '"settings":{"greenM":50}', /is damaged/],
+  ['"name":"Park transect"', '"name":7', /is damaged/],
+  ['"key":"noise"', '"key":"tree"', /malformed, at key/],
+  ['"key":"noise"', '"key":"constructor"', /malformed, at key/],
+  ['"key":"level"', '"key":"toString"', /malformed, at fields\[0\].key/],
+  ['"key":"level"', '"key":"a,b"', /malformed, at fields\[0\].key/],
+  ['"key":"level"', '"key":"lOUD"', /malformed, at fields/],
+  ['"boolean"', '"choice"', /malformed, at fields\[1\]/],
+  ['"max":500', '"max":"500"', /malformed, at fields\[0\].max/],
+  ['"fields":[', '"fields":[null,', /malformed, at fields\[0\]/],
 ])(
-  "a spoiled backup is refused with its cause (%#)",
-  async (spoil, message) => {
-    const text = backupOf(await storeWith({ observations: [tree(1)] }));
-    await expect(restoredOntoEmpty(spoil(text))).rejects.toThrow(message);
+  "a file with %s as %s is refused with its cause",
+  async (from, to, message) => {
+    const file = await spoiled((text) => text.replace(from, to));
+    expect(await messageOf((await Phone.open()).import(file))).toMatch(message);
   },
 );
+
+test("a backup that is cut, or has one digit changed, is refused and leaves nothing", async () => {
+  const { bytes } = await spoiled(String);
+  const stored = Buffer.from(zipSync(unzipSync(bytes), { level: 0 }));
+  stored.write("6", stored.indexOf("51.5") + 3);
+  const phone = await Phone.open();
+  expect(
+    await messageOf(phone.import(pickedFile("b", bytes.subarray(0, -30)))),
+  ).toMatch(/incomplete/);
+  expect(await messageOf(phone.import(pickedFile("b", stored)))).toMatch(
+    /damaged/,
+  );
+  expect((await phone.restarted()).state.surveys).toEqual({});
+});

@@ -1,8 +1,8 @@
 import { sampleSurvey } from "../../dev/sampleData";
 import { createStandIns } from "../../dev/standIns";
 import { stampedFileName } from "../../src/formats/fileNames";
-import { writePieces } from "../../src/formats/textFiles";
-import { Cancelled, runInSlices } from "../../src/utils/slices";
+import { writeFile } from "../../src/formats/streams";
+import { Cancelled, createProgress } from "../../src/utils/progress";
 import {
   BRIGHTNESS,
   exportText,
@@ -42,8 +42,8 @@ const OBSERVATIONS = [
   ),
 ];
 
-test("CSV has the 22 columns, RFC 4180 quoting and empty cells where they don't apply", () => {
-  expect(exportText(OBSERVATIONS, "csv").split("\r\n")).toEqual([
+test("CSV has the 22 columns, RFC 4180 quoting and empty cells where they don't apply", async () => {
+  expect((await exportText(OBSERVATIONS, "csv")).split("\r\n")).toEqual([
     `\ufeff${HEADER}`,
     `${idOf(1)},Park transect,brightness,0.0,0.0,8.0,,${NOON},false,,0.0,meter,night,,,,,,,,,`,
     `${idOf(2)},Park transect,tree,0.0000001,-179.999,8.0,-2.5,${NOON},false,"a ""b"",\nc",,,,,樟,good,30.0,,,,,`,
@@ -52,8 +52,8 @@ test("CSV has the 22 columns, RFC 4180 quoting and empty cells where they don't 
   ]);
 });
 
-test("GeoJSON has [lon, lat] points, the CSV's keys, nulls and exact text", () => {
-  const text = exportText(OBSERVATIONS, "geojson");
+test("GeoJSON has [lon, lat] points, the CSV's keys, nulls and exact text", async () => {
+  const text = await exportText(OBSERVATIONS, "geojson");
   const { features, ...rest } = JSON.parse(text);
   expect(rest).toEqual({ type: "FeatureCollection" });
   expect(Object.keys(features[0].properties).join()).toBe(HEADER);
@@ -73,19 +73,28 @@ test("GeoJSON has [lon, lat] points, the CSV's keys, nulls and exact text", () =
   expect(text).toContain('"tree_trunkDiameterCm":30.0');
 });
 
-test("every text that a spreadsheet would run is guarded, and numbers are not", () => {
-  const extras = { "@head": "+1", depth: "-3.5", other: "a;=1" };
-  const [head, row] = exportText([tree(1, { note: "-x", extras })], "csv", {
-    session: { ...SURVEY, name: "=A1" },
-  }).split("\r\n");
+test("every text that a spreadsheet would run is guarded, and numbers are not", async () => {
+  const headings = ["@head", "depth", "other"].map((name) => ({
+    name,
+    kind: "text",
+  }));
+  const [head, row] = (
+    await exportText(
+      [tree(1, { note: "-x", cells: ["+1", "-3.5", "a;=1"] })],
+      "csv",
+      {
+        survey: { ...SURVEY, name: "=A1", headings },
+      },
+    )
+  ).split("\r\n");
   expect(head).toMatch(/,'@head,depth,other$/);
   expect(row).toMatch(/,'=A1,tree,51.5,-0.12,.*,'-x,.*,'\+1,-3.5,"a;=1"$/);
 });
 
-test("rows join up across pieces", () => {
+test("rows join up across pieces", async () => {
   const { observations } = sampleSurvey(1001);
   expect(
-    JSON.parse(exportText(observations, "geojson")).features.map(
+    JSON.parse(await exportText(observations, "geojson")).features.map(
       ({ id }) => id,
     ),
   ).toEqual(observations.map(({ id }) => id));
@@ -107,15 +116,19 @@ test.each([
 test("a long write reports progress, and cancelling it leaves no file", async () => {
   const { files } = createStandIns({}).services;
   const controller = new AbortController();
-  function* endless() {
-    for (;;) yield ["", 0.5];
+  async function write(append, progress) {
+    for (;;) {
+      append("a");
+      await progress(0.5);
+    }
   }
   const onProgress = jest.fn(() => controller.abort());
   await expect(
-    runInSlices(writePieces(files, "a.csv", endless()), {
-      signal: controller.signal,
-      onProgress,
-    }),
+    writeFile(
+      files,
+      { name: "a.csv", write },
+      createProgress({ signal: controller.signal, onProgress }),
+    ),
   ).rejects.toThrow(Cancelled);
   expect(onProgress.mock.calls).toEqual([[0.5]]);
   expect(files.written).toEqual([]);

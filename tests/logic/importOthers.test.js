@@ -1,11 +1,11 @@
 import * as fc from "fast-check";
 import Papa from "papaparse";
 
+import { LIMITS } from "../../src/catalog/limits";
 import { timeFindings } from "../../src/formats/mapping";
-import { readText } from "../../src/formats/textFiles";
 import { readTime } from "../../src/formats/times";
-import { Refusal } from "../../src/utils/Refusal";
-import { exportText, idOf, importText, pickedFile } from "./support";
+import { UserError } from "../../src/utils/UserError";
+import { idOf, importText, messageOf, Phone, pickedFile } from "./support";
 
 const TABLE = [
   ["Species", "Latitude", "Longitude", "Trunk diameter (cm)", "Time", "Owner"],
@@ -15,12 +15,12 @@ const TABLE = [
 ];
 
 const essence = (observations) =>
-  observations.map(({ lat, lon, capturedAt, attributes, extras }) => ({
+  observations.map(({ lat, lon, capturedAt, attributes, kept }) => ({
     lat,
     lon,
     capturedAt,
     attributes,
-    extras: Object.values(extras ?? {}),
+    kept: Object.values(kept),
   }));
 
 const collection = (...features) =>
@@ -32,39 +32,31 @@ const point = (coordinates, properties, rest) => ({
   ...rest,
 });
 
-test("an inventory comes in with nothing invented and nothing dropped", () => {
-  const { observations, report } = importText(
+test("an inventory comes in with nothing invented and nothing dropped", async () => {
+  const { observations, report, phone } = await importText(
     "id,species,dbh,date,lat,lon,__proto__\n7,Oak,0,1998-06-26,51.5,-0.1,x,stray",
   );
   expect(observations).toMatchObject([
-    {
-      type: "tree",
-      accuracyM: null,
-      capturedAt: null,
-      verified: false,
-      sourceFile: "trees.csv",
-      attributes: { species: "Oak", condition: null, trunkDiameterCm: null },
-    },
+    { type: "tree", verified: false, sourceFile: "trees.csv" },
   ]);
-  expect([...report.rejected]).toEqual([
-    [expect.stringMatching(/dbh.*outOfRange/), [2]],
+  expect(observations[0].attributes).toEqual({ species: "Oak" });
+  expect([...report.refused.values()]).toMatchObject([
+    { header: "dbh", problem: { code: "outOfRange" }, rows: [2] },
   ]);
-  const [head, row] = exportText(observations, "csv")
-    .split("\r\n")
-    .map((line) => line.split(","));
+  const [head, row] = Papa.parse(String((await phone.export()).bytes)).data;
   expect(row.slice(5, 8)).toEqual(["", "", ""]);
   expect(head.slice(22)).toEqual([
+    "id_imported",
+    "date",
     "__proto___2",
     "column_8",
-    "date",
     "dbh",
-    "id_imported",
   ]);
-  expect(row.slice(22)).toEqual(["x", "stray", "1998-06-26", "0", "7"]);
+  expect(row.slice(22)).toEqual(["7", "1998-06-26", "x", "stray", "0"]);
 });
 
-test("however a table is saved, it gives the clean file's result", () => {
-  const clean = essence(importText(Papa.unparse(TABLE)).observations);
+test("however a table is saved, it gives the clean file's result", async () => {
+  const clean = essence((await importText(Papa.unparse(TABLE))).observations);
   expect(clean[1]).toMatchObject({
     lat: -33.9,
     capturedAt: "2026-04-03T08:00:00.000Z",
@@ -97,9 +89,9 @@ test("however a table is saved, it gives the clean file's result", () => {
       "$2/$3/$1 $4 GMT",
     ),
   });
-  const property = fc.property(
+  const property = fc.asyncProperty(
     style,
-    ({ mark, bom, above, between, header, date, ...options }) => {
+    async ({ mark, bom, above, between, header, date, ...options }) => {
       const spell = (cell) =>
         typeof cell === "number"
           ? String(cell).replace(".", mark)
@@ -114,28 +106,31 @@ test("however a table is saved, it gives the clean file's result", () => {
       const rows = TABLE.slice(1).flatMap((row) => [row.map(spell), ...filler]);
       expect(
         essence(
-          importText(bom + Papa.unparse([...above, head, ...rows], options))
-            .observations,
+          (
+            await importText(
+              bom + Papa.unparse([...above, head, ...rows], options),
+            )
+          ).observations,
         ),
       ).toEqual(clean);
     },
   );
-  fc.assert(property, { seed: 3, numRuns: 300 });
+  await fc.assert(property, { seed: 3, numRuns: 300 });
 });
 
-test("a file cut or garbled anywhere is read or refused in words, and never crashes", () => {
+test("a file cut or garbled anywhere is read or refused in words, and never crashes", async () => {
   const texts = [
     Papa.unparse(TABLE),
     collection(point([1, 2], { species: "Oak" }), point([3, 4], null)),
   ];
-  const property = fc.property(
+  const property = fc.asyncProperty(
     fc.constantFrom(...texts),
     fc.nat(250),
     fc.nat(30),
     fc.constantFrom("", '"', "\n", "null", "[", ",", "1e999"),
-    (text, at, cut, junk) => {
+    async (text, at, cut, junk) => {
       try {
-        const { observations } = importText(
+        const { observations } = await importText(
           text.slice(0, at) + junk + text.slice(at + cut),
           { typeKey: "tree" },
         );
@@ -143,12 +138,12 @@ test("a file cut or garbled anywhere is read or refused in words, and never cras
           ({ lat, lon }) => Math.abs(lat) <= 90 && Math.abs(lon) <= 180,
         );
       } catch (error) {
-        if (error instanceof Refusal) return true;
+        if (error instanceof UserError) return true;
         throw error;
       }
     },
   );
-  fc.assert(property, { seed: 4, numRuns: 500 });
+  await fc.assert(property, { seed: 4, numRuns: 500 });
 });
 
 test.each([
@@ -164,25 +159,25 @@ test.each([
   "name;lon/lat\na;16.4 48.2",
   "lat;lon\n48°12'N;16° 24′ 0″ E",
   "sep=;\nlat;lon\n48,2;16,4",
-])("the position is found in %j", (text) => {
-  expect(importText(text).observations).toMatchObject([
+])("the position is found in %j", async (text) => {
+  expect((await importText(text)).observations).toMatchObject([
     { lat: 48.2, lon: 16.4 },
   ]);
 });
 
-test("a file with no header keeps its first point", () => {
+test("a file with no header keeps its first point", async () => {
   expect(
-    importText("48.2,16.4\n48.3,16.5", { position: { lat: 0, lon: 1 } })
+    (await importText("48.2,16.4\n48.3,16.5", { position: { lat: 0, lon: 1 } }))
       .observations,
   ).toHaveLength(2);
 });
 
-test("UUIDs and a type column alone don't make a file ours", () => {
-  const { observations } = importText(
+test("UUIDs and a type column alone don't make a file ours", async () => {
+  const { observations } = await importText(
     `id,type,lat,lon,species\n${idOf(1)},tree,1.5,2.5,Oak`,
   );
   expect(observations).toMatchObject([
-    { attributes: { species: "Oak" }, extras: { id: idOf(1) } },
+    { attributes: { species: "Oak" }, kept: { id: idOf(1) } },
   ]);
 });
 
@@ -193,31 +188,31 @@ test("a date of three two-digit parts is asked about", () => {
   );
 });
 
-test("columns under each other's names are noticed by their values", () => {
-  expect(importText("lat,lon\n-122.4,37.8").observations).toMatchObject([
-    { lat: 37.8, lon: -122.4 },
-  ]);
+test("columns under each other's names are noticed by their values", async () => {
+  expect((await importText("lat,lon\n-122.4,37.8")).observations).toMatchObject(
+    [{ lat: 37.8, lon: -122.4 }],
+  );
 });
 
-test("rows with no usable position are named by their number in a spreadsheet", () => {
-  const { report } = importText(
+test("rows with no usable position are named by their number in a spreadsheet", async () => {
+  const { report } = await importText(
     "Trees\nlat,lon,n\n1,2,a\n,,b\n\n0,0,c\n95,2,d\nx,2,e\n0,5,f\n3,4,g",
   );
   expect(report.added).toBe(3);
-  expect(Object.fromEntries(report.unusable)).toEqual({
+  expect(Object.fromEntries(report.leftOut)).toEqual({
     blank: [4],
-    "a 0,0 placeholder": [6],
-    "out of range": [7],
-    "not a number": [8],
+    zero: [6],
+    outOfRange: [7],
+    notNumber: [8],
   });
 });
 
-test("GeoJSON keeps ids, heights and nested values, and names what is not a point", () => {
+test("GeoJSON keeps ids, heights and nested values, and names what is not a point", async () => {
   const line = {
     type: "Feature",
     geometry: { type: "LineString", coordinates: [] },
   };
-  const { observations, report } = importText(
+  const { observations, report } = await importText(
     collection(
       point(
         [5, 45, 210],
@@ -234,41 +229,46 @@ test("GeoJSON keeps ids, heights and nested values, and names what is not a poin
       lon: 5,
       altitude: 210,
       attributes: { species: "Oak" },
-      extras: { "a:b": '{"c":1}', id: "node/1" },
+      kept: { "a:b": '{"c":1}', id: "node/1" },
     },
   ]);
-  expect(Object.fromEntries(report.unusable)).toEqual({
-    "not a point": [2],
+  expect(Object.fromEntries(report.leftOut)).toEqual({
+    notPoint: [2],
     blank: [3],
   });
 });
 
-test("identical rows are all kept, and a second import adds only what is new", () => {
+test("identical rows are all kept, and a second import adds only what is new", async () => {
   const text = "lat,lon,species\n1.5,2,Oak\n1.5,2,Oak";
-  const { observations } = importText(text);
+  const { observations } = await importText(text);
   expect(new Set(observations.map(({ id }) => id)).size).toBe(2);
   expect(
-    importText(`${text}\n1.5,2,Oak\n1.5,2,Elm`, { existing: observations })
-      .report,
-  ).toMatchObject({ added: 2, present: [2, 3] });
+    (
+      await importText(`${text}\n1.5,2,Oak\n1.5,2,Elm`, {
+        existing: observations,
+      })
+    ).report,
+  ).toMatchObject({ added: 2, present: 2 });
 });
 
-test("an ambiguous date, zone or number is named and kept, never guessed", () => {
+test("an ambiguous date, zone or number is named and kept, never guessed", async () => {
   const text = 'lat,lon,time,lux\n1.5,2.5,03/04/2026 10:00,"1,500"';
-  const { table, mapping, observations } = importText(text, { name: "a.csv" });
+  const { table, mapping, observations } = await importText(text, {
+    name: "a.csv",
+  });
   expect(timeFindings(table, mapping)).toEqual({
     orderExample: "03/04/2026 10:00",
     zoneExample: "03/04/2026 10:00",
   });
-  expect(observations).toMatchObject([
-    {
-      capturedAt: null,
-      attributes: { lux: null },
-      extras: { time: "03/04/2026 10:00", lux: "1,500" },
-    },
-  ]);
+  expect(observations[0]).toEqual(
+    expect.objectContaining({
+      attributes: {},
+      kept: { time: "03/04/2026 10:00", lux: "1,500" },
+    }),
+  );
+  expect(observations[0].capturedAt).toBeUndefined();
   expect(
-    importText(text, { name: "a.csv", order: "month", zone: "utc" })
+    (await importText(text, { name: "a.csv", order: "month", zone: "utc" }))
       .observations[0].capturedAt,
   ).toBe("2026-03-04T10:00:00.000Z");
 });
@@ -314,25 +314,69 @@ test.each([
   ],
   ['lat,lon,n\n1,2,"open\n3,4,b', /quotation mark in row 2/],
   ['{"features":[', /not valid JSON/],
-  ['{"groundnote":"backup"}', /Open it with Restore/],
-  ["<kml/>", /neither CSV nor GeoJSON/],
+  ['{"groundnote":"raw"}', /not a Groundnote, CSV/],
+  ["<html/>", /not a Groundnote, CSV/],
   [" \n", /is empty/],
   ["lat,lon\n", /no rows/],
-])("%j is refused with its cause", (text, message) => {
-  expect(() => importText(text)).toThrow(message);
+])("%j is refused with its cause", async (text, message) => {
+  expect(await messageOf(importText(text))).toMatch(message);
 });
 
-test("files beyond the limits, or not UTF-8, are refused", async () => {
-  expect(() => importText(`${"a,".repeat(5000)}b\n1,2`)).toThrow(
+test("files beyond the limits, or not UTF-8, are refused, a long one without being read", async () => {
+  const phone = await Phone.open();
+  const refusal = (file) => messageOf(phone.import(file, { typeKey: "tree" }));
+  expect(await refusal(pickedFile("a", `${"a,".repeat(5000)}b\n1,2`))).toMatch(
     "limit of 5,000 columns",
   );
-  expect(() => importText(`lat,lon\n${"1,2\n".repeat(500_001)}`)).toThrow(
-    "limit of 500,000 rows",
+  expect(await refusal({ name: "huge.csv", size: 2e9 + 1 })).toMatch(
+    "limit of 2,000 MB",
   );
-  await expect(
-    readText({ name: "huge.csv", size: 500_000_001 }),
-  ).rejects.toThrow("limit of 500 MB");
-  await expect(
-    readText(pickedFile("old.csv", [0x41, 0xd3, 0x4e])),
-  ).rejects.toThrow("Save it again as UTF-8");
+  expect(await refusal(pickedFile("old.csv", [0x41, 0xd3, 0x4e]))).toMatch(
+    "not UTF-8",
+  );
+
+  const long = pickedFile("a", `lat,lon\n${"1,2\n".repeat(684_000)}`);
+  const read = jest.spyOn(long, "read");
+  expect(await refusal(long)).toMatch("A survey can hold 250,000 observations");
+  expect(Math.max(...read.mock.calls.map(([offset]) => offset))).toBeLessThan(
+    long.size / 10,
+  );
+});
+
+test("an import that would take a survey or the phone past a limit stores nothing", async () => {
+  const rows = (lat) =>
+    pickedFile("trees.csv", `lat,lon,a,b\n${`${lat},2.5,x,y\n`.repeat(300)}`);
+  for (const [what, limit] of Object.entries({
+    surveyObservations: 500,
+    surveyCells: 1000,
+    surveyBytes: 90_000,
+    storeObservations: 500,
+    storeBytes: 90_000,
+  })) {
+    const lowered = jest.replaceProperty(LIMITS, what, limit);
+    const phone = await Phone.open();
+    await phone.import(rows(1.5));
+    const surveyId = idOf(what.startsWith("store") ? 1 : 0);
+    await expect(phone.import(rows(3.5), { surveyId })).rejects.toMatchObject({
+      values: { what },
+    });
+    expect(Object.keys(phone.state.surveys)).toHaveLength(1);
+    expect(await (await phone.restarted()).observations()).toHaveLength(300);
+    lowered.restore();
+  }
+});
+
+test("cells with line breaks, quotes and long letters survive wherever a long file is cut into chunks", async () => {
+  const notes = Array.from(
+    { length: 9000 },
+    (_, index) => `${"樹".repeat(index % 7)}"${index}",\n\n🌳`,
+  );
+  const text = Papa.unparse([
+    ["lat", "lon", "note"],
+    ...notes.map((note) => [1.5, 2.5, note]),
+    ["", "", "last"],
+  ]);
+  const { observations, report } = await importText(text);
+  expect(observations.map(({ note }) => note).join()).toBe(notes.join());
+  expect([...report.leftOut]).toEqual([["blank", [9002]]]);
 });

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import Papa from "papaparse";
 
+import { updatedAtOf } from "../../src/catalog/observation";
 import { needsQuestions } from "../../src/formats/mapping";
 import { between, userText } from "./arbitraries";
 import {
@@ -8,9 +9,10 @@ import {
   exportText,
   idOf,
   importText,
-  NOON,
+  messageOf,
   observation,
   SIDEWALK,
+  SURVEY,
   TREE,
   tree,
 } from "./support";
@@ -66,12 +68,12 @@ const anyObservations = fc
         observer: maybe(userText),
         sourceFile: userText,
         sourceSurvey: maybe(userText),
-        extras: maybe(
-          fc.dictionary(userText, userText, {
-            minKeys: 1,
-            maxKeys: 2,
-            noNullPrototype: true,
-          }),
+        cells: fc.array(maybe(userText), { maxLength: 3 }),
+        stamps: maybe(
+          fc.record(
+            { note: moment, "cells.1": moment },
+            { noNullPrototype: true },
+          ),
         ),
       }),
     ),
@@ -83,22 +85,36 @@ const anyObservations = fc
     ),
   );
 
+const survey = {
+  ...SURVEY,
+  headings: ["id", "=a, b", "Owner"].map((name) => ({ name, kind: "text" })),
+};
+
 test.each(["csv", "geojson"])(
-  "with capture details, any records go through %s and come back the same",
-  (format) => {
-    const property = fc.property(anyObservations, (observations) => {
-      const text = exportText(observations, format, { withDetails: true });
-      const first = importText(text);
-      expect(needsQuestions(first.table, first.mapping)).toBe(false);
-      expect(first.observations).toEqual(observations);
-      expect(
-        exportText(first.observations, format, { withDetails: true }),
-      ).toBe(text);
-      expect(importText(text, { existing: observations }).observations).toEqual(
-        [],
-      );
+  "with capture details, any observations go through %s and come back the same",
+  async (format) => {
+    const meaning = (each) => ({
+      sourceSurvey: SURVEY.name,
+      ...each,
+      updatedAt: updatedAtOf(each),
+      kept: undefined,
     });
-    fc.assert(property, { seed: 6, numRuns: 150 });
+    const property = fc.asyncProperty(anyObservations, async (observations) => {
+      const text = await exportText(observations, format, {
+        survey,
+        withDetails: true,
+      });
+      const first = await importText(text);
+      expect(needsQuestions(first.table, first.mapping)).toBe(false);
+      expect(first.observations.map(meaning)).toEqual(
+        observations.map(meaning),
+      );
+      expect(first.phone.state.surveys[SURVEY.id]).toEqual(survey);
+      expect(
+        (await importText(text, { survey, existing: observations })).hasChanges,
+      ).toBe(false);
+    });
+    await fc.assert(property, { seed: 6, numRuns: 150 });
   },
 );
 
@@ -110,16 +126,16 @@ const STORED = observation(
 );
 
 /** Our CSV, edited as a table and saved again. */
-function edited(change, options) {
-  const { data } = Papa.parse(exportText([STORED], "csv"), {
+async function edited(change, options) {
+  const { data } = Papa.parse(await exportText([STORED], "csv"), {
     header: true,
     skipEmptyLines: true,
   });
   return Papa.unparse(data.flatMap(change), options);
 }
 
-test("a trip through a German spreadsheet changes nothing", () => {
-  const text = edited(
+test("a trip through a German spreadsheet changes nothing", async () => {
+  const text = await edited(
     (row) => ({
       ...row,
       lat: "51,50731235",
@@ -131,15 +147,17 @@ test("a trip through a German spreadsheet changes nothing", () => {
     }),
     { delimiter: ";" },
   );
-  expect(importText(text, { existing: [STORED] }).report).toMatchObject({
-    added: 0,
-    present: [2],
-    differing: [],
-  });
+  expect((await importText(text, { existing: [STORED] })).report).toMatchObject(
+    {
+      added: 0,
+      present: 1,
+      updated: 0,
+    },
+  );
 });
 
-test("an edit is offered, and columns that the file lacks or leaves blank keep what matters", () => {
-  const text = edited(({ id, type, lat, lon }) => ({
+test("an edit is offered, and columns that the file lacks or leaves blank keep what matters", async () => {
+  const text = await edited(({ id, type, lat, lon }) => ({
     id: id.toUpperCase(),
     type,
     lat,
@@ -147,87 +165,97 @@ test("an edit is offered, and columns that the file lacks or leaves blank keep w
     accuracy_m: "",
     tree_condition: "Dead",
   }));
-  const { added, changed } = importText(text, { existing: [STORED] });
-  expect(added).toEqual([]);
-  expect(changed).toEqual([
-    {
-      ...STORED,
-      attributes: { ...STORED.attributes, condition: "dead" },
-      sourceFile: "trees.csv",
-      updatedAt: expect.not.stringContaining(NOON),
-    },
+  const { observations, differences } = await importText(text, {
+    existing: [STORED],
+  });
+  expect(differences).toMatchObject([
+    { part: "attributes.condition", group: "newer" },
+  ]);
+  expect(observations).toMatchObject([
+    { ...STORED, attributes: { ...STORED.attributes, condition: "dead" } },
   ]);
 });
 
-test("a value that its field refuses leaves the stored one, and is kept as text", () => {
-  const [merged] = importText(
-    edited((row) => ({ ...row, tree_trunkDiameterCm: "900" })),
+test("a value that its field refuses leaves the stored one, and is kept as text", async () => {
+  const { observations, phone } = await importText(
+    await edited((row) => ({ ...row, tree_trunkDiameterCm: "900" })),
     { existing: [STORED] },
-  ).changed;
-  expect(merged).toMatchObject({
-    attributes: { trunkDiameterCm: 30.125 },
-    extras: { tree_trunkDiameterCm: "900" },
-  });
-  const text = exportText([merged], "csv");
-  expect(text).toContain(
+  );
+  expect(observations).toMatchObject([
+    {
+      attributes: { trunkDiameterCm: 30.125 },
+      kept: { tree_trunkDiameterCm: "900" },
+    },
+  ]);
+  const file = await phone.export();
+  expect(String(file.bytes)).toContain(
     "sidewalk_accessible,tree_trunkDiameterCm_imported\r\n",
   );
-  expect(importText(text, { existing: [merged] }).observations).toEqual([]);
+  expect((await phone.plan(file)).hasChanges).toBe(false);
 });
 
-test("a point moved in a GIS takes its new place, and is no longer verified", () => {
-  const text = edited((row) => ({
+test("a point moved in a GIS takes its new place, and is no longer verified", async () => {
+  const text = await edited((row) => ({
     X: "-0.13",
     Y: "51.6",
     ...row,
     verified: "1",
   }));
   expect(
-    importText(text, { existing: [{ ...STORED, verified: true }] }).changed,
-  ).toMatchObject([{ lat: 51.6, lon: -0.13, verified: false, extras: null }]);
+    (await importText(text, { existing: [{ ...STORED, verified: true }] }))
+      .observations,
+  ).toMatchObject([{ lat: 51.6, lon: -0.13, verified: false }]);
 });
 
-test("a row with no type is named, and the rest come in", () => {
+test("a row with no type is named, and the rest come in", async () => {
   expect(
-    importText(edited((row) => [row, { ...row, id: "", type: "" }])).report,
-  ).toMatchObject({ added: 1, untyped: [3] });
+    (
+      await importText(
+        await edited((row) => [row, { ...row, id: "", type: "" }]),
+      )
+    ).report,
+  ).toMatchObject({ added: 1, leftOut: new Map([["noType", [3]]]) });
 });
 
 test.each(["", STORED.id])(
   "a row added by hand with the id %j is a new point, once",
-  (id) => {
-    const text = edited((row) => [row, { ...row, id, lat: "52" }]);
-    const { observations } = importText(text);
+  async (id) => {
+    const text = await edited((row) => [row, { ...row, id, lat: "52" }]);
+    const { observations } = await importText(text);
     expect(observations.map(({ lat }) => lat)).toEqual([STORED.lat, 52]);
-    expect(importText(text, { existing: observations }).observations).toEqual(
-      [],
-    );
+    expect(
+      (await importText(text, { existing: observations })).hasChanges,
+    ).toBe(false);
   },
 );
 
-test("exports pasted end to end import as one, each record knowing its survey", () => {
-  const text = ["Ana", "Ben"]
-    .map((name, index) =>
-      exportText([tree(index + 1)], "csv", { session: { name } }),
+test("exports pasted end to end import as one, each record knowing its survey", async () => {
+  const text = (
+    await Promise.all(
+      ["Ana", "Ben"].map((name, index) =>
+        exportText([tree(index + 1)], "csv", { survey: { ...SURVEY, name } }),
+      ),
     )
-    .join("");
-  const { observations, report } = importText(text);
+  ).join("");
+  const { observations, report } = await importText(text);
   expect(observations).toMatchObject([
     { id: idOf(1), sourceSurvey: "Ana" },
     { id: idOf(2), sourceSurvey: "Ben" },
   ]);
-  expect(report.unusable.size).toBe(0);
+  expect(report.leftOut.size).toBe(0);
 });
 
-test("dates that a spreadsheet made ambiguous are asked about", () => {
-  const { table, mapping } = importText(
-    edited((row) => ({ ...row, captured_at_utc: "01/06/2026 12:00" })),
+test("dates that a spreadsheet made ambiguous are asked about", async () => {
+  const { table, mapping } = await importText(
+    await edited((row) => ({ ...row, captured_at_utc: "01/06/2026 12:00" })),
   );
   expect(needsQuestions(table, mapping)).toBe(true);
 });
 
-test("a type that this phone lacks is named", () => {
-  expect(() =>
-    importText(edited((row) => ({ ...row, type: "noise" }))),
-  ).toThrow('Row 2 of trees.csv is of the type "noise"');
+test("a type that this phone lacks is named", async () => {
+  expect(
+    await messageOf(
+      importText(await edited((row) => ({ ...row, type: "noise" }))),
+    ),
+  ).toMatch('Row 2 of trees.csv is of the type "noise"');
 });

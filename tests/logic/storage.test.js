@@ -4,101 +4,174 @@ import {
   createMemoryStorage,
   withWriteSwitch,
 } from "../../dev/standIns/memoryStorage";
-import { typeFromEditable } from "../../src/features/types/editableType";
-import { STARTERS } from "../../src/features/types/starters";
-import { rawDataFile } from "../../src/formats/rawData";
-import { selectDamageReport } from "../../src/redux/damage";
+import { selectDamage } from "../../src/redux/damageSlice";
 import {
+  selectIsLoaded,
   selectObservations,
   selectTally,
 } from "../../src/redux/observationSelectors";
 import {
   captureObservation,
+  deleteObservations,
   editObservation,
-  observationsDeleted,
   recaptureObservation,
   setVerified,
 } from "../../src/redux/observationsSlice";
-import { sessionDeleted } from "../../src/redux/sessionsSlice";
-import { openStore } from "../../src/redux/store";
-import { selectTypesByKey } from "../../src/redux/typesSlice";
-import { NewerFormat } from "../../src/storage/ledger";
-import { mirror } from "../../src/storage/mirror";
-import format1 from "./fixtures/format-1.json";
+import { openSurvey } from "../../src/redux/surveyLoading";
+import { surveyDeleted } from "../../src/redux/surveysSlice";
+import { writeRawData } from "../../src/storage/rawData";
 import {
-  contentsOf,
   idOf,
+  NOON,
+  noProgress,
   observation,
-  storeWith,
+  ownType,
+  Phone,
+  pickedFile,
   SURVEY,
-  textOf,
   tree,
+  trees,
+  written,
 } from "./support";
 
-const sessionId = SURVEY.id;
-const trees = (count) =>
-  Array.from({ length: count }, (_, index) => tree(index + 1));
+const surveyId = SURVEY.id;
 const capture = (number) =>
-  captureObservation({ ...tree(number), place: tree(number) });
-const keyOf = (storage, part) =>
-  storage.keys().find((key) => key.includes(part));
+  captureObservation({
+    surveyId,
+    id: idOf(number),
+    type: "tree",
+    attributes: {},
+    place: tree(number),
+  });
+const everyFile = (storage) => [...storage.files.values()];
+const snapshot = (storage) =>
+  JSON.stringify(everyFile(storage).flatMap((file) => [...file]));
 
-async function filled(changes = { observations: trees(150) }) {
-  const storage = createMemoryStorage();
-  return { storage, store: await storeWith(changes, storage) };
+/** Rewrites, in both copies, the texts whose keys hold `part`. Giving nothing removes them. */
+function damage(storage, part, change) {
+  for (const file of everyFile(storage))
+    for (const [key, text] of file) {
+      if (!key.includes(part)) continue;
+      if (change) file.set(key, change(text));
+      else file.delete(key);
+    }
 }
 
-test("format 1 opens whole, from either copy", async () => {
-  const copy = () =>
-    createMemoryStorage(new Map(Object.entries(format1.stored)));
-  for (const copies of [
-    [copy(), createMemoryStorage()],
-    [createMemoryStorage(), copy()],
-  ]) {
-    const store = await openStore(mirror(...copies));
-    expect(contentsOf(store.getState())).toEqual(format1.contents);
-    expect(copies[0].entries).toEqual(copies[1].entries);
-  }
-});
-
-test("an ordinary save is one small write, and saving twice makes one record", async () => {
-  const { storage, store } = await filled({ observations: trees(1000) });
-  const set = jest.spyOn(storage, "set");
-  store.dispatch(capture(5000));
-  expect(set).toHaveBeenCalledTimes(1);
-  expect(Object.keys(JSON.parse(set.mock.calls[0][1]).data)).toHaveLength(41);
-  store.dispatch(capture(5000));
-  expect(selectTally(store.getState(), sessionId).total).toBe(1001);
-});
-
-test("verify stamps, edit keeps, and re-capture and unverify clear the status", async () => {
-  const { store } = await filled({
-    observations: [tree(1, { fixCount: 12, altitude: 30 })],
+/** Storage that lists the files opened and the characters written. */
+function watched(storage) {
+  const seen = { opened: new Set(), written: 0 };
+  const open = (name) => ({
+    ...storage.open(name),
+    set(key, text) {
+      seen.written += text.length;
+      storage.open(name).set(key, text);
+    },
   });
-  const target = { sessionId, id: idOf(1), ids: [idOf(1)] };
-  const after = (action) => (
-    store.dispatch(action),
-    selectObservations(store.getState(), sessionId)[0]
-  );
+  return {
+    seen,
+    exists: storage.exists,
+    open: (name) => seen.opened.add(name) && open(name),
+  };
+}
 
-  expect(after(setVerified({ ...target, verified: true }))).toMatchObject({
+test("launch knows a survey's counts and bounds without opening its files, and never calls it empty", async () => {
+  const first = await Phone.with({
+    observations: [tree(1, { lat: 50, verified: true }), tree(2, { lon: 3 })],
+  });
+  const storage = watched(first.storage);
+  const { state } = await Phone.open(storage);
+  expect([...storage.seen.opened]).toEqual(["index-1", "index-2"]);
+  expect(selectTally(state, surveyId)).toMatchObject({
+    total: 2,
+    verified: 1,
+    byType: { tree: 2 },
+    bounds: [50, -0.12, 51.5, 3],
+  });
+  expect(selectObservations(state, surveyId)).toBeNull();
+});
+
+test("opening writes nothing, a save writes the same however much is stored, and saving twice makes one", async () => {
+  const sizes = [];
+  for (const count of [10, 6410]) {
+    const storage = watched(
+      (await Phone.with({ observations: trees(count) })).storage,
+    );
+    const phone = await Phone.open(storage);
+    await phone.observations();
+    expect(storage.seen.written).toBe(0);
+    phone.dispatch(capture(9000));
+    sizes.push(storage.seen.written);
+    phone.dispatch(capture(9000));
+    expect(await phone.observations()).toHaveLength(count + 1);
+  }
+  expect(sizes[1] / sizes[0]).toBeCloseTo(1, 1);
+});
+
+test("points saved while a survey is still loading are there when it has loaded", async () => {
+  const phone = await (
+    await Phone.with({ observations: trees(190) })
+  ).restarted();
+  const loading = phone.dispatch(openSurvey(surveyId));
+  [500, 501, 502].forEach((number) => phone.dispatch(capture(number)));
+  expect(selectIsLoaded(phone.state, surveyId)).toBe(false);
+  await loading;
+  expect(selectObservations(phone.state, surveyId)).toHaveLength(193);
+  expect(selectTally(phone.state, surveyId).total).toBe(193);
+  expect(await (await phone.restarted()).contents()).toEqual(
+    await phone.contents(),
+  );
+});
+
+test("observations stored out of order stay listed by time through every change", async () => {
+  const at = (minute) => ({
+    capturedAt: new Date(minute * 60_000).toISOString(),
+  });
+  const phone = await Phone.with({
+    observations: trees(9000).map((each, index) => ({
+      ...each,
+      ...at((index * 7919) % 9000),
+    })),
+  });
+  await phone.change(setVerified, 5, { verified: true });
+  await phone.change(recaptureObservation, 6, {
+    place: { lat: 1, lon: 2, ...at(4000.5) },
+  });
+  await phone.change(deleteObservations, 7);
+  const listed = await phone.observations();
+  const times = listed.map(({ capturedAt }) => capturedAt);
+  expect(times).toEqual([...times].sort());
+  expect(JSON.stringify(await (await phone.restarted()).observations())).toBe(
+    JSON.stringify(listed),
+  );
+});
+
+test("each change stamps only its own part, and keeps all the others", async () => {
+  const rest = {
+    photos: { [idOf(9)]: NOON },
+    placeId: idOf(8),
+    laterPart: { a: 1 },
+  };
+  const phone = await Phone.with({
+    observations: [tree(1, { fixCount: 12, altitude: 30, ...rest })],
+  });
+  const after = (action, values) => phone.change(action, 1, values);
+
+  expect(await after(setVerified, { verified: true })).toMatchObject({
+    ...rest,
     verified: true,
     verifiedAt: expect.stringMatching(/Z$/),
   });
-  expect(
-    after(
-      editObservation({
-        ...target,
-        attributes: { condition: "dead" },
-        note: "x",
-      }),
-    ),
-  ).toMatchObject({ verified: true, lat: 51.5 });
-  expect(after(setVerified({ ...target, verified: false }))).toMatchObject({
-    verified: false,
-    verifiedAt: null,
+  const edited = await after(editObservation, {
+    attributes: { condition: "good", species: "Oak", heightEstM: null },
+    note: "x",
   });
-  store.dispatch(setVerified({ ...target, verified: true }));
+  expect(edited).toMatchObject({ verified: true, lat: 51.5 });
+  expect(Object.keys(edited.stamps)).toEqual(["note", "attributes.species"]);
+  expect(await after(setVerified, { verified: false })).not.toHaveProperty(
+    "verifiedAt",
+  );
+
+  await after(setVerified, { verified: true });
   const place = {
     lat: 1,
     lon: 2,
@@ -106,124 +179,192 @@ test("verify stamps, edit keeps, and re-capture and unverify clear the status", 
     capturedAt: "2026-07-01T00:00:00.000Z",
     tzOffsetMin: 345,
   };
-  expect(after(recaptureObservation({ ...target, place }))).toMatchObject({
-    ...place,
-    fixCount: null,
-    altitude: null,
-    verified: false,
-    verifiedAt: null,
-    note: "x",
+  const moved = await after(recaptureObservation, {
+    place: { ...place, altitude: null },
   });
+  expect(moved).toEqual({
+    ...tree(1),
+    ...rest,
+    ...place,
+    note: "x",
+    attributes: edited.attributes,
+    createdAt: NOON,
+    stamps: expect.any(Object),
+  });
+  expect(snapshot(phone.storage)).not.toMatch(/null|"lat\\":51/);
 });
 
 test("with storage full and a copy wiped, it opens, and failed changes change nothing", async () => {
   let isFull = false;
-  const copies = [createMemoryStorage(), createMemoryStorage()].map((copy) =>
-    withWriteSwitch(copy, () => isFull),
+  const first = await Phone.with(
+    { observations: trees(100) },
+    withWriteSwitch(createMemoryStorage(), () => isFull),
   );
-  const before = contentsOf(
-    (
-      await storeWith({ observations: trees(100) }, mirror(...copies))
-    ).getState(),
-  );
-  copies[0].entries.clear();
+  const before = await first.contents();
+  for (const [name, file] of first.storage.files)
+    if (name.endsWith("-1")) file.clear();
   isFull = true;
-  const store = await openStore(mirror(...copies));
+  const phone = await first.restarted();
+  expect(await phone.contents()).toEqual(before);
   for (const action of [
     capture(500),
-    observationsDeleted({ sessionId, ids: [idOf(1)] }),
-    sessionDeleted(sessionId),
+    deleteObservations({ surveyId, ids: [idOf(1)] }),
+    surveyDeleted(surveyId),
   ]) {
-    expect(() => store.dispatch(action)).toThrow("Storage is full");
-    expect(contentsOf(store.getState())).toEqual(before);
+    expect(() => phone.dispatch(action)).toThrow("storageFailed");
+    expect(await phone.contents()).toEqual(before);
   }
 });
 
 test("garbled bytes in one copy are mended from the other", async () => {
-  const copies = [createMemoryStorage(), createMemoryStorage()];
-  await storeWith({ observations: trees(3) }, mirror(...copies));
-  const key = keyOf(copies[0], "page/");
-  copies[0].set(key, copies[0].get(key).slice(0, -9));
-  const state = (await openStore(mirror(...copies))).getState();
-  expect(selectTally(state, sessionId).total).toBe(3);
-  expect(selectDamageReport(state).lines).toEqual([]);
-  expect(copies[0].get(key)).toBe(copies[1].get(key));
+  const { storage } = await Phone.with({ observations: trees(3) });
+  const [first, second] = ["survey1-1", "survey1-2"].map((name) =>
+    storage.files.get(name),
+  );
+  const key = [...first.keys()].find((name) => name.startsWith("page/"));
+  first.set(key, first.get(key).slice(0, -9));
+  const phone = await Phone.open(storage);
+  expect(await phone.observations()).toHaveLength(3);
+  expect(selectDamage(phone.state)).toEqual([]);
+  expect(first).toEqual(second);
+});
+
+test("a survey that can't be read is never written over", async () => {
+  const { storage } = await Phone.with({ observations: trees(3) });
+  const before = snapshot(storage);
+  const open = (name) =>
+    name.startsWith("survey") ? JSON.parse("I/O error") : storage.open(name);
+  const phone = await Phone.open({ ...storage, open });
+  expect(await phone.observations()).toBeNull();
+  expect(() => phone.dispatch(capture(9))).toThrow("I/O error");
+  expect(snapshot(storage)).toBe(before);
 });
 
 describe("damage to both copies", () => {
-  test("costs only the record that it hit, is reported, and its bytes outlive later writes", async () => {
-    const { storage } = await filled();
-    const key = keyOf(storage, `${sessionId}/2/`);
-    const broken = storage.get(key).replace(`"id":"${idOf(140)}"`, "#garbage#");
-    storage.set(key, broken);
+  test.each([
+    ["garbage", (text) => text.replace(`"id":"${idOf(70)}"`, "#garbage#")],
+    [
+      "a time that is still JSON",
+      (text) => text.replace('"capturedAt":"', "$&junk"),
+    ],
+  ])(
+    "by %s costs one observation, is reported, and its bytes outlive later writes",
+    async (_, change) => {
+      const photos = { [idOf(900)]: NOON };
+      const { storage } = await Phone.with({
+        observations: trees(150).map((each) => ({ ...each, photos })),
+      });
+      let broken;
+      damage(storage, "page/1@", (text) => (broken = change(text)));
 
-    (await openStore(storage)).dispatch(capture(500));
-    const state = (await openStore(storage)).getState();
-    expect(selectTally(state, sessionId).total).toBe(150);
-    expect(selectDamageReport(state).lines).toEqual([
-      'Up to 64 observations may be missing from "Park transect".',
-    ]);
-    expect(
-      JSON.parse(textOf(rawDataFile(storage))).entries.map(({ text }) => text),
-    ).toContain(broken);
-  });
+      const other = await Phone.open();
+      await other.import(await (await Phone.open(storage)).backup());
+      expect(await other.observations()).toHaveLength(149);
+
+      await (
+        await Phone.open(storage)
+      ).change(setVerified, 80, { verified: true });
+      const phone = await Phone.open(storage);
+      expect(selectTally(phone.state, surveyId).total).toBe(149);
+      expect(selectDamage(phone.state)).toMatchObject([
+        { kind: "observations", count: 1, survey: SURVEY },
+      ]);
+      const raw = await written({
+        write: (append) => writeRawData(storage, append, noProgress),
+      });
+      expect(JSON.parse(raw.bytes).entries.map(({ text }) => text)).toContain(
+        broken,
+      );
+    },
+  );
 
   test.each([
-    ["the last page", `${sessionId}/2/`, 128, /may be missing/],
-    ["a survey's own entry", "survey/", 150, /Recovered survey/],
-    ["the head", "head", 150, /^$/],
-  ])("that loses %s leaves the rest", async (_, part, total, report) => {
-    const { storage } = await filled();
-    storage.remove(keyOf(storage, part));
-    (await openStore(storage)).dispatch(
-      setVerified({ sessionId, ids: [idOf(1), idOf(70)], verified: true }),
-    );
-    const state = (await openStore(storage)).getState();
-    expect(selectTally(state, sessionId)).toMatchObject({ total, verified: 2 });
-    expect(selectDamageReport(state).lines.join()).toMatch(report);
+    ["the last page", "page/2@", 128, ["observations"]],
+    ["a survey's own entry", "session/", 150, ["session"]],
+    ["the note of where its pages are", "contents/", 150, []],
+    ["the whole index", `/${surveyId}`, 150, ["session"]],
+    ["the heads", "head", 150, []],
+  ])("that loses %s leaves the rest", async (_, part, total, kinds) => {
+    const { storage } = await Phone.with({ observations: trees(150) });
+    damage(storage, part);
+    await (
+      await Phone.open(storage)
+    ).change(setVerified, 70, { verified: true });
+    const phone = await Phone.open(storage);
+    expect(selectTally(phone.state, surveyId)).toMatchObject({
+      total,
+      verified: 1,
+    });
+    expect(await phone.observations()).toHaveLength(total);
+    expect(selectDamage(phone.state).map(({ kind }) => kind)).toEqual(kinds);
   });
 
-  test("that loses a type leaves its values readable", async () => {
-    const type = typeFromEditable(STARTERS[0], { types: [] });
-    const { storage } = await filled({
-      types: [type],
-      observations: [observation(1, type, { width: 90, kerbType: "flush" })],
+  test("that loses a type leaves its values readable, and a backup brings it back", async () => {
+    const type = ownType({
+      name: "Noise",
+      fields: [
+        { label: "Level", kind: "number" },
+        { label: "Source", kind: "text" },
+      ],
     });
-    storage.set(keyOf(storage, "type/"), "{");
-    const { fields } = selectTypesByKey(
-      (await openStore(storage)).getState(),
-    ).kerbramp;
-    expect(fields).toMatchObject([
-      { key: "kerbType", kind: "text" },
-      { key: "width", kind: "number" },
+    const first = await Phone.with({
+      types: [type],
+      observations: [observation(1, type, { level: 90, source: "Drill" })],
+    });
+    const backup = await first.backup();
+    damage(first.storage, "type/", () => "{");
+    const phone = await first.restarted();
+    expect(phone.state.types.noise.fields).toMatchObject([
+      { key: "level", kind: "number" },
+      { key: "source", kind: "text" },
     ]);
+    await phone.import(backup);
+    expect(phone.state.types).toEqual({ noise: type });
   });
 });
 
 test.each([
   [
     "nothing can be read",
-    (copy) => copy.keys().forEach((key) => copy.set(key, "9:{")),
-    "Nothing stored can be read",
+    (storage) => damage(storage, "", () => "{"),
+    "unreadableStore",
   ],
   [
     "the format is newer",
-    (copy) => copy.set("head", '9:{"format":2}'),
-    NewerFormat,
+    (storage) => damage(storage, "head", () => '{"format":3}'),
+    "newerStore",
   ],
   [
     "reading throws",
-    (copy) => (copy.get = () => JSON.parse("I/O error")),
+    (storage) =>
+      (storage.files.get("index-1").get = () => JSON.parse("I/O error")),
     "I/O error",
   ],
 ])("when %s, opening fails and writes nothing", async (_, spoil, error) => {
-  const copies = [createMemoryStorage(), createMemoryStorage()];
-  await storeWith({ observations: trees(2) }, mirror(...copies));
-  copies[1].entries.clear();
-  spoil(copies[0]);
-  const before = copies.map((copy) => new Map(copy.entries));
-  await expect(openStore(mirror(...copies))).rejects.toThrow(error);
-  expect(copies.map((copy) => copy.entries)).toEqual(before);
+  const { storage } = await Phone.with({ observations: trees(2) });
+  storage.files.get("index-2").clear();
+  spoil(storage);
+  const before = snapshot(storage);
+  await expect(Phone.open(storage)).rejects.toThrow(error);
+  expect(snapshot(storage)).toBe(before);
+});
+
+test("importing and deleting, cancelling, or being killed during review leaves nothing behind", async () => {
+  const file = pickedFile(
+    "trees.csv",
+    `lat,lon,species\n${"1.5,2.5,Oak\n".repeat(200)}`,
+  );
+  let phone = await Phone.open();
+  for (let round = 0; round < 30; round++) {
+    const plan = await phone.plan(file, { surveyId: idOf(round) });
+    if (round % 3 === 0) {
+      plan.commit({ name: "Trees" });
+      phone.dispatch(surveyDeleted(idOf(round)));
+    } else if (round % 3 === 1) plan.discard();
+    else phone = await phone.restarted();
+  }
+  expect(phone.storage.files.size).toBe(4);
+  expect(snapshot(phone.storage).length).toBeLessThan(200);
 });
 
 describe("a draft", () => {
@@ -237,20 +378,20 @@ describe("a draft", () => {
 
   async function drafting() {
     const { services, conditions } = createStandIns({
-      storage: (await filled({})).storage,
+      storage: (await Phone.with()).storage,
     });
     const {
       store,
       services: { drafts },
     } = await launch(services);
-    drafts.keep(sessionId, draft);
-    return {
-      store,
-      drafts,
-      conditions,
-      afterRestart: async () =>
-        (await launch(services)).services.drafts.get(sessionId),
-    };
+    await store.dispatch(openSurvey(surveyId));
+    drafts.keep(surveyId, draft);
+    async function afterRestart() {
+      const again = await launch(services);
+      await again.store.dispatch(openSurvey(surveyId));
+      return again.services.drafts.get(surveyId);
+    }
+    return { store, drafts, conditions, afterRestart };
   }
 
   test("survives a kill", async () => {
@@ -258,21 +399,21 @@ describe("a draft", () => {
   });
 
   test.each([
-    ["its record was saved", capture(7)],
-    ["its survey was deleted", sessionDeleted(sessionId)],
+    ["its observation was saved", capture(7)],
+    ["its survey was deleted", surveyDeleted(surveyId)],
   ])("is gone after a kill once %s", async (_, action) => {
     const { store, afterRestart } = await drafting();
     store.dispatch(action);
     expect(await afterRestart()).toBeUndefined();
   });
 
-  test("stays gone when removing it failed and its record is then deleted", async () => {
+  test("stays gone when removing it failed and its observation is then deleted", async () => {
     const { store, drafts, conditions, afterRestart } = await drafting();
     store.dispatch(capture(7));
     conditions.failsStorage = true;
-    drafts.drop(sessionId);
+    drafts.drop(surveyId);
     conditions.failsStorage = false;
-    store.dispatch(observationsDeleted({ sessionId, ids: [draft.id] }));
+    store.dispatch(deleteObservations({ surveyId, ids: [draft.id] }));
     expect(await afterRestart()).toBeUndefined();
   });
 });

@@ -1,14 +1,28 @@
+import { errorText } from "../../components/wording/errors";
+import { addSurvey } from "../../dev/sampleData";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
-import { surveyColumns } from "../../src/catalog/columns";
 import { buildObservation } from "../../src/catalog/observation";
+import { newSurvey } from "../../src/catalog/survey";
+import { typeFromEditable } from "../../src/features/types/editableType";
+import { BLANK_TYPE } from "../../src/features/types/starters";
 import { exportFile } from "../../src/formats/exportFile";
 import { proposeMapping } from "../../src/formats/mapping";
-import { readTable } from "../../src/formats/readTable";
-import { planImport, plannedObservations } from "../../src/merge/planImport";
-import { dataMerged } from "../../src/redux/dataMerged";
-import { selectObservations } from "../../src/redux/observationSelectors";
+import { readFile } from "../../src/formats/readFile";
+import { stageImport } from "../../src/redux/importing";
+import {
+  selectIsLoaded,
+  selectObservation,
+  selectObservations,
+} from "../../src/redux/observationSelectors";
+import { backupFile, surveyFile } from "../../src/redux/ownFiles";
 import { openStore } from "../../src/redux/store";
+import {
+  closeSurvey,
+  openSurvey,
+  readSurvey,
+} from "../../src/redux/surveyLoading";
+import { selectTypes } from "../../src/redux/typesSlice";
 import { keyedBy } from "../../src/utils/collections";
 
 export const [BRIGHTNESS, TREE, SIDEWALK] = BUILT_IN_TYPES;
@@ -17,107 +31,229 @@ export const NOON = "2026-06-01T12:00:00.000Z";
 export const idOf = (number) =>
   `${(number % 16).toString(16)}0000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
 
-export const SURVEY = {
-  id: idOf(0),
-  name: "Park transect",
-  notes: null,
-  createdAt: NOON,
-  updatedAt: NOON,
-};
+export const SURVEY = newSurvey(idOf(0), "Park transect", NOON);
 
-/** A whole observation of a type, with the attributes not given left blank. */
-export const observation = (number, type, attributes, parts) =>
-  buildObservation(
-    {
-      id: idOf(number),
-      sessionId: SURVEY.id,
-      type: type.key,
-      lat: 51.5,
-      lon: -0.12,
-      accuracyM: 8,
-      capturedAt: NOON,
-      tzOffsetMin: 60,
-      attributes: {
-        ...Object.fromEntries(type.fields.map(({ key }) => [key, null])),
-        ...attributes,
-      },
-      ...parts,
-    },
-    NOON,
-  );
+export const noProgress = async () => {};
 
-export const tree = (number, parts) =>
-  observation(number, TREE, { condition: "good" }, parts);
+export const observation = (number, type, attributes = {}, fields = {}) =>
+  buildObservation({
+    id: idOf(number),
+    type: type.key,
+    lat: 51.5,
+    lon: -0.12,
+    accuracyM: 8,
+    capturedAt: NOON,
+    createdAt: NOON,
+    tzOffsetMin: 60,
+    attributes,
+    ...fields,
+  });
 
-export async function storeWith(changes, storage = createMemoryStorage()) {
-  const store = await openStore(storage);
-  store.dispatch(dataMerged({ sessions: [SURVEY], ...changes }));
-  return store;
-}
+export const tree = (number, fields) =>
+  observation(number, TREE, { condition: "good" }, fields);
 
-/** All that a user has stored, without the paging. */
-export const contentsOf = (state) => ({
-  sessions: state.sessions,
-  settings: state.settings,
-  types: state.types,
-  observations: Object.fromEntries(
-    Object.keys(state.sessions).map((id) => [
-      id,
-      keyedBy(selectObservations(state, id), "id"),
-    ]),
-  ),
-});
+export const trees = (count) =>
+  Array.from({ length: count }, (_, index) => tree(index + 1));
 
-export const textOf = ({ pieces }) =>
-  [...pieces].map(([text]) => text).join("");
-
-export function finish(steps) {
-  for (;;) {
-    const { done, value } = steps.next();
-    if (done) return value;
-  }
-}
-
-export const exportText = (
-  observations,
-  formatKey,
-  { types = BUILT_IN_TYPES, withDetails, session = SURVEY } = {},
-) =>
-  textOf(
-    exportFile({
-      session,
-      observations,
-      formatKey,
-      columns: surveyColumns(observations, types, { withDetails }),
+/** A user's type, as the editor would make it. */
+export const ownType = (editable, types = BUILT_IN_TYPES) =>
+  JSON.parse(
+    JSON.stringify({
+      ...typeFromEditable({ ...BLANK_TYPE, ...editable }, { types }),
+      updatedAt: NOON,
     }),
   );
 
-/** Plans an import with the proposed mapping, changed by `answers`. */
-export function importText(
-  text,
-  {
-    existing = [],
-    types = BUILT_IN_TYPES,
-    name = "trees.csv",
-    ...answers
-  } = {},
-) {
-  const table = readTable(new TextDecoder().decode(Buffer.from(text)), name);
-  const mapping = { ...proposeMapping(table, types), ...answers };
-  const plan = finish(
-    planImport([{ table, mapping }], { sessionId: SURVEY.id, existing, types }),
-  );
+export function pickedFile(name, contents) {
+  const bytes = Buffer.from(contents);
   return {
-    ...plan,
-    table,
-    mapping,
-    report: plan.reports[0],
-    observations: plannedObservations(plan, SURVEY.name, true),
+    name,
+    bytes,
+    size: bytes.length,
+    read: async (offset, length) =>
+      new Uint8Array(bytes.subarray(offset, offset + length)),
   };
 }
 
-export const pickedFile = (name, contents) => ({
-  name,
-  size: contents.length,
-  bytes: async () => Buffer.from(contents),
-});
+/** A file that the app writes, as one that it can read. */
+export async function written({ name, write }) {
+  const pieces = [];
+  await write((data) => pieces.push(Buffer.from(data)), noProgress);
+  return pickedFile(name, Buffer.concat(pieces));
+}
+
+/** What the user is told when this work fails. */
+export const messageOf = (work) =>
+  work.then(() => "It did not fail", errorText);
+
+/** The app on one phone, without its screens. */
+export class Phone {
+  static async open(storage = createMemoryStorage()) {
+    return Object.assign(new Phone(), {
+      storage,
+      store: await openStore(storage, noProgress),
+    });
+  }
+
+  /** A phone that has SURVEY, loaded. */
+  static async with(contents, storage) {
+    const phone = await Phone.open(storage);
+    await addSurvey(phone.store, { survey: SURVEY, ...contents });
+    await phone.observations(contents?.survey?.id);
+    return phone;
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  dispatch = (action) => this.store.dispatch(action);
+
+  restarted = () => Phone.open(this.storage);
+
+  async observations(surveyId = SURVEY.id) {
+    if (!selectIsLoaded(this.state, surveyId)) this.dispatch(closeSurvey());
+    await this.dispatch(openSurvey(surveyId));
+    return selectObservations(this.state, surveyId);
+  }
+
+  /** Does one of the observation actions to observation `number` of SURVEY. */
+  async change(action, number, values) {
+    await this.observations();
+    this.dispatch(
+      action({
+        surveyId: SURVEY.id,
+        id: idOf(number),
+        ids: [idOf(number)],
+        ...values,
+      }),
+    );
+    return selectObservation(this.state, SURVEY.id, idOf(number));
+  }
+
+  /** All that the user has stored. */
+  async contents() {
+    const observations = {};
+    for (const id in this.state.surveys)
+      observations[id] = keyedBy(await this.observations(id), "id");
+    const { surveys, types, settings, phone } = this.state;
+    return { surveys, types, settings, phone, observations };
+  }
+
+  backup = () => written(this.dispatch(backupFile()));
+
+  share = (name) =>
+    written({
+      ...this.dispatch(surveyFile(SURVEY.id, Object.keys(this.state.types))),
+      ...(name && { name }),
+    });
+
+  async export(
+    formatKey = "csv",
+    { surveyId = SURVEY.id, withDetails, name } = {},
+  ) {
+    const observations = await this.observations(surveyId);
+    const file = exportFile({
+      survey: this.state.surveys[surveyId],
+      types: selectTypes(this.state),
+      observations,
+      chosen: observations,
+      formatKey,
+      withDetails,
+    });
+    return written({ ...file, name: name ?? file.name });
+  }
+
+  /** Plans an import with the proposed mappings, changed by `answers`. */
+  async plan(
+    files,
+    { surveyId = SURVEY.id, choices, progress = noProgress, ...answers } = {},
+  ) {
+    const sources = [];
+    for (const file of [files].flat()) {
+      const table = await readFile(file, noProgress);
+      sources.push(
+        table.kind === "table"
+          ? {
+              kind: "table",
+              name: file.name,
+              table,
+              mapping: {
+                ...proposeMapping(table, selectTypes(this.state)),
+                ...answers,
+              },
+            }
+          : table,
+      );
+    }
+    const plan = await this.dispatch(
+      stageImport({ sources, surveyId, choices }, progress),
+    );
+    return {
+      ...plan,
+      report: plan.reports[0],
+      table: sources[0].table,
+      mapping: sources[0].mapping,
+    };
+  }
+
+  async import(files, options) {
+    const plan = await this.plan(files, options);
+    plan.commit({ name: SURVEY.name });
+    return plan;
+  }
+}
+
+export async function exportText(
+  observations,
+  formatKey,
+  { types = BUILT_IN_TYPES, survey = SURVEY, withDetails } = {},
+) {
+  const file = await written(
+    exportFile({
+      survey,
+      types,
+      observations,
+      chosen: observations,
+      formatKey,
+      withDetails,
+    }),
+  );
+  return file.bytes.toString();
+}
+
+/** An observation's kept cells by their headings. */
+export const keptCells = ({ cells = [] }, { headings }) =>
+  Object.fromEntries(
+    cells.flatMap((cell, index) =>
+      cell ? [[headings[index].name, cell]] : [],
+    ),
+  );
+
+/** Imports a text into a survey that has the `existing` observations. Those it then has are given, each with its `kept` cells. */
+export async function importText(
+  text,
+  {
+    existing = [],
+    survey = SURVEY,
+    types = [],
+    name = "trees.csv",
+    ...options
+  } = {},
+) {
+  const phone = await Phone.with({
+    survey,
+    observations: existing,
+    types: types.filter(({ builtIn }) => !builtIn),
+  });
+  const plan = await phone.import(pickedFile(name, text), options);
+  const stored = [];
+  await phone.dispatch(
+    readSurvey(SURVEY.id, ({ entries }) => stored.push(...entries), noProgress),
+  );
+  const observations = stored.map((each) => ({
+    ...each,
+    kept: keptCells(each, phone.state.surveys[SURVEY.id]),
+  }));
+  return { ...plan, phone, observations };
+}

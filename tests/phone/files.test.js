@@ -1,53 +1,13 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File } from "expo-file-system";
+import { Directory } from "expo-file-system";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
-import { writePieces } from "../../src/formats/textFiles";
+import { writeFile } from "../../src/formats/streams";
 import { createFiles } from "../../src/services/files";
-import { runInSlices } from "../../src/utils/slices";
+import { disk } from "./support/fileSystem";
 
-const mockDisk = { files: new Map(), isFull: false };
-
-// As in the native source, creating or moving onto a name that exists fails unless told to overwrite.
-jest.mock("expo-file-system", () => {
-  function claim(uri, options) {
-    if (mockDisk.files.has(uri) && !options?.overwrite)
-      throw new Error("Destination already exists");
-  }
-  class MockFile {
-    constructor(...parts) {
-      this.uri = parts.join("/");
-      this.name = this.uri.split("/").at(-1);
-      this.extension = this.name.slice(this.name.lastIndexOf("."));
-      this.size = mockDisk.files.get(this.uri)?.length;
-    }
-    create(options) {
-      claim(this.uri, options);
-      mockDisk.files.set(this.uri, []);
-    }
-    write(bytes) {
-      if (mockDisk.isFull) throw new Error("No space left on device");
-      mockDisk.files.set(this.uri, [...bytes]);
-    }
-    open = () => ({
-      writeBytes: (bytes) =>
-        this.write([...mockDisk.files.get(this.uri), ...bytes]),
-      close() {},
-    });
-    moveSync(target, options) {
-      claim(target.uri, options);
-      mockDisk.files.set(target.uri, mockDisk.files.get(this.uri));
-      this.delete();
-    }
-    delete = () => mockDisk.files.delete(this.uri);
-    bytes = async () => Uint8Array.from(mockDisk.files.get(this.uri));
-  }
-  return {
-    File: MockFile,
-    Paths: { cache: "cache" },
-    Directory: { pickDirectoryAsync: jest.fn() },
-  };
-});
+jest.mock("expo-file-system", () => require("./support/fileSystem"));
 jest.mock("expo-sharing", () => ({
   isAvailableAsync: jest.fn(),
   shareAsync: jest.fn(),
@@ -56,44 +16,26 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
 const files = createFiles();
 const write = (...texts) =>
-  runInSlices(
-    writePieces(
-      files,
-      "park.csv",
-      texts.map((text) => [text, 0]),
-    ),
-  );
+  writeFile(files, {
+    name: "park.csv",
+    write: async (append) => texts.forEach(append),
+  });
 const onDisk = () =>
   Object.fromEntries(
-    [...mockDisk.files].map(([uri, bytes]) => [
-      uri,
-      Buffer.from(bytes).toString(),
-    ]),
+    [...disk.files].map(([uri, bytes]) => [uri, Buffer.from(bytes).toString()]),
   );
 
-const folder = {
-  list: () =>
-    [...mockDisk.files.keys()]
-      .filter((uri) => uri.startsWith("folder/"))
-      .map((uri) => new File(uri)),
-  createFile(name) {
-    const file = new File("folder", name);
-    file.create();
-    return file;
-  },
-};
-
 beforeEach(() => {
-  Object.assign(mockDisk, { files: new Map(), isFull: false });
-  Directory.pickDirectoryAsync.mockResolvedValue(folder);
+  Object.assign(disk, { files: new Map(), isFull: false });
+  Directory.pickDirectoryAsync.mockResolvedValue(new Directory("folder"));
 });
 
 test("pieces become one UTF-8 file, and a failed export leaves the one before it whole", async () => {
   await write("old");
   await write("\ufeffa,", "樹");
-  mockDisk.isFull = true;
-  await expect(write("b")).rejects.toThrow("No space");
-  expect(onDisk()).toEqual({ "cache/park.csv": "\ufeffa,樹" });
+  disk.isFull = true;
+  await expect(write("b")).rejects.toThrow("exportFailed");
+  expect(onDisk()).toEqual({ "cache/files/park.csv": "\ufeffa,樹" });
 });
 
 test("sharing gives the file's type, or says that there is no share sheet", async () => {
@@ -104,7 +46,7 @@ test("sharing gives the file's type, or says that there is no share sheet", asyn
     true,
   ]);
   expect(shareAsync.mock.calls).toEqual([
-    ["cache/park.csv", expect.objectContaining({ mimeType: "text/csv" })],
+    ["cache/files/park.csv", expect.objectContaining({ mimeType: "text/csv" })],
   ]);
 });
 
@@ -114,10 +56,10 @@ test("saving to a folder never overwrites, and leaves nothing when it fails", as
     await files.saveToFolder(file),
     await files.saveToFolder(file),
   ]).toEqual(["park.csv", "park-2.csv"]);
-  mockDisk.isFull = true;
+  disk.isFull = true;
   await expect(files.saveToFolder(file)).rejects.toThrow("No space");
   expect(onDisk()).toEqual({
-    "cache/park.csv": "a",
+    "cache/files/park-2-2.csv": "a",
     "folder/park.csv": "a",
     "folder/park-2.csv": "a",
   });
@@ -131,13 +73,32 @@ test.each([
   expect(await files.saveToFolder(await write("a"))).toBeNull();
 });
 
-test("picked files keep the names that the user sees", async () => {
-  mockDisk.files.set("cache/8f3a", [65]);
+test("a picked file keeps its name, is read by ranges, and leaves nothing in the cache", async () => {
+  disk.files.set("picked/8f3a", [65, 66, 67]);
+  disk.files.set("cache/earlier.csv", []);
   getDocumentAsync
-    .mockResolvedValueOnce({ assets: [{ name: "ana.csv", uri: "cache/8f3a" }] })
+    .mockResolvedValueOnce({
+      assets: [{ name: "ana.csv", uri: "picked/8f3a", size: 3 }],
+    })
     .mockResolvedValueOnce({ canceled: true, assets: null });
-  const [{ name, size, bytes }] = await files.pick({ multiple: true });
-  expect([name, size, [...(await bytes())]]).toEqual(["ana.csv", 1, [65]]);
-  expect(onDisk()).toEqual({});
+  const [picked] = await files.pick({ multiple: true });
+  // Nothing has been copied yet, so a file that is too large is refused at once.
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    multiple: true,
+    copyToCacheDirectory: false,
+  });
+  expect(disk.files.size).toBe(2);
+  const { name, size, read } = await files.open(picked);
+  expect([name, size, [...(await read(1, 5))]]).toEqual([
+    "ana.csv",
+    3,
+    [66, 67],
+  ]);
+  await write("a");
+  files.clearCache();
+  // iOS hands over a copy, and Android the user's own file.
+  expect(onDisk()).toEqual(
+    Platform.OS === "ios" ? {} : { "picked/8f3a": "ABC" },
+  );
   expect(await files.pick({ multiple: true })).toEqual([]);
 });

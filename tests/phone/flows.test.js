@@ -119,7 +119,8 @@ test("a tree is captured, found on the map, verified, exported and there after a
   await press("GeoJSON", "radio");
   await press("Export");
   expect(
-    JSON.parse(standIns.services.files.written[0].pieces.join("")).features,
+    JSON.parse(Buffer.concat(standIns.services.files.written[0].pieces))
+      .features,
   ).toMatchObject([
     {
       geometry: { coordinates: [-0.127758, 51.507351] },

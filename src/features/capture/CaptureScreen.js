@@ -12,7 +12,7 @@ import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { selectLastAdded } from "../../redux/observationSelectors";
 import { captureObservation } from "../../redux/observationsSlice";
-import { selectSession } from "../../redux/sessionsSlice";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { grouped, metres } from "../../utils/numbers";
 import { DOUBLE_TAP_MS } from "../../utils/taps";
 import { DraftDialog } from "./DraftDialog";
@@ -24,12 +24,12 @@ import { useCaptureForm } from "./useCaptureForm";
 import { useSaving } from "./useSaving";
 
 export function CaptureScreen({ route }) {
-  const { sessionId } = route.params;
+  const { surveyId } = route.params;
   const dispatch = useDispatch();
   const { device } = useServices();
-  const session = useSelector((state) => selectSession(state, sessionId));
-  const last = useSelector((state) => selectLastAdded(state, sessionId));
-  const entry = useCaptureForm(sessionId, last?.type);
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const last = useSelector((state) => selectLastAdded(state, surveyId));
+  const entry = useCaptureForm(surveyId, last?.type);
   const { id, type, form, isFilled } = entry;
   const { leave, question } = useLeaveGuard(isFilled, entry.discardDraft);
   const [keepAdding, setKeepAdding] = useState(false);
@@ -44,7 +44,7 @@ export function CaptureScreen({ route }) {
       dispatch(
         captureObservation({
           id,
-          sessionId,
+          surveyId,
           type: type.key,
           place,
           ...readObservationForm(type, form.values),
@@ -83,7 +83,7 @@ export function CaptureScreen({ route }) {
   return (
     <Screen
       title="Capture"
-      subtitle={session.name}
+      subtitle={survey.name}
       scrollRef={scroller}
       footer={
         <SaveControls

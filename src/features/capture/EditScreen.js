@@ -20,10 +20,10 @@ import { capturedText } from "../../utils/time";
 import { ObservationForm } from "./ObservationForm";
 
 export function EditScreen({ route }) {
-  const { sessionId, id } = route.params;
+  const { surveyId, id } = route.params;
   const change = useChange();
   const observation = useSelector((state) =>
-    selectObservation(state, sessionId, id),
+    selectObservation(state, surveyId, id),
   );
   const type = useSelector(selectTypesByKey)[observation.type];
   const schema = useMemo(
@@ -36,7 +36,7 @@ export function EditScreen({ route }) {
   const save = () =>
     change(
       editObservation({
-        sessionId,
+        surveyId,
         id,
         ...readObservationForm(type, form.values, observation),
       }),

@@ -16,14 +16,14 @@ import { SaveControls } from "./SaveControls";
 import { useSaving } from "./useSaving";
 
 export function RecaptureScreen({ route }) {
-  const { sessionId, id } = route.params;
+  const { surveyId, id } = route.params;
   const dispatch = useDispatch();
   const observation = useSelector((state) =>
-    selectObservation(state, sessionId, id),
+    selectObservation(state, surveyId, id),
   );
   const { leave } = useLeaveGuard(false);
   const saving = useSaving({
-    store: (place) => dispatch(recaptureObservation({ sessionId, id, place })),
+    store: (place) => dispatch(recaptureObservation({ surveyId, id, place })),
     onSaved: () => leave(),
   });
 

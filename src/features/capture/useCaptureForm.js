@@ -11,7 +11,7 @@ import { selectActiveTypes, selectTypesByKey } from "../../redux/typesSlice";
 import { newId } from "../../utils/ids";
 
 /** The form for the next point, with its id and type, copied to a draft at every change. */
-export function useCaptureForm(sessionId, lastTypeKey) {
+export function useCaptureForm(surveyId, lastTypeKey) {
   const { drafts, fixFeed } = useServices();
   const types = useSelector(selectActiveTypes);
   const typesByKey = useSelector(selectTypesByKey);
@@ -20,7 +20,7 @@ export function useCaptureForm(sessionId, lastTypeKey) {
     () => (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
   );
   const [offered, setOffered] = useState(
-    () => typesByKey[drafts.get(sessionId)?.typeKey] && drafts.get(sessionId),
+    () => typesByKey[drafts.get(surveyId)?.typeKey] && drafts.get(surveyId),
   );
   const beginning = useRef(null);
 
@@ -38,15 +38,15 @@ export function useCaptureForm(sessionId, lastTypeKey) {
       const { fix } = fixFeed.getState();
       beginning.current ??= { begunAt: Date.now(), near: null };
       beginning.current.near ??= fix && { lat: fix.lat, lon: fix.lon };
-      drafts.keep(sessionId, { id, typeKey, values, ...beginning.current });
+      drafts.keep(surveyId, { id, typeKey, values, ...beginning.current });
     } else {
       beginning.current = null;
-      drafts.drop(sessionId);
+      drafts.drop(surveyId);
     }
-  }, [drafts, fixFeed, sessionId, offered, isFilled, id, typeKey, values]);
+  }, [drafts, fixFeed, surveyId, offered, isFilled, id, typeKey, values]);
 
   function discardDraft() {
-    drafts.drop(sessionId);
+    drafts.drop(surveyId);
     setOffered(undefined);
   }
 
@@ -61,7 +61,7 @@ export function useCaptureForm(sessionId, lastTypeKey) {
   /** Clears the form after a save, and gives the values that were carried over. */
   function startNext() {
     const carried = carriedValues(types, values);
-    drafts.drop(sessionId);
+    drafts.drop(surveyId);
     setId(newId());
     form.resetForm({ values: carried });
     return carried;

@@ -16,23 +16,22 @@ import {
   typeOptions,
 } from "../../../components/wording/observations";
 import { filterObservations } from "../../analysis/filters";
-import { surveyColumns } from "../../catalog/columns";
 import { EXPORT_FORMATS } from "../../catalog/settings";
 import { exportFile } from "../../formats/exportFile";
 import { stampedFileName } from "../../formats/fileNames";
 import { useChange } from "../../hooks/useChange";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectObservations } from "../../redux/observationSelectors";
-import { selectSession } from "../../redux/sessionsSlice";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectView } from "../../redux/viewSlice";
 import { counted, grouped } from "../../utils/numbers";
 
 export function ExportScreen({ route }) {
-  const { sessionId } = route.params;
-  const session = useSelector((state) => selectSession(state, sessionId));
-  const all = useSelector((state) => selectObservations(state, sessionId));
+  const { surveyId } = route.params;
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const all = useSelector((state) => selectObservations(state, surveyId));
   const types = useSelector(selectTypes);
   const view = useSelector(selectView);
   const { defaultFormat, withDetails } = useSelector(selectSettings);
@@ -50,16 +49,18 @@ export function ExportScreen({ route }) {
   const disabled = observations.length === 0;
   const contents = () =>
     exportFile({
-      session,
-      observations,
+      survey,
+      observations: all,
+      chosen: observations,
+      types,
+      withDetails,
       formatKey,
-      columns: surveyColumns(all, types, { withDetails }),
     });
 
   return (
     <Screen
       title="Export"
-      subtitle={session.name}
+      subtitle={survey.name}
       footer={
         <>
           <TaskStatus task={delivery} />
@@ -122,7 +123,7 @@ export function ExportScreen({ route }) {
           onChange={(isOn) => change(settingsChanged({ withDetails: isOn }))}
         />
         <FieldFrame label="File name">
-          <Text kind="mono">{stampedFileName(session.name, formatKey)}</Text>
+          <Text kind="mono">{stampedFileName(survey.name, formatKey)}</Text>
         </FieldFrame>
       </Card>
     </Screen>

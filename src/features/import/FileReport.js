@@ -23,33 +23,42 @@ function rowsText(numbers) {
   return `${numbers.length === 1 ? "Row" : "Rows"} ${runs.join(", ")}${rest > 0 ? ` and ${grouped(rest)} more` : ""}`;
 }
 
-const causeText = (header, problem) => `${header}: ${problemText(problem)}. `;
+export const LEFT_OUT = {
+  blank: "Position is blank",
+  notPoint: "Position is not a point",
+  notNumber: "Position is not a number",
+  outOfRange: "Position is out of range",
+  zero: "Position is a 0,0 placeholder",
+  noType: "Type is blank",
+};
 
 export function FileReport({
-  report: { name, added, present, differing, untyped, unusable, rejected },
+  report: { name, added, updated, present, damaged, leftOut, refused },
 }) {
-  const causes = [...rejected];
+  const causes = [...refused.values()];
   const lines = [
-    ["Already there", present],
-    ["There, but different", differing],
-    ["Left out, with no type", untyped],
-    ...[...unusable].map(([why, rows]) => [`Position is ${why}`, rows]),
+    ...[...leftOut].map(([why, rows]) => [LEFT_OUT[why], rows]),
     ...causes
       .slice(0, MOST_CAUSES)
-      .map(([cause, rows]) => [
+      .map(({ header, problem, rows }) => [
         "Kept as text",
         rows,
-        causeText(...JSON.parse(cause)),
+        `${header}: ${problemText(problem)}. `,
       ]),
     [
       "Kept as text",
-      causes.slice(MOST_CAUSES).flatMap(([, rows]) => rows),
+      causes.slice(MOST_CAUSES).flatMap(({ rows }) => rows),
       "Other causes. ",
     ],
   ];
   return (
     <Card title={name}>
       <Fact label="New" text={grouped(added)} />
+      {updated > 0 && <Fact label="With changes" text={grouped(updated)} />}
+      {present > 0 && <Fact label="With nothing new" text={grouped(present)} />}
+      {damaged > 0 && (
+        <Fact label="Damaged, and left out" text={grouped(damaged)} />
+      )}
       {lines.map(
         ([label, rows, cause = ""]) =>
           rows.length > 0 && (

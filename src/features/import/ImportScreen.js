@@ -1,15 +1,17 @@
+import { useSelector } from "react-redux";
+
 import { BlankState } from "../../../components/BlankState";
 import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
-import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
-import { MAX_COLUMNS, MAX_ROWS } from "../../formats/tableLimits";
-import { MAX_FILE_MB } from "../../formats/textFiles";
+import { LIMITS } from "../../catalog/limits";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { grouped } from "../../utils/numbers";
 import { MappingStep } from "./MappingStep";
+import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
@@ -33,23 +35,27 @@ function ChooseStep({ task, onChoose }) {
       <BlankState
         icon="tray-arrow-down"
         title="Bring points in"
-        text={`Choose Groundnote exports, or any CSV or GeoJSON of points in WGS84. You see what would be added before anything is saved.\n\nA file can have up to ${MAX_FILE_MB} MB, ${grouped(MAX_ROWS)} rows and ${grouped(MAX_COLUMNS)} columns.`}
+        text={`Choose Groundnote files or exports, or any CSV or GeoJSON of points in WGS84. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
       />
     </Screen>
   );
 }
 
 export function ImportScreen({ navigation, route }) {
-  const flow = useImport(route.params?.sessionId);
-  const { unsettled, plan, result, sessionId } = flow;
+  const flow = useImport(route.params ?? {});
+  const { unsettled, plan, result, surveyId } = flow;
   const { question } = useLeaveGuard(
-    flow.sources.some(({ mapping }) => !mapping.isOwn) && !result,
+    flow.sources.some(({ mapping }) => mapping && !mapping.isOwn) && !result,
+  );
+  const survey = useSelector((state) =>
+    flow.hasDestination ? selectSurvey(state, surveyId) : undefined,
   );
 
-  function openSurvey() {
+  function close() {
+    if (!survey) return navigation.goBack();
     const [home] = navigation.getState().routes;
     navigation.reset({
-      routes: [home, { name: "Session", params: { sessionId } }],
+      routes: [home, { name: "Survey", params: { surveyId } }],
     });
   }
 
@@ -70,14 +76,17 @@ export function ImportScreen({ navigation, route }) {
       {result && (
         <Dialog
           title="Import finished"
-          text={result.name}
-          onDismiss={openSurvey}
+          text={survey?.name}
+          onDismiss={close}
           buttons={[
-            { label: "Open survey", look: "primary", onPress: openSurvey },
+            {
+              label: survey ? "Open survey" : "Done",
+              look: "primary",
+              onPress: close,
+            },
           ]}
         >
-          <Fact label="Added" text={grouped(result.added)} />
-          <Fact label="Updated" text={grouped(result.updated)} />
+          <PlanCounts plan={result} isDone />
         </Dialog>
       )}
       <DiscardDialog {...question} />

@@ -10,7 +10,7 @@ import { Text } from "../../../components/Text";
 import { typeOptions } from "../../../components/wording/observations";
 import { labelWithUnit } from "../../catalog/fieldKinds";
 import { proposeMatches, targetsOf, timeFindings } from "../../formats/mapping";
-import { positionAt } from "../../formats/positions";
+import { samplePoints } from "../../formats/positions";
 import { selectActiveTypes, selectTypes } from "../../redux/typesSlice";
 import { ColumnPicker } from "./ColumnPicker";
 import { PositionCard } from "./PositionCard";
@@ -36,10 +36,7 @@ export function MappingStep({ source, task, onSettle }) {
   );
   const questions = questionsFor(mapping, findings, useSelector(selectTypes));
   const points = useMemo(
-    () =>
-      table.rows
-        .map((_, index) => positionAt(table, index, position, isOwn))
-        .filter((found) => typeof found !== "string"),
+    () => samplePoints(table, { position, isOwn }),
     [table, position, isOwn],
   );
 
@@ -56,7 +53,9 @@ export function MappingStep({ source, task, onSettle }) {
 
   const reason =
     (!isOwn && !typeKey && "Choose an observation type") ||
-    (points.length === 0 && "No row has a usable position") ||
+    (points.length === 0 &&
+      !(table.isSampled && (table.geometries || position.lon >= 0)) &&
+      "No row has a usable position") ||
     (questions.some(({ value }) => !value) &&
       "Answer what the file leaves open") ||
     undefined;

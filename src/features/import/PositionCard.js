@@ -46,7 +46,7 @@ export function PositionCard({ table, position, points, onChange }) {
       )}
       <Text kind="small" tone="muted">
         {points.length > 0
-          ? `Found in ${grouped(points.length)} of ${counted(table.rows.length, "row")}. The first is at ${positionText(points[0])}.`
+          ? `Found in ${grouped(points.length)} of ${table.isSampled ? "the first " : ""}${counted(table.rows.length, "row")}. The first is at ${positionText(points[0])}.`
           : "No row has a usable position. If one column holds both parts, choose it twice."}
       </Text>
     </Card>

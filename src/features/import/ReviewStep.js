@@ -1,131 +1,176 @@
 import { FormikProvider } from "formik";
+import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
+import { object } from "yup";
 
-import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { Choices } from "../../../components/Choices";
-import { Fact } from "../../../components/Fact";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { TapGuard } from "../../../components/TapGuard";
 import { TaskStatus } from "../../../components/TaskStatus";
-import { Text } from "../../../components/Text";
-import { SURVEY_NAME, surveySchema } from "../../catalog/survey";
-import { selectSessions } from "../../redux/sessionsSlice";
-import { counted, grouped } from "../../utils/numbers";
+import { fieldRule } from "../../catalog/entryRules";
+import { OBSERVER } from "../../catalog/settings";
+import { SURVEY_NAME } from "../../catalog/survey";
+import { sideOf } from "../../merge/planImport";
+import { selectSettings } from "../../redux/settingsSlice";
+import { selectSurveys } from "../../redux/surveysSlice";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { groupBy, keyedBy } from "../../utils/collections";
+import { counted } from "../../utils/numbers";
+import { BackupCard, NewTypeCard } from "./ContentsCards";
+import {
+  DIFFERENCE_GROUPS,
+  DifferencesCard,
+  isAnswered,
+} from "./DifferencesCard";
 import { FileReport } from "./FileReport";
+import { PlanCounts } from "./PlanCounts";
 
-const WINNERS = [
-  { key: "stored", label: "Keep this phone's" },
-  { key: "files", label: "Use the file's" },
-];
+const schemaFor = (isNew) =>
+  object({
+    observer: fieldRule(OBSERVER),
+    ...(isNew && { name: fieldRule(SURVEY_NAME) }),
+  });
 
-function proposedName({ added, reports }) {
-  const name =
-    added[0]?.sourceSurvey ??
-    reports[0].name.replace(/\.\w+$/, "").replace(/_+/g, " ");
-  return [...name].slice(0, SURVEY_NAME.maxLength).join("");
+function proposedName({ reports: [{ surveyName, name }] }) {
+  return [...(surveyName ?? name.replace(/\.\w+$/, "").replace(/_+/g, " "))]
+    .slice(0, SURVEY_NAME.maxLength)
+    .join("");
 }
 
-/** What the import would do, before anything is written. */
+/** What the import would do, before any of it counts. */
 export function ReviewStep({ flow }) {
-  const { plan, sessionId, newSessionId } = flow;
-  const sessions = useSelector(selectSessions).filter(
-    ({ id }) => id !== newSessionId,
+  const { plan, sources, surveyId, newSurveyId, hasDestination } = flow;
+  const surveys = useSelector(selectSurveys).filter(
+    ({ id }) => id !== newSurveyId,
   );
+  const typesByKey = {
+    ...useSelector(selectTypesByKey),
+    ...keyedBy(plan.types, "key"),
+  };
+  const has = (wanted) => sources.some(({ kind }) => kind === wanted);
+  const [asksName] = useState(
+    !useSelector(selectSettings).observer && has("survey"),
+  );
+  const isNew = hasDestination && surveyId === newSurveyId;
   const form = useCheckedForm(
-    { name: proposedName(plan), winner: "" },
-    surveySchema,
+    { name: proposedName(plan), observer: "", accepted: {} },
+    useMemo(() => schemaFor(isNew), [isNew]),
   );
-  const { name, winner } = form.values;
-  const isNew = sessionId === newSessionId;
-  const total = (rowsOf) =>
-    grouped(
-      plan.reports.reduce((sum, report) => sum + rowsOf(report).length, 0),
-    );
+  const [choices, setChoices] = useState({});
+  const groups = useMemo(
+    () => groupBy(plan.differences, ({ group }) => group),
+    [plan],
+  );
 
+  const { name, observer, accepted } = form.values;
+  const phone = Object.assign(
+    observer.trim() ? { observer: observer.trim() } : {},
+    ...Object.keys(plan.phoneOffers).map(
+      (key) => accepted[key] && plan.phoneOffers[key],
+    ),
+  );
+  const unanswered = plan.differences.find(
+    (difference) => !isAnswered(difference, choices),
+  );
+  const changesSomething =
+    plan.hasChanges ||
+    Object.keys(phone).length > 0 ||
+    plan.differences.some(
+      (difference) => sideOf(difference, choices) !== difference.side,
+    );
   const reason =
-    (isNew && form.firstError) ||
-    (plan.changed.length > 0 && !winner && "Choose which to keep") ||
-    (plan.added.length === 0 &&
-      (plan.changed.length === 0 || winner !== "files") &&
-      "There is nothing new to import") ||
-    undefined;
+    form.firstError ??
+    (unanswered
+      ? DIFFERENCE_GROUPS[unanswered.group].question
+      : changesSomething
+        ? undefined
+        : "There is nothing new to import");
 
   return (
     <Screen
       title="Review import"
-      subtitle={counted(plan.reports.length, "file")}
+      subtitle={
+        sources.length === 1 ? sources[0].name : counted(sources.length, "file")
+      }
       footer={
         <>
           <TaskStatus task={flow.task} />
           <TapGuard>
             <SaveBar
-              label="Import"
+              label={has("backup") ? "Restore" : "Import"}
               reason={reason}
-              onPress={() =>
-                flow.commit({ name: name.trim(), filesWin: winner === "files" })
-              }
+              onPress={() => flow.commit({ name: name.trim(), phone, choices })}
             />
           </TapGuard>
         </>
       }
     >
       <FormikProvider value={form}>
-        <Card>
-          <OptionPicker
-            label="Import into"
-            options={[
-              { key: newSessionId, label: "A new survey" },
-              ...sessions.map((session) => ({
-                key: session.id,
-                label: session.name,
-              })),
-            ]}
-            value={sessionId}
-            onChange={flow.setDestination}
-          />
-          {isNew && <TypedEntry name="name" label="Name" />}
-          <Fact label="To add" text={grouped(plan.added.length)} />
-          <Fact
-            label="Already in the survey"
-            text={total((report) => report.present.concat(report.differing))}
-          />
-          <Fact
-            label="No usable position"
-            text={total((report) => [...report.unusable.values()].flat())}
-          />
-          {flow.sources.some(({ mapping }) => !mapping.isOwn) && (
-            <Button label="Change the columns" onPress={flow.reopen} />
-          )}
-        </Card>
+        {(hasDestination || has("backup")) && (
+          <Card>
+            {hasDestination && (
+              <OptionPicker
+                label="Import into"
+                options={[
+                  { key: newSurveyId, label: "A new survey" },
+                  ...surveys.map((survey) => ({
+                    key: survey.id,
+                    label: survey.name,
+                  })),
+                ]}
+                value={surveyId}
+                onChange={flow.setDestination}
+              />
+            )}
+            {isNew && <TypedEntry name="name" label="Name" />}
+            {asksName && (
+              <TypedEntry
+                name="observer"
+                label="Your name"
+                optional
+                hint="Stamped on the points you capture, so that others can tell whose they are"
+                autoCapitalize="words"
+              />
+            )}
+            <PlanCounts plan={plan} />
+          </Card>
+        )}
+        {has("backup") && <BackupCard plan={plan} />}
       </FormikProvider>
-      {plan.changed.length > 0 && (
-        <Card
-          title={counted(
-            plan.changed.length,
-            "observation differs",
-            "observations differ",
-          )}
-        >
-          <Text tone="muted">
-            Which should be kept? Where two of the files disagree, the earlier
-            one counts as this phone’s.
-          </Text>
-          <Choices
-            label="Which to keep"
-            options={WINNERS}
-            value={winner}
-            onChange={(key) => form.setFieldValue("winner", key)}
-          />
-        </Card>
+      {has("type") && !plan.hasChanges && !groups.has("types") && (
+        <Notice tone="green" text="You already have this type." />
       )}
-      {plan.reports.map((report) => (
-        <FileReport key={report.name} report={report} />
+      {Object.keys(DIFFERENCE_GROUPS).map(
+        (group) =>
+          groups.has(group) && (
+            <DifferencesCard
+              key={group}
+              {...{ group, typesByKey, choices }}
+              differences={groups.get(group)}
+              onChange={setChoices}
+            />
+          ),
+      )}
+      {plan.newTypes.map((found) => (
+        <NewTypeCard
+          key={found.type.key}
+          {...found}
+          withPreview={has("type")}
+        />
       ))}
+      {plan.reports.map(
+        (report) =>
+          report.kind !== "type" &&
+          (sources.length > 1 ||
+            report.leftOut.size + report.refused.size + report.damaged > 0) && (
+            <FileReport key={report.name} report={report} />
+          ),
+      )}
     </Screen>
   );
 }

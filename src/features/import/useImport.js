@@ -1,129 +1,156 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
 import { needsQuestions, proposeMapping } from "../../formats/mapping";
-import { readTable } from "../../formats/readTable";
-import { readText } from "../../formats/textFiles";
+import { readFile } from "../../formats/readFile";
+import { checkSize } from "../../formats/streams";
 import { useTask } from "../../hooks/useTask";
-import { planImport, plannedObservations } from "../../merge/planImport";
-import { dataMerged } from "../../redux/dataMerged";
-import { selectObservations } from "../../redux/observationSelectors";
-import { selectSession } from "../../redux/sessionsSlice";
+import { sideOf } from "../../merge/planImport";
+import { stageImport } from "../../redux/importing";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
-import { utcNow } from "../../utils/time";
 
-const UNREADABLE = "The file could not be read. Nothing was imported.";
+const NOT_IMPORTED = "Nothing was imported";
 
-/** The steps of an import: choose files, settle each one's mapping, review the plan, store it. */
-export function useImport(initialSessionId) {
+/** The id that the shared surveys among these sources have, if they are all copies of one. */
+function sharedSurveyId(sources) {
+  const ids = new Set(
+    sources
+      .filter(({ kind }) => kind === "survey")
+      .flatMap(({ surveys }) => surveys.map(({ survey }) => survey.id)),
+  );
+  return ids.size === 1 ? [...ids][0] : undefined;
+}
+
+/** The steps of an import: choose files, settle each table's mapping, review the plan, store it. */
+export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
   const { files } = useServices();
   const store = useStore();
   const task = useTask();
-  const [newSessionId] = useState(newId);
-  const [state, setState] = useState({
-    sources: [],
-    sessionId: initialSessionId ?? newSessionId,
-    plan: null,
-    result: null,
-  });
+  const [state, setState] = useState({ sources: [], plan: null, result: null });
+  const staged = useRef(null);
 
-  async function advance(slice, sources, sessionId = state.sessionId) {
-    let plan = null;
-    if (sources.every((source) => source.isSettled)) {
-      const survey = {
-        sessionId,
-        existing: selectObservations(store.getState(), sessionId),
-        types: selectTypes(store.getState()),
-      };
-      plan = await slice("Checking the rows", planImport(sources, survey));
-    }
-    setState({ sources, sessionId, plan, result: null });
+  function discard() {
+    staged.current?.discard();
+    staged.current = null;
   }
 
-  const choose = () =>
-    task.start(async ({ slice, step }) => {
-      const sources = [];
-      const names = new Set();
-      for (const file of await files.pick({ multiple: true })) {
-        await step(`Reading ${file.name}`, async () => {
-          // Two students can export the same survey name in the same minute.
-          const table = readTable(
-            await readText(file),
-            claimName(file.name, names, " #"),
-          );
-          const mapping = proposeMapping(table, selectTypes(store.getState()));
-          sources.push({
-            table,
-            mapping,
-            isSettled: !needsQuestions(table, mapping),
-          });
-        });
-      }
-      if (sources.length > 0) await advance(slice, sources);
-    }, UNREADABLE);
+  async function stage({ sources, surveyId }, choices, progress) {
+    discard();
+    staged.current = await store.dispatch(
+      stageImport({ sources, surveyId, choices }, progress),
+    );
+    return staged.current;
+  }
 
+  async function advance(step, next) {
+    const isSettled = next.sources.every((source) => source.isSettled);
+    setState({
+      ...next,
+      plan: isSettled ? await stage(next, {}, step("Checking the rows")) : null,
+      result: null,
+    });
+  }
+
+  async function readSource(picked, progress) {
+    const contents = await readFile(await files.open(picked), progress);
+    const { name, modifiedAt } = picked;
+    if (contents.kind !== "table")
+      return { ...contents, modifiedAt, isSettled: true };
+    const mapping = proposeMapping(contents, selectTypes(store.getState()));
+    return {
+      kind: "table",
+      name,
+      modifiedAt,
+      table: contents,
+      mapping,
+      isSettled: !needsQuestions(contents, mapping),
+    };
+  }
+
+  const choose = (given) =>
+    task.start(async (step) => {
+      const picked = given ?? (await files.pick({ multiple: true }));
+      if (picked.length === 0) return;
+      picked.forEach((file) => checkSize(file));
+      const sources = [];
+      // Two students can export the same survey name in the same minute.
+      const names = new Set();
+      for (const file of picked)
+        sources.push(
+          await readSource(
+            { ...file, name: claimName(file.name, names, " #") },
+            step(`Reading ${file.name}`),
+          ),
+        );
+      const sharedId = sharedSurveyId(sources);
+      const newSurveyId =
+        sharedId && !selectSurvey(store.getState(), sharedId)
+          ? sharedId
+          : newId();
+      await advance(step, {
+        sources,
+        newSurveyId,
+        surveyId: initialSurveyId ?? sharedId ?? newSurveyId,
+      });
+    }, NOT_IMPORTED);
+
+  const begin = useEffectEvent(() => initialFiles && choose(initialFiles));
+  useEffect(() => {
+    begin();
+    return discard;
+  }, []);
+
+  const update = (changes) =>
+    task.start((step) => advance(step, { ...state, ...changes }), NOT_IMPORTED);
   const unsettled = state.sources.find((source) => !source.isSettled);
 
-  function settle(mapping) {
-    const sources = state.sources.map((source) =>
-      source === unsettled ? { ...source, mapping, isSettled: true } : source,
-    );
-    task.start(({ slice }) => advance(slice, sources), UNREADABLE);
-  }
-
-  const commit = ({ name, filesWin }) =>
-    task.start(async ({ step }) => {
-      const { sessionId, plan } = state;
-      const now = utcNow();
-      const session = selectSession(store.getState(), sessionId) ?? {
-        id: sessionId,
-        name,
-        notes: null,
-        createdAt: now,
-        updatedAt: now,
-      };
-      await step("Saving", () =>
-        store.dispatch(
-          dataMerged({
-            sessions: [session],
-            observations: plannedObservations(plan, session.name, filesWin),
-          }),
-        ),
+  const commit = ({ choices, ...answers }) =>
+    task.start(async (step) => {
+      const isAsProposed = state.plan.differences.every(
+        (difference) => sideOf(difference, choices) === difference.side,
       );
-      setState({
-        ...state,
-        result: {
-          name: session.name,
-          added: plan.added.length,
-          updated: filesWin ? plan.changed.length : 0,
-        },
-      });
-    }, "Nothing was imported: storage is full or unavailable.");
+      const plan =
+        isAsProposed && staged.current === state.plan
+          ? state.plan
+          : await stage(state, choices, step("Saving"));
+      plan.commit(answers);
+      setState({ ...state, result: plan });
+    }, NOT_IMPORTED);
 
   return {
     ...state,
     task,
     unsettled,
-    newSessionId,
-    choose,
-    settle,
+    /** Whether any of it goes to the one survey that the user picks. */
+    hasDestination: state.sources.some(
+      ({ kind }) => kind === "table" || kind === "survey",
+    ),
+    choose: () => choose(),
     commit,
-    setDestination: (sessionId) =>
-      task.start(
-        ({ slice }) => advance(slice, state.sources, sessionId),
-        UNREADABLE,
-      ),
-    reopen: () =>
+    settle: (mapping) =>
+      update({
+        sources: state.sources.map((source) =>
+          source === unsettled
+            ? { ...source, mapping, isSettled: true }
+            : source,
+        ),
+      }),
+    setDestination: (surveyId) => update({ surveyId }),
+    reopen() {
+      discard();
       setState({
         ...state,
         plan: null,
         sources: state.sources.map((source) => ({
           ...source,
-          isSettled: !needsQuestions(source.table, source.mapping),
+          isSettled:
+            !source.table || !needsQuestions(source.table, source.mapping),
         })),
-      }),
+      });
+    },
   };
 }

@@ -5,9 +5,9 @@ import { Button } from "../../../components/Button";
 import { useServices } from "../../context/ServicesContext";
 
 /** Leads to Capture, which offers the survey's half-filled form. */
-export function DraftNotice({ sessionId, onPress }) {
+export function DraftNotice({ surveyId, onPress }) {
   const { drafts } = useServices();
-  if (!useIsFocused() || !drafts.get(sessionId)) return null;
+  if (!useIsFocused() || !drafts.get(surveyId)) return null;
   return (
     <Button
       look="tinted"

@@ -10,12 +10,11 @@ import { IconDisc } from "../../../components/IconDisc";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { attributeRows } from "../../../components/wording/observations";
+import { createdAtOf, updatedAtOf } from "../../catalog/observation";
 import { useChange } from "../../hooks/useChange";
 import { selectObservation } from "../../redux/observationSelectors";
-import {
-  observationsDeleted,
-  setVerified,
-} from "../../redux/observationsSlice";
+import { deleteObservations, setVerified } from "../../redux/observationsSlice";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectListed } from "../../redux/viewSelectors";
 import { grouped } from "../../utils/numbers";
@@ -23,14 +22,15 @@ import { momentText } from "../../utils/time";
 import { VerifiedPill } from "./ObservationPills";
 import { PlaceCard } from "./PlaceCard";
 
-function HistoryCard({ observation }) {
+function HistoryCard({ observation, survey }) {
   const facts = {
     Observer: observation.observer,
     "Verified on": observation.verifiedAt && momentText(observation.verifiedAt),
-    Created: momentText(observation.createdAt),
-    "Last changed": momentText(observation.updatedAt),
+    Created: momentText(createdAtOf(observation)),
+    "Last changed": momentText(updatedAtOf(observation)),
     "From file": observation.sourceFile,
-    "From survey": observation.sourceSurvey,
+    "From survey":
+      observation.sourceSurvey !== survey.name && observation.sourceSurvey,
   };
   return (
     <Card title="Record">
@@ -43,16 +43,17 @@ function HistoryCard({ observation }) {
 }
 
 export function ObservationScreen({ navigation, route }) {
-  const { sessionId, id } = route.params;
+  const { surveyId, id } = route.params;
   const store = useStore();
   const change = useChange();
   const observation = useSelector((state) =>
-    selectObservation(state, sessionId, id),
+    selectObservation(state, surveyId, id),
   );
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
   const typesByKey = useSelector(selectTypesByKey);
   const [isDeleting, setDeleting] = useState(false);
   // The list as it was on opening: verifying an observation must not lose its place in it.
-  const [listed] = useState(() => selectListed(store.getState(), sessionId));
+  const [listed] = useState(() => selectListed(store.getState(), surveyId));
   const index = useMemo(
     () => listed.findIndex((other) => other.id === id),
     [listed, id],
@@ -60,8 +61,8 @@ export function ObservationScreen({ navigation, route }) {
   if (!observation) return null;
 
   const type = typesByKey[observation.type];
-  const target = { sessionId, ids: [id] };
-  const goTo = (screen) => () => navigation.navigate(screen, { sessionId, id });
+  const target = { surveyId, ids: [id] };
+  const goTo = (screen) => () => navigation.navigate(screen, { surveyId, id });
   const stepTo = (neighbour) => ({
     disabled: !neighbour,
     onPress: () => navigation.setParams({ id: neighbour.id }),
@@ -120,7 +121,7 @@ export function ObservationScreen({ navigation, route }) {
         {attributeRows(type, observation).map(({ key, label, text }) => (
           <Fact key={key} label={label} text={text} />
         ))}
-        {observation.note !== null && (
+        {Boolean(observation.note) && (
           <View>
             <Text tone="muted">Note</Text>
             <Text selectable>{observation.note}</Text>
@@ -132,21 +133,27 @@ export function ObservationScreen({ navigation, route }) {
         type={type}
         onRecapture={goTo("Recapture")}
       />
-      {observation.extras && (
+      {observation.cells && (
         <Card title="Kept from the file">
-          {Object.entries(observation.extras).map(([label, text]) => (
-            <Fact key={label} label={label} text={text} />
-          ))}
+          {observation.cells.map((text, index) =>
+            text ? (
+              <Fact
+                key={index}
+                label={survey.headings[index]?.name}
+                text={text}
+              />
+            ) : null,
+          )}
         </Card>
       )}
-      <HistoryCard observation={observation} />
+      <HistoryCard observation={observation} survey={survey} />
       {isDeleting && (
         <DeleteDialog
           title="Delete this observation?"
           onDismiss={() => setDeleting(false)}
           onDelete={() =>
-            change(observationsDeleted(target), () =>
-              navigation.popTo("Session", { sessionId }),
+            change(deleteObservations(target), () =>
+              navigation.popTo("Survey", { surveyId }),
             )
           }
         />

@@ -9,15 +9,15 @@ import { MapInset } from "../../../components/maps/PinMap";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
 import { accuracyText } from "../../../components/wording/observations";
-import { ALTITUDE_DATUM } from "../../catalog/columns";
 import { showValue } from "../../catalog/fieldKinds";
+import { ALTITUDE_DATUM } from "../../catalog/observation";
 import { useTiles } from "../../hooks/useTiles";
 import { positionText } from "../../utils/geometry";
 import { counted, metres } from "../../utils/numbers";
 import { capturedText } from "../../utils/time";
 
 function altitudeText({ altitude, altitudeAccuracyM, altitudeDatum }) {
-  if (altitude === null) return "Unknown";
+  if (altitude === undefined) return "Unknown";
   const parts = [
     metres(altitude),
     altitudeAccuracyM && `±${metres(altitudeAccuracyM)}`,
@@ -58,7 +58,7 @@ export function PlaceCard({ observation, type, onRecapture }) {
         text={capturedText(observation, { exact: true })}
       />
       <Fact label="Altitude" text={altitudeText(observation)} />
-      {observation.fixCount !== null && (
+      {observation.fixCount !== undefined && (
         <Fact
           label="Averaged from"
           text={counted(observation.fixCount, "fix", "fixes")}

@@ -5,19 +5,16 @@ import { Button, ButtonRow, IconButton } from "../../../components/Button";
 import { DeleteDialog } from "../../../components/DeleteDialog";
 import { LiveText } from "../../../components/LiveText";
 import { useChange } from "../../hooks/useChange";
-import {
-  observationsDeleted,
-  setVerified,
-} from "../../redux/observationsSlice";
+import { deleteObservations, setVerified } from "../../redux/observationsSlice";
 import { counted, grouped } from "../../utils/numbers";
 
-export function SelectionBar({ sessionId, selection, listedCount }) {
+export function SelectionBar({ surveyId, selection, listedCount }) {
   const change = useChange();
   const [isConfirming, setConfirming] = useState(false);
   const ids = selection.chosen;
   const disabled = ids.length === 0;
   const mark = (verified) => () =>
-    change(setVerified({ sessionId, ids, verified }), selection.stop);
+    change(setVerified({ surveyId, ids, verified }), selection.stop);
 
   return (
     <>
@@ -62,7 +59,7 @@ export function SelectionBar({ sessionId, selection, listedCount }) {
           title={`Delete ${counted(ids.length, "observation")}?`}
           onDismiss={() => setConfirming(false)}
           onDelete={() =>
-            change(observationsDeleted({ sessionId, ids }), selection.stop)
+            change(deleteObservations({ surveyId, ids }), selection.stop)
           }
         />
       )}

@@ -19,7 +19,9 @@ export function useSelection(listed) {
 
   const chosen = useMemo(
     () =>
-      ids?.size ? listed.map(({ id }) => id).filter((id) => ids.has(id)) : [],
+      ids?.size && listed
+        ? listed.map(({ id }) => id).filter((id) => ids.has(id))
+        : [],
     [ids, listed],
   );
 

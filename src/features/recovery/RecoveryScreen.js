@@ -2,17 +2,20 @@ import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { BlankState } from "../../../components/BlankState";
-import { TaskStatus } from "../../../components/TaskStatus";
+import { Progress, TaskStatus } from "../../../components/TaskStatus";
 import { usePalette } from "../../../components/theme";
-import { useServices } from "../../context/ServicesContext";
-import { rawDataFile } from "../../formats/rawData";
-import { useFileDelivery } from "../../hooks/useFileDelivery";
-import { NewerFormat } from "../../storage/ledger";
+import { useRawData } from "../../hooks/useRawData";
 
 const NEWER = {
   icon: "update",
   title: "Your data is from a newer version",
   text: "Update Groundnote to open it. Nothing has been changed or removed.",
+};
+
+const NO_ROOM = {
+  icon: "harddisk-remove",
+  title: "Your data needs more space",
+  text: "This version stores surveys in a new way, and needs room to copy them once. Nothing has been changed or removed. Free some space on the phone and retry.",
 };
 
 const UNREADABLE = {
@@ -32,20 +35,32 @@ function ErrorView(props) {
 
 /** Stands in for the whole app when the store can't be opened. It never writes to storage. */
 export function RecoveryScreen({ error, onRetry }) {
-  const { storage } = useServices();
-  const delivery = useFileDelivery();
+  const rawData = useRawData();
   return (
     <ErrorView
-      {...(error instanceof NewerFormat ? NEWER : UNREADABLE)}
+      {...({ newerStore: NEWER, storageFailed: NO_ROOM }[error.code] ??
+        UNREADABLE)}
       buttons={[
         {
           label: "Save raw data",
-          onPress: () => delivery.saveToFolder(rawDataFile(storage)),
+          onPress: rawData.save,
         },
         { label: "Retry", icon: "refresh", look: "primary", onPress: onRetry },
       ]}
     >
-      <TaskStatus task={delivery} />
+      <TaskStatus task={rawData} />
+    </ErrorView>
+  );
+}
+
+export function UpdatingScreen({ done }) {
+  return (
+    <ErrorView
+      icon="update"
+      title="Updating your data"
+      text="This happens once. It is safe to leave the app."
+    >
+      <Progress label="Updating your data" done={done} />
     </ErrorView>
   );
 }

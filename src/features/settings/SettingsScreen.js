@@ -8,7 +8,7 @@ import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { LinkCard } from "../../../components/LinkCard";
 import { Screen } from "../../../components/Screen";
 import { fieldRule } from "../../catalog/entryRules";
-import { EXPORT_FORMATS, THEMES } from "../../catalog/settings";
+import { EXPORT_FORMATS, OBSERVER, THEMES } from "../../catalog/settings";
 import { useChange } from "../../hooks/useChange";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { AboutCard } from "./AboutCard";
@@ -16,10 +16,7 @@ import { BaseMapCard } from "./BaseMapCard";
 import { SettingsForm } from "./SettingsForm";
 import { ThresholdsCard } from "./ThresholdsCard";
 
-const OBSERVER = {
-  observer: { label: "Observer", kind: "text", maxLength: 80 },
-};
-const observerSchema = object({ observer: fieldRule(OBSERVER.observer) });
+const observerSchema = object({ observer: fieldRule(OBSERVER) });
 
 export function SettingsScreen({ navigation }) {
   const settings = useSelector(selectSettings);
@@ -43,7 +40,7 @@ export function SettingsScreen({ navigation }) {
           onChange={set("theme")}
         />
         <SettingsForm
-          fields={OBSERVER}
+          fields={{ observer: OBSERVER }}
           schema={observerSchema}
           saveLabel="Save observer"
         >

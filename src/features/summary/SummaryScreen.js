@@ -11,8 +11,8 @@ import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
 import { summarise } from "../../analysis/statistics";
 import { selectTally } from "../../redux/observationSelectors";
-import { selectSession } from "../../redux/sessionsSlice";
 import { selectSettings } from "../../redux/settingsSlice";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectMatching } from "../../redux/viewSelectors";
 import { grouped } from "../../utils/numbers";
@@ -77,10 +77,10 @@ function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
 }
 
 export function SummaryScreen({ route }) {
-  const { sessionId } = route.params;
-  const session = useSelector((state) => selectSession(state, sessionId));
-  const tally = useSelector((state) => selectTally(state, sessionId));
-  const observations = useSelector((state) => selectMatching(state, sessionId));
+  const { surveyId } = route.params;
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const tally = useSelector((state) => selectTally(state, surveyId));
+  const observations = useSelector((state) => selectMatching(state, surveyId));
   const types = useSelector(selectTypes);
   const limits = useSelector(selectSettings);
   const summary = useMemo(
@@ -90,7 +90,7 @@ export function SummaryScreen({ route }) {
   const { total, verified } = summary;
 
   return (
-    <Screen title="Summary" subtitle={session.name} fixed={total === 0}>
+    <Screen title="Summary" subtitle={survey.name} fixed={total === 0}>
       {total === 0 ? (
         <BlankState
           icon="chart-box-outline"

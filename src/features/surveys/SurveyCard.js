@@ -12,31 +12,27 @@ import { selectTally } from "../../redux/observationSelectors";
 import { counted, grouped } from "../../utils/numbers";
 import { dayText } from "../../utils/time";
 
-export const SurveyCard = memo(function SurveyCard({
-  session,
-  onOpen,
-  onMenu,
-}) {
+export const SurveyCard = memo(function SurveyCard({ survey, onOpen, onMenu }) {
   const { total, verified } = useFocusedSelector((state) =>
-    selectTally(state, session.id),
+    selectTally(state, survey.id),
   );
   const longPress = Gesture.LongPress()
-    .withTestId(`hold-${session.name}`)
+    .withTestId(`hold-${survey.name}`)
     .runOnJS(true)
-    .onStart(() => onMenu(session));
+    .onStart(() => onMenu(survey));
 
   return (
     <GestureDetector gesture={longPress} touchAction="pan-y">
       <View collapsable={false} style={[useCardStyle(), styles.card]}>
         {/* With no handler of its own for a long press, the row would take the release for a tap. */}
         <Tappable
-          onPress={() => onOpen(session)}
-          onLongPress={() => onMenu(session)}
+          onPress={() => onOpen(survey)}
+          onLongPress={() => onMenu(survey)}
           style={styles.main}
         >
-          <Text kind="title">{session.name}</Text>
+          <Text kind="title">{survey.name}</Text>
           <Text kind="small" tone="muted" numberOfLines={2}>
-            {[dayText(session.createdAt), session.notes]
+            {[dayText(survey.createdAt), survey.notes]
               .filter(Boolean)
               .join(" · ")}
           </Text>
@@ -54,10 +50,10 @@ export const SurveyCard = memo(function SurveyCard({
           </PillRow>
         </Tappable>
         <IconButton
-          label={`Menu for ${session.name}`}
+          label={`Menu for ${survey.name}`}
           icon="dots-vertical"
           tone="muted"
-          onPress={() => onMenu(session)}
+          onPress={() => onMenu(survey)}
         />
       </View>
     </GestureDetector>

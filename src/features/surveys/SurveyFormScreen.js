@@ -11,17 +11,17 @@ import { Screen } from "../../../components/Screen";
 import { surveySchema } from "../../catalog/survey";
 import { useChange } from "../../hooks/useChange";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import { selectSession, sessionSaved } from "../../redux/sessionsSlice";
+import { selectSurvey, surveySaved } from "../../redux/surveysSlice";
 import { newId } from "../../utils/ids";
 
 /** Creates a survey or, given its id, renames one. */
 export function SurveyFormScreen({ navigation, route }) {
-  const isNew = !route.params?.sessionId;
-  const [id] = useState(() => route.params?.sessionId ?? newId());
-  const session = useSelector((state) => selectSession(state, id));
+  const isNew = !route.params?.surveyId;
+  const [id] = useState(() => route.params?.surveyId ?? newId());
+  const survey = useSelector((state) => selectSurvey(state, id));
   const change = useChange();
   const form = useCheckedForm(
-    { name: session?.name ?? "", notes: session?.notes ?? "" },
+    { name: survey?.name ?? "", notes: survey?.notes ?? "" },
     surveySchema,
   );
   const { leave, question } = useLeaveGuard(form.dirty);
@@ -30,8 +30,8 @@ export function SurveyFormScreen({ navigation, route }) {
     if (!form.isValid) return;
     const name = form.values.name.trim();
     const notes = form.values.notes.trim() || null;
-    const open = () => navigation.replace("Session", { sessionId: id });
-    change(sessionSaved({ id, name, notes }), () =>
+    const open = () => navigation.replace("Survey", { surveyId: id });
+    change(surveySaved({ id, name, notes }), () =>
       leave(isNew ? open : undefined),
     );
   }

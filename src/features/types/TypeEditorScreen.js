@@ -6,10 +6,12 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { DeleteDialog } from "../../../components/DeleteDialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
+import { FormPreview } from "../../../components/forms/FormPreview";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
+import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import {
   TYPE_COLOURS,
@@ -22,16 +24,25 @@ import { typeDeleted, typeSaved } from "../../redux/typesSlice";
 import { counted } from "../../utils/numbers";
 import { typeFromEditable } from "./editableType";
 import { FieldList } from "./FieldList";
-import { FormPreview } from "./FormPreview";
 import { labelRule } from "./labelRule";
 import { SwatchEntry } from "./SwatchEntry";
 import { useTypeUsage } from "./useTypeUsage";
 
 /** Edits the route's `editable`. The route's `fields` are its fields as the field editor hands them back. */
-export function TypeEditorScreen({ navigation, route }) {
+export function TypeEditorScreen(props) {
+  const { task, ...found } = useTypeUsage(props.route.params.editable.key);
+  if (found.usage) return <TypeEditor {...props} {...found} />;
+  return (
+    <Screen title="Edit type">
+      <TaskStatus task={{ ...task, cancel: props.navigation.goBack }} />
+    </Screen>
+  );
+}
+
+function TypeEditor({ navigation, route, types, stored, count, usage }) {
   const { editable, fields = editable.fields } = route.params;
   const change = useChange();
-  const { types, stored, count, usage } = useTypeUsage(editable.key);
+
   const [isDeleting, setDeleting] = useState(false);
 
   const schema = useMemo(

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { ButtonRow } from "../../../components/Button";
 import { LinkCard } from "../../../components/LinkCard";
@@ -8,9 +8,9 @@ import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { isAlwaysAsked } from "../../catalog/typeSchema";
-import { useServices } from "../../context/ServicesContext";
-import { readTypeFile, typeFile } from "../../formats/typeFile";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { useImportPicker } from "../../hooks/useImportPicker";
+import { typeFile } from "../../redux/ownFiles";
 import { selectTypes } from "../../redux/typesSlice";
 import { editableOf } from "./editableType";
 import { BLANK_TYPE, STARTERS } from "./starters";
@@ -42,21 +42,13 @@ function TypeGroup({ title, types, onPress }) {
 }
 
 export function TypesScreen({ navigation }) {
-  const { files } = useServices();
+  const dispatch = useDispatch();
   const types = useSelector(selectTypes);
   const task = useFileDelivery();
   const [menuFor, setMenuFor] = useState(null);
   const edit = (editable) => navigation.navigate("TypeEditor", { editable });
 
-  const openFile = () =>
-    task.start(async () => {
-      const [file] = await files.pick({ multiple: false });
-      if (file)
-        navigation.navigate("SharedType", {
-          type: await readTypeFile(file),
-          fileName: file.name,
-        });
-    }, "The file could not be read.");
+  const openFile = useImportPicker(task);
 
   return (
     <Screen
@@ -110,12 +102,12 @@ export function TypesScreen({ navigation }) {
             {
               label: "Share",
               icon: "export-variant",
-              onPress: () => task.share(typeFile(menuFor)),
+              onPress: () => task.share(dispatch(typeFile(menuFor))),
             },
             {
               label: "Save to folder",
               icon: "folder-open",
-              onPress: () => task.saveToFolder(typeFile(menuFor)),
+              onPress: () => task.saveToFolder(dispatch(typeFile(menuFor))),
             },
           ]}
         />

@@ -1,5 +1,11 @@
 import { PIN_SHAPES } from "../../catalog/pinShapes";
-import { freeTypeKey, plainKey, reviseType } from "../../catalog/typeRevision";
+import {
+  freeTypeKey,
+  plainKey,
+  reviseType,
+  typeIdOf,
+  withUniqueId,
+} from "../../catalog/typeRevision";
 import { isAlwaysAsked, TYPE_LIMITS } from "../../catalog/typeSchema";
 import { claimName } from "../../utils/text";
 
@@ -95,12 +101,14 @@ export function typeFromEditable(editable, { types, previous, usage }) {
     shape: previous?.shape ?? leastUsedShape(types),
     retired: previous?.retired,
     sharedAs: previous?.sharedAs,
+    isShared: previous?.isShared,
     fields: keyedFields(editable.fields, previous),
   };
   const type = previous ? reviseType(previous, next, usage) : next;
   const leading = type.fields.filter(isAlwaysAsked).slice(0, 3);
   return {
     ...type,
+    id: previous?.id ?? withUniqueId({ id: typeIdOf(type) }, types).id,
     summary: leading.flatMap(({ key }) =>
       [key, companionOf(type, key)?.key ?? []].flat(),
     ),

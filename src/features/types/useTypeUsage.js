@@ -1,25 +1,58 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
 import { usageIn } from "../../catalog/typeRevision";
-import { selectObservationsOfType } from "../../redux/observationSelectors";
+import { useTask } from "../../hooks/useTask";
+import { selectTally } from "../../redux/observationSelectors";
+import { readSurvey } from "../../redux/surveyLoading";
 import { selectTypes } from "../../redux/typesSlice";
+import { sumOf } from "../../utils/collections";
+import { stepOf } from "../../utils/progress";
 
-/** As the screen opened: every type, the stored one with this key, its count of observations and what they use. */
+/**
+ * As the screen opened: every type, the stored one with this key and its count of observations.
+ * `usage` is what they hold, and is null until `task` has read the surveys that have any.
+ */
 export function useTypeUsage(key) {
   const store = useStore();
+  const task = useTask();
   const [found] = useState(() => {
-    const types = selectTypes(store.getState());
-    const stored = types.find((type) => type.key === key);
-    const observations = stored
-      ? selectObservationsOfType(store.getState(), key)
-      : [];
+    const state = store.getState();
+    const types = selectTypes(state);
+    const countIn = (id) => selectTally(state, id).byType[key] ?? 0;
+    const surveyIds = Object.keys(state.surveys).filter(countIn);
     return {
       types,
-      stored,
-      count: observations.length,
-      usage: usageIn(observations),
+      stored: types.find((type) => type.key === key),
+      surveyIds,
+      count: sumOf(surveyIds, countIn),
     };
   });
-  return found;
+  const [usage, setUsage] = useState(found.count === 0 ? new Map() : null);
+
+  const read = useEffectEvent(() =>
+    task.start(async (step) => {
+      const progress = step("Looking at what is recorded");
+      const all = new Map();
+      const visit = ({ entries }) =>
+        usageIn(
+          entries.filter(({ type }) => type === key),
+          all,
+        );
+      for (const [index, id] of found.surveyIds.entries())
+        await store.dispatch(
+          readSurvey(
+            id,
+            visit,
+            stepOf(progress, index, found.surveyIds.length),
+          ),
+        );
+      setUsage(all);
+    }),
+  );
+  useEffect(() => {
+    if (found.count > 0) read();
+  }, [found]);
+
+  return { ...found, usage, task };
 }

@@ -27,6 +27,14 @@ class Driver {
       reading,
     );
 
+  /** Makes any screen with a map throw while it is drawn. */
+  breakMaps() {
+    this.expectedErrors = /is not a function/;
+    return this.page.evaluate(
+      () => delete window.groundnote.services.mapTiles.source,
+    );
+  }
+
   log = () =>
     this.page.evaluate(() => {
       const { log, services } = window.groundnote;
@@ -123,7 +131,8 @@ class Driver {
     const name = download.suggestedFilename();
     const path = this.outputPath(String(this.taps), name);
     await download.saveAs(path);
-    return { name, path, text: fs.readFileSync(path, "utf8") };
+    const bytes = fs.readFileSync(path);
+    return { name, path, bytes, text: bytes.toString() };
   }
 
   /** Exports the open survey and comes back to it. */
@@ -135,17 +144,17 @@ class Driver {
     return file;
   }
 
-  /** Presses a button that opens the file chooser, and gives it `{ name, text }` files. */
+  /** Presses a button that opens the file chooser, and gives it files with a `name`, and `bytes` or `text`. */
   async upload(button, ...files) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent("filechooser"),
       this.tap(button),
     ]);
     await chooser.setFiles(
-      files.map(({ name, text }) => ({
+      files.map(({ name, bytes, text }) => ({
         name,
         mimeType: "application/octet-stream",
-        buffer: Buffer.from(text),
+        buffer: bytes ?? Buffer.from(text),
       })),
     );
   }

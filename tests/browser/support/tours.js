@@ -178,7 +178,7 @@ async function files(app, stop) {
   const backup = await app.download("Save to folder");
   await stop("backup");
   await app.upload(/^Restore/, backup);
-  await app.sees("Restore this backup?");
+  await app.sees("From the backup");
   await stop("restore");
 }
 
@@ -200,10 +200,14 @@ async function types(app, stop) {
   await app.tap("Save");
   await app.text("Kerb ramp").first().click();
   const file = await app.download("Share");
-  await app.upload("Open a type file", {
-    ...file,
-    text: file.text.replace('"Width"', '"Clear width"'),
-  });
+  await app.text("Kerb ramp").first().click();
+  await app.tap("Edit");
+  await app.tap("Edit Width");
+  await app.fill({ Label: "Clear width" });
+  await app.tap("Done");
+  await app.tap("Save");
+  await app.upload("Open a type file", file);
+  await app.sees("Types that differ: 1");
   await stop("type-clash");
 }
 
@@ -219,20 +223,16 @@ async function trouble(app, stop) {
   await app.open();
   await app.newSurvey();
   await app.capture(TREE);
-  await app.page.evaluate(() =>
-    Object.entries(localStorage).forEach(([key, text]) =>
-      localStorage.setItem(key, text.replace('"capturedAt":"', "$&junk")),
-    ),
-  );
-  app.expectedErrors = /Invalid time value/;
-  await app.open();
-  await app.openSurvey();
+  await app.breakMaps();
+  await app.openRow("Tree");
   await app.sees("Something went wrong");
   await stop("crash");
   await damage("page/");
   await app.open();
+  await app.openSurvey();
+  await app.sees("Some stored data was damaged");
   await stop("damage");
-  await damage("records");
+  await damage("");
   await app.open();
   await stop("recovery");
 }

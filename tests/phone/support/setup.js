@@ -8,6 +8,12 @@ jest.mock(
   () => require("react-native-safe-area-context/jest/mock").default,
 );
 
+// A phone has no Buffer. Loaded without it, the text decoder takes the path that it takes there.
+const { Buffer } = globalThis;
+delete globalThis.Buffer;
+require("@exodus/bytes/encoding.js");
+globalThis.Buffer = Buffer;
+
 // The first run on a cold cache is slow.
 configure({ asyncUtilTimeout: 60_000 });
 

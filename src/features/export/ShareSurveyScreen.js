@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { ButtonRow } from "../../../components/Button";
+import { Card } from "../../../components/Card";
+import { Fact } from "../../../components/Fact";
+import { Screen } from "../../../components/Screen";
+import { SwitchRow } from "../../../components/SwitchRow";
+import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
+import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { selectTally } from "../../redux/observationSelectors";
+import { surveyFile } from "../../redux/ownFiles";
+import { selectSurvey } from "../../redux/surveysSlice";
+import { selectOwnTypes } from "../../redux/typesSlice";
+import { grouped } from "../../utils/numbers";
+
+export function ShareSurveyScreen({ route }) {
+  const { surveyId } = route.params;
+  const dispatch = useDispatch();
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const { total, byType } = useSelector((state) =>
+    selectTally(state, surveyId),
+  );
+  const ownTypes = useSelector(selectOwnTypes);
+  const delivery = useFileDelivery();
+  const unused = ownTypes.filter(
+    ({ key, retired }) => !byType[key] && !retired,
+  );
+  const used = ownTypes.filter(({ key }) => byType[key]);
+  // An empty survey is being handed out, and its types are the point of that.
+  const [extraKeys, setExtraKeys] = useState(
+    total === 0 ? unused.map(({ key }) => key) : [],
+  );
+  const file = () => dispatch(surveyFile(surveyId, extraKeys));
+
+  return (
+    <Screen
+      title="Share survey"
+      subtitle={survey.name}
+      footer={
+        <>
+          <TaskStatus task={delivery} />
+          <ButtonRow
+            buttons={[
+              {
+                label: "Save to folder",
+                onPress: () => delivery.saveToFolder(file()),
+              },
+              {
+                label: "Share",
+                icon: "share-variant",
+                look: "primary",
+                onPress: () => delivery.share(file()),
+              },
+            ]}
+          />
+        </>
+      }
+    >
+      <Card title="One file for another phone">
+        <Text tone="muted">
+          Whoever opens it in Groundnote gets a copy to work on. When they share
+          it back, their changes merge with yours.
+        </Text>
+        <Fact label="Observations" text={grouped(total)} />
+        {used.length > 0 && (
+          <Fact
+            label="Your types"
+            text={used.map(({ name }) => name).join(", ")}
+          />
+        )}
+      </Card>
+      {unused.length > 0 && (
+        <Card title="Also send these types">
+          {unused.map(({ key, name }) => (
+            <SwitchRow
+              key={key}
+              label={name}
+              value={extraKeys.includes(key)}
+              onChange={(isOn) =>
+                setExtraKeys(
+                  isOn
+                    ? [...extraKeys, key]
+                    : extraKeys.filter((other) => other !== key),
+                )
+              }
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useSelector } from "react-redux";
+
+import { BlankState } from "../../../components/BlankState";
+import { Screen } from "../../../components/Screen";
+import { Progress, WhenSlow } from "../../../components/TaskStatus";
+import { useOpenSurvey } from "../../hooks/useOpenSurvey";
+import { selectOpenSurvey } from "../../redux/observationSelectors";
+import { selectSurvey } from "../../redux/surveysSlice";
+
+/** Stands where a survey's observations will be. */
+export function SurveyLoading({ surveyId, error, retry }) {
+  const done = useSelector(
+    (state) => selectOpenSurvey(state, surveyId)?.progress ?? 0,
+  );
+  if (error) {
+    return (
+      <BlankState
+        icon="database-alert"
+        title="This survey could not be read"
+        text="Nothing has been changed or removed. Retry, or restart the phone."
+        buttons={[
+          { label: "Retry", icon: "refresh", look: "primary", onPress: retry },
+        ]}
+      />
+    );
+  }
+  return (
+    <WhenSlow>
+      <BlankState
+        icon="map-marker-multiple"
+        title="Opening the survey"
+        text={`${Math.floor(done * 100)}% done`}
+      >
+        <Progress label="Opening the survey" done={done} />
+      </BlankState>
+    </WhenSlow>
+  );
+}
+
+/** For a screen that needs all the observations of its route's survey. */
+export const withLoadedSurvey = (Content) =>
+  function LoadedSurvey(props) {
+    const { surveyId } = props.route.params;
+    const loading = useOpenSurvey(surveyId);
+    const name = useSelector((state) => selectSurvey(state, surveyId)?.name);
+    if (loading.isLoaded) return <Content {...props} />;
+    return (
+      <Screen fixed title={name}>
+        <SurveyLoading surveyId={surveyId} {...loading} />
+      </Screen>
+    );
+  };

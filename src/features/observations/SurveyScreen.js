@@ -1,0 +1,209 @@
+import { useCallback, useEffect, useState } from "react";
+import { useDispatch, useSelector } from "react-redux";
+
+import { AddButton } from "../../../components/AddButton";
+import { BlankState } from "../../../components/BlankState";
+import { BarButton, IconButton } from "../../../components/Button";
+import { CardList } from "../../../components/CardList";
+import { DamageNotice } from "../../../components/DamageNotice";
+import { MenuDialog } from "../../../components/MenuDialog";
+import { Screen } from "../../../components/Screen";
+import { concernText } from "../../../components/wording/observations";
+import { useDamageNotice } from "../../hooks/useDamageNotice";
+import { useFocusedSelector } from "../../hooks/useFocusedSelector";
+import { useOpenSurvey } from "../../hooks/useOpenSurvey";
+import { selectTally } from "../../redux/observationSelectors";
+import { selectSurvey } from "../../redux/surveysSlice";
+import {
+  selectConcernsOf,
+  selectListed,
+  selectMatching,
+} from "../../redux/viewSelectors";
+import {
+  NO_FILTERS,
+  selectView,
+  viewChanged,
+  viewReset,
+} from "../../redux/viewSlice";
+import { counted, grouped } from "../../utils/numbers";
+import { DraftNotice } from "./DraftNotice";
+import { ObservationCard } from "./ObservationCard";
+import { SelectionBar } from "./SelectionBar";
+import { SurveyLoading } from "./SurveyLoading";
+import { SurveyMap } from "./SurveyMap";
+import { useNearestOrigin } from "./useNearestOrigin";
+import { useSelection } from "./useSelection";
+import { ViewControls } from "./ViewControls";
+
+export function SurveyScreen({ navigation, route }) {
+  const { surveyId } = route.params;
+  const dispatch = useDispatch();
+  const loading = useOpenSurvey(surveyId);
+  const damage = useDamageNotice(surveyId);
+  const notice = damage.damage.length > 0 && <DamageNotice {...damage} />;
+  const view = useSelector(selectView);
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const tally = useFocusedSelector((state) => selectTally(state, surveyId));
+  const matching = useFocusedSelector((state) =>
+    selectMatching(state, surveyId),
+  );
+  const listed = useFocusedSelector((state) => selectListed(state, surveyId));
+  const concernsOf = useFocusedSelector((state) =>
+    selectConcernsOf(state, surveyId),
+  );
+  const selection = useSelection(listed);
+  const [mode, setMode] = useState("list");
+  const [isMenuOpen, setMenuOpen] = useState(false);
+
+  useNearestOrigin(view.sort === "nearest" && mode === "list");
+  useEffect(() => () => void dispatch(viewReset()), [dispatch]);
+
+  const goTo = (screen) => () => navigation.navigate(screen, { surveyId });
+  const open = useCallback(
+    ({ id }) => navigation.navigate("Observation", { surveyId, id }),
+    [navigation, surveyId],
+  );
+  const addButton = !selection.ids && (
+    <AddButton label="Add" onPress={goTo("Capture")} />
+  );
+
+  function startSelecting() {
+    setMode("list");
+    selection.selectNone();
+  }
+
+  function renderBody() {
+    if (tally.total === 0) {
+      return (
+        <BlankState
+          icon="map-marker-plus"
+          title="No observations yet"
+          text="Stand at your first point and press Add."
+        >
+          {notice}
+        </BlankState>
+      );
+    }
+    if (!listed) return <SurveyLoading surveyId={surveyId} {...loading} />;
+    if (listed.length === 0) {
+      const clear = {
+        label: "Clear filters",
+        onPress: () => dispatch(viewChanged(NO_FILTERS)),
+      };
+      return (
+        <BlankState
+          icon="filter-off"
+          title="No matches"
+          text="No observation passes these filters."
+          buttons={[clear]}
+        />
+      );
+    }
+    return (
+      <CardList
+        items={listed}
+        header={notice}
+        order={[
+          view.type,
+          view.status,
+          view.needsLook,
+          view.search,
+          view.sort,
+        ].join()}
+        renderCard={(observation) => (
+          <ObservationCard
+            observation={observation}
+            origin={view.origin}
+            concerns={
+              concernsOf?.(observation).map(concernText).join(", ") || undefined
+            }
+            isSelected={selection.ids?.has(observation.id)}
+            onPress={selection.ids ? selection.toggle : open}
+            onHold={selection.toggle}
+          />
+        )}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      fixed
+      title={survey.name}
+      subtitle={
+        listed?.length < tally.total
+          ? `${grouped(listed.length)} of ${grouped(tally.total)} shown`
+          : counted(tally.total, "observation")
+      }
+      actions={
+        <>
+          <BarButton
+            label="Export"
+            icon="export-variant"
+            onPress={goTo("Export")}
+          />
+          <IconButton
+            label="Survey menu"
+            icon="dots-vertical"
+            onPress={() => setMenuOpen(true)}
+          />
+        </>
+      }
+      pinned={
+        <ViewControls
+          tally={tally}
+          mode={mode}
+          onMode={setMode}
+          onSummary={goTo("Summary")}
+        />
+      }
+      footer={
+        selection.ids &&
+        listed && (
+          <SelectionBar
+            surveyId={surveyId}
+            selection={selection}
+            listedCount={listed.length}
+          />
+        )
+      }
+    >
+      <DraftNotice surveyId={surveyId} onPress={goTo("Capture")} />
+      {mode === "map" && listed?.length > 0 ? (
+        <SurveyMap observations={matching} tally={tally} onOpen={open}>
+          {addButton}
+        </SurveyMap>
+      ) : (
+        <>
+          {renderBody()}
+          {addButton}
+        </>
+      )}
+      {isMenuOpen && (
+        <MenuDialog
+          title={survey.name}
+          text={survey.notes}
+          onDismiss={() => setMenuOpen(false)}
+          items={[
+            tally.total > 0 && {
+              label: "Select",
+              icon: "checkbox-multiple-marked-outline",
+              onPress: startSelecting,
+            },
+            {
+              label: "Share survey",
+              icon: "share-variant",
+              onPress: goTo("ShareSurvey"),
+            },
+            {
+              label: "Import",
+              icon: "tray-arrow-down",
+              onPress: goTo("Import"),
+            },
+            { label: "Rename", icon: "pencil", onPress: goTo("SurveyForm") },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import { useCallback, useState } from "react";
+import { useSelector } from "react-redux";
+
+import { AddButton } from "../../../components/AddButton";
+import { BlankState } from "../../../components/BlankState";
+import { BarButton } from "../../../components/Button";
+import { CardList } from "../../../components/CardList";
+import { DamageNotice } from "../../../components/DamageNotice";
+import { DeleteDialog } from "../../../components/DeleteDialog";
+import { MenuDialog } from "../../../components/MenuDialog";
+import { Screen } from "../../../components/Screen";
+import { useServices } from "../../context/ServicesContext";
+import { useChange } from "../../hooks/useChange";
+import { useDamageNotice } from "../../hooks/useDamageNotice";
+import { selectTally } from "../../redux/observationSelectors";
+import { selectSurveys, surveyDeleted } from "../../redux/surveysSlice";
+import { counted } from "../../utils/numbers";
+import { SurveyCard } from "./SurveyCard";
+
+export function SurveysScreen({ navigation }) {
+  const surveys = useSelector(selectSurveys);
+  const damage = useDamageNotice();
+  const { files } = useServices();
+  const change = useChange();
+  const [menuFor, setMenuFor] = useState(null);
+  const [toDelete, setToDelete] = useState(null);
+  const countToDelete = useSelector(
+    (state) => toDelete && selectTally(state, toDelete.id).total,
+  );
+
+  const open = useCallback(
+    (survey) => navigation.navigate("Survey", { surveyId: survey.id }),
+    [navigation],
+  );
+  const newSurvey = {
+    label: "New survey",
+    onPress: () => navigation.navigate("SurveyForm"),
+  };
+  const notice = damage.damage.length > 0 && <DamageNotice {...damage} />;
+
+  return (
+    <Screen
+      isTab
+      fixed
+      title="Groundnote"
+      actions={
+        <BarButton
+          label="Import"
+          icon="tray-arrow-down"
+          onPress={() => navigation.navigate("Import")}
+        />
+      }
+    >
+      {surveys.length === 0 ? (
+        <BlankState
+          icon="map-marker-path"
+          title="No surveys yet"
+          text="A survey holds the points from one study area or outing."
+          buttons={[{ ...newSurvey, icon: "plus", look: "primary" }]}
+        >
+          {notice}
+        </BlankState>
+      ) : (
+        <>
+          <CardList
+            items={surveys}
+            header={notice}
+            renderCard={(survey) => (
+              <SurveyCard survey={survey} onOpen={open} onMenu={setMenuFor} />
+            )}
+          />
+          <AddButton {...newSurvey} />
+        </>
+      )}
+
+      {menuFor && (
+        <MenuDialog
+          title={menuFor.name}
+          onDismiss={() => setMenuFor(null)}
+          items={[
+            {
+              label: "Rename",
+              icon: "pencil",
+              onPress: () =>
+                navigation.navigate("SurveyForm", { surveyId: menuFor.id }),
+            },
+            {
+              label: "Import",
+              icon: "tray-arrow-down",
+              onPress: () =>
+                navigation.navigate("Import", { surveyId: menuFor.id }),
+            },
+            {
+              label: "Delete",
+              icon: "delete",
+              tone: "red",
+              onPress: () => setToDelete(menuFor),
+            },
+          ]}
+        />
+      )}
+      {toDelete && (
+        <DeleteDialog
+          title="Delete this survey?"
+          text={`"${toDelete.name}" and its ${counted(countToDelete, "observation")} will be deleted.`}
+          onDismiss={() => setToDelete(null)}
+          onDelete={() => change(surveyDeleted(toDelete.id), files.clearCache)}
+        />
+      )}
+    </Screen>
+  );
+}

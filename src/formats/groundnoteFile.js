@@ -1,0 +1,132 @@
+import { FORMAT } from "../catalog/migrations";
+import { areValidSettings } from "../catalog/settings";
+import { isValidSurvey } from "../catalog/survey";
+import { checkedType } from "../catalog/typeSchema";
+import { sumOf } from "../utils/collections";
+import { createProgress, stepOf } from "../utils/progress";
+import { parseJson } from "../utils/text";
+import { UserError } from "../utils/UserError";
+import { stampedFileName } from "./fileNames";
+import { checkSize, decode, joinTexts } from "./streams";
+import { writeZip } from "./zip";
+
+// A .groundnote file is a ZIP of "manifest.json" and, for each survey,
+// "observations/<id>.jsonl". Its kind is "survey", "backup" or "type".
+
+export const MANIFEST = "manifest.json";
+const KINDS = ["survey", "backup", "type"];
+const MAX_TEXT_BYTES = 16e6;
+// Deflating runs at about 2 MB a second without a JIT.
+const MOST_COMPRESSED = 20_000;
+
+const observationsPath = (surveyId) => `observations/${surveyId}.jsonl`;
+
+/** Each of `surveys` is `{ survey, count, read(visit, progress) }`, and `read` hands `visit` its pages. */
+export const groundnoteFile = (
+  title,
+  { kind, surveys = [], types, settings, phone },
+) => ({
+  name: stampedFileName(title, "groundnote"),
+  write: (append, progress) =>
+    writeZip(append, async (add) => {
+      const sessions = surveys.map(({ survey, count }) => ({
+        ...survey,
+        count,
+      }));
+      await add(MANIFEST, (put) =>
+        put(
+          JSON.stringify({
+            groundnote: kind,
+            format: FORMAT,
+            sessions,
+            types,
+            settings,
+            phone,
+          }),
+        ),
+      );
+      for (const [index, { survey, count, read }] of surveys.entries()) {
+        const write = (put) =>
+          read(
+            ({ entries }) =>
+              put(
+                entries.map((entry) => `${JSON.stringify(entry)}\n`).join(""),
+              ),
+            stepOf(progress, index, surveys.length),
+          );
+        await add(observationsPath(survey.id), write, {
+          compress: count <= MOST_COMPRESSED,
+        });
+      }
+    }),
+});
+
+/** Refuses a heading that is not one of ours, or is from a later release. */
+export function checkHeading(json, name) {
+  if (json?.groundnote && json.format > FORMAT)
+    throw new UserError("newerFile", { name });
+  if (!KINDS.includes(json?.groundnote) || !Number.isInteger(json.format))
+    throw new UserError("unknownFile", { name });
+}
+
+/**
+ * One of our files as an import takes it, with all but its observations checked.
+ * Each of `surveys` is `{ survey, count, batches(progress) }`.
+ */
+export function checkedContents({
+  kind,
+  name,
+  surveys,
+  types,
+  settings = {},
+  phone = {},
+  ...rest
+}) {
+  const isDistinct = (values) => new Set(values).size === values.length;
+  const checkedTypes = types.map((type) => checkedType(type, name));
+  const isWhole =
+    surveys.every(({ survey }) => isValidSurvey(survey)) &&
+    [settings, phone].every(areValidSettings) &&
+    ["id", "key"].every((key) =>
+      isDistinct(checkedTypes.map((type) => type[key])),
+    );
+  if (!isWhole) throw new UserError("damagedFile", { name });
+  return { ...rest, kind, name, surveys, types: checkedTypes, settings, phone };
+}
+
+async function* entryBatches(entry, name, progress) {
+  let unfinished = "";
+  const parsed = (lines) => lines.filter((line) => line.trim()).map(parseJson);
+  for await (const text of decode(entry.chunks(progress), { name })) {
+    const lines = text.split("\n");
+    lines[0] = unfinished + lines[0];
+    unfinished = lines.pop();
+    if (unfinished.length > MAX_TEXT_BYTES)
+      throw new UserError("damagedFile", { name });
+    yield parsed(lines);
+  }
+  yield parsed([unfinished]);
+}
+
+export async function readGroundnoteFile({ name, entries }) {
+  const manifest = entries.get(MANIFEST);
+  checkSize({ name, size: manifest.size }, MAX_TEXT_BYTES);
+  checkSize({ name, size: sumOf([...entries.values()], ({ size }) => size) });
+  const json = parseJson(
+    await joinTexts(decode(manifest.chunks(createProgress()), { name })),
+  );
+  checkHeading(json, name);
+  const { groundnote: kind, sessions, types, settings, phone } = json;
+  if (
+    ![sessions, types].every(Array.isArray) ||
+    !sessions.every((session) => entries.has(observationsPath(session?.id)))
+  )
+    throw new UserError("damagedFile", { name });
+  const surveys = sessions.map(({ count, ...survey }) => ({
+    survey,
+    count: Number(count) || 0,
+    batches: (progress) =>
+      entryBatches(entries.get(observationsPath(survey.id)), name, progress),
+  }));
+  return checkedContents({ kind, name, surveys, types, settings, phone });
+}

@@ -1,0 +1,73 @@
+import { TextDecoder } from "@exodus/bytes/encoding.js";
+
+import { UserError } from "../utils/UserError";
+
+// A file to read is `{ name, size, read(offset, length) }`. One to write is
+// `{ name, write(append, progress) }`. Neither is ever held whole.
+
+export const MAX_FILE_BYTES = 2e9;
+// Small enough that a phone deals with one in a few frames.
+const CHUNK_BYTES = 32_768;
+
+export function checkSize({ name, size }, limit = MAX_FILE_BYTES) {
+  if (size > limit) throw new UserError("fileTooLarge", { name, limit });
+}
+
+export async function* chunksOf(
+  file,
+  progress,
+  { start = 0, length = file.size, step = CHUNK_BYTES } = {},
+) {
+  for (let done = 0; done < length; done += step) {
+    await progress(done / length);
+    yield await file.read(start + done, Math.min(step, length - done));
+  }
+}
+
+export async function* decode(chunks, { name, encoding = "utf-8" }) {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  function next(bytes) {
+    try {
+      return decoder.decode(bytes, { stream: Boolean(bytes) });
+    } catch (cause) {
+      throw new UserError("wrongEncoding", { name, encoding, cause });
+    }
+  }
+  for await (const bytes of chunks) yield next(bytes);
+  yield next();
+}
+
+export const textsOf = (file, progress) =>
+  decode(chunksOf(file, progress), file);
+
+export async function joinTexts(texts) {
+  let whole = "";
+  for await (const text of texts) whole += text;
+  return whole;
+}
+
+/** Writes a file through the files service, whole or not at all. Its `append` takes text or bytes. */
+export async function writeFile(files, { name, write }, progress) {
+  const encoder = new TextEncoder();
+  function attempt(step) {
+    try {
+      return step();
+    } catch (cause) {
+      throw new UserError("exportFailed", { cause });
+    }
+  }
+  const writer = attempt(() => files.create(name));
+  try {
+    await write(
+      (data) =>
+        attempt(() =>
+          writer.append(typeof data === "string" ? encoder.encode(data) : data),
+        ),
+      progress,
+    );
+    return attempt(writer.finish);
+  } catch (error) {
+    writer.discard();
+    throw error;
+  }
+}

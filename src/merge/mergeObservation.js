@@ -1,0 +1,120 @@
+import {
+  createdAtOf,
+  deletionMarker,
+  updatedAtOf,
+} from "../catalog/observation";
+import { differingParts, stampOf, withPart } from "../catalog/observationParts";
+import { laterThan, NEVER } from "../utils/time";
+
+// A verdict on a part that differs is `{ side, group }`: "ours" or "theirs" is proposed,
+// and with a `group` the user sees both values first and may choose the other.
+
+const laterSide = (ours, theirs) => (theirs > ours ? "theirs" : "ours");
+
+const valueText = (observation, part) =>
+  JSON.stringify(withPart({ attributes: {} }, part, observation, ""));
+
+/** The verdict between two exact copies, by their stamps. */
+export function compareStamps(part, ours, theirs) {
+  const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
+  if (our !== their)
+    return {
+      side: laterSide(our, their),
+      group: our && their ? "both" : undefined,
+    };
+  // Format 1 and other people's files date a change without saying which part. The values break a tie.
+  const order = (copy) => (our || updatedAtOf(copy)) + valueText(copy, part);
+  return { side: laterSide(order(ours), order(theirs)), group: "both" };
+}
+
+/** A check is of one place, and values are of one type: these go with whichever wins. */
+const followsAnother = (part, differing) =>
+  (part === "status" && differing.includes("place")) ||
+  (part.startsWith("attributes.") && differing.includes("type"));
+
+function mergeParts(ours, theirs, compare, decide) {
+  const differing = differingParts(ours, theirs);
+  const parts = new Set([
+    ...differing,
+    "status",
+    ...Object.keys({ ...ours.stamps, ...theirs.stamps }),
+  ]);
+  const winners = {};
+  let merged = ours;
+
+  for (const part of parts) {
+    const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
+    let winner = their > our ? theirs : ours;
+    let stamp;
+    if (followsAnother(part, differing))
+      winner = winners[part === "status" ? "place" : "type"];
+    else if (differing.includes(part)) {
+      const verdict = compare(part, ours, theirs);
+      const side = verdict.group
+        ? decide({ ...verdict, part, ours, theirs })
+        : verdict.side;
+      winner = winners[part] = side === "ours" ? ours : theirs;
+      const [won, lost] = side === "ours" ? [our, their] : [their, our];
+      // The winner's stamp must be the later, so that the choice holds on other phones too.
+      if (verdict.isUnstamped && !our) stamp = "";
+      else if (won <= lost && verdict.group)
+        stamp = laterThan(
+          lost,
+          (side === "theirs" && verdict.time) || won || updatedAtOf(winner),
+        );
+    }
+    stamp ??= stampOf(winner, part);
+    if (winner === theirs || stamp !== our)
+      merged = withPart(merged, part, winner, stamp);
+  }
+  return theirs.observer && !merged.observer
+    ? { ...merged, observer: theirs.observer }
+    : merged;
+}
+
+function mergeDeletion(ours, theirs, decide) {
+  if (ours.deletedAt && theirs.deletedAt)
+    return theirs.deletedAt > ours.deletedAt ? theirs : ours;
+  const [marker, observation] = ours.deletedAt
+    ? [ours, theirs]
+    : [theirs, ours];
+  const changedAt = updatedAtOf(observation);
+  const proposed =
+    changedAt > marker.deletedAt && changedAt > createdAtOf(observation)
+      ? observation
+      : marker;
+  const side = decide({
+    group: ours.deletedAt ? "deletedHere" : "deletedThere",
+    side: proposed === ours ? "ours" : "theirs",
+    ours,
+    theirs,
+  });
+  const winner = side === "ours" ? ours : theirs;
+  if (winner === proposed) return winner;
+  return winner === marker
+    ? deletionMarker(observation, marker.deletedAt)
+    : withPart(
+        observation,
+        "restored",
+        observation,
+        laterThan(marker.deletedAt, laterThan(changedAt, NEVER)),
+      );
+}
+
+/**
+ * Two copies of an observation, or its deletion marker, as one. Gives `ours` itself if that
+ * needs no change. `decide({ group, side, part, ours, theirs })` gives the side that the user takes.
+ */
+export const mergeEntries = (ours, theirs, decide, compare = compareStamps) =>
+  ours.deletedAt || theirs.deletedAt
+    ? mergeDeletion(ours, theirs, decide)
+    : mergeParts(ours, theirs, compare, decide);
+
+/** What a merge did, for the user's count: "added", "deleted", "updated" or "present". */
+export function outcomeOf(ours, merged) {
+  if (merged.deletedAt) return ours && !ours.deletedAt ? "deleted" : "present";
+  if (!ours || ours.deletedAt) return "added";
+  return merged !== ours && differingParts(ours, merged).length > 0
+    ? "updated"
+    : "present";
+}

@@ -1,0 +1,83 @@
+import { typesByKeyWith } from "../catalog/builtInTypes";
+import { buildObservation } from "../catalog/observation";
+import { isValidEntry } from "../catalog/observationCheck";
+import { renameParts } from "../catalog/observationParts";
+import { mergeEntries, outcomeOf } from "./mergeObservation";
+
+/** Makes a function that puts a file's observation under this phone's type, field and heading keys. */
+function localiser(headingIndexes, typeMatches) {
+  const hasSameHeadings = headingIndexes.every((index, at) => index === at);
+  return (entry) => {
+    let local = entry;
+    const { key = entry.type, fieldKeys } = typeMatches.get(entry.type) ?? {};
+    if (key !== entry.type) local = { ...local, type: key };
+    if (fieldKeys?.size > 0) {
+      const keyFor = (fieldKey) => fieldKeys.get(fieldKey) ?? fieldKey;
+      const attributes = Object.fromEntries(
+        Object.entries(entry.attributes).map(([fieldKey, value]) => [
+          keyFor(fieldKey),
+          value,
+        ]),
+      );
+      local = buildObservation({
+        ...local,
+        attributes,
+        stamps: renameParts(local.stamps, "attributes", keyFor),
+      });
+    }
+    if (!hasSameHeadings) {
+      const cells = [];
+      entry.cells?.forEach((cell, at) => (cells[headingIndexes[at]] = cell));
+      local = buildObservation({
+        ...local,
+        cells,
+        stamps: renameParts(local.stamps, "cells", (at) => headingIndexes[at]),
+      });
+    }
+    return local;
+  };
+}
+
+/** Merges one survey of one of our own files into `target`. A damaged observation is counted, and the rest come in. */
+export async function mergeSurvey(
+  { source, survey, batches, typeMatches },
+  { target, decide, report },
+  progress,
+) {
+  const typesByKey = typesByKeyWith(source.types);
+  const localise = localiser(
+    survey.headings.map(({ name, kind }) => target.addHeading(name, kind)),
+    typeMatches,
+  );
+  // A backup's observations come back as they were. A shared survey's say where they came from.
+  const origin = source.kind === "survey" && {
+    sourceFile: source.name,
+    sourceSurvey: survey.name,
+  };
+  report.surveyName ??= survey.name;
+
+  for await (const entries of batches(progress)) {
+    for (const entry of entries) {
+      if (
+        !isValidEntry(entry, typesByKey) ||
+        entry.cells?.length > survey.headings.length
+      ) {
+        report.damaged++;
+        continue;
+      }
+      const ours = target.get(entry.id);
+      let theirs = entry.deletedAt ? entry : localise(entry);
+      if (origin && !theirs.deletedAt)
+        theirs = {
+          ...theirs,
+          sourceFile: theirs.sourceFile ?? origin.sourceFile,
+          sourceSurvey: theirs.sourceSurvey ?? origin.sourceSurvey,
+        };
+      const merged = ours ? mergeEntries(ours, theirs, decide) : theirs;
+      if (merged !== ours) target.put(merged);
+      const outcome = outcomeOf(ours, merged);
+      if (!entry.deletedAt || outcome === "deleted") report[outcome]++;
+    }
+    target.flush();
+  }
+}

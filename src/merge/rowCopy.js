@@ -1,0 +1,161 @@
+import {
+  buildObservation,
+  createdAtOf,
+  OBSERVATION_FIELDS,
+  placeOf,
+} from "../catalog/observation";
+import {
+  differingParts,
+  isSameValue,
+  stampOf,
+} from "../catalog/observationParts";
+import { timeInFileName } from "../formats/fileNames";
+import { keyedBy, mapValues, sortedBy } from "../utils/collections";
+import { rounded } from "../utils/numbers";
+
+// A table's row is not an exact copy: it may lack columns, be rounded, or have been edited with no stamp.
+
+const FIELDS = keyedBy(OBSERVATION_FIELDS, "key");
+// An observation that stays where it is never loses these.
+const NEVER_BLANKED = ["accuracyM", "capturedAt"];
+const TIME_KEYS = ["capturedAt", "tzOffsetMin"];
+
+// Spreadsheets and GIS tools round off last digits and milliseconds. That is no edit.
+function agrees(stored, given) {
+  if (typeof stored === "number" && typeof given === "number")
+    return (
+      Math.abs(stored - given) < 1e-7 * Math.max(1, Math.abs(stored) / 1e6) ||
+      [5, 6].some((decimals) => rounded(stored, decimals) === given)
+    );
+  return isSameValue(stored, given);
+}
+
+function isSameMoment(stored, given) {
+  const lost = Date.parse(stored) - Date.parse(given);
+  return (
+    Math.abs(lost) < 1000 ||
+    (given.endsWith(":00.000Z") && lost > 0 && lost < 60_000)
+  );
+}
+
+/** The row's place, from the `given` fields of it, without what was measured somewhere else. */
+function placeFromRow(stored, given) {
+  const isMoved =
+    !agrees(stored.lat, given.lat) || !agrees(stored.lon, given.lon);
+  const isNewTime =
+    given.capturedAt && !isSameMoment(stored.capturedAt, given.capturedAt);
+  if (isMoved && isNewTime) return { place: placeOf(given) };
+  const place = mapValues(placeOf(stored), (value, key) => {
+    if (key === "lat" || key === "lon") return isMoved ? given[key] : value;
+    if (key === "capturedAt") return isNewTime ? given[key] : value;
+    const isNew =
+      key in given &&
+      !agrees(value, given[key]) &&
+      !(given[key] === undefined && NEVER_BLANKED.includes(key));
+    if (isNew) return given[key];
+    return isMoved && !TIME_KEYS.includes(key) ? undefined : value;
+  });
+  return { place, isMovedByHand: isMoved };
+}
+
+/**
+ * The stored observation as a row has it. A column that the row lacks changes nothing, and
+ * nor does a refused value. `findHeading(column)` is where that column's text is kept, if anywhere.
+ */
+export function copyFromRow(
+  stored,
+  { observation, columns },
+  row,
+  findHeading,
+) {
+  const isSameType = stored.type === observation.type;
+  const copy = {
+    ...stored,
+    type: observation.type,
+    attributes: isSameType ? { ...stored.attributes } : {},
+    cells: [...(stored.cells ?? [])],
+    stamps: observation.stamps,
+    verifiedAt: observation.verifiedAt,
+    updatedAt: observation.updatedAt,
+    observer: observation.observer,
+  };
+  const given = { lat: observation.lat, lon: observation.lon };
+
+  // Fields come last, so that a corrected value clears the text that was kept for it.
+  for (const { index, key, isAttribute, read } of sortedBy(columns, (column) =>
+    Number(Boolean(column.read)),
+  )) {
+    if (row[index] === undefined) continue;
+    const heading = findHeading(index);
+    let kept = observation.cells?.[heading] ?? "";
+    let value =
+      read && (isAttribute ? observation.attributes : observation)[key];
+    // The correction may also be made in the column of kept texts.
+    if (read && value === undefined && kept && kept !== stored.cells?.[heading])
+      ({ value } = read(kept));
+    const old = read && (isAttribute ? copy.attributes : stored)[key];
+    const isChange = read && !agrees(old, value);
+    if (isChange && value !== undefined) kept = "";
+    if (heading >= 0 && (!read || kept || isChange)) copy.cells[heading] = kept;
+
+    if (!read || (value === undefined && row[index] !== "")) continue;
+    if (!isAttribute && FIELDS[key]?.part === "place") given[key] = value;
+    else if (isChange && isAttribute) copy.attributes[key] = value;
+    else if (isChange && FIELDS[key]?.part) copy[key] = value;
+  }
+
+  const { place, isMovedByHand } = placeFromRow(stored, given);
+  // As after a re-capture, a point that has moved is no longer verified.
+  return buildObservation({
+    ...copy,
+    createdAt: createdAtOf(stored),
+    ...place,
+    ...(isMovedByHand && { verified: false }),
+  });
+}
+
+/**
+ * Makes the verdicts for a row. `base` is the observation before this import, if it was there.
+ * A row that may be an untouched copy never wins by itself over a part that was changed.
+ */
+export const compareRow =
+  ({ base, fileTime, hasStamps, isOwn }) =>
+  (part, ours, theirs) => {
+    if (base && !base.deletedAt && !differingParts(base, theirs).includes(part))
+      return { side: "ours" };
+    const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
+    const verdict = (side, group) => ({
+      side,
+      group,
+      time: theirs.updatedAt || fileTime,
+      isUnstamped: !isOwn,
+    });
+
+    // Each place has its own time, so there the later is known.
+    if (
+      part === "place" &&
+      isOwn &&
+      ours.capturedAt !== theirs.capturedAt &&
+      (ours.lat !== theirs.lat || ours.lon !== theirs.lon)
+    )
+      return theirs.capturedAt > (ours.capturedAt ?? "")
+        ? verdict("theirs", our ? "both" : "newer")
+        : verdict("ours", "older");
+    if (their && their !== our)
+      return verdict(their > our ? "theirs" : "ours", our ? "both" : "newer");
+    if (base && !base.deletedAt && differingParts(base, ours).includes(part))
+      return verdict("theirs", "both");
+    if (our) {
+      if (their === our) return verdict("theirs", "newer");
+      return !hasStamps && theirs.updatedAt > our && part !== "status"
+        ? verdict("theirs", "both")
+        : verdict("ours", "older");
+    }
+    const isOlder =
+      isOwn &&
+      ours.sourceFile &&
+      (ours.verified === theirs.verified
+        ? fileTime && fileTime < timeInFileName(ours.sourceFile)
+        : ours.verified && part !== "place");
+    return isOlder ? verdict("ours", "older") : verdict("theirs", "newer");
+  };

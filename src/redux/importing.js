@@ -1,0 +1,85 @@
+import { checkLimits } from "../catalog/limits";
+import { planImport } from "../merge/planImport";
+import { createStagedSurvey } from "../storage/stagedSurvey";
+import { sumOf } from "../utils/collections";
+import { UserError } from "../utils/UserError";
+import { dataImported } from "./dataImported";
+import { selectTally } from "./observationSelectors";
+import { closeSurvey, readSurvey } from "./surveyLoading";
+
+/**
+ * Works out an import (see planImport) and writes its pages ahead, one survey at a time.
+ * Gives the plan with `commit({ name, phone })`, which makes it all count at once, and `discard()`.
+ */
+export const stageImport =
+  (options, progress) => async (dispatch, getState, archive) => {
+    dispatch(closeSurvey());
+    const state = getState();
+    const staging = archive.stage();
+    const tallies = {};
+
+    async function openTarget(survey, headroom, openProgress) {
+      const others = Object.keys({ ...state.surveys, ...tallies }).filter(
+        (id) => id !== survey.id,
+      );
+      const otherTotal = sumOf(
+        others,
+        (id) => (tallies[id] ?? selectTally(state, id)).total,
+      );
+      const otherBytes = sumOf(others, (id) => staging.contentsOf(id).bytes);
+      const onGrowth = ({ total, headings, bytes }) =>
+        checkLimits(
+          {
+            surveyObservations: total,
+            // Format 1 allowed more.
+            surveyHeadings: headroom > 1 ? 0 : headings,
+            surveyCells: total * headings,
+            surveyBytes: bytes,
+            storeObservations: otherTotal + total,
+            storeBytes: otherBytes + bytes,
+          },
+          headroom,
+        );
+      const target = createStagedSurvey({ survey, staging, onGrowth });
+      await dispatch(readSurvey(survey.id, target.addStoredPage, openProgress));
+      return {
+        ...target,
+        async finish(finishProgress) {
+          tallies[survey.id] = await target.finish(finishProgress);
+        },
+      };
+    }
+
+    try {
+      const plan = await planImport(
+        { ...options, state, openTarget },
+        progress,
+      );
+      function commit({ name, phone } = {}) {
+        const isNamedNow = ({ id }) =>
+          name && id === options.surveyId && !state.surveys[id];
+        const changes = {
+          tallies,
+          surveys: plan.surveys.map((survey) =>
+            isNamedNow(survey) ? { ...survey, name } : survey,
+          ),
+          types: plan.types,
+          settings: plan.settings,
+          phone: phone && { ...getState().phone, ...phone },
+        };
+        if (
+          getState().types !== state.types ||
+          getState().surveys !== state.surveys
+        )
+          throw new UserError("changedMeanwhile");
+        archive.saveWith(staging, () => dispatch(dataImported(changes)));
+      }
+      const hasChanges =
+        staging.surveyIds().length + plan.surveys.length + plan.types.length >
+          0 || plan.settings !== state.settings;
+      return { ...plan, hasChanges, commit, discard: staging.discard };
+    } catch (error) {
+      staging.discard();
+      throw error;
+    }
+  };

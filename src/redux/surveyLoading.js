@@ -1,0 +1,113 @@
+import {
+  joinPages,
+  lastPageOnly,
+  loadPages,
+  withoutMarkers,
+} from "../storage/pages";
+import { Cancelled, createProgress } from "../utils/progress";
+import { observationsLost } from "./damageSlice";
+import { selectOpenSurvey, selectTally } from "./observationSelectors";
+import { loadUpdated, surveyClosed, surveyOpened } from "./observationsSlice";
+import { selectTypesByKey } from "./typesSlice";
+import { forgetLists } from "./viewSelectors";
+
+// One survey's observations are in memory at a time. The last stays until another is wanted.
+
+const finishLoading =
+  (surveyId, loadId, count, loadPage, expected) =>
+  async (dispatch, getState, archive) => {
+    const progress = createProgress({
+      signal: {
+        get aborted() {
+          return selectOpenSurvey(getState(), surveyId)?.loadId !== loadId;
+        },
+      },
+      onProgress: (done) => dispatch(loadUpdated({ progress: done })),
+    });
+    try {
+      const loaded = await loadPages(count, loadPage, progress);
+      await archive.repair(surveyId, progress);
+      await progress(1);
+      const open = selectOpenSurvey(getState(), surveyId);
+      const { pages, tally } = joinPages(loaded, open.pages);
+      const lost = expected - loaded.tally.total;
+      if (lost > 0) dispatch(observationsLost({ surveyId, count: lost }));
+      // An equal tally keeps its identity, so that opening a survey writes nothing.
+      const isSame = ["total", "verified", "bounds"].every(
+        (key) => String(tally[key]) === String(open.tally[key]),
+      );
+      dispatch(
+        loadUpdated({
+          pages,
+          tally: isSame ? open.tally : tally,
+          isLoaded: true,
+        }),
+      );
+    } catch (error) {
+      if (!(error instanceof Cancelled)) dispatch(loadUpdated({ error }));
+    }
+  };
+
+/** Opens a survey, which can be added to at once. Resolves when the load that it starts has ended. */
+export const openSurvey = (surveyId) => (dispatch, getState, archive) => {
+  if (selectOpenSurvey(getState(), surveyId)) return Promise.resolve();
+  const { pageCount } = archive.contentsOf(surveyId);
+  const typesByKey = selectTypesByKey(getState());
+  const loadPage = (number) => archive.loadPage(surveyId, number, typesByKey);
+  const tally = selectTally(getState(), surveyId);
+  const loadId = Symbol();
+  let last;
+  try {
+    last = pageCount > 0 ? loadPage(pageCount - 1).page : {};
+  } catch (error) {
+    dispatch(
+      surveyOpened({ surveyId, loadId, tally, error, pages: lastPageOnly(0) }),
+    );
+    return Promise.resolve();
+  }
+  dispatch(
+    surveyOpened({
+      surveyId,
+      loadId,
+      tally,
+      pages: lastPageOnly(pageCount, last),
+    }),
+  );
+  forgetLists(getState());
+  const expected = tally.total - withoutMarkers(Object.values(last)).length;
+  return dispatch(
+    finishLoading(
+      surveyId,
+      loadId,
+      Math.max(pageCount - 1, 0),
+      loadPage,
+      expected,
+    ),
+  );
+};
+
+export const closeSurvey = () => (dispatch, getState) => {
+  dispatch(surveyClosed());
+  forgetLists(getState());
+};
+
+/** Hands each stored page of a survey to `visit({ entries, bytes }, number)`, and holds none. */
+export const readSurvey =
+  (surveyId, visit, progress, lastPages = Infinity) =>
+  async (dispatch, getState, archive) => {
+    const { pageCount } = archive.contentsOf(surveyId);
+    const typesByKey = selectTypesByKey(getState());
+    let lost = selectTally(getState(), surveyId).total;
+    for (
+      let number = Math.max(pageCount - lastPages, 0);
+      number < pageCount;
+      number++
+    ) {
+      const page = archive.readPage(surveyId, number, typesByKey);
+      lost -= withoutMarkers(page.entries).length;
+      visit(page, number);
+      await progress(number / pageCount);
+    }
+    if (lost > 0 && lastPages >= pageCount)
+      dispatch(observationsLost({ surveyId, count: lost }));
+  };

@@ -1,0 +1,114 @@
+import { widerKind } from "../catalog/survey";
+import { EMPTY_TALLY, tallyWith } from "../catalog/tally";
+import { PAGE_SIZE, withoutMarkers } from "./pages";
+
+/**
+ * A survey as an import is changing it, once `addStoredPage` has been given each page. New pages
+ * are staged as they fill, and `onGrowth(sizes)` may throw to refuse. Nothing counts until the staging is saved.
+ */
+export function createStagedSurvey({ survey, staging, onGrowth }) {
+  const pages = [];
+  const headings = [...survey.headings];
+  const headingIndexes = new Map(
+    headings.map(({ name }, index) => [name, index]),
+  );
+  const slots = new Map();
+  const originals = new Map();
+  const writers = new Map();
+  const changed = new Set();
+  let writer;
+  const stored = [];
+  let tally = EMPTY_TALLY;
+  let [added, removed] = [[], []];
+  let [storedEnd, flushed] = [0, 0];
+
+  const entryAt = (slot) =>
+    pages[Math.floor(slot / PAGE_SIZE)].entries[slot % PAGE_SIZE];
+
+  function write(number) {
+    const page = pages[number];
+    page.bytes = staging.writePage(survey.id, number, page.entries, page.bytes);
+    changed.delete(number);
+  }
+
+  function flush() {
+    for (; flushed < pages.length - 1; flushed++)
+      if (changed.has(flushed)) write(flushed);
+    const hasGrown = added.length > removed.length;
+    tally = tallyWith(tally, withoutMarkers(added), withoutMarkers(removed));
+    [added, removed] = [[], []];
+    if (hasGrown || headings.length > survey.headings.length)
+      onGrowth({
+        total: tally.total,
+        headings: headings.length,
+        bytes: staging.contentsOf(survey.id).bytes,
+      });
+  }
+
+  return {
+    headings,
+    /** The entries before the import. */
+    stored,
+    addStoredPage(page) {
+      page.entries.forEach(({ id }, at) =>
+        slots.set(id, pages.length * PAGE_SIZE + at),
+      );
+      storedEnd = pages.length * PAGE_SIZE + page.entries.length;
+      flushed = pages.length;
+      if (page.isDamaged) changed.add(pages.length);
+      pages.push(page);
+      stored.push(...page.entries);
+      tally = tallyWith(tally, withoutMarkers(page.entries));
+    },
+    findHeading: (name) => headingIndexes.get(name) ?? -1,
+    addHeading(name, kind) {
+      if (!headingIndexes.has(name)) headingIndexes.set(name, headings.length);
+      const index = headingIndexes.get(name);
+      headings[index] = {
+        name,
+        kind: widerKind(headings[index]?.kind, kind) ?? "text",
+      };
+      return index;
+    },
+    get(id) {
+      const slot = slots.get(id);
+      return slot === undefined ? undefined : entryAt(slot);
+    },
+    original: (id) =>
+      slots.get(id) < storedEnd
+        ? (originals.get(id) ?? entryAt(slots.get(id)))
+        : undefined,
+    setWriter: (name) => void (writer = name),
+    /** Who last replaced this entry. */
+    writerOf: (id) => writers.get(id),
+    put(entry) {
+      let slot = slots.get(entry.id);
+      if (slot === undefined) {
+        if (!(pages[pages.length - 1]?.entries.length < PAGE_SIZE))
+          pages.push({ entries: [], bytes: 0 });
+        slot =
+          (pages.length - 1) * PAGE_SIZE +
+          pages[pages.length - 1].entries.length;
+        slots.set(entry.id, slot);
+      } else {
+        removed.push(entryAt(slot));
+        writers.set(entry.id, writer);
+        if (!originals.has(entry.id)) originals.set(entry.id, entryAt(slot));
+      }
+      const number = Math.floor(slot / PAGE_SIZE);
+      pages[number].entries[slot % PAGE_SIZE] = entry;
+      changed.add(number);
+      added.push(entry);
+    },
+    flush,
+    async finish(progress) {
+      const count = changed.size;
+      for (const number of changed) {
+        write(number);
+        await progress(1 - changed.size / count);
+      }
+      flush();
+      return tally;
+    },
+  };
+}

@@ -1,0 +1,127 @@
+import { EMPTY_TALLY } from "../catalog/tally";
+import { isObject } from "../utils/text";
+import { openCopies, openLedger } from "./ledger";
+import { pageText, parsePage, salvagePage } from "./pageText";
+
+// Each survey's pages are in a ledger of their own, its volume. MMKV reads and checks
+// a whole file when it opens one, so launch must not open these. A survey's `contents`,
+// `{ volume, commit, pageCount, bytes, tally }`, is kept in the index and vouches for them.
+
+export const volumeName = (number) => `survey${number}`;
+
+export const isValidContents = (contents) =>
+  Number.isInteger(contents?.pageCount) &&
+  Number.isInteger(contents.bytes) &&
+  Number.isInteger(contents.tally?.total) &&
+  isObject(contents.tally.byType) &&
+  (contents.pageCount === 0 ||
+    (/^survey\d+$/.test(contents.volume) && /^\d+\./.test(contents.commit)));
+
+export const NO_CONTENTS = { pageCount: 0, bytes: 0, tally: EMPTY_TALLY };
+
+export const clearCopies = (storage, name) =>
+  openCopies(storage, name).forEach((copy) => copy.clear());
+
+/** `contents` is a Map by survey id, which the caller keeps up to date. */
+export function createVolumes(storage, contents) {
+  const ledgers = new Map();
+  const reserved = new Set();
+
+  function ledgerOf({ volume, commit }) {
+    if (!ledgers.has(volume))
+      ledgers.set(volume, openLedger(openCopies(storage, volume), commit));
+    return ledgers.get(volume);
+  }
+
+  /** Empties a volume, and says whether that worked. */
+  function clear(volume) {
+    ledgers.delete(volume);
+    reserved.add(volume);
+    try {
+      clearCopies(storage, volume);
+      reserved.delete(volume);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function reserve() {
+    const used = new Set([...contents.values()].map(({ volume }) => volume));
+    for (let number = 1; ; number++) {
+      const volume = volumeName(number);
+      if (used.has(volume) || reserved.has(volume)) continue;
+      if (openCopies(storage, volume).some((copy) => copy.keys().length > 0))
+        continue;
+      reserved.add(volume);
+      return volume;
+    }
+  }
+
+  /** `{ entries, bytes, isDamaged }` for one page. */
+  function readPage(surveyId, number, typesByKey) {
+    const { value, text = "" } = ledgerOf(contents.get(surveyId)).read(
+      `page/${number}`,
+      (stored) => parsePage(stored, typesByKey),
+    );
+    return {
+      entries: value ?? salvagePage(text, typesByKey),
+      bytes: text.length,
+      isDamaged: !value,
+    };
+  }
+
+  /** Pages written ahead of a change, which count only once the index has their `contents`. */
+  function stage() {
+    const staged = new Map();
+
+    function begin(surveyId) {
+      const old = contents.get(surveyId) ?? NO_CONTENTS;
+      const change = {
+        contents: { ...old, volume: old.volume ?? reserve() },
+        isNew: !old.volume,
+      };
+      staged.set(surveyId, change);
+      change.transaction = ledgerOf(change.contents).begin();
+      change.contents.commit = change.transaction.id;
+      if (change.isNew) change.transaction.set("session", surveyId);
+      return change;
+    }
+
+    return {
+      /** `oldBytes` is the size of the page that this one replaces. Gives its own. */
+      writePage(surveyId, number, entries, oldBytes = 0) {
+        const change = staged.get(surveyId) ?? begin(surveyId);
+        const text = pageText(entries);
+        change.transaction.set(`page/${number}`, text);
+        change.contents.pageCount = Math.max(
+          change.contents.pageCount,
+          number + 1,
+        );
+        change.contents.bytes += text.length - oldBytes;
+        return text.length;
+      },
+      contentsOf: (surveyId) =>
+        staged.get(surveyId)?.contents ?? contents.get(surveyId) ?? NO_CONTENTS,
+      /** The surveys written to. Throws if another change to one has come between. */
+      surveyIds() {
+        staged.forEach(({ transaction }) => transaction.checkCurrent());
+        return [...staged.keys()];
+      },
+      confirm() {
+        staged.forEach(({ transaction }) => transaction.confirm());
+        staged.clear();
+      },
+      discard() {
+        staged.forEach((change) =>
+          change.isNew
+            ? clear(change.contents.volume)
+            : change.transaction?.discard(),
+        );
+        staged.clear();
+      },
+    };
+  }
+
+  return { ledgerOf, readPage, stage, clear };
+}

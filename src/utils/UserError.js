@@ -1,0 +1,8 @@
+/** An error that the user is told about. Views word it from its code and values. */
+export class UserError extends Error {
+  constructor(code, values = {}) {
+    super(code, { cause: values.cause });
+    this.code = code;
+    this.values = values;
+  }
+}
