@@ -2,6 +2,8 @@ const { version } = require("./package.json");
 
 const APP_ID = "org.groundnote.app";
 
+const FILE_TYPE = "org.groundnote.file";
+
 // The location and sensor libraries link CoreMotion, and App Store Connect rejects a build without this text.
 const MOTION =
   "Groundnote does not read motion or fitness data, and never asks for it.";
@@ -14,10 +16,59 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: {
+      // iOS then hands the app a copy of its own.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "Groundnote file",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Owner",
+          LSItemContentTypes: [FILE_TYPE],
+        },
+        {
+          CFBundleTypeName: "Table of points",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: [
+            "public.comma-separated-values-text",
+            "public.json",
+          ],
+        },
+      ],
+      UTExportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: FILE_TYPE,
+          UTTypeDescription: "Groundnote file",
+          UTTypeConformsTo: ["public.data", "public.content"],
+          UTTypeTagSpecification: {
+            "public.filename-extension": ["groundnote"],
+          },
+        },
+      ],
+    },
+  },
   android: {
     package: APP_ID,
     allowBackup: false,
+    // Android knows files by type, not name, and calls one with an ending of our own an octet stream.
+    intentFilters: [
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: [
+          "application/octet-stream",
+          "application/zip",
+          "application/json",
+          "application/geo+json",
+          "text/csv",
+          "text/comma-separated-values",
+        ].map((mimeType) => ({ scheme: "content", mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/mark.png",
       monochromeImage: "./assets/mark.png",
@@ -52,6 +103,8 @@ module.exports = {
         dark: { backgroundColor: "#020617" },
       },
     ],
+    // Built with the iOS 27 SDK, an app with no scene manifest crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     "./plugins/withoutIosBackup",
   ],
 };

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
 import { CrashBoundary } from "../components/CrashBoundary";
 import { Icon } from "../components/Icon";
 import { FONT } from "../components/theme";
+import { useServices } from "../src/context/ServicesContext";
 import { BackupScreen } from "../src/features/backup/BackupScreen";
 import { CaptureScreen } from "../src/features/capture/CaptureScreen";
 import { EditScreen } from "../src/features/capture/EditScreen";
@@ -46,7 +48,13 @@ const guardScreen = ({ children, navigation }) => (
   </CrashBoundary>
 );
 
-function Home() {
+function Home({ navigation }) {
+  const { files } = useServices();
+  useEffect(
+    () =>
+      files.onReceived((file) => navigation.push("Import", { picked: [file] })),
+    [files, navigation],
+  );
   const { colors } = useTheme();
   return (
     <Tabs.Navigator

@@ -79,11 +79,12 @@ export function Choices({ label, options, value, onChange, oneLine, snug }) {
 }
 
 /** One chip that is on or off, to stand beside Choices. */
-export function Toggle({ label, value, onChange }) {
+export function Toggle({ label, icon, snug, value, onChange }) {
   return (
     <Option
       role="checkbox"
-      option={{ key: !value, label }}
+      snug={snug}
+      option={{ key: !value, label, icon }}
       isChosen={value}
       onChange={onChange}
     />

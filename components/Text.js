@@ -2,13 +2,33 @@ import { Text as NativeText, StyleSheet } from "react-native";
 
 import { FONT, usePalette } from "./theme";
 
-export function Text({ kind = "body", tone = "text", style, ...props }) {
+/** A label is in capitals up to its unit, which keeps its case: µg is not MG. */
+function withUnitAsTyped(label) {
+  const at = label.indexOf(" (");
+  if (at < 0) return label;
+  return (
+    <>
+      {label.slice(0, at)}
+      <NativeText style={styles.unit}>{label.slice(at)}</NativeText>
+    </>
+  );
+}
+
+export function Text({
+  kind = "body",
+  tone = "text",
+  style,
+  children,
+  ...props
+}) {
   const palette = usePalette();
   return (
     <NativeText
       {...props}
       style={[styles.base, styles[kind], { color: palette[tone] }, style]}
-    />
+    >
+      {kind === "label" ? withUnitAsTyped(children) : children}
+    </NativeText>
   );
 }
 
@@ -26,5 +46,6 @@ const styles = StyleSheet.create({
     letterSpacing: 0.5,
     textTransform: "uppercase",
   },
+  unit: { textTransform: "none" },
   mono: { fontFamily: FONT.mono, fontSize: 14, lineHeight: 20 },
 });

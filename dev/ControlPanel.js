@@ -23,7 +23,12 @@ const CSS = `
 `;
 
 /** Steers the stand-ins from outside the app. It is folded away unless the window is wide. */
-export function ControlPanel({ conditions, onChange, onLoadSample }) {
+export function ControlPanel({
+  conditions,
+  onChange,
+  onLoadSample,
+  onOpenWith,
+}) {
   const [isOpen, setOpen] = useState(window.innerWidth >= 1000);
   return (
     <details
@@ -69,6 +74,7 @@ export function ControlPanel({ conditions, onChange, onLoadSample }) {
             </label>
           ))}
           <button onClick={onLoadSample}>Load a sample survey</button>
+          <button onClick={onOpenWith}>Open a file with Groundnote</button>
         </>
       )}
     </details>

@@ -62,6 +62,9 @@ function DevRoot() {
         conditions={conditions}
         onChange={(changes) => Object.assign(conditions, changes)}
         onLoadSample={loadSample}
+        onOpenWith={async () =>
+          (await chooseFiles({})).forEach(services.files.receive)
+        }
       />
     </>
   );

@@ -1,17 +1,17 @@
-import { useFormikContext } from "formik";
-
 import { Choices } from "../Choices";
 import { ChosenEntry } from "./OptionPicker";
+import { TickedEntry } from "./TickedEntry";
 import { TypedEntry } from "./TypedEntry";
 import { useEntry } from "./useEntry";
 
 function MeasureChoice({ name, label, options, entryName }) {
-  const { values, initialValues, setFieldValue } = useFormikContext();
+  const entry = useEntry(entryName);
   const { value, setValue } = useEntry(name);
+  const storedAs = (measure) =>
+    options.find(({ key }) => key === measure).stored;
   function choose(key) {
-    // A stored diameter must not be read again as a girth.
-    if (key !== value && values[entryName] === initialValues[entryName])
-      setFieldValue(entryName, "");
+    // A stored value is converted. What has just been typed is what the tape read.
+    if (entry.value === storedAs(value)) entry.setValue(storedAs(key));
     setValue(key);
   }
   return (
@@ -36,6 +36,8 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
         const { name, label, field, options, blankLabel, hint, typedAs } =
           input;
         const shared = { name, label, hint, optional: !field.required };
+        if (field.kind === "choices")
+          return <TickedEntry key={name} {...shared} options={options} />;
         if (options)
           return (
             <ChosenEntry

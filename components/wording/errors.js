@@ -7,7 +7,9 @@ const OVER_LIMIT = {
   surveyObservations: (limit) =>
     `A survey can hold ${grouped(limit)} observations, and this would be more. Import part of the file, or use several surveys.`,
   surveyCells: (limit) =>
-    `A survey can hold ${grouped(limit)} kept cells (rows times columns), and this would be more. Import fewer rows or columns.`,
+    `A survey can hold ${grouped(limit)} kept cells, and this would be more. Import fewer rows or columns.`,
+  surveyGrid: (limit) =>
+    `A survey's rows times its kept columns can come to ${grouped(limit)}, and this would be more. Import fewer rows or columns.`,
   surveyHeadings: (limit) =>
     `A survey can keep ${grouped(limit)} columns, and this would be more. Remove some from the file.`,
   surveyBytes: (limit) =>

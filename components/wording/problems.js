@@ -31,7 +31,10 @@ const PROBLEMS = {
   inUse: ({ text }) => `"${text}" is already in use`,
   belowMinimum: () => "Must not be less than the minimum",
   unitFixed: ({ unit }) =>
-    `Its values are in ${unit}. Add a new field for another unit`,
+    unit
+      ? `Its values are in ${unit}. Add a new field for another unit`
+      : "Its values have no unit. Add a new field for one that has",
+  noValueFits: () => "No value in the range has so few decimals",
   noOptions: () => "Add at least one option",
   tooManyOptions: ({ limit }) => `Use at most ${limit} options`,
   notBelowAmber: () => "Must be less than the amber limit",

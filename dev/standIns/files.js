@@ -1,3 +1,5 @@
+import { createSignal } from "../../src/utils/signal";
+
 /**
  * Files kept in memory, in `written`. `onHandOver(file, route)` hears of each share
  * and save, and `pick` stands in for the file chooser by giving named Blobs.
@@ -11,8 +13,13 @@ export function createFakeFiles(conditions, { onHandOver, pick }) {
     modifiedAt: blob.lastModified,
     uri: blobs.push(blob) - 1,
   });
+  const received = createSignal(null);
   return {
     written,
+    /** As if the user had opened this Blob with the app. */
+    receive: (blob) => received.set(describe(blob)),
+    onReceived: (listener) =>
+      received.subscribe(() => listener(received.get())),
     pick: async (options) => (await pick(options)).map(describe),
     open: async (picked) => ({
       ...picked,

@@ -1,3 +1,4 @@
+import { appliesTo } from "../catalog/fieldKinds";
 import { weakMemo } from "../utils/memo";
 import { findDuplicates } from "./duplicates";
 
@@ -25,7 +26,7 @@ export function concernFinder(observations, typesByKey, limits) {
     for (const field of requiredOf(typesByKey[type])) {
       const { key, when } = field;
       const isAsked = when
-        ? attributes[when.field] === when.is
+        ? appliesTo(field, attributes)
         : givenByFile.has(`${type}/${key}/${observation.sourceFile}`);
       if (!(key in attributes) && isAsked)
         concerns.push({ code: "missing", field });

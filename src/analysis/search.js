@@ -1,10 +1,10 @@
-import { summaryFields, summaryPart } from "../catalog/summary";
+import { summaryPart } from "../catalog/summary";
 import { fold } from "../utils/text";
 
 /** Values repeat across a survey, so each is worded and folded once, not once for each observation. */
 function wordFinder(type, word) {
   if (fold(type.name).includes(word)) return () => true;
-  const parts = summaryFields(type).map((field) => ({
+  const parts = type.fields.map((field) => ({
     field,
     key: field.key,
     answers: new Map([[null, false]]),
@@ -25,7 +25,7 @@ function wordFinder(type, word) {
   };
 }
 
-/** The observations whose type, summary or note holds every word of the query, whatever its case and accents. */
+/** The observations whose type, values or note holds every word of the query, whatever its case and accents. */
 export function searchObservations(observations, typesByKey, query) {
   return (fold(query).match(/[^\s·]+/g) ?? []).reduce((left, word) => {
     const finders = {};

@@ -24,10 +24,12 @@ function spreadOf(values) {
 function summariseField(field, observations, title) {
   const values = valuesOf(field, observations);
   if (values.length === 0) return [];
-  const { labels, indexOf } = classesOf(field, values, MOST_CLASSES);
+  // An observation counts once under each of its several choices.
+  const counted = field.kind === "choices" ? values.flat() : values;
+  const { labels, indexOf } = classesOf(field, counted, MOST_CLASSES);
   const classes = labels.map((label) => ({ label, count: 0 }));
-  for (let index = 0; index < values.length; index++)
-    classes[indexOf(values[index])].count++;
+  for (let index = 0; index < counted.length; index++)
+    classes[indexOf(counted[index])].count++;
   const spread = field.kind === "number" ? spreadOf(values) : null;
   const uniformity =
     spread?.mean > 0 && ILLUMINANCE.test(field.unit)

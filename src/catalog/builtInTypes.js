@@ -88,12 +88,7 @@ export const BUILT_IN_TYPES = [
         unit: "cm",
         classes: [15, 30, 45, 60, 90],
         aliases: ["dbh", "diameter"],
-        typedAs: {
-          label: "Girth",
-          insteadOf: "Diameter",
-          divideBy: Math.PI,
-          decimals: 1,
-        },
+        fromGirth: true,
       },
       {
         key: "heightEstM",

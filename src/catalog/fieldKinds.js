@@ -48,6 +48,39 @@ function readChoice(text, { options }) {
   return option ? { value: option.key } : invalid("notOption");
 }
 
+/** Several choices are written as their keys with this between. No such key holds it. */
+export const CHOICES_SEPARATOR = ";";
+
+// Ours first; then as a spreadsheet, a JSON list and ODK write them.
+const CHOICES_GAPS = [/[;|\n]/, /,/, /[[\]",]/, /\s/];
+
+function readChoices(text, field) {
+  for (const gap of [/$/, ...CHOICES_GAPS]) {
+    const keys = text
+      .split(gap)
+      .filter((part) => part.trim())
+      .map((part) => readChoice(part.trim(), field).value);
+    if (keys.length > 0 && !keys.includes(undefined))
+      return {
+        value: field.options
+          .map(({ key }) => key)
+          .filter((key) => keys.includes(key)),
+      };
+  }
+  return invalid("notOption");
+}
+
+const showChoice = (value, { options }) =>
+  options.find(({ key }) => key === value)?.label ?? value;
+
+/** Whether the value of a field of one or several choices has this option. */
+export const hasOption = (value, key) =>
+  Array.isArray(value) ? value.includes(key) : value === key;
+
+/** Whether a field is asked for, given an observation's other values. */
+export const appliesTo = ({ when }, attributes) =>
+  !when || hasOption(attributes[when.field], when.is);
+
 /**
  * For each kind of field: `read` turns text that is not blank into `{ value }`
  * or `{ problem }`, `show` words a value, and `holds` checks a stored one.
@@ -72,9 +105,21 @@ export const FIELD_KINDS = {
   choice: {
     name: "Choice",
     read: readChoice,
-    show: (value, { options }) =>
-      options.find(({ key }) => key === value)?.label ?? value,
+    show: showChoice,
     holds: (value) => typeof value === "string",
+  },
+  choices: {
+    name: "Several choices",
+    read: readChoices,
+    show: (keys, field) =>
+      [keys]
+        .flat()
+        .map((key) => showChoice(key, field))
+        .join(", "),
+    holds: (keys) =>
+      Array.isArray(keys) &&
+      keys.length > 0 &&
+      keys.every((key) => typeof key === "string"),
   },
   boolean: {
     name: "Yes or no",
@@ -94,8 +139,10 @@ export const showValue = (field, value) =>
   FIELD_KINDS[field.kind].show(value, field);
 
 /** A stored value as the text that reads back to it. */
-export const valueText = (value) =>
-  typeof value === "number" ? plainNumber(value) : String(value ?? "");
+export function valueText(value) {
+  if (Array.isArray(value)) return value.join(CHOICES_SEPARATOR);
+  return typeof value === "number" ? plainNumber(value) : String(value ?? "");
+}
 
 /** "Trunk diameter (cm)", but not "Lux (lux)". */
 export const labelWithUnit = ({ label, unit }) =>

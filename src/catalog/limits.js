@@ -7,14 +7,16 @@ import { UserError } from "../utils/UserError";
 export const LIMITS = {
   surveyObservations: 250_000,
   surveyCells: 6_000_000,
+  // Rows times kept columns, blank or not.
+  surveyGrid: 20_000_000,
   surveyHeadings: 1000,
   surveyBytes: 120e6,
   storeObservations: 1_000_000,
   storeBytes: 450e6,
 };
 
-/** Captures and edits can take a phone past the limits, so its own files are allowed this many times more. */
-export const OWN_FILE_HEADROOM = 2;
+/** Captures, edits and format 1 can take a phone past the limits, so its own files are allowed this many times more. */
+export const OWN_FILE_HEADROOM = 3;
 
 /** Refuses the first of these amounts, keyed as LIMITS is, that is too large. */
 export function checkLimits(amounts, headroom = 1) {

@@ -3,7 +3,7 @@ import { isObject } from "../utils/text";
 import { NEVER } from "../utils/time";
 import { buildObservation } from "./observation";
 import { PHONE_SETTINGS, PORTABLE_SETTINGS, settingsIn } from "./settings";
-import { typeIdOf } from "./typeRevision";
+import { typeIdOf } from "./typeKeys";
 
 /** The version of everything stored or shared. docs/architecture.md describes it. */
 export const FORMAT = 2;

@@ -46,14 +46,16 @@ function passes(checks, values) {
   return true;
 }
 
-/** Whether something read from storage or a file is a whole observation or deletion marker. */
+/** Whether something read from storage or a file is a whole observation or deletion marker. With no `typesByKey`, any type will do. */
 export function isValidEntry(entry, typesByKey) {
   if (!isObject(entry)) return false;
   if ("deletedAt" in entry) return isId(entry.id) && isIso(entry.deletedAt);
   for (let at = 0; at < REQUIRED.length; at++)
     if (entry[REQUIRED[at].key] === undefined) return false;
   if (!passes(CHECKS, entry) || !createdAtOf(entry)) return false;
-  return Object.hasOwn(typesByKey, entry.type)
-    ? passes(attributeChecks(typesByKey[entry.type]), entry.attributes)
-    : isTypeKey(entry.type);
+  if (!typesByKey) return isTypeKey(entry.type);
+  return (
+    Object.hasOwn(typesByKey, entry.type) &&
+    passes(attributeChecks(typesByKey[entry.type]), entry.attributes)
+  );
 }

@@ -4,7 +4,9 @@ import { object } from "yup";
 import { plainNumber, rounded } from "../utils/numbers";
 import { fieldRule, readEntry, ruleFrom } from "./entryRules";
 import {
+  CHOICES_SEPARATOR,
   columnName,
+  hasOption,
   labelWithUnit,
   readValue,
   showValue,
@@ -20,25 +22,36 @@ const YES_OR_NO = [
   { key: "false", label: "No" },
 ];
 
-/** The value that says a field is being typed in its other measure, such as girth. */
+/** The value that says a field is being typed as a girth. */
 const typedAsName = (name) => `${name}__typedAs`;
 
 const isMet = (condition, type, values) =>
-  values[columnName(type, { key: condition.field })] === condition.is;
+  hasOption(
+    values[columnName(type, { key: condition.field })]?.split(
+      CHOICES_SEPARATOR,
+    ),
+    condition.is,
+  );
 
 const applies = (type, field, values) =>
   !field.when || isMet(field.when, type, values);
 
+const GIRTH = "Girth";
+
+/** To a millimetre or so, or to what the field allows. */
+const roundedLength = (length, { unit, decimals = 6 }) =>
+  rounded(length, Math.min(decimals, /^[cm]m$/.test(unit) ? 1 : 3));
+
+export const diameterOf = (girth, field) =>
+  roundedLength(girth / Math.PI, field);
+
 function readConverted(field, entry) {
   const typed = readEntry(
-    { label: field.typedAs.label, kind: "number", required: field.required },
+    { label: GIRTH, kind: "number", required: field.required },
     entry,
   );
   if (typed.problem || typed.value === null) return typed;
-  const converted = rounded(
-    typed.value / field.typedAs.divideBy,
-    field.typedAs.decimals,
-  );
+  const converted = diameterOf(typed.value, field);
   const { problem } = readValue(field, plainNumber(converted));
   return problem
     ? {
@@ -47,9 +60,17 @@ function readConverted(field, entry) {
     : { value: converted };
 }
 
+const girthText = (diameter, field) =>
+  valueText(diameter && roundedLength(diameter * Math.PI, field));
+
 function readField(type, field, values, original) {
   const name = columnName(type, field);
-  if (values[typedAsName(name)]) return readConverted(field, values[name]);
+  if (values[typedAsName(name)]) {
+    const stored = original?.attributes[field.key];
+    return original && values[name] === girthText(stored, field)
+      ? { value: stored ?? null }
+      : readConverted(field, values[name]);
+  }
   // What the user has not touched stands, even if the rules have since been tightened.
   const isUntouched = (key) =>
     (values[columnName(type, { key })] ?? "") ===
@@ -132,29 +153,33 @@ export function formInputs(type, values, original) {
       return {
         name,
         field,
-        label: labelWithUnit(
-          isConverted ? { ...field, ...field.typedAs } : field,
-        ),
+        label: labelWithUnit(isConverted ? { ...field, label: GIRTH } : field),
         hint:
           converted === null
-            ? undefined
+            ? field.hint
             : `${field.label}: ${showValue(field, converted)}`,
         options:
           field.kind === "boolean"
             ? YES_OR_NO
             : field.options?.filter(
-                (option) => !option.retired || option.key === stored(field),
+                (option) =>
+                  !option.retired || hasOption(stored(field), option.key),
               ),
         blankLabel:
           field.kind === "boolean" && !field.required
             ? "Not assessed"
             : undefined,
-        typedAs: field.typedAs && {
+        typedAs: field.fromGirth && {
           name: typedAsName(name),
           label: "Measured as",
+          // `stored` is the observation's own value in that measure.
           options: [
-            { key: "", label: field.typedAs.insteadOf },
-            { key: "converted", label: field.typedAs.label },
+            { key: "", label: "Diameter", stored: valueText(stored(field)) },
+            {
+              key: "converted",
+              label: GIRTH,
+              stored: girthText(stored(field), field),
+            },
           ],
         },
         offersLight:

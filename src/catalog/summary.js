@@ -1,7 +1,18 @@
+import { weakMemo } from "../utils/memo";
 import { showValue } from "./fieldKinds";
+import { isAlwaysAsked } from "./typeSchema";
 
-export const summaryFields = (type) =>
-  type.fields.filter((field) => type.summary.includes(field.key));
+/** The type's leading fields, and the retired ones among them, whose values stay in sight. */
+export const summaryFields = weakMemo(({ fields, summary }) => {
+  const firstOther = fields.findIndex(
+    (field) => isAlwaysAsked(field) && !summary.includes(field.key),
+  );
+  return fields.filter(
+    (field, index) =>
+      summary.includes(field.key) ||
+      (field.retired && (firstOther < 0 || index < firstOther)),
+  );
+});
 
 export function summaryPart(field, value) {
   // A bare "Yes" or "3" would not say what it is.

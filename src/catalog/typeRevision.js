@@ -1,9 +1,7 @@
-import { isEqual } from "../utils/collections";
-import { idFromText, newId } from "../utils/ids";
-import { claimName, fold, hashOf, squash } from "../utils/text";
-import { NEVER } from "../utils/time";
+import { isEqual, withoutNulls } from "../utils/collections";
+import { newId } from "../utils/ids";
+import { laterThan, NEVER } from "../utils/time";
 import { UserError } from "../utils/UserError";
-import { RESERVED_TYPE_KEYS, TYPE_LIMITS } from "./typeSchema";
 
 const LOOSER = {
   min: Math.min,
@@ -47,34 +45,34 @@ const keepingUsed = (previous, next, isUsed) => [
     .map((old) => ({ ...old, retired: true })),
 ];
 
-/** For each field that holds a value in these observations, the set of its values. */
+/** For each field that holds a value in these observations, a Map from each value to its count. */
 export function usageIn(observations, usage = new Map()) {
   for (const { attributes } of observations) {
     for (const key in attributes) {
-      if (!usage.has(key)) usage.set(key, new Set());
-      usage.get(key).add(attributes[key]);
+      if (!usage.has(key)) usage.set(key, new Map());
+      const counts = usage.get(key);
+      for (const value of [attributes[key]].flat())
+        counts.set(value, (counts.get(value) ?? 0) + 1);
     }
   }
   return usage;
 }
 
-export const isOtherUnit = (old, unit) =>
-  Boolean(old && unit) && fold(old) !== fold(unit);
+/** Where a type's usage starts. Other phones may hold any field or option of one that was shared. */
+export const usageElsewhere = (type) =>
+  new Map(
+    (type?.isShared ? type.fields : []).map(({ key, options = [] }) => [
+      key,
+      new Map(options.map((option) => [option.key, 0])),
+    ]),
+  );
 
-/** A used field whose values `next` would read as another kind or unit, or whose column it would take. */
-export const meaningClash = (previous, next, usage) =>
+/** A used field whose values `next` would read as another kind or unit. */
+const meaningClash = (previous, next, usage) =>
   previous.fields.find((old) => {
     const field =
-      usage.has(old.key) &&
-      next.fields.find(
-        ({ key }) => key.toLowerCase() === old.key.toLowerCase(),
-      );
-    return (
-      field &&
-      (field.key !== old.key ||
-        field.kind !== old.kind ||
-        isOtherUnit(old.unit, field.unit))
-    );
+      usage.has(old.key) && next.fields.find(({ key }) => key === old.key);
+    return field && (field.kind !== old.kind || field.unit !== old.unit);
   });
 
 /** Replaces a type's definition so that nothing recorded under the old one is lost. */
@@ -102,96 +100,64 @@ export function reviseType(previous, next, usage) {
   return { ...next, fields: keepingUsed(previous.fields, revised, isUsed) };
 }
 
-/** Plain letters and digits in camel case, as every GIS format accepts in a column name. */
-export function plainKey(label, fallback, length) {
-  const words = fold(label).match(/[a-z0-9]+/g) ?? [];
-  if (!/^[a-z]/.test(words[0] ?? "")) words.unshift(fallback);
-  return words
-    .map((word, index) =>
-      index ? word[0].toUpperCase() + word.slice(1) : word,
-    )
-    .join("")
-    .slice(0, length);
-}
+const RULES = [
+  "label",
+  "kind",
+  "unit",
+  "hint",
+  "required",
+  "retired",
+  "carryOver",
+  "suggest",
+  "fromGirth",
+  "min",
+  "max",
+  "decimals",
+];
 
-export function freeTypeKey(name, types) {
-  // Letters of other scripts leave no trace in a key, so a hash keeps different phones' types apart.
-  const mark = /^[a-z0-9]+$/.test(squash(name))
-    ? ""
-    : hashOf(fold(name)).toString(36).slice(-3);
-  const taken = new Set([
-    ...RESERVED_TYPE_KEYS,
-    ...types.map(({ key }) => key),
-  ]);
-  return claimName(
-    plainKey(name, "custom", 18 - mark.length).toLowerCase() + mark,
-    taken,
-  );
-}
+/** All that the editor sets on a field or an option, as a text to compare. */
+export const rulesOf = (item) =>
+  JSON.stringify(RULES.map((key) => item[key] ?? false));
 
-/** The type under a key and a name that none of `types` has. */
-export function withUniqueName(type, types) {
-  const names = new Set(types.map(({ name }) => name.toLowerCase()));
-  const stem = names.has(type.name.toLowerCase())
-    ? [...type.name].slice(0, TYPE_LIMITS.label - 4).join("")
-    : type.name;
-  const isKeyTaken = types.some(({ key }) => key === type.key);
+/** `next`, with a `changedAt` on each field and option that differs from `previous`, so that they merge one by one. */
+export function withChangeStamps(previous, next, now) {
+  const stamped = (before, after) =>
+    after?.map((item) => {
+      const old = before?.find(({ key }) => key === item.key);
+      if (!old) return item;
+      const changedAt =
+        rulesOf(old) === rulesOf(item)
+          ? old.changedAt
+          : laterThan(old.changedAt, now);
+      return withoutNulls({
+        ...item,
+        changedAt,
+        options: stamped(old.options, item.options),
+      });
+    });
   return {
-    ...type,
-    ...(isKeyTaken && {
-      key: freeTypeKey(type.key, types),
-      sharedAs: type.sharedAs ?? type.key,
-    }),
-    name: claimName(stem, names, " "),
+    ...next,
+    fields: stamped(previous?.fields, next.fields),
+    updatedAt: laterThan(previous?.updatedAt, now),
   };
 }
 
-const COMPARED = [
-  "key",
-  "label",
-  "kind",
-  "required",
-  "carryOver",
-  "retired",
-  "unit",
-  "options",
-  ...Object.keys(LOOSER),
-];
-
-export const hasSameFields = (a, b) =>
-  JSON.stringify(a.fields, COMPARED) === JSON.stringify(b.fields, COMPARED);
-
-/** A type's identity for life, from what it is when made. Untouched copies of a starter share it. */
-export function typeIdOf({ key, sharedAs, name, fields }) {
-  const meanings = fields.map((field) => [
-    field.key,
-    field.kind,
-    field.unit,
-    field.options?.map(({ label }) => label),
-  ]);
-  // A type that was kept beside another has had a number added to its name.
-  return idFromText(
-    JSON.stringify([
-      sharedAs ?? key,
-      sharedAs ? name.replace(/ \d+$/, "") : name,
-      meanings,
-    ]),
-  );
-}
-
-/** The type, with another id if one of `types` has its own. */
-export const withUniqueId = (type, types) =>
-  types.some(({ id }) => id === type.id)
-    ? withUniqueId({ ...type, id: idFromText(type.id) }, types)
-    : type;
-
-/** A plain definition for observations whose own was lost to damage. */
-export function rebuiltType(key, usage) {
-  const fields = [...usage].map(([fieldKey, [value]]) => ({
-    key: fieldKey,
-    label: fieldKey,
-    kind: typeof value === "string" ? "text" : typeof value,
-  }));
+/** A plain definition for observations whose own was lost to damage. The fields of `listKeys` hold several choices. */
+export function rebuiltType(key, usage, listKeys) {
+  const fields = [...usage].map(([fieldKey, counts]) => {
+    const values = [...counts.keys()];
+    const field = { key: fieldKey, label: fieldKey };
+    if (listKeys.has(fieldKey))
+      return {
+        ...field,
+        kind: "choices",
+        options: values.map((value) => ({ key: value, label: value })),
+      };
+    return {
+      ...field,
+      kind: typeof values[0] === "string" ? "text" : typeof values[0],
+    };
+  });
   return {
     id: newId(),
     isRebuilt: true,

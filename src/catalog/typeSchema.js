@@ -10,6 +10,7 @@ import { PIN_SHAPES } from "./pinShapes";
 export const TYPE_LIMITS = {
   label: 40,
   unit: 12,
+  hint: 120,
   fields: 40,
   options: 50,
   decimals: 6,
@@ -58,6 +59,9 @@ export const RESERVED_TYPE_KEYS = [
 /** Neither retired nor waiting on another field's value. A file under check may hold a null. */
 export const isAlwaysAsked = (field) => !field?.retired && !field?.when;
 
+export const hasOptions = (field) =>
+  field?.kind === "choice" || field?.kind === "choices";
+
 // Keys index plain objects, which already answer to these.
 const INHERITED = Object.getOwnPropertyNames(Object.prototype);
 
@@ -95,6 +99,7 @@ const optionSchema = object({
   key: string().required().max(200),
   label: words(TYPE_LIMITS.label).required(),
   retired: boolean(),
+  changedAt: string().datetime(),
 });
 
 const fieldSchema = object({
@@ -111,6 +116,9 @@ const fieldSchema = object({
   required: boolean(),
   carryOver: boolean(),
   suggest: boolean(),
+  changedAt: string().datetime(),
+  fromGirth: boolean(),
+  hint: words(TYPE_LIMITS.hint),
   retired: boolean(),
   sharedAs: string(),
   unit: words(TYPE_LIMITS.unit),
@@ -126,7 +134,7 @@ const fieldSchema = object({
     "options",
     "${path} must have options if, and only if, it is a choice",
     (field) =>
-      field?.kind === "choice" ? field.options?.length > 0 : !field?.options,
+      hasOptions(field) ? field.options?.length > 0 : !field?.options,
   )
   .test(
     "range",
@@ -157,12 +165,8 @@ const typeSchema = object({
   fields: keyedList(fieldSchema)
     .required()
     .min(1)
-    .test(
-      "count",
-      `a type has at most ${TYPE_LIMITS.fields} fields`,
-      (fields = []) =>
-        fields.filter(isAlwaysAsked).length <= TYPE_LIMITS.fields,
-    )
+    // The editor allows fewer, but versions of a type merge, and retired fields stay.
+    .max(TYPE_LIMITS.fields * 10)
     .test(
       "when",
       "a field depends on a choice that is not there",

@@ -1,3 +1,4 @@
+import { valueText } from "../catalog/fieldKinds";
 import { keyedBy, mapValues } from "../utils/collections";
 import { realNumber } from "../utils/numbers";
 import { parseJson } from "../utils/text";
@@ -30,6 +31,7 @@ function encoderOf(column, format) {
   if (column.kind === "boolean" || column.whole) return null;
   if (column.kind === "number") return realNumber;
   if (column.kind === "text") return format.text;
+  if (column.kind === "choices") return (keys) => format.text(valueText(keys));
   if (column.kind === "choice") {
     const spelled = new Map(
       column.options.map(({ key }) => [key, format.text(key)]),

@@ -1,5 +1,5 @@
 import { FROM_FORMAT_1 } from "../catalog/migrations";
-import { withUniqueId } from "../catalog/typeRevision";
+import { withUniqueId } from "../catalog/typeKeys";
 import { sortedBy, sumOf } from "../utils/collections";
 import { UserError } from "../utils/UserError";
 import { checkedContents, checkHeading } from "./groundnoteFile";

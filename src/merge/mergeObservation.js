@@ -11,8 +11,11 @@ import { laterThan, NEVER } from "../utils/time";
 
 const laterSide = (ours, theirs) => (theirs > ours ? "theirs" : "ours");
 
-const valueText = (observation, part) =>
+const partText = (observation, part) =>
   JSON.stringify(withPart({ attributes: {} }, part, observation, ""));
+
+// Stamps the observation as a whole, to show that it was wanted after a deletion elsewhere.
+const WHOLE = "whole";
 
 /** The verdict between two exact copies, by their stamps. */
 export function compareStamps(part, ours, theirs) {
@@ -22,8 +25,15 @@ export function compareStamps(part, ours, theirs) {
       side: laterSide(our, their),
       group: our && their ? "both" : undefined,
     };
-  // Format 1 and other people's files date a change without saying which part. The values break a tie.
-  const order = (copy) => (our || updatedAtOf(copy)) + valueText(copy, part);
+  // Format 1 and other people's files date a change without saying which part. Failing that, a value beats a blank.
+  const isBlank = (copy) => !differingParts({}, copy).includes(part);
+  const order = (copy) =>
+    [
+      (!our && copy.updatedAt) || NEVER,
+      !isBlank(copy),
+      (!our && copy.verifiedAt) || NEVER,
+      partText(copy, part),
+    ].join();
   return { side: laterSide(order(ours), order(theirs)), group: "both" };
 }
 
@@ -41,6 +51,7 @@ function mergeParts(ours, theirs, compare, decide) {
   ]);
   const winners = {};
   let merged = ours;
+  let latest = "";
 
   for (const part of parts) {
     const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
@@ -66,7 +77,10 @@ function mergeParts(ours, theirs, compare, decide) {
     stamp ??= stampOf(winner, part);
     if (winner === theirs || stamp !== our)
       merged = withPart(merged, part, winner, stamp);
+    if (our > stamp || their > stamp) latest = [latest, our, their].sort()[2];
   }
+  if (latest > stampOf(merged, WHOLE))
+    merged = withPart(merged, WHOLE, merged, latest);
   return theirs.observer && !merged.observer
     ? { ...merged, observer: theirs.observer }
     : merged;
@@ -95,7 +109,7 @@ function mergeDeletion(ours, theirs, decide) {
     ? deletionMarker(observation, marker.deletedAt)
     : withPart(
         observation,
-        "restored",
+        WHOLE,
         observation,
         laterThan(marker.deletedAt, laterThan(changedAt, NEVER)),
       );

@@ -40,7 +40,7 @@ function localiser(headingIndexes, typeMatches) {
 
 /** Merges one survey of one of our own files into `target`. A damaged observation is counted, and the rest come in. */
 export async function mergeSurvey(
-  { source, survey, batches, typeMatches },
+  { source, survey, count, batches, typeMatches },
   { target, decide, report },
   progress,
 ) {
@@ -56,15 +56,17 @@ export async function mergeSurvey(
   };
   report.surveyName ??= survey.name;
 
+  let [whole, damaged] = [0, 0];
   for await (const entries of batches(progress)) {
     for (const entry of entries) {
       if (
         !isValidEntry(entry, typesByKey) ||
         entry.cells?.length > survey.headings.length
       ) {
-        report.damaged++;
+        damaged++;
         continue;
       }
+      if (!entry.deletedAt) whole++;
       const ours = target.get(entry.id);
       let theirs = entry.deletedAt ? entry : localise(entry);
       if (origin && !theirs.deletedAt)
@@ -80,4 +82,6 @@ export async function mergeSurvey(
     }
     target.flush();
   }
+  // The phone that wrote the file counted any that it could not read.
+  report.damaged += Math.max(damaged, count - whole);
 }

@@ -1,7 +1,14 @@
-import { withLimitsOf, withUniqueName } from "../catalog/typeRevision";
+import { withUniqueName } from "../catalog/typeKeys";
+import {
+  reviseType,
+  rulesOf,
+  usageElsewhere,
+  withChangeStamps,
+  withLimitsOf,
+} from "../catalog/typeRevision";
 import { isEqual, withoutNulls } from "../utils/collections";
 import { claimName, fold } from "../utils/text";
-import { laterThan } from "../utils/time";
+import { NEVER, utcNow } from "../utils/time";
 import { typeDifferences } from "./typeDifferences";
 
 // A field's key, kind and unit never change, and nor does an option's key. So two
@@ -45,25 +52,28 @@ function withLocalKeys(ours, theirs) {
   };
 }
 
-const retiredAll = (type) => ({
-  ...type,
-  fields: type.fields.map((field) =>
-    withoutNulls({
-      ...field,
-      retired: true,
-      options: field.options?.map((option) => ({ ...option, retired: true })),
-    }),
-  ),
-});
-
-function mergeField(winner, loser) {
-  if (winner.options)
-    return {
-      ...winner,
-      options: union(winner.options, loser.options, (option) => option),
-    };
-  return withLimitsOf(loser, winner);
+/** Two versions of a field or option, the one changed later first. */
+function laterFirst(a, b) {
+  const order = (item) => (item.changedAt ?? NEVER) + rulesOf(item);
+  return order(b) > order(a) ? [b, a] : [a, b];
 }
+
+function mergeField(a, b) {
+  const [winner, loser] = laterFirst(a, b);
+  if (!a.options) return withLimitsOf(loser, winner);
+  return {
+    ...winner,
+    options: union(a.options, b.options, (x, y) => laterFirst(x, y)[0]),
+  };
+}
+
+/** `chosen`, with what else `merged` has kept as retired, since observations may hold it. */
+const asChosen = (merged, chosen) =>
+  withChangeStamps(
+    merged,
+    reviseType(merged, chosen, usageElsewhere({ ...merged, isShared: true })),
+    utcNow(),
+  );
 
 function findMatch(types, theirs, isFormat1) {
   const firstKey = ({ key, sharedAs }) => sharedAs ?? key;
@@ -86,7 +96,7 @@ function findMatch(types, theirs, isFormat1) {
  * Merges a type from a file into this phone's `types`. Gives the `type` to store, the `fieldKeys`
  * that differ here, and `sameNamed`, an unrelated type that it is kept beside.
  */
-export function mergeType(types, incoming, { isFormat1, decide }) {
+export function mergeType(types, incoming, { kind, isFormat1, decide }) {
   const ours = findMatch(types, incoming, isFormat1);
   if (!ours) {
     const sameNamed = types.find(
@@ -103,40 +113,40 @@ export function mergeType(types, incoming, { isFormat1, decide }) {
     ours.name.replace(/ \d+$/, "") === theirs.name.replace(/ \d+$/, "")
   )
     theirs.name = ours.name;
-  const order = (type) =>
-    type.updatedAt +
-    JSON.stringify(type.fields).length.toString().padStart(9) +
-    type.name;
-  const proposed = order(theirs) > order(ours) ? "theirs" : "ours";
+  const order = ({ updatedAt, name }) => updatedAt + name;
+  const [later, earlier] =
+    order(theirs) > order(ours) ? [theirs, ours] : [ours, theirs];
+  let merged = {
+    ...later,
+    fields: union(later.fields, earlier.fields, mergeField),
+  };
 
-  function merged(side) {
-    // What the user turns down is still needed for the file's values, so it is kept as retired.
-    const [winner, loser] =
-      side === "ours"
-        ? [ours, side === proposed ? theirs : retiredAll(theirs)]
-        : [theirs, ours];
-    const others = types.filter((type) => type !== ours);
-    return withoutNulls({
-      ...winner,
-      id: ours.id,
-      key: ours.key,
-      sharedAs: ours.sharedAs,
-      retired: ours.retired,
-      isShared: ours.isShared || theirs.isShared,
-      name: withUniqueName({ ...winner, key: ours.key }, others).name,
-      fields: union(winner.fields, loser.fields, mergeField),
-      updatedAt:
-        side === proposed
-          ? winner.updatedAt
-          : laterThan(loser.updatedAt, winner.updatedAt),
-    });
-  }
-
-  const differences = typeDifferences(ours, theirs);
+  // An older version changes nothing, but someone who opens a type's own file may want to go back to it.
+  const changes = typeDifferences(ours, merged);
+  const proposed = changes.length > 0 ? "theirs" : "ours";
+  const differences =
+    proposed === "ours" && kind === "type"
+      ? typeDifferences(ours, theirs)
+      : changes;
   const side =
     differences.length > 0
       ? decide({ group: "types", side: proposed, ours, theirs, differences })
       : proposed;
-  const type = merged(side);
+  if (side !== proposed) merged = asChosen(merged, { ours, theirs }[side]);
+
+  const { id, key, sharedAs, retired } = ours;
+  const { name } = withUniqueName(
+    { ...merged, key },
+    types.filter((other) => other !== ours),
+  );
+  const type = withoutNulls({
+    ...merged,
+    id,
+    key,
+    name,
+    sharedAs,
+    retired,
+    isShared: ours.isShared || theirs.isShared,
+  });
   return { type: isEqual(type, ours) ? ours : type, fieldKeys };
 }

@@ -4,7 +4,7 @@ import { differingParts } from "../catalog/observationParts";
 import { newSurvey } from "../catalog/survey";
 import { timeInFileName } from "../formats/fileNames";
 import { samplePoints } from "../formats/positions";
-import { addToGroup, isEqual } from "../utils/collections";
+import { addToGroup, isEqual, sumOf } from "../utils/collections";
 import { stepOf } from "../utils/progress";
 import { utcNow } from "../utils/time";
 import { mergeSettings, phoneOffers } from "./mergeSettings";
@@ -48,10 +48,15 @@ function checkEstimates(parts, headroom) {
       table.rows.length /
       2;
     const kept = mapping.isOwn
-      ? 0
-      : table.headers.length - Object.keys(mapping.matches).length - 2;
+      ? []
+      : table.rows.flatMap((row) => row.filter(Boolean).slice(2));
+    const scale = rows / table.rows.length;
     checkLimits(
-      { surveyObservations: rows, surveyCells: rows * kept },
+      {
+        surveyObservations: rows,
+        surveyCells: scale * kept.length,
+        surveyBytes: scale * sumOf(kept, ({ length }) => length),
+      },
       headroom,
     );
   }

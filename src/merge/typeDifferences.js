@@ -1,17 +1,6 @@
-const RULES = [
-  "label",
-  "kind",
-  "unit",
-  "required",
-  "retired",
-  "min",
-  "max",
-  "decimals",
-  "hint",
-];
+import { rulesOf } from "../catalog/typeRevision";
 
-const differ = (a, b, keys) =>
-  !a || !b || keys.some((key) => (a[key] ?? false) !== (b[key] ?? false));
+const differ = (a, b) => !a || !b || rulesOf(a) !== rulesOf(b);
 
 function pairs(ours, theirs) {
   const keys = new Set([...ours, ...theirs].map(({ key }) => key));
@@ -24,11 +13,11 @@ function pairs(ours, theirs) {
 export const typeDifferences = (ours, theirs) => [
   ...(ours.name === theirs.name ? [] : [{ code: "name", ours, theirs }]),
   ...pairs(ours.fields, theirs.fields).flatMap(([our, their]) => [
-    ...(differ(our, their, RULES)
+    ...(differ(our, their)
       ? [{ code: "field", ours: our, theirs: their }]
       : []),
     ...(our?.options && their?.options ? pairs(our.options, their.options) : [])
-      .filter(([a, b]) => differ(a, b, ["label", "retired"]))
+      .filter(([a, b]) => differ(a, b))
       .map(([a, b]) => ({ code: "option", field: our, ours: a, theirs: b })),
   ]),
 ];

@@ -27,13 +27,14 @@ export const stageImport =
         (id) => (tallies[id] ?? selectTally(state, id)).total,
       );
       const otherBytes = sumOf(others, (id) => staging.contentsOf(id).bytes);
-      const onGrowth = ({ total, headings, bytes }) =>
+      const onGrowth = ({ total, filledCells, headings, bytes }) =>
         checkLimits(
           {
             surveyObservations: total,
             // Format 1 allowed more.
             surveyHeadings: headroom > 1 ? 0 : headings,
-            surveyCells: total * headings,
+            surveyCells: filledCells,
+            surveyGrid: headroom > 1 ? 0 : total * headings,
             surveyBytes: bytes,
             storeObservations: otherTotal + total,
             storeBytes: otherBytes + bytes,

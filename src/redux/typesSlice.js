@@ -1,8 +1,9 @@
 import { createSelector, createSlice } from "@reduxjs/toolkit";
 
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
+import { withChangeStamps } from "../catalog/typeRevision";
 import { keyedBy } from "../utils/collections";
-import { laterThan, utcNow } from "../utils/time";
+import { utcNow } from "../utils/time";
 import { dataImported } from "./dataImported";
 
 // Holds the user's own types. The built-in ones join them in the selectors.
@@ -13,13 +14,11 @@ export const typesSlice = createSlice({
     typeSaved: {
       prepare: (type) => ({ payload: { ...type, updatedAt: utcNow() } }),
       reducer(types, { payload }) {
-        types[payload.key] = {
-          ...payload,
-          updatedAt: laterThan(
-            types[payload.key]?.updatedAt,
-            payload.updatedAt,
-          ),
-        };
+        types[payload.key] = withChangeStamps(
+          types[payload.key],
+          payload,
+          payload.updatedAt,
+        );
       },
     },
     typesShared(types, { payload: keys }) {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -104,13 +105,29 @@ function takeOver(uri) {
   return file.uri;
 }
 
-async function open(picked) {
-  let file = new File(picked.uri);
-  if (Platform.OS !== "ios") {
+/** Hears of each file that the user opens with Groundnote, from a message or a file manager. */
+function onReceived(listener) {
+  function receive({ url }) {
+    if (!/^(content|file):/.test(url)) return;
+    clearInitialURL();
+    // Android's address may end in a number. Its true name shows once it is copied.
+    listener({ name: new File(url).name, uri: url, isReceived: true });
+  }
+  receive({ url: getLinkingURL() });
+  const subscription = addEventListener("url", receive);
+  return () => subscription.remove();
+}
+
+async function open({ uri, isReceived, ...picked }) {
+  let file;
+  if (Platform.OS === "ios") file = new File(isReceived ? takeOver(uri) : uri);
+  else {
     // A content address may be a pipe, which can't be read by ranges.
-    const copy = new File(cacheFolder(), newId());
-    await file.copy(copy);
-    file = copy;
+    const folder = new Directory(cacheFolder(), newId());
+    folder.create();
+    await new File(uri).copy(folder);
+    [file] = folder.list();
+    if (isReceived) picked.name = file.name;
   }
   return {
     ...picked,
@@ -149,6 +166,7 @@ export const createFiles = () => ({
   share,
   saveToFolder,
   pick,
+  onReceived,
   open,
   clearCache,
 });

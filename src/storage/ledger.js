@@ -156,6 +156,7 @@ export function openLedger(copies, confirmedId) {
         written.set(name, text !== DELETED);
         for (const copy of copies) copy.set(`${name}@${id}`, text);
       },
+      get: (name) => copies[0].get(`${name}@${id}`),
       /** Makes the change count. Throws if it does not. */
       commit() {
         setHead(copies[0], live.number + 1);

@@ -6,7 +6,7 @@ import { isValidEntry } from "../catalog/observationCheck";
 import { areValidSettings } from "../catalog/settings";
 import { isValidSurvey, recoveredSurvey } from "../catalog/survey";
 import { EMPTY_TALLY, tallyWith } from "../catalog/tally";
-import { withUniqueId } from "../catalog/typeRevision";
+import { withUniqueId } from "../catalog/typeKeys";
 import { isValidType } from "../catalog/typeSchema";
 import { groupBy } from "../utils/collections";
 import { isId } from "../utils/ids";
@@ -53,7 +53,12 @@ async function migrateSurvey(
       .map((observation) =>
         FROM_FORMAT_1.observation(observation, headingIndexes),
       )
-      .filter((observation) => isValidEntry(observation, typesByKey));
+      .filter((observation) =>
+        isValidEntry(
+          observation,
+          typesByKey[observation?.type] ? typesByKey : null,
+        ),
+      );
     if (!isWhole || observations.length < found.length) {
       setAside(name, page.text);
       lost += (isWhole ? found.length : PAGE_SIZE) - observations.length;
@@ -71,6 +76,7 @@ async function migrateSurvey(
     state.damage[`session/${id}`] = 1;
     if (document) setAside(`survey/${id}`, document.text);
   }
+  if (tally.total > 0) staging.writeSurvey(survey);
   if (lost > 0) state.damage[`pages/${id}`] = lost;
   state.surveys[id] = survey;
   state.observations.tallies[id] = tally;

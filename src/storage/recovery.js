@@ -1,8 +1,8 @@
-import { BUILT_IN_TYPES, typesByKeyWith } from "../catalog/builtInTypes";
+import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { recoveredSurvey } from "../catalog/survey";
 import { tallyWith } from "../catalog/tally";
 import { rebuiltType, usageIn } from "../catalog/typeRevision";
-import { isId, newId } from "../utils/ids";
+import { newId } from "../utils/ids";
 import { hasCopies, openCopies } from "./ledger";
 import { withoutMarkers } from "./pages";
 import { NO_CONTENTS, volumeName } from "./volumes";
@@ -34,11 +34,7 @@ function findUnclaimed({ storage, volumes, contents, trash }, searchAll) {
 async function forEachPage({ volumes, contents }, surveyId, visit, progress) {
   const { pageCount } = contents.get(surveyId);
   for (let number = 0; number < pageCount; number++) {
-    const { entries, bytes } = volumes.readPage(
-      surveyId,
-      number,
-      typesByKeyWith([]),
-    );
+    const { entries, bytes } = volumes.readPage(surveyId, number);
     visit(withoutMarkers(entries), bytes);
     await progress(number / pageCount);
   }
@@ -46,9 +42,7 @@ async function forEachPage({ volumes, contents }, surveyId, visit, progress) {
 
 async function adopt(archive, volume, progress) {
   const ledger = archive.volumes.ledgerOf({ volume });
-  const { value } = ledger.read("session", (text) =>
-    isId(text) ? text : undefined,
-  );
+  const value = archive.volumes.readSurvey({ volume })?.id;
   const surveyId =
     value && !archive.contents.get(value)?.volume ? value : newId();
   const pageCount = ledger
@@ -72,20 +66,18 @@ async function adopt(archive, volume, progress) {
 
 async function rebuildType(archive, key, progress) {
   const usage = new Map();
-  for (const [surveyId, { tally }] of archive.contents) {
-    if (!tally.byType[key]) continue;
-    await forEachPage(
-      archive,
-      surveyId,
-      (observations) =>
-        usageIn(
-          observations.filter(({ type }) => type === key),
-          usage,
-        ),
-      progress,
-    );
+  const listKeys = new Set();
+  function visit(all) {
+    const observations = all.filter(({ type }) => type === key);
+    usageIn(observations, usage);
+    for (const { attributes } of observations)
+      for (const name in attributes)
+        if (Array.isArray(attributes[name])) listKeys.add(name);
   }
-  return rebuiltType(key, usage);
+  for (const [surveyId, { tally }] of archive.contents)
+    if (tally.byType[key])
+      await forEachPage(archive, surveyId, visit, progress);
+  return rebuiltType(key, usage, listKeys);
 }
 
 /**
@@ -105,9 +97,14 @@ export async function recover(archive, stored, broken, progress) {
   const { orphans, abandoned } = findUnclaimed(archive, searchAll);
   for (const volume of orphans) await adopt(archive, volume, progress);
 
-  for (const [id, { tally }] of contents) {
+  for (const [id, found] of contents) {
+    const { tally } = found;
     if (!surveys[id]) {
-      surveys[id] = recoveredSurvey(id, tally.width);
+      surveys[id] = {
+        ...recoveredSurvey(id, tally.width),
+        ...(found.volume && archive.volumes.readSurvey(found)),
+        id,
+      };
       lost.push(`session/${id}`);
     }
     for (const key in tally.byType) {

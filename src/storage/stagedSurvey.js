@@ -1,6 +1,10 @@
 import { widerKind } from "../catalog/survey";
 import { EMPTY_TALLY, tallyWith } from "../catalog/tally";
+import { sumOf } from "../utils/collections";
 import { PAGE_SIZE, withoutMarkers } from "./pages";
+
+// A page ends early once its kept cells are this long, so that none is slow to read or write.
+const LONG_PAGE = 100_000;
 
 /**
  * A survey as an import is changing it, once `addStoredPage` has been given each page. New pages
@@ -22,8 +26,25 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   let [added, removed] = [[], []];
   let [storedEnd, flushed] = [0, 0];
 
+  let filledCells = 0;
+
+  // New pages are let go once they are staged, and read back if a later row needs one.
+  const entriesOn = (number) =>
+    (pages[number].entries ??= staging.readPage(survey.id, number));
+
   const entryAt = (slot) =>
-    pages[Math.floor(slot / PAGE_SIZE)].entries[slot % PAGE_SIZE];
+    entriesOn(Math.floor(slot / PAGE_SIZE))[slot % PAGE_SIZE];
+
+  /** Counts an entry's kept cells in or out, and gives their length. */
+  function countCells({ cells = [] }, step) {
+    let length = 0;
+    for (let at = 0; at < cells.length; at++) {
+      if (cells[at] === "") continue;
+      filledCells += step;
+      length += cells[at].length;
+    }
+    return length;
+  }
 
   function write(number) {
     const page = pages[number];
@@ -32,14 +53,18 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   }
 
   function flush() {
-    for (; flushed < pages.length - 1; flushed++)
-      if (changed.has(flushed)) write(flushed);
+    for (; flushed < pages.length - 1; flushed++) {
+      if (!changed.has(flushed)) continue;
+      write(flushed);
+      pages[flushed].entries = null;
+    }
     const hasGrown = added.length > removed.length;
     tally = tallyWith(tally, withoutMarkers(added), withoutMarkers(removed));
     [added, removed] = [[], []];
     if (hasGrown || headings.length > survey.headings.length)
       onGrowth({
         total: tally.total,
+        filledCells,
         headings: headings.length,
         bytes: staging.contentsOf(survey.id).bytes,
       });
@@ -58,6 +83,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
       if (page.isDamaged) changed.add(pages.length);
       pages.push(page);
       stored.push(...page.entries);
+      page.length = sumOf(page.entries, (entry) => countCells(entry, 1));
       tally = tallyWith(tally, withoutMarkers(page.entries));
     },
     findHeading: (name) => headingIndexes.get(name) ?? -1,
@@ -84,19 +110,26 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     put(entry) {
       let slot = slots.get(entry.id);
       if (slot === undefined) {
-        if (!(pages[pages.length - 1]?.entries.length < PAGE_SIZE))
-          pages.push({ entries: [], bytes: 0 });
+        const last = pages[pages.length - 1];
+        if (
+          !last ||
+          last.entries.length >= PAGE_SIZE ||
+          last.length > LONG_PAGE
+        )
+          pages.push({ entries: [], bytes: 0, length: 0 });
         slot =
           (pages.length - 1) * PAGE_SIZE +
           pages[pages.length - 1].entries.length;
         slots.set(entry.id, slot);
       } else {
         removed.push(entryAt(slot));
+        countCells(entryAt(slot), -1);
         writers.set(entry.id, writer);
         if (!originals.has(entry.id)) originals.set(entry.id, entryAt(slot));
       }
       const number = Math.floor(slot / PAGE_SIZE);
       pages[number].entries[slot % PAGE_SIZE] = entry;
+      pages[number].length += countCells(entry, 1);
       changed.add(number);
       added.push(entry);
     },
@@ -108,6 +141,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
         await progress(1 - changed.size / count);
       }
       flush();
+      staging.writeSurvey({ id: survey.id, headings });
       return tally;
     },
   };

@@ -1,5 +1,7 @@
+import { isValidSurvey, newSurvey } from "../catalog/survey";
 import { EMPTY_TALLY } from "../catalog/tally";
-import { isObject } from "../utils/text";
+import { isObject, parseJson } from "../utils/text";
+import { NEVER } from "../utils/time";
 import { openCopies, openLedger } from "./ledger";
 import { pageText, parsePage, salvagePage } from "./pageText";
 
@@ -19,7 +21,9 @@ export const isValidContents = (contents) =>
 
 export const NO_CONTENTS = { pageCount: 0, bytes: 0, tally: EMPTY_TALLY };
 
-export const clearCopies = (storage, name) =>
+const encoder = new TextEncoder();
+
+const clearCopies = (storage, name) =>
   openCopies(storage, name).forEach((copy) => copy.clear());
 
 /** `contents` is a Map by survey id, which the caller keeps up to date. */
@@ -66,10 +70,19 @@ export function createVolumes(storage, contents) {
     );
     return {
       entries: value ?? salvagePage(text, typesByKey),
-      bytes: text.length,
+      bytes: encoder.encode(text).length,
       isDamaged: !value,
     };
   }
+
+  /** A volume's own note of its survey's `id` and `headings`, in case the index loses them. */
+  const readSurvey = (found) =>
+    ledgerOf(found).read("session", (text) => {
+      const note = parseJson(text);
+      return isValidSurvey({ ...newSurvey(null, "", NEVER), ...note })
+        ? note
+        : undefined;
+    }).value;
 
   /** Pages written ahead of a change, which count only once the index has their `contents`. */
   function stage() {
@@ -84,7 +97,8 @@ export function createVolumes(storage, contents) {
       staged.set(surveyId, change);
       change.transaction = ledgerOf(change.contents).begin();
       change.contents.commit = change.transaction.id;
-      if (change.isNew) change.transaction.set("session", surveyId);
+      if (change.isNew)
+        change.transaction.set("session", JSON.stringify({ id: surveyId }));
       return change;
     }
 
@@ -98,8 +112,16 @@ export function createVolumes(storage, contents) {
           change.contents.pageCount,
           number + 1,
         );
-        change.contents.bytes += text.length - oldBytes;
-        return text.length;
+        const bytes = encoder.encode(text).length;
+        change.contents.bytes += bytes - oldBytes;
+        return bytes;
+      },
+      readPage: (surveyId, number) =>
+        JSON.parse(staged.get(surveyId).transaction.get(`page/${number}`)),
+      writeSurvey({ id, headings }) {
+        staged
+          .get(id)
+          ?.transaction.set("session", JSON.stringify({ id, headings }));
       },
       contentsOf: (surveyId) =>
         staged.get(surveyId)?.contents ?? contents.get(surveyId) ?? NO_CONTENTS,
@@ -123,5 +145,5 @@ export function createVolumes(storage, contents) {
     };
   }
 
-  return { ledgerOf, readPage, stage, clear };
+  return { ledgerOf, readPage, readSurvey, stage, clear };
 }

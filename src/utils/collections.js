@@ -23,6 +23,16 @@ export function sortedBy(items, numberOf) {
 export const keyedBy = (items, key) =>
   Object.fromEntries(items.map((item) => [item[key], item]));
 
+/** The list with the item at `index` replaced by the given ones, or by none. */
+export const spliced = (list, index, ...items) => [
+  ...list.slice(0, index),
+  ...items,
+  ...list.slice(index + 1),
+];
+
+export const swapped = (list, a, b) =>
+  Object.assign([...list], { [a]: list[b], [b]: list[a] });
+
 export const mapValues = (object, change) =>
   Object.fromEntries(
     Object.entries(object).map(([key, value]) => [key, change(value, key)]),

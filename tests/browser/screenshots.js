@@ -1,4 +1,4 @@
-// Saves a picture of every screen and dialog: npm run screenshots -- [390x844] [light|dark] [text scale]
+// Saves a picture of every screen and dialog: npm run screenshots -- [390x844] [light|dark] [text scale] [tours]
 const { chromium } = require("@playwright/test");
 const path = require("node:path");
 
@@ -10,7 +10,7 @@ const {
 const { Driver } = require("./support/Driver");
 const { TOURS } = require("./support/tours");
 
-const [size = "390x844", colorScheme = "light", textScale = "1"] =
+const [size = "390x844", colorScheme = "light", textScale = "1", tours] =
   process.argv.slice(2);
 const [width, height] = size.split("x").map(Number);
 const folder = `dist/screenshots/${size}-${colorScheme}-${textScale}`;
@@ -54,7 +54,9 @@ async function main() {
       },
     );
   };
-  const results = await Promise.allSettled(Object.values(TOURS).map(walk));
+  const results = await Promise.allSettled(
+    (tours?.split(",") ?? Object.keys(TOURS)).map((name) => walk(TOURS[name])),
+  );
   await browser.close();
   preview.close();
   const failures = results.flatMap(({ reason }) => reason ?? []);

@@ -86,12 +86,12 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   for (const format of ["CSV", "GeoJSON"]) {
     const info = ogrinfo(await second.export(format));
     expect(info.match(/^noise_\w+: \S+/gm)).toEqual([
-      "noise_level: Real",
+      "noise_levelDb: Real",
       "noise_source: String",
       "noise_sourceOther: String",
       "noise_steady: Integer(Boolean)",
     ]);
-    expect(info.match(/(?<=noise_level \(Real\) = ).*/g)).toEqual([
+    expect(info.match(/(?<=noise_levelDb \(Real\) = ).*/g)).toEqual([
       "120",
       "55.5",
     ]);

@@ -63,6 +63,34 @@ test("Android's cloud backup is off", () => {
   expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
 });
 
+test("both platforms offer to open a .groundnote file with the app", () => {
+  const [{ UTTypeIdentifier, UTTypeTagSpecification }] =
+    ios.infoPlist.UTExportedTypeDeclarations;
+  expect(UTTypeTagSpecification["public.filename-extension"]).toEqual([
+    "groundnote",
+  ]);
+  expect(ios.infoPlist.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+    UTTypeIdentifier,
+  ]);
+  expect(
+    manifest.application[0].activity[0]["intent-filter"].flatMap(
+      ({ data = [] }) => data,
+    ),
+  ).toContainEqual({
+    $: {
+      "android:scheme": "content",
+      "android:mimeType": "application/octet-stream",
+    },
+  });
+});
+
+test("iOS has a scene manifest, without which Xcode 27's builds crash", () => {
+  expect(
+    ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication,
+  ).toHaveLength(1);
+});
+
 test("iOS describes foreground location and no background mode", () => {
   expect(
     Object.keys(ios.infoPlist)

@@ -22,6 +22,7 @@ import { surveyDeleted } from "../../src/redux/surveysSlice";
 import { writeRawData } from "../../src/storage/rawData";
 import {
   idOf,
+  importText,
   NOON,
   noProgress,
   observation,
@@ -247,6 +248,7 @@ describe("damage to both copies", () => {
       "a time that is still JSON",
       (text) => text.replace('"capturedAt":"', "$&junk"),
     ],
+    ["an unknown type", (text) => text.replace('"tree"', '"tred"')],
   ])(
     "by %s costs one observation, is reported, and its bytes outlive later writes",
     async (_, change) => {
@@ -258,7 +260,10 @@ describe("damage to both copies", () => {
       damage(storage, "page/1@", (text) => (broken = change(text)));
 
       const other = await Phone.open();
-      await other.import(await (await Phone.open(storage)).backup());
+      const { report } = await other.import(
+        await (await Phone.open(storage)).backup(),
+      );
+      expect(report.damaged).toBe(1);
       expect(await other.observations()).toHaveLength(149);
 
       await (
@@ -297,6 +302,16 @@ describe("damage to both copies", () => {
     });
     expect(await phone.observations()).toHaveLength(total);
     expect(selectDamage(phone.state).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test("that loses a survey's own entry keeps its headings, and a backup then changes only its name", async () => {
+    const first = (await importText("lat,lon,species,owner\n1.5,2.5,Oak,City"))
+      .phone;
+    const [backup, before] = [await first.backup(), await first.contents()];
+    damage(first.storage, "session/", () => "{");
+    const phone = await first.restarted();
+    expect((await phone.import(backup)).differences).toEqual([]);
+    expect(await phone.contents()).toEqual(before);
   });
 
   test("that loses a type leaves its values readable, and a backup brings it back", async () => {

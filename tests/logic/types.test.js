@@ -2,14 +2,20 @@ import * as fc from "fast-check";
 
 import { attributeRows } from "../../components/wording/observations";
 import { problemText } from "../../components/wording/problems";
+import { searchObservations } from "../../src/analysis/search";
+import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { readValue } from "../../src/catalog/fieldKinds";
 import {
   formInputs,
   formValuesOf,
   observationSchema,
   readObservationForm,
 } from "../../src/catalog/observationForm";
-import { usageIn, withUniqueName } from "../../src/catalog/typeRevision";
+import { DEFAULT_SETTINGS } from "../../src/catalog/settings";
+import { summaryOf } from "../../src/catalog/summary";
+import { fieldKey, withUniqueName } from "../../src/catalog/typeKeys";
+import { usageIn } from "../../src/catalog/typeRevision";
 import {
   editableOf,
   typeFromEditable,
@@ -18,6 +24,8 @@ import {
   fieldFormSchema,
   fieldFormValues,
   readFieldForm,
+  relabelled,
+  withoutRelabelling,
 } from "../../src/features/types/fieldForm";
 import { STARTERS } from "../../src/features/types/starters";
 import { attributeColumns, surveyColumns } from "../../src/formats/columns";
@@ -77,7 +85,7 @@ const anyField = fc
         { kind: "number", min: 0, max: 50, decimals: 3 },
       ),
       fc.record({
-        kind: fc.constant("choice"),
+        kind: fc.constantFrom("choice", "choices"),
         other: fc.boolean(),
         options: fc.array(fc.record({ label }), { minLength: 1, maxLength: 3 }),
       }),
@@ -226,7 +234,7 @@ test("keys are plain, and distinct whatever the labels' script or case", () => {
   expect(ownType({ name: "TREE", fields }).key).toBe("tree2");
 });
 
-test("options keep their signs, and none takes the key of the offered Other", () => {
+test("options keep their signs, and a typed Other is the offered one", () => {
   const options = ["-1", "1", "< 1.5 M", "Other"].map((text) => ({
     label: text,
   }));
@@ -238,7 +246,7 @@ test("options keep their signs, and none takes the key of the offered Other", ()
     "-1",
     "1",
     "< 1.5 m",
-    "other_2",
+
     "other",
   ]);
 });
@@ -262,7 +270,7 @@ test("after keeping both of two like-named types, an import with no type ids ask
 test("what was used is retired, what was not is removed, and a used kind is fixed", () => {
   const type = ownType(STARTERS[0]);
   const observations = [
-    observation(1, type, { kerbType: "rolled", width: 90 }),
+    observation(1, type, { kerbType: "rolled", widthCm: 90 }),
   ];
   const [kerbType] = editableOf(type).fields;
   const next = revise(
@@ -283,12 +291,16 @@ test("what was used is retired, what was not is removed, and a used kind is fixe
       label: "Profile",
       options: [{ key: "flush" }, { key: "rolled", retired: true }],
     },
-    { key: "width", retired: true },
+    { key: "widthCm", retired: true },
   ]);
   expect(formInputs(next, {})).toMatchObject([{ options: [{ key: "flush" }] }]);
   for (const change of [{ kind: "text" }, { kind: "number", unit: "m" }]) {
     expect(() =>
-      revise(type, [{ key: "width", label: "Width", ...change }], observations),
+      revise(
+        type,
+        [{ key: "widthCm", label: "Width", ...change }],
+        observations,
+      ),
     ).toThrow("meaningFixed");
   }
 });
@@ -328,6 +340,10 @@ test.each([
   [{ min: "5", max: "1" }, "Must not be less than the minimum"],
   [{ kind: "choice" }, "Add at least one option"],
   [
+    { min: "0.2", max: "0.8", decimals: "0" },
+    "No value in the range has so few decimals",
+  ],
+  [
     { kind: "choice", options: [{ label: "A" }, { label: "a " }] },
     '"a" is already in use',
   ],
@@ -340,4 +356,141 @@ test.each([
       )
       .catch(({ errors }) => problemText(errors[0])),
   ).resolves.toBe(message);
+});
+
+describe("options", () => {
+  const type = ownType({
+    name: "Bench",
+    fields: [
+      {
+        label: "State",
+        kind: "choice",
+        options: [{ label: "Good" }, { label: "Poor" }],
+      },
+    ],
+  });
+  const [field] = type.fields;
+  const retyped = (...labels) =>
+    labels.map((text, index) => ({ ...field.options[index], label: text }));
+  const saved = (options, observations) =>
+    revise(type, [{ ...field, options }], observations).fields[0].options.map(
+      (option) => `${option.key}=${option.label}`,
+    );
+
+  test("that are unused have codes that follow their labels", () => {
+    expect(saved(retyped("Good", "Fair", "Poor"), [])).toEqual([
+      "good=Good",
+      "fair=Fair",
+      "poor=Poor",
+    ]);
+  });
+
+  test("that are used and retyped are counted, and can keep their meaning", () => {
+    const used = [{ key: "poor", label: "Poor", count: 1 }];
+    const options = retyped("Good", "Fair", "Poor");
+    expect(relabelled(used, options)).toEqual([
+      { from: "Poor", to: "Fair", count: 1 },
+    ]);
+    expect(
+      saved(withoutRelabelling(used, options), [
+        observation(1, type, { state: "poor" }),
+      ]),
+    ).toEqual(["good=Good", "fair=Fair", "poor=Poor"]);
+  });
+});
+
+test.each([
+  ["cm", ""],
+  ["mW", "MW"],
+  [undefined, "m"],
+])("a used field's unit can't go from %j to %j", (from, unit) => {
+  const values = { ...fieldFormValues(), label: "Depth", unit };
+  expect(fieldFormSchema([], { unit: from }).isValidSync(values)).toBe(false);
+  expect(fieldFormSchema([]).isValidSync(values)).toBe(true);
+});
+
+test("a number's column names its unit, and another unit is another column", () => {
+  const keys = [
+    "cm",
+    "mW",
+    "MW",
+    "µg/L",
+    "mg/L",
+    "%",
+    "°C",
+    "m²",
+    '"',
+    "dB(A)",
+  ].map((unit) => fieldKey({ label: "x", unit }));
+  expect(keys).toEqual([
+    "xCm",
+    "xMw",
+    "xMegaW",
+    "xUgPerL",
+    "xMgPerL",
+    "xPct",
+    "xDegC",
+    "xM2",
+    "xIn",
+    "xDbA",
+  ]);
+  expect(fieldKey({ label: "Lux", unit: "lux" })).toBe("lux");
+  expect(fieldKey({ label: "x", unit: "米" })).not.toBe(
+    fieldKey({ label: "x", unit: "厘米" }),
+  );
+  const type = ownType({
+    name: "Pit",
+    fields: [{ label: "Depth", kind: "number", unit: "cm" }],
+  });
+  expect(
+    columnsOf(revise(type, [{ ...type.fields[0], unit: "m" }], [])),
+  ).toEqual(["pit_depthM"]);
+});
+
+test("a retired field's values stay in the list and in search", () => {
+  const type = ownType(STARTERS[1]);
+  const observations = [observation(1, type, { tag: "B12", species: "Oak" })];
+  const next = revise(
+    type,
+    type.fields.map((field) => ({ ...field, retired: field.key === "tag" })),
+    observations,
+  );
+  expect(summaryOf(next, observations[0])).toBe("B12 · Oak");
+  expect(
+    searchObservations(observations, { [type.key]: next }, "b12"),
+  ).toHaveLength(1);
+});
+
+test("several choices are read however they are listed, and are exported, counted and found one by one", async () => {
+  const type = ownType(STARTERS[0]);
+  const field = type.fields.find(({ key }) => key === "defects");
+  for (const text of [
+    "too steep;cracked",
+    "Cracked, Too steep",
+    "cracked | too steep",
+    '["cracked","too steep"]',
+  ])
+    expect(readValue(field, text)).toEqual({ value: ["cracked", "too steep"] });
+  expect(readValue(field, "ponding cracked").value).toEqual([
+    "cracked",
+    "ponding",
+  ]);
+  expect(readValue(field, "cracked; mossy").problem).toEqual({
+    code: "notOption",
+  });
+
+  const observations = [["cracked", "ponding"], ["ponding"]].map(
+    (defects, index) => observation(index + 1, type, { defects }),
+  );
+  expect(await exportText(observations, "csv", { types: [type] })).toContain(
+    ',"cracked;ponding",',
+  );
+  const [{ count, classes }] = summarise(observations, [type], DEFAULT_SETTINGS)
+    .types[0].sections;
+  expect([count, ...classes.map((each) => each.count)]).toEqual([
+    2, 1, 0, 2, 0, 0,
+  ]);
+  expect(
+    searchObservations(observations, { [type.key]: type }, "cracked"),
+  ).toEqual([observations[0]]);
 });

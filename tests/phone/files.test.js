@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory } from "expo-file-system";
+import { addEventListener, getLinkingURL } from "expo-linking";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
@@ -13,6 +14,12 @@ jest.mock("expo-sharing", () => ({
   shareAsync: jest.fn(),
 }));
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+
+jest.mock("expo-linking", () => ({
+  getLinkingURL: jest.fn(),
+  clearInitialURL: jest.fn(),
+  addEventListener: jest.fn(),
+}));
 
 const files = createFiles();
 const write = (...texts) =>
@@ -101,4 +108,18 @@ test("a picked file keeps its name, is read by ranges, and leaves nothing in the
     Platform.OS === "ios" ? {} : { "picked/8f3a": "ABC" },
   );
   expect(await files.pick({ multiple: true })).toEqual([]);
+});
+
+test("a file opened with the app is heard of at launch and later, and other links are not", async () => {
+  disk.files.set("file:/inbox/park.groundnote", [65]);
+  getLinkingURL.mockReturnValue("file:/inbox/park.groundnote");
+  const heard = [];
+  files.onReceived((file) => heard.push(file));
+  for (const url of ["exp+groundnote://client", "content://chat/7"])
+    addEventListener.mock.lastCall[1]({ url });
+  expect(heard.map(({ name }) => name)).toEqual(["park.groundnote", "7"]);
+  expect(await files.open(heard[0])).toMatchObject({
+    name: "park.groundnote",
+    size: 1,
+  });
 });

@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { DamageNotice } from "../../../components/DamageNotice";
 import { LinkCard } from "../../../components/LinkCard";
 import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { useImportPicker } from "../../hooks/useImportPicker";
 import { backupFile } from "../../redux/ownFiles";
@@ -13,12 +15,14 @@ import { backupFile } from "../../redux/ownFiles";
 export function BackupScreen() {
   const dispatch = useDispatch();
   const task = useFileDelivery();
+  const damage = useDamageNotice();
   const restore = useImportPicker(task);
   const [isBackingUp, setBackingUp] = useState(false);
 
   return (
     <Screen title="Back up and restore">
       <TaskStatus task={task} />
+      {damage.damage.length > 0 && <DamageNotice {...damage} />}
       <LinkCard
         icon="tray-arrow-up"
         title="Back up everything"

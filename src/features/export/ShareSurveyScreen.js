@@ -3,11 +3,13 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { ButtonRow } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { DamageNotice } from "../../../components/DamageNotice";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectTally } from "../../redux/observationSelectors";
 import { surveyFile } from "../../redux/ownFiles";
@@ -24,6 +26,7 @@ export function ShareSurveyScreen({ route }) {
   );
   const ownTypes = useSelector(selectOwnTypes);
   const delivery = useFileDelivery();
+  const damage = useDamageNotice(surveyId);
   const unused = ownTypes.filter(
     ({ key, retired }) => !byType[key] && !retired,
   );
@@ -58,6 +61,7 @@ export function ShareSurveyScreen({ route }) {
         </>
       }
     >
+      {damage.damage.length > 0 && <DamageNotice {...damage} />}
       <Card title="One file for another phone">
         <Text tone="muted">
           Whoever opens it in Groundnote gets a copy to work on. When they share

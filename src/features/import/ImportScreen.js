@@ -15,6 +15,8 @@ import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
+const FORMS = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
+
 function ChooseStep({ task, onChoose }) {
   return (
     <Screen
@@ -53,7 +55,10 @@ export function ImportScreen({ navigation, route }) {
 
   function close() {
     if (!survey) return navigation.goBack();
-    const [home] = navigation.getState().routes;
+    const [home, ...others] = navigation.getState().routes;
+    // A file may have been opened over a form that is half filled.
+    if (others.some(({ name }) => FORMS.includes(name)))
+      return navigation.replace("Survey", { surveyId });
     navigation.reset({
       routes: [home, { name: "Survey", params: { surveyId } }],
     });

@@ -66,6 +66,9 @@ function fieldText(field) {
     max !== undefined && `up to ${plainNumber(max)}`,
     decimals !== undefined && counted(decimals, "decimal"),
     required && "required",
+    field.carryOver && "carries over",
+    field.suggest && "suggests",
+    field.fromGirth && "offers girth",
     retired && "retired",
     hint && `“${hint}”`,
   ]

@@ -101,11 +101,13 @@ export function SurveyMap({ observations, tally, onOpen, children }) {
               onPress: () => colourBy(null),
             },
             ...types.flatMap((type) =>
-              type.fields.map((field) => ({
-                label: `${type.name}: ${field.label}`,
-                icon: radioIcon(colouredBy?.field === field),
-                onPress: () => colourBy({ type, field }),
-              })),
+              type.fields
+                .filter(({ kind }) => kind !== "choices")
+                .map((field) => ({
+                  label: `${type.name}: ${field.label}`,
+                  icon: radioIcon(colouredBy?.field === field),
+                  onPress: () => colourBy({ type, field }),
+                })),
             ),
           ]}
         />

@@ -1,6 +1,7 @@
 import { FormikProvider } from "formik";
+import { useState } from "react";
 
-import { Button, IconButton } from "../../../components/Button";
+import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Choices } from "../../../components/Choices";
 import { DiscardDialog } from "../../../components/DiscardDialog";
@@ -12,92 +13,35 @@ import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { FIELD_KINDS } from "../../catalog/fieldKinds";
+import { hasOptions } from "../../catalog/typeSchema";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { spliced } from "../../utils/collections";
 import {
   fieldFormSchema,
   fieldFormValues,
   NUMBER_RULES,
   readFieldForm,
+  relabelled,
+  withoutRelabelling,
 } from "./fieldForm";
+import { OptionsCard, RelabelDialog } from "./OptionsCard";
 
 const KINDS = Object.entries(FIELD_KINDS).map(([key, { name }]) => ({
   key,
   label: name,
 }));
 
-/** The list with the item at `index` replaced by the given ones, or by none. */
-const spliced = (list, index, ...items) => [
-  ...list.slice(0, index),
-  ...items,
-  ...list.slice(index + 1),
-];
-
-function OptionsCard({ options, usedOptions, onChange }) {
-  function actionFor(option, index) {
-    const set =
-      (...items) =>
-      () =>
-        onChange(spliced(options, index, ...items));
-    if (option.retired)
-      return {
-        verb: "Bring back",
-        icon: "restore",
-        onPress: set({ ...option, retired: undefined }),
-      };
-    if (usedOptions.includes(option.key))
-      return {
-        verb: "Retire",
-        icon: "archive-arrow-down",
-        onPress: set({ ...option, retired: true }),
-      };
-    return { verb: "Remove", icon: "close", onPress: set() };
-  }
-
-  return (
-    <Card title="Options">
-      {options.map((option, index) => {
-        const { verb, ...action } = actionFor(option, index);
-        return (
-          <TypedEntry
-            key={index}
-            name={`options[${index}].label`}
-            label={`Option ${index + 1}`}
-            hint={
-              option.retired &&
-              "Retired: kept for the observations that have it"
-            }
-            beside={
-              <IconButton
-                label={`${verb} option ${index + 1}`}
-                tone="muted"
-                {...action}
-              />
-            }
-          />
-        );
-      })}
-      <Button
-        label="Add option"
-        icon="plus"
-        onPress={() => onChange([...options, { label: "" }])}
-      />
-      <SwitchedEntry
-        name="other"
-        label="Offer “Other”"
-        hint="Choosing it asks for a few words"
-      />
-    </Card>
-  );
-}
-
 export function FieldEditorScreen({ navigation, route }) {
-  const { fields, index, isUsed, usedOptions } = route.params;
+  const { fields, index, isUsed, isShared, usedOptions } = route.params;
   const field = fields[index];
-  const otherLabels = spliced(fields, index).map(({ label }) => label);
+  const otherLabels = spliced(fields, index)
+    .filter(({ retired }) => !retired)
+    .map(({ label }) => label);
   const form = useCheckedForm(
     fieldFormValues(field),
-    fieldFormSchema(otherLabels, isUsed && field.unit),
+    fieldFormSchema(otherLabels, isUsed && field),
   );
+  const [toConfirm, setToConfirm] = useState(null);
   const { kind, options } = form.values;
   const { leave, question } = useLeaveGuard(form.dirty);
   const handBack = (...items) =>
@@ -109,15 +53,26 @@ export function FieldEditorScreen({ navigation, route }) {
       ),
     );
 
+  function finish(changes) {
+    const edited = readFieldForm({ ...form.values, ...changes });
+    if (relabelled(usedOptions, edited.options).length > 0)
+      setToConfirm(edited);
+    else handBack(edited);
+  }
+
+  function addAsNew() {
+    form.setFieldValue(
+      "options",
+      withoutRelabelling(usedOptions, toConfirm.options),
+    );
+    setToConfirm(null);
+  }
+
   return (
     <Screen
       title={field ? "Edit field" : "New field"}
       footer={
-        <SaveBar
-          label="Done"
-          reason={form.firstError}
-          onPress={() => handBack(readFieldForm(form.values))}
-        />
+        <SaveBar label="Done" reason={form.firstError} onPress={finish} />
       }
     >
       <FormikProvider value={form}>
@@ -125,7 +80,12 @@ export function FieldEditorScreen({ navigation, route }) {
           <TypedEntry name="label" label="Label" autoFocus={!field} />
           <FieldFrame
             label="Kind"
-            hint={isUsed && "This field holds values, so its kind can't change"}
+            hint={
+              isUsed &&
+              (isShared
+                ? "This type is shared, so the field's kind can't change"
+                : "This field holds values, so its kind can't change")
+            }
           >
             {isUsed ? (
               <Text kind="strong">{FIELD_KINDS[kind].name}</Text>
@@ -149,8 +109,14 @@ export function FieldEditorScreen({ navigation, route }) {
                 optional
               />
             ))}
+          <TypedEntry
+            name="hint"
+            label="Hint"
+            optional
+            hint="Shown under the field, such as “Measure at 1.3 m”"
+          />
         </Card>
-        {kind === "choice" && (
+        {hasOptions(form.values) && (
           <OptionsCard
             options={options}
             usedOptions={usedOptions}
@@ -164,6 +130,14 @@ export function FieldEditorScreen({ navigation, route }) {
             label="Carry over"
             hint="Keep the value for the next point"
           />
+          {kind === "number" &&
+            /^([cm]?m|in)$/.test(form.values.unit.trim()) && (
+              <SwitchedEntry
+                name="fromGirth"
+                label="Offer “Girth”"
+                hint="For a diameter that may be measured with a tape"
+              />
+            )}
           {kind === "text" && (
             <SwitchedEntry name="suggest" label="Suggest earlier entries" />
           )}
@@ -173,14 +147,7 @@ export function FieldEditorScreen({ navigation, route }) {
         <Button
           label={field.retired ? "Bring field back" : "Retire field"}
           disabled={!form.isValid}
-          onPress={() =>
-            handBack(
-              readFieldForm({
-                ...form.values,
-                retired: field.retired ? undefined : true,
-              }),
-            )
-          }
+          onPress={() => finish({ retired: field.retired ? undefined : true })}
         />
       ) : (
         field && (
@@ -190,6 +157,15 @@ export function FieldEditorScreen({ navigation, route }) {
             onPress={handBack}
           />
         )
+      )}
+      {toConfirm && (
+        <RelabelDialog
+          changes={relabelled(usedOptions, toConfirm.options)}
+          isShared={isShared}
+          onRename={() => handBack(toConfirm)}
+          onAddNew={addAsNew}
+          onDismiss={() => setToConfirm(null)}
+        />
       )}
       <DiscardDialog {...question} />
     </Screen>

@@ -5,6 +5,7 @@ import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
 import { FIELD_KINDS, labelWithUnit } from "../../catalog/fieldKinds";
+import { swapped } from "../../utils/collections";
 
 const traitsOf = ({ kind, retired, required, carryOver }) =>
   [
@@ -20,12 +21,7 @@ export function FieldList({ fields, onOpen, onReorder }) {
   const palette = usePalette();
   const swap = (a, b) => ({
     disabled: !fields[b],
-    onPress: () =>
-      onReorder(
-        fields.map((field, index) =>
-          index === a ? fields[b] : index === b ? fields[a] : field,
-        ),
-      ),
+    onPress: () => onReorder(swapped(fields, a, b)),
   });
   return fields.map((field, index) => (
     <View

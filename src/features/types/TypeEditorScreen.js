@@ -1,5 +1,6 @@
 import { FormikProvider } from "formik";
 import { useMemo, useState } from "react";
+import { useSelector } from "react-redux";
 import { object } from "yup";
 
 import { Button } from "../../../components/Button";
@@ -18,8 +19,10 @@ import {
   TYPE_ICONS,
   TYPE_LIMITS,
 } from "../../catalog/typeSchema";
+import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { selectSurveys } from "../../redux/surveysSlice";
 import { typeDeleted, typeSaved } from "../../redux/typesSlice";
 import { counted } from "../../utils/numbers";
 import { typeFromEditable } from "./editableType";
@@ -43,6 +46,10 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
   const { editable, fields = editable.fields } = route.params;
   const change = useChange();
 
+  const { drafts } = useServices();
+  const unfinishedIn = useSelector(selectSurveys).filter(
+    ({ id }) => stored && drafts.get(id)?.typeKey === stored.key,
+  );
   const [isDeleting, setDeleting] = useState(false);
 
   const schema = useMemo(
@@ -78,11 +85,14 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
 
   function openField(index) {
     const used = usage.get(fields[index]?.key);
-    const usedOptions = used && fields[index].options ? [...used] : [];
+    const usedOptions = (fields[index]?.options ?? [])
+      .filter(({ key }) => used?.has(key))
+      .map((option) => ({ ...option, count: used.get(option.key) }));
     navigation.navigate("FieldEditor", {
       fields,
       index,
       isUsed: Boolean(used),
+      isShared: stored?.isShared,
       usedOptions,
     });
   }
@@ -158,9 +168,20 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       {isDeleting && (
         <DeleteDialog
           title="Delete this type?"
-          text="No observation uses it."
+          text={[
+            "No saved observation uses it.",
+            ...unfinishedIn.map(
+              (survey) =>
+                `An unfinished one in "${survey.name}" will be discarded.`,
+            ),
+          ].join(" ")}
           onDismiss={() => setDeleting(false)}
-          onDelete={() => change(typeDeleted(stored.key), leave)}
+          onDelete={() =>
+            change(typeDeleted(stored.key), () => {
+              unfinishedIn.forEach(({ id }) => drafts.drop(id));
+              leave();
+            })
+          }
         />
       )}
       <DiscardDialog {...question} />

@@ -1,12 +1,17 @@
 import { PIN_SHAPES } from "../../catalog/pinShapes";
 import {
+  fieldKey,
   freeTypeKey,
-  plainKey,
-  reviseType,
   typeIdOf,
   withUniqueId,
-} from "../../catalog/typeRevision";
-import { isAlwaysAsked, TYPE_LIMITS } from "../../catalog/typeSchema";
+} from "../../catalog/typeKeys";
+import { reviseType } from "../../catalog/typeRevision";
+import {
+  hasOptions,
+  isAlwaysAsked,
+  TYPE_LIMITS,
+} from "../../catalog/typeSchema";
+import { isEqual } from "../../utils/collections";
 import { claimName } from "../../utils/text";
 
 // An editable is a type as the editor holds it. What is new in it has no key yet,
@@ -27,50 +32,66 @@ export const editableOf = (type) => ({
     .map((field) => {
       const companion = companionOf(type, field.key);
       if (!companion) return field;
-      const other = field.options.some(
-        ({ key, retired }) => key === OTHER.key && !retired,
-      );
+      const other =
+        (field.retired || !companion.retired) &&
+        field.options.some(({ key, retired }) => key === OTHER.key && !retired);
       return {
         ...field,
         other,
-        options: field.options.filter(({ key }) => key !== OTHER.key),
+        options: field.options.filter(
+          (option) => !(other && isEqual(option, OTHER)),
+        ),
       };
     }),
 });
 
-function keyedOptions(options, previousOptions) {
-  const taken = keysOf(options, previousOptions, OTHER);
+/** A used option keeps its key. Any other's follows its label. */
+function keyedOptions({ kind, options }, used = new Map()) {
+  const taken = new Set([...used.keys()].map((key) => key.toLowerCase()));
+  const keyOf = ({ label }) =>
+    (kind === "choices"
+      ? label.replace(/\s*[;|]\s*/g, ", ").trim()
+      : label
+    ).toLowerCase();
   return options.map((option) => ({
     ...option,
-    key: option.key ?? claimName(option.label.toLowerCase(), taken, "_"),
+    key: used.has(option.key)
+      ? option.key
+      : claimName(keyOf(option), taken, "_"),
   }));
 }
 
-function keyedFields(editableFields, previous) {
+function keyedFields(editableFields, previous, usage) {
   const taken = keysOf(editableFields, previous?.fields);
   return editableFields.flatMap(({ other, ...editable }) => {
-    const key =
-      editable.key ?? claimName(plainKey(editable.label, "field", 28), taken);
+    // A key stands for one kind and unit for good, in every file that was ever exported with it.
+    const old = previous?.fields.find((each) => each.key === editable.key);
+    const keepsKey =
+      usage?.has(editable.key) ||
+      (old?.kind === editable.kind && old.unit === editable.unit);
+    const key = keepsKey ? editable.key : claimName(fieldKey(editable), taken);
     const field = {
       ...editable,
       key,
+      sharedAs: keepsKey ? old.sharedAs : undefined,
       ...(editable.kind === "text" && { maxLength: TYPE_LIMITS.textLength }),
     };
-    if (field.kind !== "choice") return field;
-    const options = keyedOptions(
-      field.options,
-      previous?.fields.find((old) => old.key === key)?.options,
-    );
+    if (!hasOptions(field)) return field;
+    const options = keyedOptions(field, usage?.get(key));
     if (!other) return { ...field, options };
     return [
       {
         ...field,
-        options: [
-          ...options.filter((option) => option.key !== OTHER.key),
-          OTHER,
-        ],
+        options: options.some((option) => option.key === OTHER.key)
+          ? options.map((option) =>
+              option.key === OTHER.key
+                ? { ...option, retired: undefined }
+                : option,
+            )
+          : [...options, OTHER],
       },
       {
+        sharedAs: companionOf(previous, key)?.sharedAs,
         key: companionOf(previous, key)?.key ?? claimName(`${key}Other`, taken),
         label: `${field.label} (other)`,
         kind: "text",
@@ -102,7 +123,7 @@ export function typeFromEditable(editable, { types, previous, usage }) {
     retired: previous?.retired,
     sharedAs: previous?.sharedAs,
     isShared: previous?.isShared,
-    fields: keyedFields(editable.fields, previous),
+    fields: keyedFields(editable.fields, previous, usage),
   };
   const type = previous ? reviseType(previous, next, usage) : next;
   const leading = type.fields.filter(isAlwaysAsked).slice(0, 3);

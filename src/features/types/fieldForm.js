@@ -1,9 +1,10 @@
 import { array, object } from "yup";
 
-import { readEntry, ruleFrom } from "../../catalog/entryRules";
+import { fieldRule, readEntry, ruleFrom } from "../../catalog/entryRules";
 import { valueText } from "../../catalog/fieldKinds";
-import { isOtherUnit } from "../../catalog/typeRevision";
-import { TYPE_LIMITS } from "../../catalog/typeSchema";
+import { hasOptions, TYPE_LIMITS } from "../../catalog/typeSchema";
+import { rounded } from "../../utils/numbers";
+import { fold } from "../../utils/text";
 import { labelProblem, labelRule } from "./labelRule";
 
 // The form in which one field of a type is edited.
@@ -37,20 +38,26 @@ export const fieldFormValues = (field = {}) => ({
   kind: "number",
   options: [{ label: "" }, { label: "" }],
   ...field,
+  hint: field.hint ?? "",
   ...mapRules((_, key) => valueText(field[key])),
 });
 
-function numberProblem(rule, entry, values, usedUnit) {
+function numberProblem(rule, entry, values, used) {
   const { value, problem } = readEntry(rule, entry);
-  if (rule === NUMBER_RULES.unit && isOtherUnit(usedUnit, value))
-    return { code: "unitFixed", unit: usedUnit };
-  const least = readEntry(NUMBER_RULES.min, values.min).value ?? -Infinity;
-  return (
-    problem ??
-    (rule === NUMBER_RULES.max &&
-      value !== null &&
-      value < least && { code: "belowMinimum" })
-  );
+  if (problem) return problem;
+  if (rule === NUMBER_RULES.unit)
+    return (
+      used &&
+      value !== (used.unit ?? null) && { code: "unitFixed", unit: used.unit }
+    );
+  const min = readEntry(NUMBER_RULES.min, values.min).value ?? -Infinity;
+  const max = readEntry(NUMBER_RULES.max, values.max).value ?? Infinity;
+  if (rule === NUMBER_RULES.max) return max < min && { code: "belowMinimum" };
+  const fitsNone =
+    value !== null &&
+    min <= max &&
+    Math.ceil(rounded(min * 10 ** value, 6)) > rounded(max * 10 ** value, 6);
+  return rule === NUMBER_RULES.decimals && fitsNone && { code: "noValueFits" };
 }
 
 function optionsProblem(options) {
@@ -66,29 +73,75 @@ function optionsProblem(options) {
   );
 }
 
-export const fieldFormSchema = (otherLabels, usedUnit) =>
+const HINT = { label: "Hint", kind: "text", maxLength: TYPE_LIMITS.hint };
+
+/** `used` is the field as it is stored, if it may hold values. */
+export const fieldFormSchema = (otherLabels, used) =>
   object({
+    hint: fieldRule(HINT),
     label: labelRule("Label", otherLabels),
     ...mapRules((rule) =>
       ruleFrom(
         (entry, values) =>
-          values.kind === "number" &&
-          numberProblem(rule, entry, values, usedUnit),
+          values.kind === "number" && numberProblem(rule, entry, values, used),
       ),
     ),
-    options: array().when("kind", ([kind], list, { value: options }) => {
-      const earlier = (option) =>
-        options.slice(0, options.indexOf(option)).map(({ label }) => label);
-      const label = ruleFrom(
-        (entry, option) =>
-          isMeant(option) && labelProblem("Option", entry, earlier(option)),
-      );
-      return kind === "choice" ? list.of(object({ label })) : list;
-    }),
+    options: array().when(
+      ["kind", "other"],
+      ([kind, other], list, { value: options }) => {
+        // An option of that name that is new, or has the key "other", becomes the offered one.
+        const earlier = (option) => [
+          ...options
+            .slice(0, options.indexOf(option))
+            .map(({ label }) => label),
+          ...(other &&
+          used &&
+          !option.retired &&
+          (option.key ?? "other") !== "other"
+            ? ["Other"]
+            : []),
+        ];
+        const label = ruleFrom(
+          (entry, option) =>
+            isMeant(option) && labelProblem("Option", entry, earlier(option)),
+        );
+        return hasOptions({ kind }) ? list.of(object({ label })) : list;
+      },
+    ),
     optionCount: ruleFrom(
-      (_, values) => values.kind === "choice" && optionsProblem(values.options),
+      (_, values) => hasOptions(values) && optionsProblem(values.options),
     ),
   });
+
+const readOptions = ({ options, other }) => ({
+  options: options
+    .filter(isMeant)
+    .map((option) => ({ ...option, label: option.label.trim() })),
+  other,
+});
+
+/** `{ from, to, count }` for each used option whose label is being changed by more than its case. */
+export const relabelled = (usedOptions, options = []) =>
+  usedOptions.flatMap(({ key, label, count }) => {
+    const to = options.find((option) => option.key === key)?.label;
+    return to && fold(to) !== fold(label) ? { from: label, to, count } : [];
+  });
+
+/** The options as typed, but with every used one still under its own label. */
+export function withoutRelabelling(usedOptions, options) {
+  const typed = options.map(({ label, retired }) => ({
+    label,
+    retired,
+    key: usedOptions.find((used) => fold(used.label) === fold(label))?.key,
+  }));
+  const missing = usedOptions.filter(
+    (used) => !typed.some(({ key }) => key === used.key),
+  );
+  return [
+    ...typed,
+    ...missing.map(({ key, label, retired }) => ({ key, label, retired })),
+  ];
+}
 
 /** The edited field, holding only what its kind uses. */
 export function readFieldForm(values) {
@@ -99,18 +152,16 @@ export function readFieldForm(values) {
         (rule, name) => readEntry(rule, values[name]).value ?? undefined,
       ),
       widest,
+      fromGirth: values.fromGirth,
     }),
-    choice: () => ({
-      options: values.options
-        .filter(isMeant)
-        .map((option) => ({ ...option, label: option.label.trim() })),
-      other: values.other,
-    }),
+    choice: () => readOptions(values),
+    choices: () => readOptions(values),
     text: () => ({ suggest: values.suggest }),
   };
   return {
     key,
     label: values.label.trim(),
+    hint: values.hint.trim() || undefined,
     kind,
     required,
     carryOver,

@@ -34,11 +34,18 @@ export const STARTERS = [
         ...required,
         other: true,
       }),
-      number("Lip height", "mm", 0, 500, 0),
+      number("Lip height", "mm", 0, 500, 0, {
+        hint: "From the gutter to the ramp's lowest edge",
+      }),
       number("Running slope", "%", 0, 100, 1),
       number("Cross slope", "%", 0, 100, 1),
       number("Width", "cm", 10, 2000, 0),
       { label: "Tactile paving", kind: "boolean" },
+      choice(
+        "Defects",
+        ["Cracked", "Too steep", "Ponding", "Blocked", "No landing"],
+        { kind: "choices", hint: "Tick all that apply" },
+      ),
       choice("Severity", ["No barrier", "Minor", "Major", "Impassable"]),
     ],
   },
@@ -54,9 +61,17 @@ export const STARTERS = [
         ["Alive", "Standing dead", "Stump", "Vacant site"],
         required,
       ),
-      number("Diameter", "cm", 0.1, 1000, 1),
+      number("Diameter", "cm", 0.1, 1000, 1, {
+        fromGirth: true,
+        hint: "Measure at 1.3 m",
+      }),
       number("Height measured at", "m", 0, 3, 2),
       number("Stems", undefined, 1, 100, 0),
+      choice(
+        "Damage",
+        ["Dead branches", "Cavity", "Bark wound", "Fungus", "Leaning"],
+        { kind: "choices" },
+      ),
     ],
   },
   {
@@ -65,12 +80,18 @@ export const STARTERS = [
     colour: "pink",
     fields: [
       text("Label"),
-      number("Lux", "lux", 0, undefined, 4, required),
+      number("Lux", "lux", 0, undefined, 4, {
+        ...required,
+        hint: "Keep your shadow off the sensor",
+      }),
       choice("Plane", ["Horizontal", "Vertical"], {
         ...required,
         carryOver: true,
       }),
       number("Sensor height", "m", 0, 30, 2, { carryOver: true }),
+      choice("Lit by", ["Street lamp", "Shop", "Sign", "Vehicle", "Moon"], {
+        kind: "choices",
+      }),
       text("Meter", { carryOver: true, suggest: true }),
     ],
   },

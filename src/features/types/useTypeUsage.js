@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
-import { usageIn } from "../../catalog/typeRevision";
+import { usageElsewhere, usageIn } from "../../catalog/typeRevision";
 import { useTask } from "../../hooks/useTask";
 import { selectTally } from "../../redux/observationSelectors";
 import { readSurvey } from "../../redux/surveyLoading";
@@ -28,12 +28,14 @@ export function useTypeUsage(key) {
       count: sumOf(surveyIds, countIn),
     };
   });
-  const [usage, setUsage] = useState(found.count === 0 ? new Map() : null);
+  const [usage, setUsage] = useState(
+    found.count === 0 ? usageElsewhere(found.stored) : null,
+  );
 
   const read = useEffectEvent(() =>
     task.start(async (step) => {
       const progress = step("Looking at what is recorded");
-      const all = new Map();
+      const all = usageElsewhere(found.stored);
       const visit = ({ entries }) =>
         usageIn(
           entries.filter(({ type }) => type === key),

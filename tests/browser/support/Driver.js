@@ -159,6 +159,24 @@ class Driver {
     );
   }
 
+  async shareSurvey() {
+    await this.tap("Survey menu");
+    await this.tap("Share survey");
+    const file = await this.download("Share");
+    await this.tap("Back");
+    return file;
+  }
+
+  /** As if the file had been tapped in a message. */
+  openWith = ({ name, bytes }) =>
+    this.page.evaluate(
+      (file) =>
+        window.groundnote.services.files.receive(
+          new File([Uint8Array.from(file.bytes)], file.name),
+        ),
+      { name, bytes: [...bytes] },
+    );
+
   async startImport(...files) {
     await this.tap("Import");
     await this.upload("Choose files", ...files);

@@ -191,6 +191,8 @@ async function types(app, stop) {
   await stop("type-editor");
   await app.text("Preview").scrollIntoViewIfNeeded();
   await stop("type-preview");
+  await app.tap("Ponding", "checkbox");
+  await stop("type-several-choices");
   await app.tap("Edit Kerb type");
   await stop("field-choice");
   await app.tap("Back");
@@ -209,6 +211,36 @@ async function types(app, stop) {
   await app.upload("Open a type file", file);
   await app.sees("Types that differ: 1");
   await stop("type-clash");
+}
+
+async function sharing(app, stop) {
+  await app.open();
+  await app.newSurvey();
+  await app.capture(
+    ["Tree", { ...TREE[1], Species: "Oak", "Trunk diameter (cm)": "300" }],
+    BENCH,
+  );
+  const csv = await app.export("CSV");
+  await app.tap("Survey menu");
+  await app.tap("Share survey");
+  const shared = await app.download("Share");
+  await stop("share-survey");
+  await app.tap("Back");
+  await app.openRow("Bench");
+  await app.tap("Delete");
+  await app.tap("Delete");
+  await app.sees("1 observation");
+  await app.openWith({
+    name: csv.name,
+    bytes: Buffer.from(csv.text.replace("300.0", "30")),
+  });
+  await app.fill({ "Import into": "Park transect" });
+  await app.sees("Changed in the file: 1");
+  await stop("merge-differences");
+  await app.open("storage=memory");
+  await app.openWith(shared);
+  await app.sees("Your name");
+  await stop("open-shared");
 }
 
 async function trouble(app, stop) {
@@ -238,5 +270,5 @@ async function trouble(app, stop) {
 }
 
 module.exports = {
-  TOURS: { surveys, capture, detail, review, files, types, trouble },
+  TOURS: { surveys, capture, detail, review, files, types, sharing, trouble },
 };
