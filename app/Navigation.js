@@ -100,6 +100,7 @@ const SCREENS = {
 
 export function Navigation() {
   const { dark, colors } = useTheme();
+  const { drafts } = useServices();
   const theme = {
     ...DefaultTheme,
     dark,
@@ -113,7 +114,11 @@ export function Navigation() {
     },
   };
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      onStateChange={drafts.flush}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenLayout={guardScreen}
         // iOS 26 starts its back swipe anywhere, which would take drags from the map.

@@ -7,6 +7,7 @@ import { Provider, useSelector } from "react-redux";
 
 import { CrashBoundary } from "../components/CrashBoundary";
 import { ICON_FONT } from "../components/Icon";
+import { TapGuard } from "../components/TapGuard";
 import { FONT_FILES } from "../components/theme";
 import { FailureProvider } from "../src/context/FailureContext";
 import { ServicesContext, useServices } from "../src/context/ServicesContext";
@@ -22,16 +23,18 @@ import { Navigation } from "./Navigation";
 import { Themed } from "./Themed";
 
 function OpenApp() {
-  const { fixFeed } = useServices();
+  const { drafts, fixFeed } = useServices();
   const preference = useSelector((state) => selectSettings(state).theme);
 
   useEffect(() => {
     // iOS is "inactive" under its own permission prompt, which is not leaving the app.
-    const subscription = AppState.addEventListener("change", (state) =>
-      fixFeed.setInFront(state !== "background"),
-    );
+    const subscription = AppState.addEventListener("change", (state) => {
+      fixFeed.setInFront(state !== "background");
+      // The user may have been away freeing space.
+      drafts.flush();
+    });
     return () => subscription.remove();
-  }, [fixFeed]);
+  }, [drafts, fixFeed]);
 
   return (
     // Dialogs are drawn outside their screens, and so outside the screens' own boundaries.
@@ -95,7 +98,9 @@ export function createApp(services) {
     return (
       <GestureHandlerRootView>
         <SafeAreaProvider>
-          <Launcher services={services} />
+          <TapGuard>
+            <Launcher services={services} />
+          </TapGuard>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

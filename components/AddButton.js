@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { FAB } from "react-native-paper";
 
+import { useGuardedPress } from "./TapGuard";
 import { RADIUS, usePalette } from "./theme";
 
 /** What a list leaves free at its end, so that its last row clears the button. */
@@ -13,7 +14,7 @@ export function AddButton({ label, onPress }) {
       icon="plus"
       label={label}
       color={palette.inverse}
-      onPress={() => onPress()}
+      onPress={useGuardedPress(onPress)}
       style={[styles.floating, { backgroundColor: palette.darkFill }]}
     />
   );

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { IconButton as PaperIconButton } from "react-native-paper";
 
 import { Icon } from "./Icon";
+import { useGuardedPress } from "./TapGuard";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { NARROW, RADIUS, TARGET, usePalette } from "./theme";
@@ -46,14 +47,20 @@ export function Button({
   );
 }
 
-export function IconButton({ label, tone = "text", onPress, ...props }) {
+export function IconButton({
+  label,
+  tone = "text",
+  onPress,
+  repeats,
+  ...props
+}) {
   return (
     <PaperIconButton
       {...props}
       accessibilityLabel={label}
       iconColor={usePalette()[tone]}
       hitSlop={0}
-      onPress={() => onPress()}
+      onPress={useGuardedPress(onPress, repeats)}
       style={styles.round}
     />
   );

@@ -3,7 +3,6 @@ import { Dialog } from "./Dialog";
 export function DeleteDialog({ title, text, onDelete, onDismiss }) {
   return (
     <Dialog
-      guarded
       title={title}
       text={[text, "This can't be undone."].filter(Boolean).join(" ")}
       onDismiss={onDismiss}

@@ -12,27 +12,22 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCoverScreen } from "./BehindDialogs";
 import { ButtonRow } from "./Button";
 import { LiveText } from "./LiveText";
-import { TapGuard, useTapReady } from "./TapGuard";
+import { useGuardedPress } from "./TapGuard";
 import { Text } from "./Text";
 import { RADIUS, usePalette } from "./theme";
 
-/**
- * The one dialog frame, shown while it is mounted. The second half of the double
- * tap that opened it never dismisses it and, with `guarded`, presses no button.
- * `list` is for content that does its own scrolling.
- */
+/** The one dialog frame, shown while it is mounted. `list` is for content that does its own scrolling. */
 export function Dialog({
   title,
   text,
   buttons,
   onDismiss,
-  guarded,
+
   list,
   children,
 }) {
   const palette = usePalette();
-  const isSettled = useTapReady();
-  const Inside = guarded ? TapGuard : View;
+  const dismiss = useGuardedPress(() => onDismiss?.());
   useEffect(() => void Keyboard.dismiss(), []);
   useCoverScreen();
 
@@ -48,9 +43,7 @@ export function Dialog({
     <Portal>
       <Modal
         visible
-        dismissable={isSettled}
-        dismissableBackButton
-        onDismiss={onDismiss}
+        onDismiss={dismiss}
         overlayAccessibilityLabel="Close dialog"
         contentContainerStyle={[
           styles.frame,
@@ -58,12 +51,7 @@ export function Dialog({
           { backgroundColor: palette.card, borderColor: palette.hairline },
         ]}
       >
-        <Inside
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          style={styles.inside}
-        >
+        <View role="dialog" aria-modal aria-label={title} style={styles.inside}>
           <ScrollView
             tabIndex={0}
             style={styles.scroll}
@@ -79,7 +67,7 @@ export function Dialog({
           <ButtonRow
             buttons={buttons ?? [{ label: "Cancel", onPress: onDismiss }]}
           />
-        </Inside>
+        </View>
       </Modal>
     </Portal>
   );

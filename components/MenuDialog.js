@@ -8,7 +8,7 @@ import { Text } from "./Text";
 /** `items` are `{ label, icon, tone, onPress }`. Falsy entries are left out. */
 export function MenuDialog({ title, text, items, onDismiss }) {
   return (
-    <Dialog title={title} text={text} onDismiss={onDismiss}>
+    <Dialog title={title} onDismiss={onDismiss}>
       {items.filter(Boolean).map(({ label, icon, tone, onPress }, index) => (
         <Tappable
           key={index}
@@ -25,6 +25,7 @@ export function MenuDialog({ title, text, items, onDismiss }) {
           </Text>
         </Tappable>
       ))}
+      {text && <Text tone="muted">{text}</Text>}
     </Dialog>
   );
 }

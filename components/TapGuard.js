@@ -1,30 +1,90 @@
-import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useId,
+  useState,
+  useSyncExternalStore,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
 
-import { DOUBLE_TAP_MS } from "../src/utils/taps";
+import { createSignal } from "../src/utils/signal";
 
-/** False until a double tap that brought this view up must be over. */
-export function useTapReady() {
-  const [isSettled, setSettled] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isSettled;
+// Two taps closer together than this were meant as one.
+const DOUBLE_TAP_MS = 400;
+const SHIELD_PX = 56;
+
+const GuardContext = createContext(null);
+
+function createGuard() {
+  const shield = createSignal(null);
+  let touch = null;
+  return {
+    shield,
+    noteTouch({ nativeEvent: { pageX, pageY } }) {
+      touch = { left: pageX - SHIELD_PX / 2, top: pageY - SHIELD_PX / 2 };
+      return false;
+    },
+    press(control, onPress) {
+      // A second tap can be on its way to the same control before the shield is drawn.
+      if (shield.get()?.control === control) return;
+      shield.set({ control, touch });
+      onPress();
+    },
+    lift: () => shield.get() && shield.set(null),
+  };
 }
 
-/** For buttons that appear under a finger: the second half of a double tap does not press them. */
-export function TapGuard({ style, ...props }) {
-  // A flattened view could not catch the touch.
+function Shield({ guard }) {
+  const shield = useSyncExternalStore(guard.shield.subscribe, guard.shield.get);
+  useEffect(() => {
+    if (!shield) return undefined;
+    const timer = setTimeout(guard.lift, DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [guard, shield]);
   return (
-    <View
-      {...props}
-      collapsable={false}
-      style={[style, !useTapReady() && styles.blocked]}
-    />
+    shield?.touch && (
+      <View
+        collapsable={false}
+        onStartShouldSetResponder={() => true}
+        style={[styles.shield, shield.touch]}
+      />
+    )
   );
 }
 
+/** Makes a double tap act once. After each press, the spot is covered for a moment, whatever has come to lie there. */
+export function TapGuard({ children }) {
+  const [guard] = useState(createGuard);
+  return (
+    <GuardContext value={guard}>
+      <View
+        onStartShouldSetResponderCapture={guard.noteTouch}
+        style={styles.fill}
+      >
+        {children}
+        <Shield guard={guard} />
+      </View>
+    </GuardContext>
+  );
+}
+
+/** A control's press handler. One that `repeats`, such as Zoom in or Next, takes every tap. */
+export function useGuardedPress(onPress, repeats) {
+  const guard = useContext(GuardContext);
+  const control = useId();
+  return () => (repeats ? onPress() : guard.press(control, onPress));
+}
+
+/** `press(control, onPress)` guards what is not a button. `lift()` is for typing, after which a tap is a new one. */
+export const useTapGuard = () => useContext(GuardContext);
+
 const styles = StyleSheet.create({
-  blocked: { pointerEvents: "box-only" },
+  fill: { flex: 1 },
+  // A browser measures touches from the window, which the app may not fill.
+  shield: {
+    position: Platform.OS === "web" ? "fixed" : "absolute",
+    width: SHIELD_PX,
+    height: SHIELD_PX,
+  },
 });

@@ -31,6 +31,7 @@ export function OptionPicker({
     <Picker
       accessibilityLabel={label}
       mode="dropdown"
+      numberOfLines={isWheel ? 2 : 3}
       selectedValue={value}
       onValueChange={(key) => onChange(key)}
       dropdownIconColor={palette.muted}

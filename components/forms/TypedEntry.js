@@ -1,6 +1,7 @@
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { useTheme } from "react-native-paper";
 
+import { useTapGuard } from "../TapGuard";
 import { FieldFrame, useBoxStyle } from "./FieldFrame";
 import { useEntry } from "./useEntry";
 
@@ -22,6 +23,7 @@ export function TypedEntry({
 }) {
   const { colors, dark } = useTheme();
   const { value, setValue, error, touch } = useEntry(name);
+  const tapGuard = useTapGuard();
   const { box, text } = useBoxStyle(error);
   return (
     <FieldFrame
@@ -36,7 +38,10 @@ export function TypedEntry({
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={value}
-          onChangeText={(entry) => setValue(entry)}
+          onChangeText={(entry) => {
+            tapGuard.lift();
+            setValue(entry);
+          }}
           onBlur={touch}
           keyboardType={numeric ? NUMBER_KEYS : "default"}
           keyboardAppearance={dark ? "dark" : "light"}

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import Svg, { Circle } from "react-native-svg";
+import Svg, { Circle, Path } from "react-native-svg";
 
 import { metresPerPixel, project } from "../../src/map/mercator";
 import { thinPoints } from "../../src/map/thinning";
@@ -16,6 +16,7 @@ export const PinLayer = memo(function PinLayer({
   points,
   lookOf,
   circleM,
+  ticked,
   camera,
   live,
   size,
@@ -56,6 +57,20 @@ export const PinLayer = memo(function PinLayer({
           ),
         )}
         {crowded.length > 0 && <MorePath places={crowded.map(placeOf)} />}
+        {ticked?.length > 0 && (
+          <Path
+            testID="ticked-pins"
+            fill="none"
+            stroke={palette.accent}
+            strokeWidth={3}
+            d={thinPoints(project(ticked), camera, size)
+              .pins.map(
+                (pin) =>
+                  `${placeOf(pin)}m-13 0a13 13 0 1 1 26 0a13 13 0 1 1-26 0`,
+              )
+              .join("")}
+          />
+        )}
       </Svg>
     </Animated.View>
   );

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { project } from "../../src/map/mercator";
 import { pointsAt } from "../../src/map/thinning";
 import { IconButton } from "../Button";
+import { useTapGuard } from "../TapGuard";
 import { Text } from "../Text";
 import { RADIUS, usePalette } from "../theme";
 import { PinLayer } from "./PinLayer";
@@ -14,7 +15,17 @@ import { useMapCamera } from "./useMapCamera";
 
 const LEAST_SPAN_M = 40;
 
-function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
+function MapSurface({
+  label,
+  points,
+  lookOf,
+  circleM,
+  ticked,
+  tiles,
+  onPick,
+  size,
+}) {
+  const tapGuard = useTapGuard();
   const palette = usePalette();
   const { camera, live, drag, zoomBy, fit } = useMapCamera(
     project(points),
@@ -32,7 +43,10 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
     .runOnJS(true)
     .onStart((event) => {
       const found = pointsAt(project(points), live.get(), size, event);
-      if (found.length > 0) onPick(found.map((index) => points[index]));
+      if (found.length > 0)
+        tapGuard.press("map", () =>
+          onPick(found.map((index) => points[index])),
+        );
     });
 
   const layers = (
@@ -49,7 +63,7 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
       {/* Keyed, so that new pins and their reset transform arrive in the same frame. */}
       <PinLayer
         key={`${camera.x} ${camera.y} ${camera.scale}`}
-        {...{ points, lookOf, circleM, camera, live, size }}
+        {...{ points, lookOf, circleM, ticked, camera, live, size }}
       />
     </View>
   );
@@ -83,8 +97,14 @@ function MapSurface({ label, points, lookOf, circleM, tiles, onPick, size }) {
             plate,
           ]}
         >
-          <IconButton label="Zoom in" icon="plus" onPress={() => zoomBy(2)} />
           <IconButton
+            repeats
+            label="Zoom in"
+            icon="plus"
+            onPress={() => zoomBy(2)}
+          />
+          <IconButton
+            repeats
             label="Zoom out"
             icon="minus"
             onPress={() => zoomBy(0.5)}

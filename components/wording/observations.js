@@ -9,8 +9,13 @@ export const STATUSES = [
   { key: "verified", label: "Verified" },
 ];
 
-export const accuracyText = ({ accuracyM }) =>
-  accuracyM === undefined ? "Unknown" : metres(accuracyM);
+export function accuracyText({ accuracyM }) {
+  if (accuracyM === undefined) return "Unknown";
+  // Limits are whole metres, so 30.04 must not read as 30.
+  const step = accuracyM < 100 ? 0.1 : 1;
+  const over = accuracyM % 1;
+  return metres(over > 0 && over < step ? accuracyM - over + step : accuracyM);
+}
 
 /** Types as the options of a choice. */
 export const typeOptions = (types) =>
@@ -38,6 +43,8 @@ export const attributeRows = (type, { attributes }) =>
 const CONCERNS = {
   poorAccuracy: () => "Poor accuracy",
   mocked: () => "Mock provider",
+  far: () => "Far from the rest",
+  odd: ({ field }) => `${field.label} is extreme`,
   duplicate: () => "Likely duplicate",
   missing: ({ field }) => `${field.label} missing`,
 };

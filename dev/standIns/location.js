@@ -6,8 +6,10 @@ export function createFakeLocation(conditions) {
   let hasAsked = false;
   return {
     watchers,
-    readAccess: async () => (hasAsked ? conditions.access : "denied"),
+    readAccess: async () => (hasAsked ? conditions.access : "undetermined"),
     async askAccess() {
+      // As on iOS, there is no prompt while services are off.
+      if (!conditions.servicesOn) return "denied";
       hasAsked = true;
       return conditions.access;
     },

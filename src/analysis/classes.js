@@ -1,12 +1,13 @@
 import { showValue } from "../catalog/fieldKinds";
-import { groupBy } from "../utils/collections";
+import { groupBy, sortedBy, sumOf } from "../utils/collections";
 import { plainNumber } from "../utils/numbers";
+import { fold } from "../utils/text";
 
 /** Up to five round numbers that cut the values' range evenly. */
-function evenBreaks(values) {
+function evenBreaks(values, isWhole) {
   const least = values.reduce((a, b) => Math.min(a, b));
   const most = values.reduce((a, b) => Math.max(a, b));
-  const rough = most / 5 - least / 5;
+  const rough = Math.max(most / 5 - least / 5, isWhole ? 1 : 0);
   const power = 10 ** Math.floor(Math.log10(rough));
   const step =
     power * [1, 2, 5, 10].find((multiple) => multiple * power >= rough);
@@ -17,16 +18,21 @@ function evenBreaks(values) {
 }
 
 function numberClasses(field, values) {
-  const breaks = field.classes ?? evenBreaks(values);
+  const isWhole = !field.classes && values.every(Number.isInteger);
+  const breaks = field.classes ?? evenBreaks(values, isWhole);
   const limits = breaks.map(plainNumber);
+  function rangeAt(index) {
+    const top = isWhole
+      ? plainNumber(breaks[index + 1] - 1)
+      : limits[index + 1];
+    return top === limits[index] ? top : `${limits[index]}–${top}`;
+  }
   return {
     isOrdered: true,
     labels: [
       `<${limits[0]}`,
       ...limits.map((limit, index) =>
-        index + 1 < limits.length
-          ? `${limit}–${limits[index + 1]}`
-          : `${limit}+`,
+        index + 1 < limits.length ? rangeAt(index) : `${limit}+`,
       ),
     ],
     indexOf(value) {
@@ -37,26 +43,38 @@ function numberClasses(field, values) {
   };
 }
 
+/** Each class's values, the commonest first. Texts that differ only in case, accents or spacing are one class. */
+function commonestFirst(field, values) {
+  const counts = new Map();
+  values.forEach((value) => counts.set(value, (counts.get(value) ?? 0) + 1));
+  const spellings = sortedBy([...counts.keys()], (value) => -counts.get(value));
+  const classes = groupBy(spellings, (value) =>
+    field.kind === "text" ? fold(value).replace(/\s+/g, " ") : value,
+  );
+  return sortedBy(
+    [...classes.values()],
+    (alike) => -sumOf(alike, (value) => counts.get(value)),
+  );
+}
+
 function namedClasses(field, values, most) {
-  let named =
+  const found = commonestFirst(field, values);
+  let classes = (
     field.kind === "boolean"
       ? [true, false]
-      : field.options?.map((option) => option.key);
-  const groups = groupBy(values, (value) => value);
-  if (!named || named.length > most) {
-    named = [...groups.keys()].sort(
-      (a, b) => groups.get(b).length - groups.get(a).length,
-    );
-    if (named.length > most) named.length = most - 1;
-  }
-  const indexes = new Map(named.map((value, index) => [value, index]));
-  const labels = named.map((value) => showValue(field, value));
-  if ([...groups.keys()].some((value) => !indexes.has(value)))
-    labels.push("All others");
+      : field.options?.map((option) => option.key)
+  )?.map((value) => [value]);
+  if (!classes || classes.length > most)
+    classes = found.length > most ? found.slice(0, most - 1) : found;
+  const indexes = new Map(
+    classes.flatMap((alike, index) => alike.map((value) => [value, index])),
+  );
+  const labels = classes.map(([value]) => showValue(field, value));
+  if (found.some(([value]) => !indexes.has(value))) labels.push("All others");
   return {
     isOrdered: false,
     labels,
-    indexOf: (value) => indexes.get(value) ?? named.length,
+    indexOf: (value) => indexes.get(value) ?? classes.length,
   };
 }
 

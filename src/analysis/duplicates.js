@@ -1,5 +1,6 @@
 import { addToGroup } from "../utils/collections";
 import { METRES_PER_DEGREE, metresBetween, RADIANS } from "../utils/geometry";
+import { filterObservations } from "./filters";
 
 // Less than a stride, so that the points of a slow transect are not twins.
 const SAME_SPOT_M = 0.75;
@@ -32,12 +33,18 @@ function cellsAround({ lat, lon }) {
   return cells;
 }
 
-/** The observations that share their type, values and spot with another. */
+/**
+ * A Map from each extra copy to its twin, which has the same type, values and spot.
+ * The one that counts as the original is a verified one, or else the first.
+ */
 export function findDuplicates(observations, typesByKey) {
   // Keyed by values as well as by cell, and holding only the first of each spot, so no list grows long.
   const grid = new Map();
-  const duplicates = new Set();
-  for (const observation of observations) {
+  const duplicates = new Map();
+  const byStatus = (status) => filterObservations(observations, { status });
+  for (const observation of byStatus("verified").concat(
+    byStatus("unverified"),
+  )) {
     const { type, attributes } = observation;
     const values =
       type +
@@ -48,7 +55,7 @@ export function findDuplicates(observations, typesByKey) {
       twin ??= grid
         .get(key)
         ?.find((other) => metresBetween(observation, other) < SAME_SPOT_M);
-    if (twin) duplicates.add(observation).add(twin);
+    if (twin) duplicates.set(observation, twin);
     else addToGroup(grid, keys[0], observation);
   }
   return duplicates;

@@ -1,12 +1,10 @@
-import { labelWithUnit } from "../catalog/fieldKinds";
+import { appliesTo, isIlluminance, labelWithUnit } from "../catalog/fieldKinds";
 import { gradeAccuracy } from "../location/fixes";
-import { groupBy } from "../utils/collections";
-import { ascending, middleOf } from "../utils/numbers";
+import { evenSample, groupBy } from "../utils/collections";
+import { ascending, decimalsOf, middleOf } from "../utils/numbers";
 import { classesOf, valuesOf } from "./classes";
 
 const MOST_CLASSES = 12;
-// Minimum over mean is how lighting standards state evenness.
-const ILLUMINANCE = /^(lux|lx)$/i;
 
 function spreadOf(values) {
   if (values.length === 0) return null;
@@ -31,10 +29,9 @@ function summariseField(field, observations, title) {
   for (let index = 0; index < counted.length; index++)
     classes[indexOf(counted[index])].count++;
   const spread = field.kind === "number" ? spreadOf(values) : null;
+  // Minimum over mean is how lighting standards state evenness.
   const uniformity =
-    spread?.mean > 0 && ILLUMINANCE.test(field.unit)
-      ? spread.min / spread.mean
-      : null;
+    spread?.mean > 0 && isIlluminance(field) ? spread.min / spread.mean : null;
   return {
     title,
     count: values.length,
@@ -42,10 +39,28 @@ function summariseField(field, observations, title) {
     classes,
     spread,
     uniformity,
+    decimals:
+      spread &&
+      Math.max(
+        2,
+        Math.min(
+          6,
+          Math.max(
+            field.decimals ?? 0,
+            ...evenSample(values, 50).map(decimalsOf),
+          ),
+        ),
+      ),
   };
 }
 
-function sectionsOf(field, observations) {
+function sectionsOf(field, all) {
+  const observations = field.when
+    ? all.filter(
+        ({ attributes }) =>
+          field.key in attributes || appliesTo(field, attributes),
+      )
+    : all;
   const title = labelWithUnit(field);
   if (!field.apartWhen) return summariseField(field, observations, title);
   const { field: key, is, label } = field.apartWhen;

@@ -144,6 +144,8 @@ export function valueText(value) {
   return typeof value === "number" ? plainNumber(value) : String(value ?? "");
 }
 
+export const isIlluminance = ({ unit }) => /^(lux|lx)$/i.test(unit);
+
 /** "Trunk diameter (cm)", but not "Lux (lux)". */
 export const labelWithUnit = ({ label, unit }) =>
   unit && fold(unit) !== fold(label) ? `${label} (${unit})` : label;

@@ -135,6 +135,54 @@ export function carriedValues(types, values) {
   );
 }
 
+const only = (values, isKept) =>
+  Object.fromEntries(Object.entries(values).filter(([name]) => isKept(name)));
+
+/** The values that say how fields are measured, and hold nothing that was observed. */
+export const measureValues = (values) =>
+  only(values, (name) => values[name] && name.endsWith(typedAsName("")));
+
+const noteName = (type) => `${type.key}__note`;
+
+/** The values with another type showing. Each type has its own note. */
+export const withTypeShown = (values, from, to) =>
+  from === to
+    ? values
+    : {
+        ...values,
+        [noteName(from)]: values.note,
+        [noteName(to)]: "",
+        note: values[noteName(to)] ?? "",
+      };
+
+/** What has been entered for types other than the one showing. */
+export const otherTypesValues = (values, type) =>
+  only(values, (name) => name !== "note" && !name.startsWith(`${type.key}_`));
+
+/** The types for which something has been entered that was not `carried` over. */
+export const filledTypes = (types, shown, values, carried) =>
+  types.filter((type) =>
+    [
+      ...type.fields.map((field) => columnName(type, field)),
+      type === shown ? "note" : noteName(type),
+    ].some((name) => values[name] && values[name] !== carried[name]),
+  );
+
+/** `{ label, text }` for each entry in a type's form, valid or not. */
+export const enteredRows = (type, values) =>
+  [
+    ...formInputs(type, values),
+    { name: "note", label: NOTE.label, field: NOTE },
+  ]
+    .filter(({ name }) => values[name])
+    .map(({ name, label, field, options }) => {
+      const value = options && readEntry(field, values[name]).value;
+      return {
+        label,
+        text: value === undefined ? values[name] : showValue(field, value),
+      };
+    });
+
 /** What the form shows for these values, ready for `ObservationInputs`. */
 export function formInputs(type, values, original) {
   const stored = (field) => original?.attributes[field.key] ?? null;

@@ -1,8 +1,7 @@
-import { useRef } from "react";
+import { Platform } from "react-native";
 
 import { useServices } from "../context/ServicesContext";
 import { writeFile } from "../formats/streams";
-import { DOUBLE_TAP_MS } from "../utils/taps";
 import { UserError } from "../utils/UserError";
 import { useTask } from "./useTask";
 
@@ -10,26 +9,17 @@ import { useTask } from "./useTask";
 export function useFileDelivery() {
   const { files } = useServices();
   const task = useTask();
-  const last = useRef(null);
-
-  function deliver(contents, route, handOver) {
-    // A small file can be done before the second tap of a double tap lands.
-    const request = { what: route + contents.name, at: performance.now() };
-    if (
-      last.current?.what === request.what &&
-      request.at - last.current.at < DOUBLE_TAP_MS
-    )
-      return;
+  function deliver(contents, handOver) {
     task.start(async (step) => {
       const file = await writeFile(files, contents, step("Writing the file"));
       step(null);
-      last.current = request;
+
       return handOver(file);
     });
   }
 
   const share = (contents) =>
-    deliver(contents, "share", async (file) => {
+    deliver(contents, async (file) => {
       // A cancelled share looks like a finished one, so nothing here says "shared".
       if (await files.share(file).catch(() => false))
         return { tone: "green", text: `Wrote ${contents.name}` };
@@ -40,11 +30,17 @@ export function useFileDelivery() {
     });
 
   const saveToFolder = (contents) =>
-    deliver(contents, "folder", async (file) => {
+    deliver(contents, async (file) => {
       const name = await files.saveToFolder(file).catch((cause) => {
         throw new UserError("exportFailed", { cause });
       });
-      return name && { tone: "green", text: `Saved ${name}` };
+      if (name) return { tone: "green", text: `Saved ${name}` };
+      return Platform.OS === "android"
+        ? {
+            tone: "amber",
+            text: "Not saved. Android lets no app choose Downloads itself, so pick Documents, or make a folder inside Downloads.",
+          }
+        : null;
     });
 
   return { ...task, share, saveToFolder };

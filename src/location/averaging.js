@@ -3,11 +3,7 @@ import { median } from "../utils/numbers";
 
 // Three times the median miss is 3.5 standard deviations of round Gaussian noise.
 const OUTLIER_FACTOR = 3;
-const ANCHOR_FIXES = 10;
-const AWAY_FIXES = 5;
-const LEAST_AWAY_M = 5;
-
-function medianPlace(fixes) {
+export function medianPlace(fixes) {
   const origin = fixes[0].lon;
   return {
     lat: median(fixes.map((fix) => fix.lat)),
@@ -61,32 +57,4 @@ export function averageFixes(fixes) {
       weightedMean(kept, (fix) => metresBetween(place, fix) ** 2),
     ),
   };
-}
-
-/** Whether a fix's accuracy circle is clear of the one where gathering began. */
-function isAwayFrom(fixes, fix) {
-  const anchor = medianPlace(fixes.slice(0, ANCHOR_FIXES));
-  return (
-    metresBetween(anchor, fix) >
-    Math.max(LEAST_AWAY_M, anchor.accuracyM + fix.accuracyM)
-  );
-}
-
-export const NOTHING_GATHERED = { fixes: [], hasMoved: false };
-
-/**
- * Adds a fix to those gathered. When several in a row lie well away from where
- * gathering began, the surveyor has moved: none counts until one is near again.
- */
-export function gatherFix({ fixes, hasMoved }, fix) {
-  const all = [...fixes, fix];
-  if (hasMoved)
-    return isAwayFrom(fixes, fix)
-      ? { fixes, hasMoved }
-      : { fixes: all, hasMoved: false };
-  const earlier = all.slice(0, -AWAY_FIXES);
-  const isAway =
-    earlier.length > AWAY_FIXES &&
-    all.slice(-AWAY_FIXES).every((late) => isAwayFrom(earlier, late));
-  return { fixes: isAway ? earlier : all, hasMoved: isAway };
 }

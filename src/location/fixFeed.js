@@ -6,7 +6,7 @@ import { watchLocation } from "./locationWatch";
 const IDLE = { fix: null, blocker: null, since: null };
 
 /**
- * The app's one stream of fixes. It runs only while a screen holds it and the
+ * The app's one stream of fixes. It runs only while a screen watches it and the
  * app is in front, and it outlives screens so that no fix is stored twice.
  */
 export function createFixFeed(location) {
@@ -25,8 +25,11 @@ export function createFixFeed(location) {
   function start() {
     publish({ since: performance.now() });
     return watchLocation(location, {
-      shouldAsk() {
-        if (hasAsked || ![...watchers].some((watcher) => watcher.mayAsk))
+      shouldAsk(access) {
+        // iOS's "Allow Once" expires to undetermined.
+        const isWorthAsking =
+          access === "undetermined" || (access === "denied" && !hasAsked);
+        if (!isWorthAsking || ![...watchers].some(({ mayAsk }) => mayAsk))
           return false;
         hasAsked = true;
         return true;

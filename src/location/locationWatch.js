@@ -13,6 +13,7 @@ export function watchLocation(location, { shouldAsk, onBlocker, onFix }) {
   const dateReading = createReadingDater();
   let subscription = null;
   let lastReadingAt = -Infinity;
+  let hasAsked = false;
   let isChecking = false;
   let isStopped = false;
 
@@ -35,12 +36,15 @@ export function watchLocation(location, { shouldAsk, onBlocker, onFix }) {
   }
 
   async function findBlocker() {
-    let access = await location.readAccess();
-    if (access === "denied" && !isStopped && shouldAsk())
-      access = await location.askAccess();
-    // Services come first: while they are off, iOS reports the permission as denied.
+    // Services come first: while they are off, iOS shows no prompt and reports the permission as denied.
     if (!(await location.servicesOn())) return "off";
-    return access === "granted" ? null : access;
+    let access = await location.readAccess();
+    if (!hasAsked && !isStopped && shouldAsk(access)) {
+      hasAsked = true;
+      access = await location.askAccess();
+    }
+    if (access === "granted") return null;
+    return access === "approximate" ? access : "denied";
   }
 
   async function check() {

@@ -1,58 +1,97 @@
+import { placeOf } from "../catalog/observation";
+import { metresBetween } from "../utils/geometry";
 import { createSignal } from "../utils/signal";
 import { deviceMoment } from "../utils/time";
+import { averageFixes } from "./averaging";
 import { gradeAccuracy } from "./fixes";
+import { fixesBeforeWalk } from "./walking";
 
 const LONGEST_WAIT_MS = 30_000;
+const LONGEST_GAP_MS = 10_000;
+const LEAST_JUMP_M = 10;
+// Further than anyone steps aside to type or to take a photo.
+const FAR_FROM_HELD_M = 100;
+
+const IDLE = { stage: "idle", question: null, unsaved: null, error: null };
 
 /**
- * From a press of Save to a stored place. The stage is "idle" (with `unsaved`
- * if a wait ended early), "waiting" for a fix, "confirming" a poor one, or
- * "failed". `store(place)` throws on failure, and `onSaved(place)` follows success.
+ * Which position Save would store, and the way from a press to a stored place. Its state has:
+ * - `held`, a place that stands in for the live fix, or `averaging`, `{ average }`;
+ * - `stage`: "idle" (with `unsaved`, a code, if a press came to nothing), "waiting" for a fix,
+ *   "asking" a `question` about the held place, or "failed" with an `error`.
+ * A job is `{ limits, store(place), onSaved(place) }`, and `store` throws on failure.
  */
-export function createSaveFlow(fixFeed, averager) {
-  const stage = createSignal({ name: "idle" });
-  let endWait = null;
+export function createSaveFlow(fixFeed) {
+  const state = createSignal({ ...IDLE, held: null, averaging: null });
+  const set = (changes) => state.set({ ...state.get(), ...changes });
+  let [endWait, endAveraging, onYes] = [];
 
-  function moveTo(next) {
+  function moveTo(changes) {
     endWait?.();
     endWait = null;
-    stage.set(next);
+    if ("held" in changes) endAveraging?.();
+    set({ ...IDLE, ...("held" in changes && { averaging: null }), ...changes });
   }
 
-  const giveUp = (unsaved) => moveTo({ name: "idle", unsaved });
+  function ask(question, place, next) {
+    onYes = next;
+    moveTo({ stage: "asking", question, held: place });
+  }
 
-  function commit({ fix, place }, { store, onSaved }) {
+  function commit(place, { store, onSaved }) {
     try {
       store(place);
-    } catch {
-      return moveTo({ name: "failed", fix, place });
+    } catch (error) {
+      return moveTo({
+        stage: "failed",
+        error,
+        held: { ...place, isAccidental: false },
+      });
     }
-    fixFeed.markStored(fix);
-    averager.stop();
-    moveTo({ name: "idle" });
+    moveTo({ held: null });
     onSaved(place);
   }
 
-  function take(fix, job) {
-    if (averager.get()?.hasMoved)
-      return giveUp("Not saved: you moved while averaging.");
-    const place = { ...(averager.get()?.average ?? fix), ...deviceMoment() };
-    if (gradeAccuracy(place.accuracyM, job.limits) === "red")
-      moveTo({ name: "confirming", fix, place });
-    else commit({ fix, place }, job);
+  /** Takes the fix and time now, asking about a poor one or one far from `last`, and hands them to `use`. */
+  function take(fix, last, { limits, isHolding }, onPlace) {
+    const place = {
+      ...placeOf(state.get().averaging?.average ?? fix),
+      ...deviceMoment(),
+    };
+    function accept() {
+      fixFeed.markStored(fix);
+      onPlace(place);
+    }
+    const checkAccuracy = () =>
+      gradeAccuracy(place.accuracyM, limits) === "red"
+        ? ask({ code: "poor", isHolding }, place, accept)
+        : accept();
+    const distance = last ? metresBetween(last, fix) : 0;
+    if (
+      last &&
+      distance >
+        Math.max(LEAST_JUMP_M, Math.hypot(last.accuracyM, fix.accuracyM))
+    )
+      ask({ code: "jumped", distance }, place, checkAccuracy);
+    else checkAccuracy();
   }
 
-  function wait(job) {
-    moveTo({ name: "waiting" });
+  function takeWhenFresh(rules, onPlace) {
+    if (fixFeed.storableFix())
+      return take(fixFeed.storableFix(), null, rules, onPlace);
+    const last = fixFeed.getState().fix;
+    moveTo({ stage: "waiting" });
     const timer = setTimeout(
-      () => giveUp("Not saved: no fresh fix came in 30 seconds."),
+      () => moveTo({ unsaved: "noFix" }),
       LONGEST_WAIT_MS,
     );
     const unsubscribe = fixFeed.subscribe(() => {
       const { blocker, since } = fixFeed.getState();
-      if (blocker || since === null)
-        giveUp("Not saved: the wait for a fix was interrupted.");
-      else if (fixFeed.storableFix()) take(fixFeed.storableFix(), job);
+      // Averaging hears of a fix first, and may have ended this wait.
+      if (state.get().stage !== "waiting") return;
+      if (blocker || since === null) moveTo({ unsaved: "interrupted" });
+      else if (fixFeed.storableFix())
+        take(fixFeed.storableFix(), last, rules, onPlace);
     });
     endWait = () => {
       clearTimeout(timer);
@@ -60,22 +99,71 @@ export function createSaveFlow(fixFeed, averager) {
     };
   }
 
-  return {
-    get: stage.get,
-    subscribe: stage.subscribe,
-    save(job) {
-      if (stage.get().name !== "idle") return;
+  function startAveraging() {
+    moveTo({ held: null });
+    const fixes = [];
+    function gather() {
       const fix = fixFeed.storableFix();
-      if (fix) take(fix, job);
-      else wait(job);
+      if (!fix || fix.timestamp === fixes.at(-1)?.timestamp) return;
+      // By the wall clock, since the monotonic one may stand still while the phone sleeps.
+      const isAfterGap =
+        Date.now() - Date.parse(fixes.at(-1)?.capturedAt) > LONGEST_GAP_MS;
+      fixes.push({ ...fix, ...deviceMoment() });
+      const count = isAfterGap ? fixes.length - 1 : fixesBeforeWalk(fixes);
+      if (count === null)
+        return set({ averaging: { average: averageFixes(fixes) } });
+      // What was gathered is kept, but the user did not ask for a hold, so Save will ask.
+      moveTo({
+        held: {
+          ...placeOf({
+            ...fixes[count - 1],
+            ...averageFixes(fixes.slice(0, count)),
+          }),
+          isAccidental: true,
+        },
+      });
+    }
+    endAveraging = fixFeed.subscribe(gather);
+    set({ averaging: { average: null } });
+    gather();
+  }
+
+  const isBusy = () => ["waiting", "asking"].includes(state.get().stage);
+
+  return {
+    get: state.get,
+    subscribe: state.subscribe,
+    startAveraging,
+    save(job) {
+      if (isBusy()) return;
+      const { held } = state.get();
+      const store = (place) => commit(place, job);
+      if (!held) return takeWhenFresh(job, store);
+      const { fix } = fixFeed.getState();
+      const distance = fix && metresBetween(held, fix);
+      if (held.isAccidental || distance > FAR_FROM_HELD_M + held.accuracyM)
+        ask({ code: "away", distance }, held, () => store(held));
+      else store(held);
     },
-    /** Save anyway and Retry: both store the fix and time of the first press. */
-    saveAnyway(job) {
-      if (stage.get().place) commit(stage.get(), job);
+    hold({ limits }) {
+      if (!isBusy())
+        takeWhenFresh({ limits, isHolding: true }, (held) => moveTo({ held }));
     },
-    cancel: () => giveUp(),
-    interruptWait(why) {
-      if (stage.get().name === "waiting") giveUp(why);
+    /** Holds a place that a draft kept. */
+    holdAt: (held) => moveTo({ held }),
+    /** Back to the live fix, from holding or averaging. */
+    release: (unsaved = null) => moveTo({ held: null, unsaved }),
+    confirm() {
+      if (state.get().stage === "asking") onYes();
+    },
+    /** Ends a wait or a question unsaved. A place that was taken only for that press is let go. */
+    cancel() {
+      const { question } = state.get();
+      if (isBusy())
+        moveTo({
+          unsaved: "cancelled",
+          ...(question && question.code !== "away" && { held: null }),
+        });
     },
   };
 }

@@ -7,7 +7,12 @@ export const NO_FILTERS = {
   search: "",
 };
 
-const initialState = { ...NO_FILTERS, sort: "newest", origin: null };
+const initialState = {
+  ...NO_FILTERS,
+  sort: "newest",
+  origin: null,
+  isOriginLive: false,
+};
 
 // How the open survey is filtered and sorted. It is never stored.
 export const viewSlice = createSlice({

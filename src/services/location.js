@@ -10,8 +10,8 @@ const WATCH_OPTIONS = {
   mayShowUserSettingsDialog: false,
 };
 
-function accessOf({ granted, android, ios }) {
-  if (!granted) return "denied";
+function accessOf({ granted, status, android, ios }) {
+  if (!granted) return status === "undetermined" ? status : "denied";
   return android?.accuracy === "coarse" || ios?.accuracy === "reduced"
     ? "approximate"
     : "granted";
@@ -33,11 +33,13 @@ function readingOf({ coords, timestamp, mocked }) {
     altitudeAccuracyM: (hasAltitude && altitudeAccuracy) || null,
     altitudeDatum: hasAltitude ? datum : null,
     mocked: mocked ?? null,
+    // Unknown speed is negative on iOS, and 0 on Android.
+    speed: coords.speed,
     timestamp,
   };
 }
 
-/** The phone's LocationSource. Access is "granted", "approximate" or "denied". */
+/** The phone's LocationSource. Access is "granted", "approximate", "denied" or "undetermined". */
 export const createLocationSource = () => ({
   readAccess: async () =>
     accessOf(await Location.getForegroundPermissionsAsync()),

@@ -1,60 +1,72 @@
+import { FORMAT } from "../catalog/migrations";
+import { createSignal } from "../utils/signal";
 import { isObject, parseJson } from "../utils/text";
 
 const PREFIX = "draft/";
 
 /**
- * Half-filled forms, one for each survey, kept apart from the observations. A fault
- * here never stops a capture. `isOpen(surveyId, draft)` says whether a stored
- * draft still has a survey and is still unsaved.
+ * Half-filled forms by key, kept apart from the observations. A fault here never stops
+ * a capture. `isWanted(key, draft)` says whether a draft is unsaved and still belongs to something.
  */
-export function openDrafts(storage, isOpen) {
+export function openDrafts(storage, isWanted) {
   const drafts = new Map();
   const unwritten = new Set();
 
+  const changes = createSignal(0);
+
   function flush() {
     try {
-      for (const surveyId of unwritten) {
-        if (drafts.has(surveyId)) {
+      for (const key of unwritten) {
+        if (drafts.has(key)) {
           // Also keeps MMKV from rewriting its file in place, as it does for a lone key.
-          if (!storage.get("format")) storage.set("format", "1");
-          storage.set(PREFIX + surveyId, JSON.stringify(drafts.get(surveyId)));
-        } else storage.remove(PREFIX + surveyId);
-        unwritten.delete(surveyId);
+          if (!storage.get("format")) storage.set("format", String(FORMAT));
+          storage.set(PREFIX + key, JSON.stringify(drafts.get(key)));
+        } else storage.remove(PREFIX + key);
+        unwritten.delete(key);
       }
     } catch {
-      // Tried again at the next change.
+      // Tried again at the next change, and on leaving or returning to a screen or the app.
     }
   }
 
   try {
-    for (const key of storage
+    for (const name of storage
       .keys()
-      .filter((name) => name.startsWith(PREFIX))) {
-      const surveyId = key.slice(PREFIX.length);
-      const draft = parseJson(storage.get(key));
-      if (isObject(draft?.values) && isOpen(surveyId, draft))
-        drafts.set(surveyId, draft);
-      else unwritten.add(surveyId);
+      .filter((each) => each.startsWith(PREFIX))) {
+      const key = name.slice(PREFIX.length);
+      const draft = parseJson(storage.get(name));
+      if (isObject(draft?.values) && isWanted(key, draft))
+        drafts.set(key, draft);
+      else unwritten.add(key);
     }
   } catch {
     // Drafts that can't be read stay where they are for the next launch.
   }
   flush();
 
+  const get = (key) =>
+    drafts.has(key) && isWanted(key, drafts.get(key))
+      ? drafts.get(key)
+      : undefined;
+
   return {
-    get(surveyId) {
-      const draft = drafts.get(surveyId);
-      return draft && isOpen(surveyId, draft) ? draft : undefined;
-    },
-    keep(surveyId, draft) {
-      drafts.set(surveyId, draft);
-      unwritten.add(surveyId);
+    get,
+    /** The rest of the first key that begins so. */
+    find: (prefix) =>
+      [...drafts.keys()]
+        .find((key) => key.startsWith(prefix) && get(key))
+        ?.slice(prefix.length),
+    keep(key, draft) {
+      drafts.set(key, draft);
+      unwritten.add(key);
       flush();
     },
-    drop(surveyId) {
-      if (drafts.delete(surveyId)) unwritten.add(surveyId);
+    drop(key) {
+      if (drafts.delete(key)) unwritten.add(key);
       flush();
+      changes.set(changes.get() + 1);
     },
+    subscribe: changes.subscribe,
     flush,
   };
 }

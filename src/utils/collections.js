@@ -30,6 +30,15 @@ export const spliced = (list, index, ...items) => [
   ...list.slice(index + 1),
 ];
 
+/** At most `count` of the items, evenly spread. */
+export const evenSample = (items, count) =>
+  items.length <= count
+    ? items
+    : Array.from(
+        { length: count },
+        (_, index) => items[Math.floor((index * items.length) / count)],
+      );
+
 export const swapped = (list, a, b) =>
   Object.assign([...list], { [a]: list[b], [b]: list[a] });
 

@@ -1,3 +1,6 @@
+import { evenSample, sortedBy } from "./collections";
+import { ascending, quantileOf } from "./numbers";
+
 export const EARTH_RADIUS_M = 6371008.8;
 export const RADIANS = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
@@ -21,6 +24,25 @@ export function metresBetween(a, b) {
     north * north +
     Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * east * east;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(h < 1 ? h : 1));
+}
+
+const LEAST_FAR_M = 20_000;
+
+/** Makes `isFar(point)`, for one that lies far outside the main body of these points. */
+export function farPointTest(points) {
+  const sample = evenSample(points, 500);
+  if (sample.length < 3) return () => false;
+  const near = (centre) =>
+    ascending(sample.map((point) => metresBetween(centre, point)));
+  // The candidate that is closest to the rest is in the main body, also across the antimeridian.
+  const [centre] = sortedBy(evenSample(sample, 7), (candidate) =>
+    quantileOf(near(candidate), 0.5),
+  );
+  const reach = Math.max(LEAST_FAR_M, 10 * quantileOf(near(centre), 0.8));
+  const degrees = reach / METRES_PER_DEGREE / 2;
+  return (point) =>
+    Math.abs(point.lat - centre.lat) + Math.abs(point.lon - centre.lon) >
+      degrees && metresBetween(centre, point) > reach;
 }
 
 export const positionText = ({ lat, lon }) =>

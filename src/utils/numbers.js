@@ -80,4 +80,7 @@ export const ascending = (values) => new Float64Array(values).sort();
 export const middleOf = (sorted) =>
   (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 
+export const quantileOf = (sorted, share) =>
+  sorted[Math.floor((sorted.length - 1) * share)];
+
 export const median = (values) => middleOf(ascending(values));

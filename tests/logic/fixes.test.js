@@ -1,10 +1,11 @@
 import { createStandIns } from "../../dev/standIns";
-import { createAverager } from "../../src/location/averager";
 import { gradeAccuracy } from "../../src/location/fixes";
 import { createFixFeed } from "../../src/location/fixFeed";
 import { createSaveFlow } from "../../src/location/saveFlow";
+import { METRES_PER_DEGREE } from "../../src/utils/geometry";
 
 const DAY = 86_400_000;
+const north = (metres) => ({ lat: 51.507351 + metres / METRES_PER_DEGREE });
 const limits = { greenM: 10, amberM: 30 };
 const pass = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
 
@@ -18,8 +19,7 @@ async function capturing(changes) {
   } = createStandIns({});
   Object.assign(conditions, { sendsFixes: false }, changes);
   const feed = createFixFeed(location);
-  const averager = createAverager(feed);
-  const flow = createSaveFlow(feed, averager);
+  const flow = createSaveFlow(feed);
   const saved = [];
   const job = {
     limits,
@@ -38,7 +38,6 @@ async function capturing(changes) {
     conditions,
     location,
     feed,
-    averager,
     flow,
     job,
     saved,
@@ -65,9 +64,27 @@ test("a fix saves at 10 s old, and after that Save waits for a fresh one", async
   await pass(0.001);
   save();
   save();
-  expect(flow.get().name).toBe("waiting");
-  location.emit({ lat: 2 });
-  expect(saved).toMatchObject([{ lat: 2 }]);
+  expect(flow.get().stage).toBe("waiting");
+  location.emit(north(5));
+  expect(saved).toMatchObject([north(5)]);
+});
+
+test("a wait whose fix lands far from the last asks first, and says so if it is not saved", async () => {
+  const { location, flow, save, saved } = await capturing();
+  location.emit();
+  await pass(11);
+  save();
+  location.emit(north(35));
+  expect(flow.get().question).toEqual({
+    code: "jumped",
+    distance: expect.closeTo(35),
+  });
+  flow.cancel();
+  expect([saved, flow.get().unsaved, flow.get().held]).toEqual([
+    [],
+    "cancelled",
+    null,
+  ]);
 });
 
 test("two saves never share a fix, even across visits that are handed it again", async () => {
@@ -81,8 +98,8 @@ test("two saves never share a fix, even across visits that are handed it again",
   location.emit({ timestamp });
   save();
   expect(saved).toHaveLength(1);
-  location.emit({ lat: 3 });
-  expect(saved[1].lat).toBe(3);
+  location.emit(north(3));
+  expect(saved[1]).toMatchObject(north(3));
 });
 
 test("cached fixes are not fresh, alone, in a burst or repeated", async () => {
@@ -161,7 +178,7 @@ test("leaving the app stops the watch, forgets the fix and ends a wait unsaved",
   feed.setInFront(true);
   await stream(2);
   expect(saved).toEqual([]);
-  expect(flow.get().unsaved).toMatch(/^Not saved/);
+  expect(flow.get().unsaved).toBe("interrupted");
 });
 
 test("a subscription that arrives after the screen has gone is removed", async () => {
@@ -194,55 +211,122 @@ test("the wait ends unsaved after 30 s", async () => {
   await pass(30);
   await stream(1);
   expect(saved).toEqual([]);
-  expect(flow.get().unsaved).toMatch(/30 seconds/);
+  expect(flow.get().unsaved).toBe("noFix");
 });
 
-test("Save anyway and Retry store the fix and time of the press, once", async () => {
+test("with location services off nothing is asked until they are on, and an expired permission is asked for again", async () => {
+  const { conditions, location, feed, release } = await capturing({
+    servicesOn: false,
+  });
+  await pass(2);
+  conditions.servicesOn = true;
+  await pass(1);
+  expect(feed.getState().blocker).toBeNull();
+  release();
+  jest.spyOn(location, "readAccess").mockResolvedValueOnce("undetermined");
+  const ask = jest.spyOn(location, "askAccess");
+  feed.watch(true);
+  await pass(3);
+  expect(ask).toHaveBeenCalledTimes(1);
+});
+
+test("a failed save holds the place of its press, and far from there Retry asks", async () => {
   const { location, flow, job, save, saved, stream } = await capturing();
-  location.emit({ lat: 1, accuracyM: 45 });
+  const pressed = {
+    ...north(0),
+    accuracyM: 45,
+    capturedAt: "2026-06-01T12:00:00.000Z",
+  };
+  location.emit({ accuracyM: 45 });
   save();
-  await stream(20, () => ({ lat: 2 }));
   job.store.mockImplementationOnce(() => JSON.parse("full"));
-  flow.saveAnyway(job);
-  expect(flow.get().name).toBe("failed");
-  flow.saveAnyway(job);
-  flow.saveAnyway(job);
+  flow.confirm();
+  await stream(20, () => north(556));
+  expect(flow.get()).toMatchObject({ stage: "failed", held: pressed });
+  save();
+  expect(flow.get().question).toEqual({
+    code: "away",
+    distance: expect.closeTo(556),
+  });
+  flow.confirm();
+  flow.confirm();
+  expect(saved).toMatchObject([pressed]);
+});
+
+test("a held position is taken by Save's rules, is what Save stores even with no fix, and ends with it", async () => {
+  const { flow, save, saved, stream } = await capturing();
+  flow.hold({ limits });
+  expect(flow.get().stage).toBe("waiting");
+  await stream(1, () => ({ accuracyM: 45 }));
+  expect(flow.get().question).toMatchObject({ code: "poor" });
+  flow.confirm();
+  await stream(5, () => north(20));
+  await pass(60);
+  save();
   expect(saved).toMatchObject([
-    { lat: 1, accuracyM: 45, capturedAt: "2026-06-01T12:00:00.000Z" },
+    { ...north(0), capturedAt: "2026-06-01T12:00:01.000Z" },
   ]);
+  expect(flow.get().held).toBeNull();
 });
 
 describe("while averaging", () => {
+  async function averaging(seconds, readingAt) {
+    const rig = await capturing();
+    rig.flow.startAveraging();
+    await rig.stream(seconds, readingAt);
+    return rig;
+  }
+
   test("Save stores the count and the median accuracy, and averaging ends", async () => {
-    const { averager, stream, save, saved } = await capturing();
-    averager.start();
-    await stream(6, (second) => ({
+    const { flow, save, saved } = await averaging(6, (second) => ({
       accuracyM: [4, 6, 9, 5, 12, 3][second],
       ...(second === 5 && { lat: 51.6 }),
     }));
     save();
-    expect(saved).toMatchObject([
-      { lat: 51.507351, fixCount: 5, accuracyM: 6 },
-    ]);
-    expect(averager.get()).toBeNull();
+    expect(saved).toMatchObject([{ ...north(0), fixCount: 5, accuracyM: 6 }]);
+    expect(flow.get().averaging).toBeNull();
   });
 
-  test("walking away is noticed and blocks the save", async () => {
-    const { averager, stream, save, saved } = await capturing();
-    averager.start();
-    await stream(20);
-    await stream(20, (second) => ({ lat: 51.507351 + second * 0.0000126 }));
-    save();
-    expect(averager.get().hasMoved).toBe(true);
-    expect(saved).toEqual([]);
+  test.each([
+    [8, 15],
+    [15, 25],
+  ])(
+    "at ±%d m, a walk of %d m leaves the first place held, and Save asks",
+    async (accuracyM, metres) => {
+      const { flow, save, saved, stream } = await averaging(50, (second) => ({
+        accuracyM,
+        ...north(Math.min(Math.max(1.4 * (second - 20), 0), metres)),
+      }));
+      save();
+      expect(flow.get()).toMatchObject({
+        held: north(0),
+        question: { code: "away" },
+      });
+      flow.release();
+      await stream(1, () => north(metres));
+      save();
+      expect(saved).toMatchObject([north(metres)]);
+    },
+  );
+
+  test.each([
+    [2, "averaging"],
+    [60, "held"],
+  ])("%d seconds in another app lose no fix", async (seconds, state) => {
+    const { flow, feed, stream } = await averaging(14);
+    feed.setInFront(false);
+    await pass(seconds);
+    feed.setInFront(true);
+    await stream(1);
+    expect(flow.get()[state]).toMatchObject(
+      state === "held" ? { fixCount: 14 } : { average: { fixCount: 15 } },
+    );
   });
 
   test("the stale rule still applies", async () => {
-    const { averager, flow, stream, save } = await capturing();
-    averager.start();
-    await stream(5);
+    const { flow, save } = await averaging(5);
     await pass(11);
     save();
-    expect(flow.get().name).toBe("waiting");
+    expect(flow.get().stage).toBe("waiting");
   });
 });

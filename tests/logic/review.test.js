@@ -1,7 +1,13 @@
-import { concernText } from "../../components/wording/observations";
+import {
+  accuracyText,
+  concernText,
+} from "../../components/wording/observations";
 import { classesOf } from "../../src/analysis/classes";
+import { findDuplicates } from "../../src/analysis/duplicates";
 import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { DEFAULT_SETTINGS } from "../../src/catalog/settings";
+import { STARTERS } from "../../src/features/types/starters";
 import { deleteObservations } from "../../src/redux/observationsSlice";
 import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
@@ -14,6 +20,7 @@ import {
   NOON,
   noProgress,
   observation,
+  ownType,
   Phone,
   SIDEWALK,
   SURVEY,
@@ -78,8 +85,8 @@ test("Needs a look gives each reason, and passes over rows of trees and transect
   const observations = [
     tree(1, { ...north(100), accuracyM: 31 }),
     tree(2, { ...north(200), mocked: true }),
-    tree(3, { lon: 179.999999 }),
-    tree(4, { lon: -179.999999 }),
+    tree(3, north(250)),
+    tree(4, north(250.5)),
     observation(5, TREE, {}, { ...north(300), sourceFile: "a.csv" }),
     tree(7, { ...north(400), sourceFile: "a.csv" }),
     observation(
@@ -88,6 +95,11 @@ test("Needs a look gives each reason, and passes over rows of trees and transect
       {},
       { ...north(500), sourceFile: "with no such column.csv" },
     ),
+    tree(30, { ...north(600), accuracyM: 99, verified: true }),
+    tree(31, north(700)),
+    tree(32, { ...north(700), verified: true }),
+    lux(33, 99_999_999, "meter", north(800)),
+    tree(34, { lat: -33.9, lon: 151.2 }),
     species(6, "Another at the same spot", north(100)),
     ...[0, 1, 2, 3].flatMap((step) => [
       tree(10 + step, north(5 * step)),
@@ -98,14 +110,79 @@ test("Needs a look gives each reason, and passes over rows of trees and transect
     needsLook: true,
     sort: "oldest",
   });
-  expect(numbers).toEqual([1, 2, 3, 4, 5]);
+  expect(numbers).toEqual([1, 2, 4, 5, 31, 33, 34]);
   expect(reasons()).toEqual([
     "Poor accuracy",
     "Mock provider",
     "Likely duplicate",
-    "Likely duplicate",
     "Condition missing",
+    "Likely duplicate",
+    "Lux is extreme",
+    "Far from the rest",
   ]);
+});
+
+test("twins are found across the antimeridian, the edges of grid cells and near a pole", () => {
+  const pairs = [
+    [10, 179.999999, 10, -179.999999],
+    [89.99999, 0, 89.99999, 10],
+    ...Array.from({ length: 300 }, (_, step) => [
+      step / 7,
+      step / 3,
+      step / 7 + 4e-6,
+      step / 3 + 4e-6,
+    ]),
+  ];
+  const observations = pairs.flatMap(([a, b, c, d]) => [
+    tree(1, { lat: a, lon: b }),
+    tree(2, { lat: c, lon: d }),
+  ]);
+  expect(findDuplicates(observations, { tree: TREE }).size).toBe(pairs.length);
+});
+
+test.each([
+  [30, "30 m"],
+  [30.04, "30.1 m"],
+  [3.9000000953, "3.9 m"],
+  [100.3, "101 m"],
+])(
+  "an accuracy of %d reads %s, on the same side of any limit",
+  (accuracyM, text) => {
+    expect(accuracyText({ accuracyM })).toBe(text);
+  },
+);
+
+test("Summary keeps a field's decimals, and does not call blank what was never asked", () => {
+  const type = ownType(STARTERS[2]);
+  const sectionsOf = (observations) =>
+    summarise(observations, [type, SIDEWALK], DEFAULT_SETTINGS).types[0]
+      .sections;
+  const [{ spread, decimals }] = sectionsOf([
+    observation(1, type, { lux: 1.2345 }),
+    observation(2, type, { lux: 1.2347 }),
+  ]);
+  expect([spread.min, decimals]).toEqual([1.2345, 4]);
+  const [, other] = sectionsOf([
+    observation(1, SIDEWALK, { facilityType: "bin" }),
+    observation(2, SIDEWALK, { facilityType: "other", facilityOther: "Kiosk" }),
+  ]);
+  expect(other).toMatchObject({ count: 1, blank: 0 });
+});
+
+test("whole numbers get whole classes, and Oak and oak are one species", () => {
+  expect(classesOf({ kind: "number" }, [1, 2, 4]).labels).toEqual([
+    "<2",
+    "2",
+    "3",
+    "4+",
+  ]);
+  const { labels, indexOf } = classesOf({ kind: "text" }, [
+    "oak",
+    "Elm",
+    "Oak",
+    "Oak",
+  ]);
+  expect([labels, indexOf("oak")]).toEqual([["Oak", "Elm"], 0]);
 });
 
 test("suggestions count what other surveys hold, and follow deletions", async () => {
@@ -182,7 +259,7 @@ test("Summary agrees with figures worked out on paper", () => {
 });
 
 test("a user's field gets round classes, and many texts end in All others", () => {
-  expect(classesOf({ kind: "number" }, [43, 88]).labels).toEqual([
+  expect(classesOf({ kind: "number" }, [43, 88.5]).labels).toEqual([
     "<50",
     "50–60",
     "60–70",

@@ -1,3 +1,4 @@
+import { Picker } from "@react-native-picker/picker";
 import {
   act,
   fireEvent,
@@ -135,6 +136,7 @@ test("a tree is captured, found on the map, verified, exported and there after a
   await press("Delete");
   await press("Delete");
   sees("No surveys yet");
+  expect(standIns.services.files.written).toEqual([]);
 });
 
 test("a poor fix asks first, and a failed write keeps the form for Retry", async () => {
@@ -147,6 +149,30 @@ test("a poor fix asks first, and a failed write keeps the form for Retry", async
   conditions.failsStorage = false;
   await press("Retry");
   sees("Oak · Good · ±45 m");
+});
+
+test("pickers give a long label more than one line", async () => {
+  await fillTree();
+  if (Platform.OS === "ios") await press("Condition");
+  expect(
+    screen.UNSAFE_getAllByType(Picker)[0].props.numberOfLines,
+  ).toBeGreaterThan(1);
+});
+
+test("a long task keeps the screen awake, and on Android a cancelled folder says why Downloads can't be had", async () => {
+  const { services, log } = await fillTree();
+  for (const name of ["Save", "Done", "Export"]) await press(name);
+  services.files.saveToFolder = jest.fn(
+    async () => void expect(log.wakeLocks).toBe(1),
+  );
+  await press("Save to folder");
+  expect(
+    await services.files.saveToFolder.mock.results[0].value,
+  ).toBeUndefined();
+  expect(log.wakeLocks).toBe(0);
+  expect(screen.queryAllByText(/Downloads/)).toHaveLength(
+    Platform.OS === "android" ? 1 : 0,
+  );
 });
 
 test("a denied permission turns Save off and links to settings", async () => {

@@ -63,7 +63,8 @@ describe("location", () => {
   });
 
   test.each([
-    [{ granted: false }, "denied"],
+    [{ granted: false, status: "denied" }, "denied"],
+    [{ granted: false, status: "undetermined" }, "undetermined"],
     [{ granted: true, android: { accuracy: "coarse" } }, "approximate"],
     [{ granted: true, ios: { accuracy: "reduced" } }, "approximate"],
     [{ granted: true, android: { accuracy: "fine" } }, "granted"],

@@ -1,20 +1,23 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { Button } from "../../../components/Button";
 import { Dialog } from "../../../components/Dialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
+import { Text } from "../../../components/Text";
+import { accuracyText } from "../../../components/wording/observations";
 import { formInputs, readObservationForm } from "../../catalog/observationForm";
 import { summaryOf } from "../../catalog/summary";
 import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { selectLastAdded } from "../../redux/observationSelectors";
 import { captureObservation } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
-import { grouped, metres } from "../../utils/numbers";
-import { DOUBLE_TAP_MS } from "../../utils/taps";
+import { grouped } from "../../utils/numbers";
 import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";
 import { ObservationForm } from "./ObservationForm";
@@ -23,62 +26,84 @@ import { TypeChoice } from "./TypeChoice";
 import { useCaptureForm } from "./useCaptureForm";
 import { useSaving } from "./useSaving";
 
+const distanceText = (distance) => `${distance} from the last point`;
+
 export function CaptureScreen({ route }) {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const { device } = useServices();
+  useOpenSurvey(surveyId);
   const survey = useSelector((state) => selectSurvey(state, surveyId));
   const last = useSelector((state) => selectLastAdded(state, surveyId));
-  const entry = useCaptureForm(surveyId, last?.type);
-  const { id, type, form, isFilled } = entry;
-  const { leave, question } = useLeaveGuard(isFilled, entry.discardDraft);
-  const [keepAdding, setKeepAdding] = useState(false);
+  const saving = useSaving();
+  const { flow, stage } = saving;
+  const entry = useCaptureForm(surveyId, last?.type, saving);
+  const { type, typesByKey, form, filled, keepAdding, pending } = entry;
+  const { leave, question } = useLeaveGuard(entry.isFilled, entry.discardDraft);
   const [savedCount, setSavedCount] = useState(0);
   const [isAsking, setAsking] = useState(false);
   const scroller = useRef(null);
   const textBoxes = useRef({});
-  const lastSave = useRef({ id: null, at: -Infinity });
 
-  const saving = useSaving({
-    store: (place) =>
-      dispatch(
-        captureObservation({
-          id,
-          surveyId,
-          type: type.key,
-          place,
-          ...readObservationForm(type, form.values),
-        }),
-      ),
-    onSaved() {
-      lastSave.current = { id, at: performance.now() };
-      const carried = entry.startNext();
-      device.buzz();
-      setSavedCount((count) => count + 1);
-      setAsking(!keepAdding);
-      const firstEmpty =
-        textBoxes.current[
-          formInputs(type, carried).find(({ name }) => !carried[name])?.name
-        ];
-      if (keepAdding && firstEmpty) return firstEmpty.focus();
-      Keyboard.dismiss();
-      scroller.current.scrollTo({ y: 0, animated: false });
-    },
-  });
+  function startNext() {
+    const carried = entry.startNext();
+    const firstEmpty =
+      textBoxes.current[
+        formInputs(type, carried).find(({ name }) => !carried[name])?.name
+      ];
+    if (keepAdding && firstEmpty) return firstEmpty.focus();
+    Keyboard.dismiss();
+    scroller.current.scrollTo({ y: 0, animated: false });
+  }
 
-  // A wait would otherwise store values that are no longer on the screen.
-  const { interruptWait } = saving;
-  useEffect(
-    () => interruptWait("Not saved yet. Press Save again."),
-    [interruptWait, form.values, type, question.visible],
-  );
+  const readEntered = ({ typeKey, values }) =>
+    readObservationForm(typesByKey[typeKey], values);
 
   function save() {
-    // A form whose values all carry over is valid again at once, so a double tap could add a twin.
-    const isEcho =
-      !isFilled && performance.now() - lastSave.current.at < DOUBLE_TAP_MS;
-    if (lastSave.current.id !== id && !isEcho) saving.save();
+    const saved = pending ?? entry.current;
+    let isInForm = !pending;
+    saving.save({
+      store: (place) =>
+        dispatch(
+          captureObservation({
+            id: saved.id,
+            surveyId,
+            type: saved.typeKey,
+            place,
+            ...readEntered(saved),
+          }),
+        ),
+      onSaved() {
+        device.buzz();
+        setSavedCount((count) => count + 1);
+        entry.setPending(null);
+        if (!isInForm) return;
+        setAsking(!keepAdding);
+        startNext();
+      },
+    });
+    // On a transect the next reading is typed without looking, so the form must not wait for the fix.
+    if (keepAdding && isInForm && flow.get().stage === "waiting") {
+      isInForm = false;
+      entry.setPending(saved);
+      startNext();
+    }
   }
+
+  // A wait would otherwise store values that are no longer on the screen.
+  const onEdit = useEffectEvent(
+    () =>
+      stage === "waiting" && (!pending || question.visible) && flow.cancel(),
+  );
+  useEffect(() => void onEdit(), [form.values, type, question.visible]);
+
+  // If it came to nothing and the form is still free, the entry goes back there.
+  const onIdle = useEffectEvent(() => {
+    if (!pending || filled.includes(type)) return;
+    entry.show(pending);
+    entry.setPending(null);
+  });
+  useEffect(() => void (stage === "idle" && onIdle()), [stage]);
 
   return (
     <Screen
@@ -88,28 +113,41 @@ export function CaptureScreen({ route }) {
       footer={
         <SaveControls
           saving={saving}
-          formError={form.firstError}
+          label={pending ? "Save it here" : "Save"}
+          formError={pending ? undefined : form.firstError}
           status={savedCount > 0 && `${grouped(savedCount)} saved`}
+          pending={
+            pending &&
+            (summaryOf(typesByKey[pending.typeKey], readEntered(pending)) ||
+              typesByKey[pending.typeKey].name)
+          }
           onSave={save}
         >
-          <SwitchRow
-            label="Keep adding"
-            value={keepAdding}
-            onChange={setKeepAdding}
-          />
+          {pending ? (
+            <Button
+              label="Discard it"
+              look="dangerOutline"
+              onPress={() => {
+                entry.setPending(null);
+                flow.release();
+              }}
+            />
+          ) : (
+            <SwitchRow
+              label="Keep adding"
+              value={keepAdding}
+              onChange={entry.setKeepAdding}
+            />
+          )}
         </SaveControls>
       }
     >
       <TypeChoice
         types={entry.types}
         value={type.key}
-        onChange={entry.setTypeKey}
+        onChange={entry.switchType}
       />
-      <FixPanel
-        averager={saving.averager}
-        from={last}
-        fromName="the last point"
-      />
+      <FixPanel flow={flow} from={last} distanceText={distanceText} />
       <ObservationForm
         form={form}
         type={type}
@@ -124,11 +162,10 @@ export function CaptureScreen({ route }) {
           onDismiss={() => leave()}
         />
       )}
-      {isAsking && (
+      {isAsking && last && (
         <Dialog
-          guarded
           title={`${type.name} saved`}
-          text={[summaryOf(type, last), `±${metres(last.accuracyM)}`]
+          text={[summaryOf(type, last), `±${accuracyText(last)}`]
             .filter(Boolean)
             .join(" · ")}
           onDismiss={() => setAsking(false)}
@@ -140,7 +177,14 @@ export function CaptureScreen({ route }) {
               onPress: () => setAsking(false),
             },
           ]}
-        />
+        >
+          {filled.map(({ key, name }) => (
+            <Text
+              key={key}
+              tone="amber"
+            >{`What you entered under ${name} is kept, but not saved yet.`}</Text>
+          ))}
+        </Dialog>
       )}
       <DiscardDialog {...question} />
     </Screen>

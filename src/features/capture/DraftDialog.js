@@ -3,27 +3,40 @@ import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
+import { enteredRows } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 import { metresOrKm } from "../../utils/numbers";
 
 export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
-  const type = useSelector(selectTypesByKey)[draft.typeKey];
+  const typesByKey = useSelector(selectTypesByKey);
+  const rows = [draft.pending, draft].flatMap((entry) =>
+    typesByKey[entry?.typeKey]
+      ? enteredRows(typesByKey[entry.typeKey], entry.values)
+      : [],
+  );
+  const near = draft.held ?? draft.near;
   const fix = useFixFeed("fix");
-  const unknown = draft.near ? "Waiting for a fix" : "Not known";
+  const unknown = near ? "Waiting for a fix" : "Not known";
   return (
     <Dialog
-      guarded
       title="Unfinished observation"
-      text="If you continue, it is saved where you stand when you press Save."
+      text={
+        draft.held
+          ? "Its position was held, and stays held if you continue."
+          : "If you continue, it is saved where you stand when you press Save."
+      }
       onDismiss={onDismiss}
       buttons={[
         { label: "Discard", look: "dangerOutline", onPress: onDiscard },
         { label: "Continue", look: "primary", onPress: onContinue },
       ]}
     >
-      <Fact label="Type" text={type.name} />
+      <Fact label="Type" text={typesByKey[draft.typeKey].name} />
+      {rows.map((row, index) => (
+        <Fact key={index} {...row} />
+      ))}
       <Fact
         label="Begun"
         text={formatDistanceToNowStrict(draft.begunAt, { addSuffix: true })}
@@ -31,8 +44,8 @@ export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
       <Fact
         label="Where"
         text={
-          fix && draft.near
-            ? `${metresOrKm(metresBetween(fix, draft.near))} from here`
+          fix && near
+            ? `${metresOrKm(metresBetween(fix, near))} from here`
             : unknown
         }
       />

@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
 import { DiscardDialog } from "../../../components/DiscardDialog";
+import { RestoredNotice } from "../../../components/DraftNotice";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
@@ -12,7 +13,9 @@ import {
   readObservationForm,
 } from "../../catalog/observationForm";
 import { useChange } from "../../hooks/useChange";
+import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectObservation } from "../../redux/observationSelectors";
 import { editObservation } from "../../redux/observationsSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
@@ -31,6 +34,7 @@ export function EditScreen({ route }) {
     [type, observation],
   );
   const form = useCheckedForm(formValuesOf(type, observation), schema);
+  const isRestored = useFormDraft(DRAFT_KEYS.edit(surveyId, id), form);
   const { leave, question } = useLeaveGuard(form.dirty);
 
   const save = () =>
@@ -49,6 +53,7 @@ export function EditScreen({ route }) {
       subtitle={capturedText(observation)}
       footer={<SaveBar reason={form.firstError} onPress={save} />}
     >
+      {isRestored && <RestoredNotice />}
       <ObservationForm form={form} type={type} original={observation} />
       <Text kind="small" tone="muted">
         The captured location and time stay as they are.

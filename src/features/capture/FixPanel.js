@@ -1,4 +1,4 @@
-import { memo, useEffect, useState, useSyncExternalStore } from "react";
+import { memo, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -7,8 +7,12 @@ import { Icon } from "../../../components/Icon";
 import { LiveText } from "../../../components/LiveText";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
-import { GRADE_WORDS } from "../../../components/wording/observations";
+import {
+  accuracyText,
+  GRADE_WORDS,
+} from "../../../components/wording/observations";
 import { useFixFeed } from "../../hooks/useFixFeed";
+import { useTicker } from "../../hooks/useTicker";
 import { ageOf, gradeAccuracy, isFresh } from "../../location/fixes";
 import { selectSettings } from "../../redux/settingsSlice";
 import { metresBetween, positionText } from "../../utils/geometry";
@@ -17,40 +21,14 @@ import { LocationNotice } from "./LocationNotice";
 
 const HELP_AFTER_MS = 30_000;
 
-function useTicker() {
-  const [now, setNow] = useState(() => performance.now());
-  useEffect(() => {
-    const timer = setInterval(() => setNow(performance.now()), 1000);
-    return () => clearInterval(timer);
-  }, []);
-  return now;
-}
-
-function averagingText({ average, hasMoved }) {
-  if (hasMoved) return "You have moved away from where averaging began.";
+function averagingText({ average }) {
   if (!average) return "Stand still while fixes are gathered.";
   const skipped = average.skipped > 0 ? ` · ${average.skipped} skipped` : "";
   return `${counted(average.fixCount, "fix", "fixes")} · spread ${metres(average.spreadM)}${skipped}`;
 }
 
-/** The only part of the screen that a new fix redraws. `from` is a point to give the distance to. */
-export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
+function Panel({ tone, icon, title, place, age, remark, buttons, children }) {
   const palette = usePalette();
-  const limits = useSelector(selectSettings);
-  const [fix, blocker, since] = [
-    useFixFeed("fix"),
-    useFixFeed("blocker"),
-    useFixFeed("since"),
-  ];
-  const averaging = useSyncExternalStore(averager.subscribe, averager.get);
-  const now = useTicker();
-  if (blocker) return <LocationNotice blocker={blocker} />;
-
-  const place = averaging?.average ?? fix;
-  const grade =
-    fix && isFresh(fix, now) ? gradeAccuracy(place.accuracyM, limits) : null;
-  const tone = grade ?? "muted";
-
   return (
     <View
       testID="fix-panel"
@@ -61,58 +39,115 @@ export const FixPanel = memo(function FixPanel({ averager, from, fromName }) {
     >
       <View style={styles.line}>
         <View style={styles.verdict}>
-          <Icon
-            name={grade ? "crosshairs-gps" : "crosshairs-question"}
-            tone={tone}
-          />
+          <Icon name={icon} tone={tone} />
           <LiveText kind="title" tone={tone}>
-            {GRADE_WORDS[grade] ?? (fix ? "Stale" : "No fix yet")}
+            {title}
           </LiveText>
           {place && (
-            <Text kind="title" tone={tone}>
-              {`±${metres(place.accuracyM)}`}
-            </Text>
+            <Text kind="title" tone={tone}>{`±${accuracyText(place)}`}</Text>
           )}
         </View>
-        {fix && (
-          <Text
-            kind="small"
-            tone={tone}
-          >{`Fix age ${Math.floor(ageOf(fix, now) / 1000)} s`}</Text>
+        {age && (
+          <Text kind="small" tone={tone}>
+            {age}
+          </Text>
         )}
       </View>
-      <Text kind={place ? "mono" : "small"} tone={tone} style={styles.position}>
-        {place ? positionText(place) : "Looking for your position…"}
-      </Text>
+      <View style={styles.line}>
+        <Text
+          kind={place ? "mono" : "small"}
+          tone={tone}
+          style={styles.position}
+        >
+          {place ? positionText(place) : "Looking for your position…"}
+        </Text>
+        {remark && (
+          <Text kind="small" tone={tone}>
+            {remark}
+          </Text>
+        )}
+      </View>
+      {children}
+      <ButtonRow buttons={buttons} />
+    </View>
+  );
+}
+
+function ageText(milliseconds) {
+  const seconds = Math.max(0, Math.floor(milliseconds / 1000));
+  if (seconds < 120) return `${seconds} s`;
+  return seconds < 7200
+    ? `${Math.floor(seconds / 60)} min`
+    : `${Math.floor(seconds / 3600)} h`;
+}
+
+/**
+ * The position that Save would store, and the only part of the screen that a new
+ * fix redraws. `distanceText(metres)` words the way to `from`.
+ */
+export const FixPanel = memo(function FixPanel({ flow, from, distanceText }) {
+  const limits = useSelector(selectSettings);
+  const [fix, blocker, since] = [
+    useFixFeed("fix"),
+    useFixFeed("blocker"),
+    useFixFeed("since"),
+  ];
+  const { held, averaging } = useSyncExternalStore(flow.subscribe, flow.get);
+  const { now, wallClock } = useTicker();
+  const isLive = fix && isFresh(fix, now);
+
+  if (held) {
+    return (
+      <Panel
+        tone="accent"
+        icon="lock"
+        title="Held"
+        place={held}
+        age={`Taken ${ageText(wallClock - Date.parse(held.capturedAt))} ago`}
+        remark={isLive && `${metresOrKm(metresBetween(held, fix))} from you`}
+        buttons={[{ label: "Release", onPress: flow.release }]}
+      >
+        {held.isAccidental && (
+          <LiveText
+            kind="small"
+            tone="accent"
+          >{`You may have moved, so averaging stopped at ${counted(held.fixCount, "fix", "fixes")}.`}</LiveText>
+        )}
+      </Panel>
+    );
+  }
+  if (blocker) return <LocationNotice blocker={blocker} />;
+
+  const place = averaging?.average ?? fix;
+  const grade = isLive ? gradeAccuracy(place.accuracyM, limits) : null;
+  return (
+    <Panel
+      tone={grade ?? "muted"}
+      icon={grade ? "crosshairs-gps" : "crosshairs-question"}
+      title={GRADE_WORDS[grade] ?? (fix ? "Stale" : "No fix yet")}
+      place={place}
+      age={fix && `Fix age ${Math.floor(ageOf(fix, now) / 1000)} s`}
+      remark={
+        averaging
+          ? averagingText(averaging)
+          : place &&
+            from &&
+            distanceText(metresOrKm(metresBetween(from, place)))
+      }
+      buttons={[
+        { label: "Hold position", onPress: () => flow.hold({ limits }) },
+        averaging
+          ? { label: "Stop averaging", onPress: flow.release }
+          : { label: "Average position", onPress: flow.startAveraging },
+      ]}
+    >
       {now - (fix?.takenAt ?? since ?? now) > HELP_AFTER_MS && (
-        <LiveText kind="small" tone={tone}>
+        <LiveText kind="small" tone="muted">
           Move under open sky and turn off battery saving. On Android, location
           also needs Google Play services.
         </LiveText>
       )}
-      <View style={styles.line}>
-        <Text kind="tag" tone={tone} style={styles.remark}>
-          {averaging
-            ? averagingText(averaging)
-            : place &&
-              from &&
-              `${metresOrKm(metresBetween(from, place))} from ${fromName}`}
-        </Text>
-        <ButtonRow
-          snug
-          style={styles.buttons}
-          buttons={[
-            averaging?.hasMoved && {
-              label: "Start again",
-              onPress: averager.start,
-            },
-            averaging
-              ? { label: "Stop averaging", onPress: averager.stop }
-              : { label: "Average position", onPress: averager.start },
-          ]}
-        />
-      </View>
-    </View>
+    </Panel>
   );
 });
 
@@ -129,7 +164,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    gap: 6,
+    columnGap: 6,
   },
   verdict: {
     flexDirection: "row",
@@ -139,6 +174,4 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
   },
   position: { minHeight: 20 },
-  remark: { flexGrow: 1, flexBasis: 100 },
-  buttons: { maxWidth: "100%" },
 });

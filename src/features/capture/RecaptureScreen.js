@@ -15,6 +15,8 @@ import { FixPanel } from "./FixPanel";
 import { SaveControls } from "./SaveControls";
 import { useSaving } from "./useSaving";
 
+const distanceText = (distance) => `${distance} from the stored point`;
+
 export function RecaptureScreen({ route }) {
   const { surveyId, id } = route.params;
   const dispatch = useDispatch();
@@ -22,29 +24,31 @@ export function RecaptureScreen({ route }) {
     selectObservation(state, surveyId, id),
   );
   const { leave } = useLeaveGuard(false);
-  const saving = useSaving({
-    store: (place) => dispatch(recaptureObservation({ surveyId, id, place })),
-    onSaved: () => leave(),
-  });
+  const saving = useSaving();
+  const save = () =>
+    saving.save({
+      store: (place) => dispatch(recaptureObservation({ surveyId, id, place })),
+      onSaved: () => leave(),
+    });
 
   return (
     <Screen
       title="Re-capture location"
       footer={
-        <SaveControls saving={saving} label="Replace location">
+        <SaveControls saving={saving} label="Replace location" onSave={save}>
           <Button label="Cancel" onPress={leave} />
         </SaveControls>
       }
     >
       <FixPanel
-        averager={saving.averager}
+        flow={saving.flow}
         from={observation}
-        fromName="the stored point"
+        distanceText={distanceText}
       />
       <Card title="Replace the stored location?">
         <Text tone="muted">
-          The position, accuracy and time below will be replaced by where you
-          stand now, and the observation goes back to unverified.
+          The position, accuracy and time below will be replaced by those above,
+          and the observation goes back to unverified.
         </Text>
         <Fact label="Position" text={positionText(observation)} mono />
         <Fact label="Accuracy" text={accuracyText(observation)} />

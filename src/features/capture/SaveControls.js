@@ -1,69 +1,68 @@
 import { StyleSheet, View } from "react-native";
 
-import { Button, ButtonRow } from "../../../components/Button";
-import { Dialog } from "../../../components/Dialog";
-import { Fact } from "../../../components/Fact";
+import { Button } from "../../../components/Button";
 import { LiveText } from "../../../components/LiveText";
-import { TapGuard } from "../../../components/TapGuard";
 import { Text } from "../../../components/Text";
-import { positionText } from "../../utils/geometry";
-import { metres } from "../../utils/numbers";
-import { capturedText } from "../../utils/time";
+import { errorText } from "../../../components/wording/errors";
+import { PlaceQuestion } from "./PlaceQuestion";
 
-function Waiting({ onCancel }) {
-  return (
-    <TapGuard style={styles.row}>
-      <LiveText kind="strong" tone="amber" style={styles.main}>
-        Waiting for a fresh fix
-      </LiveText>
-      <Button label="Cancel" onPress={onCancel} />
-    </TapGuard>
-  );
-}
+const UNSAVED = {
+  cancelled: "This one is not saved yet.",
+  noFix: "Not saved: no fresh fix came in 30 seconds.",
+  interrupted: "Not saved: the wait for a fix was interrupted.",
+};
 
-/** The footer of Capture and Re-capture, for each stage of saving. `children` stand beside the button. */
+/**
+ * The footer of Capture and Re-capture, for each stage of saving. `children` stand beside
+ * the button. `pending` names what is being saved, if that is no longer in the form.
+ */
 export function SaveControls({
   saving,
   label = "Save",
   formError,
   status,
-  onSave = saving.save,
+  pending,
+  onSave,
   children,
 }) {
-  const { name, place, unsaved } = saving.stage;
-  if (name === "waiting") return <Waiting onCancel={saving.cancel} />;
-
-  if (name === "failed") {
+  const { flow, stage, unsaved, error, held, isBlocked } = saving;
+  if (stage === "waiting") {
     return (
-      <>
-        <LiveText kind="tag" tone="red" role="alert">
-          Not saved: storage is full or unavailable. Your entries and this
-          position are kept.
-        </LiveText>
-        <ButtonRow
-          buttons={[
-            { label: "Cancel", onPress: saving.cancel },
-            {
-              label: "Retry",
-              icon: "refresh",
-              look: "primary",
-              disabled: Boolean(formError),
-              onPress: saving.saveAnyway,
-            },
-          ]}
-        />
-      </>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <LiveText kind="strong" tone="amber">
+            Waiting for a fresh fix
+          </LiveText>
+          <Text kind="small" tone="amber">
+            Stay where you are
+          </Text>
+          {pending && (
+            <Text kind="small" tone="muted">{`To save: ${pending}`}</Text>
+          )}
+        </View>
+        <Button label="Cancel" onPress={flow.cancel} />
+      </View>
     );
   }
 
-  const reason = saving.reasonOff ?? formError;
+  const reason = isBlocked && !held ? "Saving needs your location" : formError;
+  const warning =
+    (error &&
+      `Not saved. ${errorText(error)} Your entries are kept, and the position is held.`) ||
+    (pending && `Not saved yet: ${pending}`) ||
+    UNSAVED[unsaved];
+  const note = warning ?? (held ? "Position held" : status);
   return (
     <>
-      {(unsaved || status || reason) && (
+      {(note || reason) && (
         <View style={styles.remarks}>
-          {(unsaved || status) && (
-            <LiveText kind="tag" tone={unsaved ? "red" : "green"}>
-              {unsaved ?? status}
+          {note && (
+            <LiveText
+              kind="tag"
+              tone={warning ? "red" : held ? "accent" : "green"}
+              role={error ? "alert" : undefined}
+            >
+              {note}
             </LiveText>
           )}
           {reason && (
@@ -76,37 +75,15 @@ export function SaveControls({
       <View style={styles.row}>
         {children}
         <Button
-          label={label}
+          label={error ? "Retry" : label}
+          icon={error && "refresh"}
           look="primary"
           disabled={Boolean(reason)}
           onPress={onSave}
           style={styles.main}
         />
       </View>
-      {name === "confirming" && (
-        <Dialog
-          guarded
-          title="Accuracy is poor"
-          text="Open sky and a few seconds standing still usually give a better fix."
-          onDismiss={saving.cancel}
-          buttons={[
-            {
-              label: "Wait for a better fix",
-              look: "primary",
-              onPress: saving.cancel,
-            },
-            {
-              label: "Save anyway",
-              look: "dangerOutline",
-              onPress: saving.saveAnyway,
-            },
-          ]}
-        >
-          <Fact label="Accuracy" text={metres(place.accuracyM)} />
-          <Fact label="Position" text={positionText(place)} mono />
-          <Fact label="Time" text={capturedText(place, { exact: true })} />
-        </Dialog>
-      )}
+      {stage === "asking" && <PlaceQuestion saving={saving} />}
     </>
   );
 }
@@ -119,6 +96,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   remarks: { flexDirection: "row", flexWrap: "wrap", columnGap: 12 },
+  words: { flex: 1 },
   reason: { marginLeft: "auto" },
   main: { flexGrow: 1, minWidth: 110 },
 });

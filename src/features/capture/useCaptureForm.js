@@ -1,36 +1,61 @@
 import { useEffect, useMemo, useRef, useState } from "react";
-import { useSelector } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import {
   carriedValues,
+  filledTypes,
+  measureValues,
   observationSchema,
+  otherTypesValues,
+  withTypeShown,
 } from "../../catalog/observationForm";
 import { useServices } from "../../context/ServicesContext";
+import { DRAFT_KEYS } from "../../redux/draftKeys";
+import { selectEntry } from "../../redux/observationSelectors";
 import { selectActiveTypes, selectTypesByKey } from "../../redux/typesSlice";
+import { isEqual } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 
-/** The form for the next point, with its id and type, copied to a draft at every change. */
-export function useCaptureForm(surveyId, lastTypeKey) {
+/**
+ * The form for the next point, with its id and type, copied to a draft at every change.
+ * `pending` is an entry, `{ id, typeKey, values }`, that has left the form but waits to be stored.
+ */
+export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
   const { drafts, fixFeed } = useServices();
+  const store = useStore();
   const types = useSelector(selectActiveTypes);
   const typesByKey = useSelector(selectTypesByKey);
+  const [draftKey, habitsKey] = [
+    DRAFT_KEYS.capture(surveyId),
+    DRAFT_KEYS.habits(surveyId),
+  ];
+  const [habits] = useState(
+    () => drafts.get(habitsKey) ?? { values: {}, keepAdding: false },
+  );
+  const [keepAdding, setKeepAdding] = useState(habits.keepAdding);
   const [id, setId] = useState(newId);
   const [typeKey, setTypeKey] = useState(
     () => (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
   );
-  const [offered, setOffered] = useState(
-    () => typesByKey[drafts.get(surveyId)?.typeKey] && drafts.get(surveyId),
-  );
+  const [offered, setOffered] = useState(() => drafts.get(draftKey));
+  const [pending, setPending] = useState(null);
   const beginning = useRef(null);
 
   const type = typesByKey[typeKey];
-  const schema = useMemo(() => observationSchema(type), [type]);
-  const form = useCheckedForm({}, schema);
-  const { values, initialValues } = form;
-  const isFilled = Object.entries(values).some(
-    ([name, entry]) => entry !== "" && entry !== initialValues[name],
+  const form = useCheckedForm(
+    habits.values,
+    useMemo(() => observationSchema(type), [type]),
   );
+  const { values, initialValues } = form;
+  const filled = filledTypes(
+    Object.values(typesByKey),
+    type,
+    values,
+    initialValues,
+  );
+  const isFilled = Boolean(filled.length > 0 || pending || held);
+  const draftType = filled.includes(type) ? type : (filled[0] ?? type);
 
   useEffect(() => {
     if (offered) return;
@@ -38,45 +63,84 @@ export function useCaptureForm(surveyId, lastTypeKey) {
       const { fix } = fixFeed.getState();
       beginning.current ??= { begunAt: Date.now(), near: null };
       beginning.current.near ??= fix && { lat: fix.lat, lon: fix.lon };
-      drafts.keep(surveyId, { id, typeKey, values, ...beginning.current });
+      drafts.keep(draftKey, {
+        id,
+        typeKey: draftType.key,
+        values: withTypeShown(values, type, draftType),
+        held,
+        pending,
+        ...beginning.current,
+      });
     } else {
       beginning.current = null;
-      drafts.drop(surveyId);
+      drafts.drop(draftKey);
     }
-  }, [drafts, fixFeed, surveyId, offered, isFilled, id, typeKey, values]);
+  }, [
+    drafts,
+    fixFeed,
+    draftKey,
+    offered,
+    isFilled,
+    id,
+    type,
+    draftType,
+    values,
+    held,
+    pending,
+  ]);
 
-  function discardDraft() {
-    drafts.drop(surveyId);
-    setOffered(undefined);
-  }
+  useEffect(() => {
+    const current = { values: measureValues(values), keepAdding };
+    if (!isEqual(current, drafts.get(habitsKey) ?? habits))
+      drafts.keep(habitsKey, current);
+  }, [drafts, habitsKey, habits, values, keepAdding]);
 
-  function continueDraft() {
-    beginning.current = { begunAt: offered.begunAt, near: offered.near };
-    setId(offered.id);
-    setTypeKey(offered.typeKey);
-    form.setValues(offered.values);
-    setOffered(undefined);
-  }
-
-  /** Clears the form after a save, and gives the values that were carried over. */
-  function startNext() {
-    const carried = carriedValues(types, values);
-    drafts.drop(surveyId);
-    setId(newId());
-    form.resetForm({ values: carried });
-    return carried;
+  function show(entry) {
+    setId(entry.id);
+    setTypeKey(entry.typeKey);
+    form.setValues(entry.values);
   }
 
   return {
-    id,
+    current: { id, typeKey, values },
     types,
+    typesByKey,
     type,
-    setTypeKey,
     form,
+    filled,
     isFilled,
+    keepAdding,
+    setKeepAdding,
+    pending,
+    setPending,
     offered,
-    continueDraft,
-    discardDraft,
-    startNext,
+    show,
+    switchType(key) {
+      form.setValues(withTypeShown(values, type, typesByKey[key]));
+      setTypeKey(key);
+    },
+    continueDraft() {
+      beginning.current = { begunAt: offered.begunAt, near: offered.near };
+      show(offered);
+      const isStored =
+        offered.pending &&
+        selectEntry(store.getState(), surveyId, offered.pending.id);
+      if (!isStored && typesByKey[offered.pending?.typeKey])
+        setPending(offered.pending);
+      if (!isStored && offered.held) flow.holdAt(offered.held);
+      setOffered(undefined);
+    },
+    discardDraft() {
+      drafts.drop(draftKey);
+      setOffered(undefined);
+    },
+    /** Clears this type's entries for the next point, and gives the values that were carried over. */
+    startNext() {
+      const carried = carriedValues(types, values);
+      setId(newId());
+      form.resetForm({ values: carried });
+      form.setValues({ ...otherTypesValues(values, type), ...carried });
+      return carried;
+    },
   };
 }

@@ -4,24 +4,17 @@ import { useSelector } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
 import { useFixFeed, useLocationWatch } from "../../hooks/useFixFeed";
-import { createAverager } from "../../location/averager";
 import { createSaveFlow } from "../../location/saveFlow";
 import { selectSettings } from "../../redux/settingsSlice";
 
-/** What Capture and Re-capture share: a live location, averaging, and the steps of saving. */
-export function useSaving({ store, onSaved }) {
+/** What Capture and Re-capture share: a live location, holding and averaging, and the steps of saving. */
+export function useSaving() {
   const { fixFeed, device } = useServices();
   const limits = useSelector(selectSettings);
-  const averager = useMemo(() => createAverager(fixFeed), [fixFeed]);
-  const flow = useMemo(
-    () => createSaveFlow(fixFeed, averager),
-    [fixFeed, averager],
-  );
-  const stage = useSyncExternalStore(flow.subscribe, flow.get);
-  const hasMoved = useSyncExternalStore(averager.subscribe, () =>
-    Boolean(averager.get()?.hasMoved),
-  );
-  const blocker = useFixFeed("blocker");
+  const flow = useMemo(() => createSaveFlow(fixFeed), [fixFeed]);
+  // Part by part, so that a new average redraws only the panel.
+  const usePart = (key) =>
+    useSyncExternalStore(flow.subscribe, () => flow.get()[key]);
 
   useLocationWatch();
   useFocusEffect(
@@ -29,23 +22,20 @@ export function useSaving({ store, onSaved }) {
       const allowSleep = device.stayAwake();
       return () => {
         allowSleep();
-        averager.stop();
         flow.cancel();
+        if (flow.get().averaging) flow.release();
       };
-    }, [device, averager, flow]),
+    }, [device, flow]),
   );
 
-  const job = { limits, store, onSaved };
   return {
-    averager,
-    stage,
-    reasonOff:
-      (blocker && "Saving needs your location") ||
-      (hasMoved && "You moved while averaging") ||
-      undefined,
-    save: () => flow.save(job),
-    saveAnyway: () => flow.saveAnyway(job),
-    cancel: flow.cancel,
-    interruptWait: flow.interruptWait,
+    flow,
+    stage: usePart("stage"),
+    question: usePart("question"),
+    unsaved: usePart("unsaved"),
+    error: usePart("error"),
+    held: usePart("held"),
+    isBlocked: Boolean(useFixFeed("blocker")),
+    save: (job) => flow.save({ limits, ...job }),
   };
 }

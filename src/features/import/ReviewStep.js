@@ -10,7 +10,6 @@ import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
-import { TapGuard } from "../../../components/TapGuard";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { fieldRule } from "../../catalog/entryRules";
 import { OBSERVER } from "../../catalog/settings";
@@ -100,13 +99,11 @@ export function ReviewStep({ flow }) {
       footer={
         <>
           <TaskStatus task={flow.task} />
-          <TapGuard>
-            <SaveBar
-              label={has("backup") ? "Restore" : "Import"}
-              reason={reason}
-              onPress={() => flow.commit({ name: name.trim(), phone, choices })}
-            />
-          </TapGuard>
+          <SaveBar
+            label={has("backup") ? "Restore" : "Import"}
+            reason={reason}
+            onPress={() => flow.commit({ name: name.trim(), phone, choices })}
+          />
         </>
       }
     >

@@ -1,9 +1,9 @@
 import { useSelector } from "react-redux";
 
 import { Pill } from "../../../components/Pill";
+import { accuracyText } from "../../../components/wording/observations";
 import { gradeAccuracy } from "../../location/fixes";
 import { selectSettings } from "../../redux/settingsSlice";
-import { metres } from "../../utils/numbers";
 
 export function VerifiedPill({ verified }) {
   return verified ? (
@@ -20,7 +20,7 @@ export function AccuracyPill({ accuracyM }) {
     <Pill
       tone={gradeAccuracy(accuracyM, limits)}
       icon="crosshairs-gps"
-      label={metres(accuracyM)}
+      label={accuracyText({ accuracyM })}
     />
   );
 }

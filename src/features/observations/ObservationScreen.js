@@ -19,6 +19,7 @@ import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectListed } from "../../redux/viewSelectors";
 import { grouped } from "../../utils/numbers";
 import { momentText } from "../../utils/time";
+import { ConcernsCard } from "./ConcernsCard";
 import { VerifiedPill } from "./ObservationPills";
 import { PlaceCard } from "./PlaceCard";
 
@@ -64,14 +65,17 @@ export function ObservationScreen({ navigation, route }) {
   const target = { surveyId, ids: [id] };
   const goTo = (screen) => () => navigation.navigate(screen, { surveyId, id });
   const stepTo = (neighbour) => ({
-    disabled: !neighbour,
+    repeats: true,
+    disabled: index < 0 || !neighbour,
     onPress: () => navigation.setParams({ id: neighbour.id }),
   });
 
   return (
     <Screen
       title={type.name}
-      subtitle={`${grouped(index + 1)} of ${grouped(listed.length)}`}
+      subtitle={
+        index >= 0 && `${grouped(index + 1)} of ${grouped(listed.length)}`
+      }
       actions={
         <IconButton
           label="Delete"
@@ -106,7 +110,15 @@ export function ObservationScreen({ navigation, route }) {
         </View>
       }
     >
+      <ConcernsCard
+        surveyId={surveyId}
+        observation={observation}
+        onOpen={(twin) =>
+          navigation.push("Observation", { surveyId, id: twin.id })
+        }
+      />
       <Card>
+        {" "}
         <View style={styles.heading}>
           <IconDisc icon={type.icon} colour={type.colour} />
           <VerifiedPill verified={observation.verified} />

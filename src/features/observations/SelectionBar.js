@@ -11,7 +11,8 @@ import { counted, grouped } from "../../utils/numbers";
 export function SelectionBar({ surveyId, selection, listedCount }) {
   const change = useChange();
   const [isConfirming, setConfirming] = useState(false);
-  const ids = selection.chosen;
+  const ids = [...selection.ids];
+  const hidden = ids.length - selection.shown.length;
   const disabled = ids.length === 0;
   const mark = (verified) => () =>
     change(setVerified({ surveyId, ids, verified }), selection.stop);
@@ -27,8 +28,8 @@ export function SelectionBar({ surveyId, selection, listedCount }) {
         <LiveText
           kind="strong"
           style={styles.count}
-        >{`${grouped(ids.length)} selected`}</LiveText>
-        {ids.length < listedCount ? (
+        >{`${grouped(ids.length)} selected${hidden > 0 ? `, ${grouped(hidden)} not shown` : ""}`}</LiveText>
+        {selection.shown.length < listedCount ? (
           <Button
             look="tinted"
             label="Select all"
@@ -57,6 +58,10 @@ export function SelectionBar({ surveyId, selection, listedCount }) {
       {isConfirming && (
         <DeleteDialog
           title={`Delete ${counted(ids.length, "observation")}?`}
+          text={
+            hidden > 0 &&
+            `That includes ${grouped(hidden)} that the filters now hide.`
+          }
           onDismiss={() => setConfirming(false)}
           onDelete={() =>
             change(deleteObservations({ surveyId, ids }), selection.stop)

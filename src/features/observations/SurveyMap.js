@@ -19,7 +19,7 @@ import { colourByField, colourByType } from "./pinColouring";
 
 const CHOICE_ROW_PX = 110;
 
-export function SurveyMap({ observations, tally, onOpen, children }) {
+export function SurveyMap({ observations, tally, ticked, onOpen, children }) {
   const palette = usePalette();
   const tiles = useTiles();
   const allTypes = useSelector(selectTypes);
@@ -60,6 +60,7 @@ export function SurveyMap({ observations, tally, onOpen, children }) {
         label={`Map of ${counted(observations.length, "observation")}`}
         points={observations}
         lookOf={lookOf}
+        ticked={ticked}
         tiles={tiles}
         onPick={(found) =>
           found.length === 1 ? onOpen(found[0]) : setUnderTap(found)
@@ -114,7 +115,6 @@ export function SurveyMap({ observations, tally, onOpen, children }) {
       )}
       {underTap && (
         <Dialog
-          guarded
           title={`${counted(underTap.length, "observation")} here`}
           onDismiss={() => setUnderTap(null)}
           list={

@@ -26,12 +26,12 @@ import {
   viewReset,
 } from "../../redux/viewSlice";
 import { counted, grouped } from "../../utils/numbers";
-import { DraftNotice } from "./DraftNotice";
+import { NearestOrigin } from "./NearestOrigin";
 import { ObservationCard } from "./ObservationCard";
 import { SelectionBar } from "./SelectionBar";
+import { SurveyDrafts } from "./SurveyDrafts";
 import { SurveyLoading } from "./SurveyLoading";
 import { SurveyMap } from "./SurveyMap";
-import { useNearestOrigin } from "./useNearestOrigin";
 import { useSelection } from "./useSelection";
 import { ViewControls } from "./ViewControls";
 
@@ -55,7 +55,6 @@ export function SurveyScreen({ navigation, route }) {
   const [mode, setMode] = useState("list");
   const [isMenuOpen, setMenuOpen] = useState(false);
 
-  useNearestOrigin(view.sort === "nearest" && mode === "list");
   useEffect(() => () => void dispatch(viewReset()), [dispatch]);
 
   const goTo = (screen) => () => navigation.navigate(screen, { surveyId });
@@ -113,7 +112,7 @@ export function SurveyScreen({ navigation, route }) {
         renderCard={(observation) => (
           <ObservationCard
             observation={observation}
-            origin={view.origin}
+            origin={view.isOriginLive && view.origin}
             concerns={
               concernsOf?.(observation).map(concernText).join(", ") || undefined
             }
@@ -168,9 +167,15 @@ export function SurveyScreen({ navigation, route }) {
         )
       }
     >
-      <DraftNotice surveyId={surveyId} onPress={goTo("Capture")} />
+      <SurveyDrafts surveyId={surveyId} />
+      {view.sort === "nearest" && mode === "list" && <NearestOrigin />}
       {mode === "map" && listed?.length > 0 ? (
-        <SurveyMap observations={matching} tally={tally} onOpen={open}>
+        <SurveyMap
+          observations={matching}
+          tally={tally}
+          ticked={selection.shown}
+          onOpen={selection.ids ? selection.toggle : open}
+        >
           {addButton}
         </SurveyMap>
       ) : (

@@ -1,7 +1,7 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 
-/** Selection mode. `ids` is null while it is off, and `chosen` counts only observations that are listed. */
+/** Selection mode. `ids` is null while it is off. A tick stays when a filter hides its observation. */
 export function useSelection(listed) {
   const [ids, setIds] = useState(null);
   // Back leaves selection mode before it leaves the screen.
@@ -17,20 +17,16 @@ export function useSelection(listed) {
     [],
   );
 
-  const chosen = useMemo(
-    () =>
-      ids?.size && listed
-        ? listed.map(({ id }) => id).filter((id) => ids.has(id))
-        : [],
-    [ids, listed],
-  );
-
   return {
     ids,
-    chosen,
+    /** The ticked observations that are listed. */
+    shown: useMemo(
+      () => (ids?.size && listed ? listed.filter(({ id }) => ids.has(id)) : []),
+      [ids, listed],
+    ),
     toggle,
     selectNone: () => setIds(new Set()),
-    selectAll: () => setIds(new Set(listed.map(({ id }) => id))),
+    selectAll: () => setIds(new Set([...ids, ...listed.map(({ id }) => id)])),
     stop: () => setIds(null),
   };
 }

@@ -46,7 +46,7 @@ export function BaseMapCard({ isShown, onShow }) {
         onChange={onShow}
       />
       {isShown && (
-        <SettingsForm fields={FIELDS} schema={schema} saveLabel="Save base map">
+        <SettingsForm fields={FIELDS} schema={schema}>
           <TypedEntry
             name="tileTemplate"
             label={FIELDS.tileTemplate.label}

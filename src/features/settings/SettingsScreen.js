@@ -39,11 +39,7 @@ export function SettingsScreen({ navigation }) {
           value={settings.theme}
           onChange={set("theme")}
         />
-        <SettingsForm
-          fields={{ observer: OBSERVER }}
-          schema={observerSchema}
-          saveLabel="Save observer"
-        >
+        <SettingsForm fields={{ observer: OBSERVER }} schema={observerSchema}>
           <TypedEntry
             name="observer"
             label="Observer"

@@ -27,7 +27,7 @@ const schema = object({
 export function ThresholdsCard() {
   return (
     <Card title="Accuracy thresholds">
-      <SettingsForm fields={FIELDS} schema={schema} saveLabel="Save limits">
+      <SettingsForm fields={FIELDS} schema={schema}>
         <TypedEntry
           name="greenM"
           label="Green limit (m)"

@@ -2,19 +2,22 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
+import { mapValues } from "../../utils/collections";
 import { plainNumber, rounded } from "../../utils/numbers";
 
-export const figureText = (value) =>
+/** To so many decimals, or to three digits if that is more exact. */
+export const figureText = (value, decimals = 2) =>
   plainNumber(
-    Math.abs(value) < 1 ? Number(value.toPrecision(3)) : rounded(value, 2),
+    Math.abs(value) < 10 ** (2 - decimals)
+      ? Number(value.toPrecision(3))
+      : rounded(value, decimals),
   );
 
-export const spreadFigures = ({ min, median, mean, max }) => ({
-  Minimum: figureText(min),
-  Median: figureText(median),
-  Mean: figureText(mean),
-  Maximum: figureText(max),
-});
+export const spreadFigures = ({ min, median, mean, max }, decimals) =>
+  mapValues(
+    { Minimum: min, Median: median, Mean: mean, Maximum: max },
+    (value) => figureText(value, decimals),
+  );
 
 /** Small tiles, from an object of label and text. */
 export function Figures({ figures }) {

@@ -21,7 +21,7 @@ import { Figures, figureText, spreadFigures } from "./Figures";
 import { Histogram } from "./Histogram";
 
 function FieldSummary({
-  section: { title, count, blank, classes, spread, uniformity },
+  section: { title, count, blank, classes, spread, decimals, uniformity },
 }) {
   return (
     <View testID={`summary of ${title}`} style={styles.section}>
@@ -35,7 +35,7 @@ function FieldSummary({
           tone="muted"
         >{`${grouped(count)} recorded${blank > 0 ? `, ${grouped(blank)} blank` : ""}`}</Text>
       </View>
-      {spread && <Figures figures={spreadFigures(spread)} />}
+      {spread && <Figures figures={spreadFigures(spread, decimals)} />}
       {uniformity !== null && (
         <Fact
           label="Uniformity (minimum ÷ mean)"

@@ -4,13 +4,16 @@ import { useSelector } from "react-redux";
 
 import { Card } from "../../../components/Card";
 import { DiscardDialog } from "../../../components/DiscardDialog";
+import { RestoredNotice } from "../../../components/DraftNotice";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
 import { surveySchema } from "../../catalog/survey";
 import { useChange } from "../../hooks/useChange";
+import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectSurvey, surveySaved } from "../../redux/surveysSlice";
 import { newId } from "../../utils/ids";
 
@@ -23,6 +26,11 @@ export function SurveyFormScreen({ navigation, route }) {
   const form = useCheckedForm(
     { name: survey?.name ?? "", notes: survey?.notes ?? "" },
     surveySchema,
+  );
+  const isRestored = useFormDraft(
+    DRAFT_KEYS.survey(route.params?.surveyId),
+    form,
+    id,
   );
   const { leave, question } = useLeaveGuard(form.dirty);
 
@@ -41,6 +49,7 @@ export function SurveyFormScreen({ navigation, route }) {
       title={isNew ? "New survey" : "Rename survey"}
       footer={<SaveBar reason={form.firstError} onPress={save} />}
     >
+      {isRestored && <RestoredNotice />}
       <FormikProvider value={form}>
         <Card>
           <TypedEntry

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useSelector } from "react-redux";
 
@@ -7,15 +8,31 @@ import { BarButton } from "../../../components/Button";
 import { CardList } from "../../../components/CardList";
 import { DamageNotice } from "../../../components/DamageNotice";
 import { DeleteDialog } from "../../../components/DeleteDialog";
+import { DraftNotice } from "../../../components/DraftNotice";
 import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
+import { useDrafts } from "../../hooks/useDrafts";
+import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSurveys, surveyDeleted } from "../../redux/surveysSlice";
 import { counted } from "../../utils/numbers";
 import { SurveyCard } from "./SurveyCard";
+
+function SurveyDraft() {
+  const { navigate } = useNavigation();
+  const surveyId = useDrafts((drafts) => drafts.find(DRAFT_KEYS.survey()));
+  return (
+    surveyId !== undefined && (
+      <DraftNotice
+        label="Review an unfinished survey"
+        onPress={() => navigate("SurveyForm", surveyId ? { surveyId } : {})}
+      />
+    )
+  );
+}
 
 export function SurveysScreen({ navigation }) {
   const surveys = useSelector(selectSurveys);
@@ -51,6 +68,7 @@ export function SurveysScreen({ navigation }) {
         />
       }
     >
+      <SurveyDraft />
       {surveys.length === 0 ? (
         <BlankState
           icon="map-marker-path"

@@ -115,7 +115,6 @@ export function RelabelDialog({
   );
   return (
     <Dialog
-      guarded
       title="Change what was recorded?"
       text={[
         ...lines,

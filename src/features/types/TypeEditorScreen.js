@@ -1,5 +1,5 @@
 import { FormikProvider } from "formik";
-import { useMemo, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { object } from "yup";
 
@@ -7,6 +7,7 @@ import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { DeleteDialog } from "../../../components/DeleteDialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
+import { RestoredNotice } from "../../../components/DraftNotice";
 import { FormPreview } from "../../../components/forms/FormPreview";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
@@ -21,7 +22,9 @@ import {
 } from "../../catalog/typeSchema";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
+import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectSurveys } from "../../redux/surveysSlice";
 import { typeDeleted, typeSaved } from "../../redux/typesSlice";
 import { counted } from "../../utils/numbers";
@@ -43,12 +46,13 @@ export function TypeEditorScreen(props) {
 }
 
 function TypeEditor({ navigation, route, types, stored, count, usage }) {
-  const { editable, fields = editable.fields } = route.params;
+  const { editable, fields: handedBack } = route.params;
   const change = useChange();
 
   const { drafts } = useServices();
   const unfinishedIn = useSelector(selectSurveys).filter(
-    ({ id }) => stored && drafts.get(id)?.typeKey === stored.key,
+    ({ id }) =>
+      stored && drafts.get(DRAFT_KEYS.capture(id))?.typeKey === stored.key,
   );
   const [isDeleting, setDeleting] = useState(false);
 
@@ -63,13 +67,21 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
     [types, stored],
   );
   const form = useCheckedForm(
-    { name: editable.name, icon: editable.icon, colour: editable.colour },
+    {
+      name: editable.name,
+      icon: editable.icon,
+      colour: editable.colour,
+      fields: editable.fields,
+    },
     schema,
   );
-  const { name, icon, colour } = form.values;
-  const { leave, question } = useLeaveGuard(
-    form.dirty || fields !== editable.fields,
-  );
+  const { name, icon, colour, fields } = form.values;
+  const { setFieldValue } = form;
+  useLayoutEffect(() => {
+    if (handedBack) setFieldValue("fields", handedBack);
+  }, [handedBack, setFieldValue]);
+  const isRestored = useFormDraft(DRAFT_KEYS.type(editable), form);
+  const { leave, question } = useLeaveGuard(form.dirty);
 
   const type = typeFromEditable(
     { name: name.trim(), icon, colour, fields },
@@ -107,6 +119,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
         />
       }
     >
+      {isRestored && <RestoredNotice />}
       <FormikProvider value={form}>
         <Card>
           <TypedEntry
@@ -119,9 +132,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
           <FieldList
             fields={fields}
             onOpen={openField}
-            onReorder={(reordered) =>
-              navigation.setParams({ fields: reordered })
-            }
+            onReorder={(reordered) => setFieldValue("fields", reordered)}
           />
           <Button
             label="Add field"
@@ -178,7 +189,9 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
           onDismiss={() => setDeleting(false)}
           onDelete={() =>
             change(typeDeleted(stored.key), () => {
-              unfinishedIn.forEach(({ id }) => drafts.drop(id));
+              unfinishedIn.forEach(({ id }) =>
+                drafts.drop(DRAFT_KEYS.capture(id)),
+              );
               leave();
             })
           }

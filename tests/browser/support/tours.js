@@ -70,6 +70,7 @@ async function capture(app, stop) {
   await app.tap("Tree", "radio");
   await app.tap("Average position");
   await stop("capture-averaging");
+  await app.tap("Hold position");
   await app.tap("Girth", "radio");
   await app.fill({ "Girth (cm)": "94" });
   await stop("capture-girth");
@@ -118,6 +119,9 @@ async function review(app, stop) {
   await stop("sort");
   await app.tap("Cancel");
   await app.tap("Needs a look", "checkbox");
+  await app.openRow("Poor accuracy");
+  await stop("detail-concern");
+  await app.tap("Back");
   await app.tap("Survey menu");
   await app.tap("Select");
   await app.tap("Select all");

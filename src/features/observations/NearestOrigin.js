@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { StyleSheet } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import { LiveText } from "../../../components/LiveText";
+import { WhenSlow } from "../../../components/TaskStatus";
+import { GUTTER } from "../../../components/theme";
+import { useFixFeed, useLocationWatch } from "../../hooks/useFixFeed";
+import { useTicker } from "../../hooks/useTicker";
+import { isFresh } from "../../location/fixes";
+import { selectView, viewChanged } from "../../redux/viewSlice";
+import { metresBetween } from "../../utils/geometry";
+
+// Any less and the receiver's own wander would shuffle the list under a finger.
+const RESORT_AFTER_M = 5;
+
+/** While mounted, keeps the view's origin at the surveyor, or says that it can't. It never asks for permission. */
+export function NearestOrigin() {
+  const dispatch = useDispatch();
+  const isFocused = useIsFocused();
+  const origin = useSelector((state) => selectView(state).origin);
+  const fix = useFixFeed("fix");
+  const isLive = Boolean(useTicker().now && fix && isFresh(fix));
+  useLocationWatch({ mayAsk: false });
+
+  useEffect(() => {
+    if (!isFocused) return;
+    // The order stays as it was, so that the list does not jump. Only its distances go.
+    if (!isLive) dispatch(viewChanged({ isOriginLive: false }));
+    else if (origin && metresBetween(origin, fix) < RESORT_AFTER_M)
+      dispatch(viewChanged({ isOriginLive: true }));
+    else
+      dispatch(
+        viewChanged({
+          isOriginLive: true,
+          origin: { lat: fix.lat, lon: fix.lon },
+        }),
+      );
+  }, [dispatch, isFocused, isLive, fix, origin]);
+
+  return (
+    !isLive && (
+      <WhenSlow>
+        <LiveText kind="small" tone="amber" style={styles.notice}>
+          No fix, so the list may not be nearest first
+        </LiveText>
+      </WhenSlow>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexShrink: 0, paddingHorizontal: GUTTER, paddingTop: 6 },
+});
