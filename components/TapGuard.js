@@ -27,7 +27,12 @@ function createGuard() {
     },
     press(control, onPress) {
       // A second tap can be on its way to the same control before the shield is drawn.
-      if (shield.get()?.control === control) return;
+      const last = shield.get();
+      const hasMoved =
+        last?.touch &&
+        Math.hypot(touch.left - last.touch.left, touch.top - last.touch.top) >
+          SHIELD_PX / 2;
+      if (last?.control === control && !hasMoved) return;
       shield.set({ control, touch });
       onPress();
     },

@@ -57,7 +57,7 @@ const ERRORS = {
   projected: ({ name, x, y }) =>
     `${name} holds projected coordinates, such as ${Math.round(x)}, ${Math.round(y)}, not degrees. Save it again from your GIS as WGS84 (EPSG:4326).`,
   unknownType: ({ name, row, key }) =>
-    `Row ${row} of ${name} is of the type "${key}", which this phone lacks. Ask for the survey's or the type's Groundnote file, and import that first.`,
+    `Row ${row} of ${name} is of a type "${key}" that is not one of this phone's. Ask for the survey's or the type's Groundnote file, and import that first.`,
   meaningFixed: ({ label }) =>
     `${label} holds values, so its kind and unit can't change.`,
 };

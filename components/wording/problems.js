@@ -24,6 +24,7 @@ const PROBLEMS = {
     `${field.label} would be ${showValue(field, value)}. ${problemText(problem)}`,
   notOption: () => "Not one of the choices",
   notYesOrNo: () => "Not yes or no",
+  unknownField: () => "This phone's type has no such field",
   notId: () => "Not a UUID",
   notDate: () => "Not a date",
   ambiguousDate: () => "Could be more than one date",

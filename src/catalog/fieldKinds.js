@@ -42,9 +42,8 @@ function readNumberField(
 function readChoice(text, { options }) {
   const option =
     options.find(({ key }) => key === text) ??
-    options.find(({ key, label }) =>
-      [fold(key), fold(label)].includes(fold(text)),
-    );
+    options.find(({ label }) => fold(label) === fold(text)) ??
+    options.find(({ key }) => fold(key) === fold(text));
   return option ? { value: option.key } : invalid("notOption");
 }
 

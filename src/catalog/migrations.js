@@ -57,7 +57,7 @@ export const FROM_FORMAT_1 = {
   // It may have been shared, and the copies on other phones must get the same id.
   type: (old) =>
     Array.isArray(old?.fields) && old.fields.every(isObject)
-      ? { ...old, id: typeIdOf(old), isShared: true }
+      ? { ...old, id: typeIdOf(old), isShared: true, isFromFormat1: true }
       : old,
   settings: (old) => (isObject(old) ? settingsFrom1(old) : {}),
 };

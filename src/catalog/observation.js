@@ -122,11 +122,13 @@ export const OBSERVATION_FIELDS = [
   { key: "sourceRow", kind: "text" },
 ];
 
-const PLACE_FIELDS = OBSERVATION_FIELDS.filter(({ part }) => part === "place");
+export const PLACE_KEYS = OBSERVATION_FIELDS.filter(
+  ({ part }) => part === "place",
+).map(({ key }) => key);
 
 /** Everything that comes from a fix and the moment it was taken, with a key even for what is unknown. */
 export const placeOf = (source) =>
-  Object.fromEntries(PLACE_FIELDS.map(({ key }) => [key, source[key]]));
+  Object.fromEntries(PLACE_KEYS.map((key) => [key, source[key]]));
 
 export function createdAtOf({ createdAt, capturedAt }) {
   return createdAt ?? capturedAt;

@@ -75,7 +75,16 @@ export function withUniqueName(type, types) {
   };
 }
 
-/** A type's identity for life, from what it is when made. Untouched copies of a starter share it. */
+/** A type's id, and those of the identical types that it has been merged with. */
+export const idsOf = ({ id, otherIds = [] }) => (id ? [id, ...otherIds] : []);
+
+/** Whether every column of this type says its unit, so that a file with the same columns means the same. */
+export const namesItsUnits = ({ fields }) =>
+  fields.every(
+    ({ key, unit }) => !unit || capitalised(key).endsWith(unitSuffix(unit)),
+  );
+
+/** The id for a type of format 1, which its copies on other phones also arrive at. */
 export function typeIdOf({ key, sharedAs, name, fields }) {
   const meanings = fields.map((field) => [
     field.key,

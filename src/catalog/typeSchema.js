@@ -160,6 +160,8 @@ const typeSchema = object({
   retired: boolean(),
   isShared: boolean(),
   isRebuilt: boolean(),
+  isFromFormat1: boolean(),
+  otherIds: array(string().required()),
   sharedAs: string(),
   summary: array(string().required()).required(),
   fields: keyedList(fieldSchema)

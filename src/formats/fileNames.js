@@ -18,6 +18,7 @@ export function stampedFileName(title, ending, date = new Date()) {
 export function timeInFileName(name = "") {
   const [, year, month, day, hour, minute] =
     /_(\d{4})(\d\d)(\d\d)-(\d\d)(\d\d)/.exec(name) ?? [];
+  if (!year) return "";
   return (
     new Date(`${year}-${month}-${day}T${hour}:${minute}:00`).toJSON() ?? ""
   );

@@ -1,3 +1,5 @@
+import { columnName } from "../catalog/fieldKinds";
+import { idsOf, namesItsUnits } from "../catalog/typeKeys";
 import { keyedBy } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
 import { UserError } from "../utils/UserError";
@@ -12,6 +14,12 @@ import { ownMatches } from "./mapping";
 
 // Most columns repeat a few values. Each is read once, and its observations share one string.
 const MOST_REMEMBERED = 2000;
+
+/** As when two phones have each copied one starter. */
+const hasSameColumns = (type, { headers }) =>
+  type &&
+  namesItsUnits(type) &&
+  type.fields.every((field) => headers.includes(columnName(type, field)));
 
 /** Gives `typeOf(row, rowNumber)`: `{ type, fileKey }`, the same object for like rows, or null if one of ours has no type. */
 function typeFinder(table, { isOwn, matches, typeKey, meanings = {} }, types) {
@@ -30,9 +38,13 @@ function typeFinder(table, { isOwn, matches, typeKey, meanings = {} }, types) {
           (other) => other[matches.type] === fileKey && other[idColumn],
         )?.[idColumn]
       )?.toLowerCase();
-      const type = types.find((each) =>
-        id ? each.id === id : each.key === (meanings[fileKey] ?? fileKey),
+      const namesake = types.find(
+        ({ key }) => key === (meanings[fileKey] ?? fileKey),
       );
+      const type = id
+        ? (types.find((each) => idsOf(each).includes(id)) ??
+          (hasSameColumns(namesake, table) && namesake))
+        : namesake;
       if (!type)
         throw new UserError("unknownType", {
           name: table.name,
@@ -71,7 +83,11 @@ export function createRowReader({
   ]);
   const matched = new Set(Object.values(matches));
 
-  const columnAt = (index, field) => ({
+  const columnAt = (index, field, fileKey) => ({
+    isUnknownField:
+      isOwn &&
+      table.headers[index].startsWith(`${fileKey}_`) &&
+      !table.headers[index].endsWith("_imported"),
     index,
     key: field?.key,
     isAttribute: Boolean(field?.typeKey),
@@ -121,7 +137,13 @@ export function createRowReader({
     const { columns } = layout;
     for (; layout.width < table.headers.length; layout.width++)
       if (!skipped.has(layout.width))
-        columns.push(columnAt(layout.width, layout.fields[layout.width]));
+        columns.push(
+          columnAt(
+            layout.width,
+            layout.fields[layout.width],
+            found.type.builtIn ? null : found.fileKey,
+          ),
+        );
 
     const attributes = {};
     const cells = [];
@@ -147,7 +169,8 @@ export function createRowReader({
           continue;
         }
         onRefused(column.index, result.problem, rowNumber);
-      }
+      } else if (column.isUnknownField)
+        onRefused(column.index, { code: "unknownField" }, rowNumber);
       if (column.heading < 0) column.heading = headingIndex(column.index);
       while (cells.length < column.heading) cells.push("");
       cells[column.heading] = isGuarded ? unguardText(cell) : cell;

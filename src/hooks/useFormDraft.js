@@ -1,3 +1,4 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useLayoutEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
@@ -8,12 +9,18 @@ import { useServices } from "../context/ServicesContext";
  */
 export function useFormDraft(key, { values, initialValues, setValues }, id) {
   const { drafts } = useServices();
+  const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const [restored] = useState(() => drafts.get(key));
 
   useLayoutEffect(() => {
     if (restored) setValues((current) => ({ ...current, ...restored.values }));
-    return () => drafts.drop(key);
-  }, [drafts, key, restored, setValues]);
+    return () => {
+      // A covered form is also unmounted while its survey is loaded again.
+      if (!navigation.getState().routes.some((route) => route.key === routeKey))
+        drafts.drop(key);
+    };
+  }, [drafts, key, navigation, routeKey, restored, setValues]);
 
   useEffect(() => {
     const changed = Object.entries(values).filter(

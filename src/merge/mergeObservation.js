@@ -1,6 +1,7 @@
 import {
   createdAtOf,
   deletionMarker,
+  PLACE_KEYS,
   updatedAtOf,
 } from "../catalog/observation";
 import { differingParts, stampOf, withPart } from "../catalog/observationParts";
@@ -11,8 +12,13 @@ import { laterThan, NEVER } from "../utils/time";
 
 const laterSide = (ours, theirs) => (theirs > ours ? "theirs" : "ours");
 
-const partText = (observation, part) =>
-  JSON.stringify(withPart({ attributes: {} }, part, observation, ""));
+/** A part's value, as a text to compare. */
+export const partText = (observation, part) =>
+  JSON.stringify(
+    part === "status"
+      ? observation.verified
+      : withPart({ attributes: {} }, part, observation, ""),
+  );
 
 // Stamps the observation as a whole, to show that it was wanted after a deletion elsewhere.
 const WHOLE = "whole";
@@ -61,14 +67,12 @@ function mergeParts(ours, theirs, compare, decide) {
       winner = winners[part === "status" ? "place" : "type"];
     else if (differing.includes(part)) {
       const verdict = compare(part, ours, theirs);
-      const side = verdict.group
-        ? decide({ ...verdict, part, ours, theirs })
-        : verdict.side;
+      const side = decide({ ...verdict, part, ours, theirs });
       winner = winners[part] = side === "ours" ? ours : theirs;
       const [won, lost] = side === "ours" ? [our, their] : [their, our];
       // The winner's stamp must be the later, so that the choice holds on other phones too.
       if (verdict.isUnstamped && !our) stamp = "";
-      else if (won <= lost && verdict.group)
+      else if (won <= lost && (verdict.group || side !== verdict.side))
         stamp = laterThan(
           lost,
           (side === "theirs" && verdict.time) || won || updatedAtOf(winner),
@@ -84,6 +88,17 @@ function mergeParts(ours, theirs, compare, decide) {
   return theirs.observer && !merged.observer
     ? { ...merged, observer: theirs.observer }
     : merged;
+}
+
+/** `copy`, with the details of its place that `fuller` has and that it lacks, as one from a plain export does. */
+function withDetailsOf(fuller, copy) {
+  const missing = PLACE_KEYS.filter((key) => copy[key] !== fuller[key]);
+  const isSamePlace =
+    missing.length > 0 && missing.every((key) => copy[key] === undefined);
+  return isSamePlace &&
+    (copy.accuracyM || stampOf(copy, "place") <= stampOf(fuller, "place"))
+    ? withPart(copy, "place", fuller, stampOf(copy, "place"))
+    : copy;
 }
 
 function mergeDeletion(ours, theirs, decide) {
@@ -119,10 +134,17 @@ function mergeDeletion(ours, theirs, decide) {
  * Two copies of an observation, or its deletion marker, as one. Gives `ours` itself if that
  * needs no change. `decide({ group, side, part, ours, theirs })` gives the side that the user takes.
  */
-export const mergeEntries = (ours, theirs, decide, compare = compareStamps) =>
-  ours.deletedAt || theirs.deletedAt
-    ? mergeDeletion(ours, theirs, decide)
-    : mergeParts(ours, theirs, compare, decide);
+export function mergeEntries(ours, theirs, decide, compare = compareStamps) {
+  if (ours.deletedAt || theirs.deletedAt)
+    return mergeDeletion(ours, theirs, decide);
+  // In a table, a blank where there was a detail is an edit.
+  return mergeParts(
+    withDetailsOf(theirs, ours),
+    compare === compareStamps ? withDetailsOf(ours, theirs) : theirs,
+    compare,
+    decide,
+  );
+}
 
 /** What a merge did, for the user's count: "added", "deleted", "updated" or "present". */
 export function outcomeOf(ours, merged) {

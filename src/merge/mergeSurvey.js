@@ -1,4 +1,5 @@
 import { typesByKeyWith } from "../catalog/builtInTypes";
+import { columnName } from "../catalog/fieldKinds";
 import { buildObservation } from "../catalog/observation";
 import { isValidEntry } from "../catalog/observationCheck";
 import { renameParts } from "../catalog/observationParts";
@@ -38,10 +39,27 @@ function localiser(headingIndexes, typeMatches) {
   };
 }
 
+/** `ours` without the texts that an export left for fields which this phone then lacked, and which `theirs` fills. */
+function withoutKeptValues(ours, theirs, target) {
+  if (!ours.cells) return ours;
+  const indexes = Object.keys(theirs.attributes ?? {})
+    .filter((key) => !(key in ours.attributes))
+    .map((key) => target.findHeading(columnName({ key: ours.type }, { key })))
+    .filter((index) => ours.cells[index] && !theirs.cells?.[index]);
+  return indexes.length === 0
+    ? ours
+    : buildObservation({
+        ...ours,
+        cells: ours.cells.map((cell, index) =>
+          indexes.includes(index) ? "" : cell,
+        ),
+      });
+}
+
 /** Merges one survey of one of our own files into `target`. A damaged observation is counted, and the rest come in. */
 export async function mergeSurvey(
-  { source, survey, count, batches, typeMatches },
-  { target, decide, report },
+  { source, survey, count: expected, batches, typeMatches },
+  { target, decide, report, count },
   progress,
 ) {
   const typesByKey = typesByKeyWith(source.types);
@@ -75,13 +93,15 @@ export async function mergeSurvey(
           sourceFile: theirs.sourceFile ?? origin.sourceFile,
           sourceSurvey: theirs.sourceSurvey ?? origin.sourceSurvey,
         };
-      const merged = ours ? mergeEntries(ours, theirs, decide) : theirs;
+      const merged = ours
+        ? mergeEntries(withoutKeptValues(ours, theirs, target), theirs, decide)
+        : theirs;
       if (merged !== ours) target.put(merged);
       const outcome = outcomeOf(ours, merged);
-      if (!entry.deletedAt || outcome === "deleted") report[outcome]++;
+      if (!entry.deletedAt || outcome === "deleted") count(outcome, entry.id);
     }
     target.flush();
   }
   // The phone that wrote the file counted any that it could not read.
-  report.damaged += Math.max(damaged, count - whole);
+  report.damaged += Math.max(damaged, expected - whole);
 }

@@ -34,7 +34,7 @@ function headingNames(table, { isOwn }, target, types) {
 /** Merges a table's rows into `target`, and accounts for each in `report`. */
 export async function mergeTable(
   { table, mapping },
-  { target, types, decide, report, now },
+  { target, types, decide, report, count, now },
   progress,
 ) {
   const { isOwn } = mapping;
@@ -118,7 +118,8 @@ export async function mergeTable(
       const reading =
         typeof position !== "string" &&
         read(rows[index], position, rowNumbers[index]);
-      if (reading) report[mergeRow(reading, rows[index])]++;
+      if (reading)
+        count(mergeRow(reading, rows[index]), reading.observation.id);
       else
         addToGroup(
           report.leftOut,

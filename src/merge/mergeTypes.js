@@ -1,4 +1,4 @@
-import { withUniqueName } from "../catalog/typeKeys";
+import { idsOf, withUniqueName } from "../catalog/typeKeys";
 import {
   reviseType,
   rulesOf,
@@ -75,16 +75,28 @@ const asChosen = (merged, chosen) =>
     utcNow(),
   );
 
+const isRelabelling = ({ ours, theirs }) =>
+  ours &&
+  theirs &&
+  fold(ours.label ?? ours.name) !== fold(theirs.label ?? theirs.name);
+
 function findMatch(types, theirs, isFormat1) {
   const firstKey = ({ key, sharedAs }) => sharedAs ?? key;
   const clashes = (ours) => withLocalKeys(ours, theirs).fieldKeys.size > 0;
   return (
-    types.find(({ id }) => id === theirs.id) ??
+    types.find((ours) =>
+      idsOf(ours).some((id) => idsOf(theirs).includes(id)),
+    ) ??
+    // Such as two untouched copies of one starter.
+    types.find(
+      (ours) => !ours.builtIn && typeDifferences(ours, theirs).length === 0,
+    ) ??
     types.find((ours) => ours.isRebuilt && ours.key === theirs.key) ??
     // Format 1 had no ids, and a type's id follows from what it was when it was migrated.
     types.find(
       (ours) =>
         isFormat1 &&
+        ours.isFromFormat1 &&
         firstKey(ours) === firstKey(theirs) &&
         ours.name === theirs.name &&
         !clashes(ours),
@@ -130,11 +142,17 @@ export function mergeType(types, incoming, { kind, isFormat1, decide }) {
       : changes;
   const side =
     differences.length > 0
-      ? decide({ group: "types", side: proposed, ours, theirs, differences })
+      ? decide({
+          group: changes.some(isRelabelling) ? "relabels" : "types",
+          side: proposed,
+          ours,
+          theirs,
+        })
       : proposed;
   if (side !== proposed) merged = asChosen(merged, { ours, theirs }[side]);
 
   const { id, key, sharedAs, retired } = ours;
+  const otherIds = [...new Set([...idsOf(ours), ...idsOf(theirs)])].slice(1);
   const { name } = withUniqueName(
     { ...merged, key },
     types.filter((other) => other !== ours),
@@ -146,6 +164,8 @@ export function mergeType(types, incoming, { kind, isFormat1, decide }) {
     name,
     sharedAs,
     retired,
+    isFromFormat1: ours.isFromFormat1,
+    otherIds: otherIds.length > 0 ? otherIds : null,
     isShared: ours.isShared || theirs.isShared,
   });
   return { type: isEqual(type, ours) ? ours : type, fieldKeys };

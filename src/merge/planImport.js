@@ -1,12 +1,12 @@
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { checkLimits, OWN_FILE_HEADROOM } from "../catalog/limits";
-import { differingParts } from "../catalog/observationParts";
 import { newSurvey } from "../catalog/survey";
 import { timeInFileName } from "../formats/fileNames";
 import { samplePoints } from "../formats/positions";
 import { addToGroup, isEqual, sumOf } from "../utils/collections";
 import { stepOf } from "../utils/progress";
 import { utcNow } from "../utils/time";
+import { createDifferences } from "./differences";
 import { mergeSettings, phoneOffers } from "./mergeSettings";
 import { mergeSurvey } from "./mergeSurvey";
 import { mergeTable } from "./mergeTable";
@@ -24,14 +24,10 @@ const newReport = ({ name, kind, strays = 0 }) => ({
   refused: new Map(),
 });
 
-/** The side that is taken in a difference: the user's for it or for its group, or else the proposed one. */
-export const sideOf = ({ key, group, side }, choices) =>
-  choices[key] ?? choices[group] ?? side;
-
 /** Older files first, whatever order they were chosen in. */
 function inOrder(sources) {
   const orderOf = ({ name, modifiedAt = 0 }) =>
-    `${timeInFileName(name).padEnd(24)} ${String(modifiedAt).padStart(16)} ${name}`;
+    `${timeInFileName(name) || new Date(modifiedAt).toISOString()} ${String(modifiedAt).padStart(16)} ${name}`;
   return [...sources].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
 }
 
@@ -65,7 +61,7 @@ function checkEstimates(parts, headroom) {
 /**
  * The one merge, for tables, shared surveys, type files and backups. A backup's surveys keep
  * their ids, and all else goes to `surveyId`. `openTarget(survey, headroom, progress)` gives
- * where a survey's result is put. `choices` has the user's side by a difference's key or group.
+ * where a survey's result is put. A shared survey that `isHome` does too. `choices` are as in differences.js.
  */
 export async function planImport(
   { sources, surveyId, choices = {}, state, openTarget },
@@ -74,7 +70,7 @@ export async function planImport(
   const now = utcNow();
   const plan = {
     reports: [],
-    differences: [],
+
     newTypes: [],
     surveys: [],
     types: [],
@@ -84,23 +80,8 @@ export async function planImport(
   let types = [...BUILT_IN_TYPES, ...Object.values(state.types)];
   const partsBySurvey = new Map();
 
-  const decider = (file, survey, target) => (difference) => {
-    const { ours, part } = difference;
-    const key = [file, survey?.id, ours.id, part].join("/");
-    // What the file is compared with may itself have come from one of these files.
-    const original = target ? target.original(ours.id) : ours;
-    const isFromFile =
-      original !== ours &&
-      (!original ||
-        !part ||
-        original.deletedAt ||
-        differingParts(original, ours).includes(part));
-    const earlierFile = isFromFile
-      ? (target.writerOf(ours.id) ?? ours.sourceFile)
-      : undefined;
-    plan.differences.push({ ...difference, key, file, earlierFile, survey });
-    return sideOf(plan.differences.at(-1), choices);
-  };
+  const { found, deciderFor } = createDifferences(choices);
+  const updatedIds = new Set();
 
   for (const source of inOrder(sources)) {
     const report = newReport(source);
@@ -113,7 +94,7 @@ export async function planImport(
     for (const theirs of source.types) {
       const { type, fieldKeys, isNew, sameNamed } = mergeType(types, theirs, {
         ...source,
-        decide: decider(source.name),
+        decide: deciderFor(source.name),
       });
       types = [...types.filter(({ key }) => key !== type.key), type];
       typeMatches.set(theirs.key, { key: type.key, fieldKeys });
@@ -122,7 +103,7 @@ export async function planImport(
     for (const part of source.surveys)
       addToGroup(
         partsBySurvey,
-        source.kind === "backup" ? part.survey.id : surveyId,
+        source.kind === "backup" || source.isHome ? part.survey.id : surveyId,
         { ...part, source, typeMatches, report },
       );
     if (source.kind === "backup") {
@@ -171,7 +152,12 @@ export async function planImport(
         types,
         now,
         report: part.report,
-        decide: decider(part.report.name, result, target),
+        decide: deciderFor(part.report.name, result, target),
+        count(outcome, observationId) {
+          part.report[outcome]++;
+          if (outcome === "updated" && target.original(observationId))
+            updatedIds.add(id + observationId);
+        },
       };
       target.setWriter(part.report.name);
       await (part.table ? mergeTable : mergeSurvey)(
@@ -187,5 +173,9 @@ export async function planImport(
   plan.types = types.filter(
     (type) => !type.builtIn && type !== state.types[type.key],
   );
-  return plan;
+  return {
+    ...plan,
+    updated: updatedIds.size,
+    differences: [...found.values()].filter(({ group }) => group),
+  };
 }

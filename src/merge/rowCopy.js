@@ -45,6 +45,21 @@ function placeFromRow(stored, given) {
   const isNewTime =
     given.capturedAt && !isSameMoment(stored.capturedAt, given.capturedAt);
   if (isMoved && isNewTime) return { place: placeOf(given) };
+  // The row that once moved this point still has what was measured at the old place.
+  if (
+    !isNewTime &&
+    stampOf(stored, "place") &&
+    !stored.accuracyM &&
+    given.accuracyM
+  )
+    return {
+      place: {
+        ...placeOf(stored),
+        ...(isMoved && { lat: given.lat, lon: given.lon }),
+      },
+      isMovedByHand: isMoved,
+      isStale: true,
+    };
   const place = mapValues(placeOf(stored), (value, key) => {
     if (key === "lat" || key === "lon") return isMoved ? given[key] : value;
     if (key === "capturedAt") return isNewTime ? given[key] : value;
@@ -104,12 +119,13 @@ export function copyFromRow(
     else if (isChange && FIELDS[key]?.part) copy[key] = value;
   }
 
-  const { place, isMovedByHand } = placeFromRow(stored, given);
+  const { place, isMovedByHand, isStale } = placeFromRow(stored, given);
   // As after a re-capture, a point that has moved is no longer verified.
   return buildObservation({
     ...copy,
     createdAt: createdAtOf(stored),
     ...place,
+    ...(isStale && { verified: stored.verified }),
     ...(isMovedByHand && { verified: false }),
   });
 }
@@ -144,18 +160,35 @@ export const compareRow =
     if (their && their !== our)
       return verdict(their > our ? "theirs" : "ours", our ? "both" : "newer");
     if (base && !base.deletedAt && differingParts(base, ours).includes(part))
-      return verdict("theirs", "both");
+      return verdict("theirs", "unsure");
     if (our) {
       if (their === our) return verdict("theirs", "newer");
       return !hasStamps && theirs.updatedAt > our && part !== "status"
         ? verdict("theirs", "both")
         : verdict("ours", "older");
     }
-    const isOlder =
-      isOwn &&
-      ours.sourceFile &&
-      (ours.verified === theirs.verified
-        ? fileTime && fileTime < timeInFileName(ours.sourceFile)
-        : ours.verified && part !== "place");
-    return isOlder ? verdict("ours", "older") : verdict("theirs", "newer");
+    if (!isOwn) return verdict("theirs", "newer");
+    // Changed under format 1, which did not say in which part.
+    if (ours.updatedAt)
+      return theirs.updatedAt >= ours.updatedAt
+        ? verdict("theirs", "newer")
+        : verdict("ours", "older");
+    if (ours.verified && !theirs.verified)
+      return verdict(
+        ours.sourceFile && part !== "place" ? "ours" : "theirs",
+        "unsure",
+      );
+    // Only what came from a table can have been edited without a stamp.
+    if (
+      theirs.verified !== ours.verified ||
+      !ours.sourceFile ||
+      ours.sourceFile.includes(".groundnote")
+    )
+      return verdict("theirs", "newer");
+    return verdict(
+      fileTime && fileTime < timeInFileName(ours.sourceFile)
+        ? "ours"
+        : "theirs",
+      "unsure",
+    );
   };

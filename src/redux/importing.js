@@ -1,4 +1,5 @@
 import { checkLimits } from "../catalog/limits";
+import { samplePoints } from "../formats/positions";
 import { planImport } from "../merge/planImport";
 import { createStagedSurvey } from "../storage/stagedSurvey";
 import { sumOf } from "../utils/collections";
@@ -6,6 +7,7 @@ import { UserError } from "../utils/UserError";
 import { dataImported } from "./dataImported";
 import { selectTally } from "./observationSelectors";
 import { closeSurvey, readSurvey } from "./surveyLoading";
+import { selectSurveys } from "./surveysSlice";
 
 /**
  * Works out an import (see planImport) and writes its pages ahead, one survey at a time.
@@ -83,4 +85,40 @@ export const stageImport =
       staging.discard();
       throw error;
     }
+  };
+
+const MOST_SEARCHED = 5;
+
+/** The id of a survey that already holds some of one of our own exports, if a likely one does. */
+export const findSurveyHolding =
+  ({ table, mapping }, progress) =>
+  async (dispatch, getState) => {
+    const ids = new Set(
+      table.rows.map((row) => row[mapping.matches.id]?.toLowerCase()),
+    );
+    const points = samplePoints(table, mapping);
+    const likely = selectSurveys(getState()).filter(({ id }) => {
+      const [south, west, north, east] =
+        selectTally(getState(), id).bounds ?? [];
+      return points.some(
+        ({ lat, lon }) =>
+          lat > south - 0.01 &&
+          lat < north + 0.01 &&
+          lon > west - 0.01 &&
+          lon < east + 0.01,
+      );
+    });
+    for (const { id } of likely.slice(0, MOST_SEARCHED)) {
+      let isFound = false;
+      await dispatch(
+        readSurvey(
+          id,
+          ({ entries }) =>
+            (isFound ||= entries.some((entry) => ids.has(entry.id))),
+          progress,
+        ),
+      );
+      if (isFound) return id;
+    }
+    return undefined;
   };

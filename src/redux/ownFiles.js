@@ -1,6 +1,7 @@
 import { PHONE_SETTINGS, settingsIn } from "../catalog/settings";
 import { groundnoteFile } from "../formats/groundnoteFile";
 import { selectTally } from "./observationSelectors";
+import { selectSettings } from "./settingsSlice";
 import { readSurvey } from "./surveyLoading";
 import { selectSurvey, selectSurveys } from "./surveysSlice";
 import { selectOwnTypes, typesShared } from "./typesSlice";
@@ -45,7 +46,7 @@ export const surveyFile =
       ),
       dispatch,
       (types) =>
-        groundnoteFile(survey.name, {
+        groundnoteFile(`${survey.name} ${selectSettings(state).observer}`, {
           kind: "survey",
           types,
           surveys: [surveyPart(survey, dispatch, state)],

@@ -20,7 +20,8 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   const originals = new Map();
   const writers = new Map();
   const changed = new Set();
-  let writer;
+  // Who was writing from which slot on.
+  const turns = [];
   const stored = [];
   let tally = EMPTY_TALLY;
   let [added, removed] = [[], []];
@@ -104,9 +105,17 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
       slots.get(id) < storedEnd
         ? (originals.get(id) ?? entryAt(slots.get(id)))
         : undefined,
-    setWriter: (name) => void (writer = name),
-    /** Who last replaced this entry. */
-    writerOf: (id) => writers.get(id),
+    setWriter: (name) =>
+      turns.push({
+        name,
+        from:
+          Math.max(pages.length - 1, 0) * PAGE_SIZE +
+          (pages.at(-1)?.entries.length ?? 0),
+      }),
+    /** Who added this entry, or last replaced it. */
+    writerOf: (id) =>
+      writers.get(id) ??
+      turns.findLast(({ from }) => from <= slots.get(id))?.name,
     put(entry) {
       let slot = slots.get(entry.id);
       if (slot === undefined) {
@@ -124,7 +133,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
       } else {
         removed.push(entryAt(slot));
         countCells(entryAt(slot), -1);
-        writers.set(entry.id, writer);
+        writers.set(entry.id, turns.at(-1).name);
         if (!originals.has(entry.id)) originals.set(entry.id, entryAt(slot));
       }
       const number = Math.floor(slot / PAGE_SIZE);

@@ -44,6 +44,8 @@ test("thirty exports merge into one survey, each record traceable, and twice add
   await expect(app.page.getByTestId("difference")).toHaveText([
     /Condition.*Good.*This phone.*Dead/,
   ]);
+  await expect(app.control("Import")).toBeDisabled();
+  await app.tap("Use the file's", "radio");
   await app.finishImport();
   await app.tap("Search");
   await app.page.keyboard.type("dead");

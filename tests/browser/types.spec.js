@@ -72,7 +72,7 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   const second = await install();
   await second.open();
   await second.startImport(exported);
-  await second.sees(/type "noise", which this phone lacks/);
+  await second.sees(/type "noise" that is not one/);
   await openTypes(second);
   await second.upload("Open a type file", typeFile);
   await second.tap("Import");

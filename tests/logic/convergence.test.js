@@ -131,12 +131,13 @@ const ACTIONS = {
   // Now and then the user turns down what is proposed.
   receive: ({ phone, pick, files }) =>
     phone.import(files.at(-1 - (pick % Math.min(files.length, 3))), {
-      choices:
+      sides:
         pick % 4
           ? {}
           : {
               both: "ours",
               types: "ours",
+              relabels: "ours",
               deletedThere: "ours",
               deletedHere: "theirs",
             },

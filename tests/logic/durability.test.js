@@ -1,7 +1,6 @@
 import * as fc from "fast-check";
 
 import { selectDamage } from "../../src/redux/damageSlice";
-import { stageImport } from "../../src/redux/importing";
 import {
   selectIsLoaded,
   selectTally,
@@ -18,7 +17,7 @@ import { surveyDeleted, surveySaved } from "../../src/redux/surveysSlice";
 import { createStorage } from "../../src/services/storage";
 import { isEqual, mapValues, withoutNulls } from "../../src/utils/collections";
 import format1 from "./fixtures/format-1.json";
-import { idOf, noProgress, Phone, SURVEY, tree } from "./support";
+import { idOf, Phone, stageTaking, SURVEY, tree } from "./support";
 
 // The real store and the real adapter, over MMKV files that misbehave. The model
 // is a flat map: "<survey>" to its name, "<survey> <observation>" to its state.
@@ -169,10 +168,7 @@ function plan({ kind, survey, first, count }, model, serial) {
     const sources = [{ kind: "backup", name: "backup", types: [], surveys }];
     return async (dispatch) => {
       const staged = await dispatch(
-        stageImport(
-          { sources, choices: { both: "theirs", deletedHere: "theirs" } },
-          noProgress,
-        ),
+        stageTaking({ both: "theirs", deletedHere: "theirs" }, { sources }),
       );
       try {
         staged.commit();

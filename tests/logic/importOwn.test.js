@@ -257,5 +257,5 @@ test("a type that this phone lacks is named", async () => {
     await messageOf(
       importText(await edited((row) => ({ ...row, type: "noise" }))),
     ),
-  ).toMatch('Row 2 of trees.csv is of the type "noise"');
+  ).toMatch('Row 2 of trees.csv is of a type "noise"');
 });

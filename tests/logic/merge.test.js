@@ -3,6 +3,8 @@ import Papa from "papaparse";
 import { typesByKeyWith } from "../../src/catalog/builtInTypes";
 import { placeOf } from "../../src/catalog/observation";
 import { differenceText } from "../../src/features/import/differenceText";
+import { STARTERS } from "../../src/features/types/starters";
+import { choiceFor } from "../../src/merge/differences";
 import {
   captureObservation,
   deleteObservations,
@@ -121,7 +123,7 @@ describe.each([
     await verify(phone, 1);
     await measure(student, 2, 20);
     await phone.import(await send(student), {
-      choices: { newer: "theirs", both: "theirs" },
+      sides: { newer: "theirs", both: "theirs" },
     });
     expect(await states(phone)).toEqual(["10,true,Seen", "20,false,"]);
   });
@@ -158,7 +160,7 @@ describe.each([
       { group: "deletedHere" },
     ]);
     expect(await states(phone)).toEqual([]);
-    await phone.import(file, { choices: { deletedHere: "theirs" } });
+    await phone.import(file, { sides: { deletedHere: "theirs" } });
     expect(await states(phone)).toEqual(["10,false,"]);
   });
 
@@ -207,15 +209,19 @@ test("where both changed a part, both values are shown, the later is proposed, a
   for (const number of [1, 2]) await measure(other, number, 32);
   const file = await other.share();
   const { differences } = await phone.plan(file);
-  expect(differences[0]).toMatchObject({ group: "both", side: "theirs" });
+  expect(differences[0]).toMatchObject({
+    group: "both",
+    proposed: choiceFor(differences[0], "theirs"),
+  });
   expect(differenceText(differences[0], typesByKeyWith([]))).toMatchObject({
     title: "Good · 31 cm",
     label: "Trunk diameter",
-    ours: "31 cm",
-    theirs: "32 cm",
+    texts: ["31 cm", "32 cm"],
   });
 
-  await phone.import(file, { choices: { [differences[0].key]: "ours" } });
+  await phone.import(file, {
+    choices: { [differences[0].key]: choiceFor(differences[0], "ours") },
+  });
   await phone.import(file);
   await other.import(await phone.share());
   for (const each of [phone, other])
@@ -228,9 +234,8 @@ test("a deletion in a file is put to the user", async () => {
   await other.change(deleteObservations, 1);
   const file = await other.share();
   expect(
-    (await phone.import(file, { choices: { deletedThere: "ours" } }))
-      .differences,
-  ).toMatchObject([{ group: "deletedThere", side: "theirs" }]);
+    (await phone.import(file, { sides: { deletedThere: "ours" } })).differences,
+  ).toMatchObject([{ group: "deletedThere" }]);
   await phone.import(file);
   expect(await states(phone)).toEqual(["10,false,"]);
 });
@@ -383,4 +388,90 @@ test("unrelated types whose names begin alike stay two", async () => {
       ({ type }) => phone.state.types[type].name,
     ),
   ).toEqual([mine.name, theirs.name]);
+});
+
+test("several files raise one question with every value, and any answer holds", async () => {
+  const instructor = () =>
+    Phone.with({ observations: [oak(1, 10), oak(2, 20)] });
+  const files = [];
+  for (const diameter of [12, 12, 13]) {
+    const student = await instructor();
+    later();
+    await measure(student, 1, diameter);
+    await student.change(deleteObservations, 2);
+    files.push(await student.share());
+  }
+  const { differences } = await (await instructor()).plan(files);
+  expect(
+    differences.map((each) => differenceText(each, typesByKeyWith([])).texts),
+  ).toEqual([
+    ["Not deleted", expect.stringMatching(/^Deleted/)],
+    ["10 cm", "12 cm", "13 cm"],
+  ]);
+  const [deletion, value] = differences;
+  for (const { id, copy } of value.options) {
+    const phone = await instructor();
+    await phone.import(files, {
+      choices: { [value.key]: id, [deletion.key]: choiceFor(deletion, "ours") },
+    });
+    expect(await states(phone)).toEqual([
+      `${copy.attributes.trunkDiameterCm},false,`,
+      "20,false,",
+    ]);
+  }
+});
+
+test("where plain exports can't tell which value is later, the user is asked", async () => {
+  const original = await (
+    await Phone.with({ observations: [oak(1, 300)] })
+  ).export();
+  const phone = await phoneWith(
+    edited(original, () => ({ tree_trunkDiameterCm: "30" })),
+  );
+  expect((await phone.plan(original)).differences).toMatchObject([
+    { group: "unsure" },
+  ]);
+});
+
+test("capture details that a plain export left out are filled in unasked, but not for a point that was moved", async () => {
+  const student = await Phone.with({
+    observations: [oak(1, 10, { fixCount: 40 })],
+  });
+  const phone = await phoneWith(await student.export());
+  expect((await phone.import(await student.share())).differences).toEqual([]);
+  expect(await phone.observations()).toMatchObject([
+    { fixCount: 40, tzOffsetMin: 60 },
+  ]);
+  const moved = edited(await phone.export(), () => ({ lat: "51.6" }));
+  await phone.import([moved, { ...moved, name: "again.csv" }]);
+  expect((await phone.observations())[0]).not.toHaveProperty("accuracyM");
+  expect(await phone.plan(moved)).toMatchObject({
+    hasChanges: false,
+    differences: [],
+  });
+});
+
+test("copies of a starter join only while they are alike, and a shared type's new words are asked about", async () => {
+  const [mine, theirs] = [ownType(STARTERS[0]), ownType(STARTERS[0])];
+  const handIn = (type) =>
+    Phone.with({
+      types: [type],
+      observations: [observation(1, type, { widthCm: 90 })],
+    });
+  const phone = await Phone.with({ types: [mine] });
+  const driveway = { name: "Driveway", updatedAt: "2026-07-01T00:00:00.000Z" };
+  expect(
+    (await phone.plan(await (await handIn(theirs)).share())).newTypes,
+  ).toEqual([]);
+  expect(
+    (await phone.plan(await (await handIn(theirs)).export())).report.added,
+  ).toBe(1);
+  expect(
+    (await phone.plan(await (await handIn({ ...theirs, ...driveway })).share()))
+      .newTypes,
+  ).toHaveLength(1);
+  expect(
+    (await phone.plan(await (await handIn({ ...mine, ...driveway })).share()))
+      .differences,
+  ).toMatchObject([{ group: "relabels" }]);
 });

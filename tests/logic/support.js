@@ -9,6 +9,7 @@ import { BLANK_TYPE } from "../../src/features/types/starters";
 import { exportFile } from "../../src/formats/exportFile";
 import { proposeMapping } from "../../src/formats/mapping";
 import { readFile } from "../../src/formats/readFile";
+import { choiceFor } from "../../src/merge/differences";
 import { stageImport } from "../../src/redux/importing";
 import {
   selectIsLoaded,
@@ -85,6 +86,18 @@ export async function written({ name, write }) {
 /** What the user is told when this work fails. */
 export const messageOf = (work) =>
   work.then(() => "It did not fail", errorText);
+
+/** Stages an import as a user would who takes one side for each of these groups of differences. */
+export const stageTaking = (sides, options) => async (dispatch) => {
+  const proposed = await dispatch(stageImport(options, noProgress));
+  const asked = proposed.differences.filter(({ group }) => sides[group]);
+  if (asked.length === 0) return proposed;
+  proposed.discard();
+  const choices = Object.fromEntries(
+    asked.map((each) => [each.key, choiceFor(each, sides[each.group])]),
+  );
+  return dispatch(stageImport({ ...options, choices }, noProgress));
+};
 
 /** The app on one phone, without its screens. */
 export class Phone {
@@ -167,7 +180,13 @@ export class Phone {
   /** Plans an import with the proposed mappings, changed by `answers`. */
   async plan(
     files,
-    { surveyId = SURVEY.id, choices, progress = noProgress, ...answers } = {},
+    {
+      surveyId = SURVEY.id,
+      choices,
+      sides,
+      progress = noProgress,
+      ...answers
+    } = {},
   ) {
     const sources = [];
     for (const file of [files].flat()) {
@@ -187,7 +206,9 @@ export class Phone {
       );
     }
     const plan = await this.dispatch(
-      stageImport({ sources, surveyId, choices }, progress),
+      sides
+        ? stageTaking(sides, { sources, surveyId })
+        : stageImport({ sources, surveyId, choices }, progress),
     );
     return {
       ...plan,

@@ -64,14 +64,16 @@ const MOST_NAMED = 20;
 /** What a backup brings besides observations. This phone's own settings change only if switched on here. */
 export function BackupCard({ plan }) {
   const { surveys, settings } = useStore().getState();
-  const names = plan.surveys.map(({ id, name }) =>
-    surveys[id] && surveys[id].name !== name
-      ? `${name} (now "${surveys[id].name}")`
-      : name,
-  );
+  const names = plan.surveys
+    .filter(({ id, name }) => surveys[id]?.name !== name)
+    .map(({ id, name }) =>
+      surveys[id] && surveys[id].name !== name
+        ? `${name} (now "${surveys[id].name}")`
+        : name,
+    );
   return (
     <Card title="From the backup">
-      <Fact label="Surveys to add or update" text={grouped(names.length)} />
+      <Fact label="New or renamed surveys" text={grouped(names.length)} />
       {names.length > 0 && (
         <Text kind="small" tone="muted">
           {names.slice(0, MOST_NAMED).join(", ") +

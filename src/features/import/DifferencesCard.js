@@ -10,7 +10,7 @@ import { radioIcon } from "../../../components/MenuDialog";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
-import { sideOf } from "../../merge/planImport";
+import { choiceFor } from "../../merge/differences";
 import { grouped } from "../../utils/numbers";
 import { differenceText } from "./differenceText";
 
@@ -30,6 +30,17 @@ export const DIFFERENCE_GROUPS = {
     theirs: "Bring them back",
     question: "Choose whether to bring back what you deleted",
   },
+  relabels: {
+    ...KEEP_OR_TAKE,
+    title: "Types that were reworded",
+    text: "With the file's words, all that you have recorded with this type would read differently, in every survey. Take them only if they mean the same.",
+    question: "Choose which words to keep",
+  },
+  unsure: {
+    ...KEEP_OR_TAKE,
+    title: "Different, with no telling which is later",
+    question: "Choose which values to keep",
+  },
   both: {
     ...KEEP_OR_TAKE,
     title: "Changed in both",
@@ -43,13 +54,13 @@ export const DIFFERENCE_GROUPS = {
   newer: { ...KEEP_OR_TAKE, title: "Changed in the file" },
   older: {
     ...KEEP_OR_TAKE,
-    title: "Changed on this phone",
-    text: "The file seems to hold the value from before the change, so the change stays.",
+    title: "Already changed here",
+    text: "The file can't say whether its value is from before that change or after. The change stays unless you choose the file's.",
   },
 };
 
 export const isAnswered = ({ key, group }, choices) =>
-  !DIFFERENCE_GROUPS[group].question || key in choices || group in choices;
+  !DIFFERENCE_GROUPS[group].question || key in choices;
 
 const FIRST_SHOWN = 3;
 const MORE_SHOWN = 20;
@@ -67,11 +78,7 @@ function Side({ source, text, isChosen, onPress }) {
       <Icon name={radioIcon(isChosen)} tone={isChosen ? "accent" : "border"} />
       <View style={styles.words}>
         <Text>{text}</Text>
-        <Text
-          kind="small"
-          tone={isChosen ? "accent" : "muted"}
-          numberOfLines={1}
-        >
+        <Text kind="small" tone={isChosen ? "accent" : "muted"}>
           {source}
         </Text>
       </View>
@@ -89,15 +96,22 @@ export function DifferencesCard({
 }) {
   const wording = DIFFERENCE_GROUPS[group];
   const [shownCount, setShownCount] = useState(FIRST_SHOWN);
-  const chosenSide = (difference) =>
-    isAnswered(difference, choices) && sideOf(difference, choices);
-  const first = chosenSide(differences[0]);
-
-  function chooseAll(side) {
-    const next = { ...choices, [group]: side };
-    for (const { key } of differences) delete next[key];
-    onChange(next);
-  }
+  const chosen = (difference) =>
+    isAnswered(difference, choices) &&
+    (choices[difference.key] ?? difference.proposed);
+  const chooseAll = (side) =>
+    onChange({
+      ...choices,
+      ...Object.fromEntries(
+        differences.map((each) => [each.key, choiceFor(each, side)]),
+      ),
+    });
+  const isAllFromFiles =
+    wording.ours === KEEP_OR_TAKE.ours &&
+    differences.every(({ options }) => options[0].file);
+  const labels = isAllFromFiles
+    ? { ...wording, ours: "Keep the first" }
+    : wording;
 
   return (
     <Card title={`${wording.title}: ${grouped(differences.length)}`}>
@@ -106,16 +120,15 @@ export function DifferencesCard({
         label={wording.title}
         options={["ours", "theirs"].map((key) => ({
           key,
-          label: wording[key],
+          label: labels[key],
         }))}
-        value={
-          differences.every((difference) => chosenSide(difference) === first) &&
-          first
-        }
+        value={["ours", "theirs"].find((side) =>
+          differences.every((each) => chosen(each) === choiceFor(each, side)),
+        )}
         onChange={chooseAll}
       />
       {differences.slice(0, shownCount).map((difference) => {
-        const { title, detail, label, ...texts } = differenceText(
+        const { title, detail, label, texts } = differenceText(
           difference,
           typesByKey,
         );
@@ -133,17 +146,13 @@ export function DifferencesCard({
               {detail}
             </Text>
             <Text kind="tag">{label}</Text>
-            {["ours", "theirs"].map((side) => (
+            {difference.options.map(({ id, file }, index) => (
               <Side
-                key={side}
-                source={
-                  side === "ours"
-                    ? (difference.earlierFile ?? "This phone")
-                    : difference.file
-                }
-                text={texts[side]}
-                isChosen={chosenSide(difference) === side}
-                onPress={() => onChange({ ...choices, [difference.key]: side })}
+                key={id}
+                source={file ?? "This phone"}
+                text={texts[index]}
+                isChosen={chosen(difference) === id}
+                onPress={() => onChange({ ...choices, [difference.key]: id })}
               />
             ))}
           </View>

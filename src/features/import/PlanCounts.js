@@ -3,13 +3,16 @@ import { sumOf } from "../../utils/collections";
 import { grouped } from "../../utils/numbers";
 
 /** What an import would do in all, or has done. */
-export function PlanCounts({ plan: { reports, newTypes, types }, isDone }) {
+export function PlanCounts({
+  plan: { reports, updated, newTypes, types },
+  isDone,
+}) {
   const total = (key) => sumOf(reports, (report) => report[key]);
   const hasRows = reports.some(({ kind }) => kind !== "type");
   const counts = [
     [isDone ? "Added" : "To add", total("added"), hasRows],
-    [isDone ? "Updated" : "To update", total("updated"), hasRows && isDone],
-    [isDone ? "Deleted" : "To delete", total("deleted")],
+    [isDone ? "Updated" : "To update", updated, hasRows && isDone],
+    ["Deleted", isDone && total("deleted")],
     ["Already here", total("present")],
     [
       "Left out",

@@ -11,10 +11,10 @@ import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
 import { fieldRule } from "../../catalog/entryRules";
 import { OBSERVER } from "../../catalog/settings";
 import { SURVEY_NAME } from "../../catalog/survey";
-import { sideOf } from "../../merge/planImport";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectSurveys } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
@@ -28,6 +28,7 @@ import {
 } from "./DifferencesCard";
 import { FileReport } from "./FileReport";
 import { PlanCounts } from "./PlanCounts";
+import { isOverruled } from "./useImport";
 
 const schemaFor = (isNew) =>
   object({
@@ -79,9 +80,7 @@ export function ReviewStep({ flow }) {
   const changesSomething =
     plan.hasChanges ||
     Object.keys(phone).length > 0 ||
-    plan.differences.some(
-      (difference) => sideOf(difference, choices) !== difference.side,
-    );
+    isOverruled(plan, choices);
   const reason =
     form.firstError ??
     (unanswered
@@ -121,7 +120,10 @@ export function ReviewStep({ flow }) {
                   })),
                 ]}
                 value={surveyId}
-                onChange={flow.setDestination}
+                onChange={(id) => {
+                  setChoices({});
+                  flow.setDestination(id);
+                }}
               />
             )}
             {isNew && <TypedEntry name="name" label="Name" />}
@@ -134,7 +136,17 @@ export function ReviewStep({ flow }) {
                 autoCapitalize="words"
               />
             )}
+            {sources.some(({ isHome }) => isHome) && (
+              <Text kind="small" tone="muted">
+                Copies of your own surveys merge into those.
+              </Text>
+            )}
             <PlanCounts plan={plan} />
+            {isOverruled(plan, choices) && (
+              <Text kind="small" tone="muted">
+                These counts are from before your choices below.
+              </Text>
+            )}
           </Card>
         )}
         {has("backup") && <BackupCard plan={plan} />}

@@ -4,6 +4,7 @@ import {
   showValue,
 } from "../../catalog/fieldKinds";
 import { summaryOf } from "../../catalog/summary";
+import { typeDifferences } from "../../merge/typeDifferences";
 import { mapValues } from "../../utils/collections";
 import { positionText } from "../../utils/geometry";
 import { counted, metres, plainNumber } from "../../utils/numbers";
@@ -23,7 +24,7 @@ const placeText = (observation) =>
     .join(" · ");
 
 /** `[label, textOf(observation)]` for a part. */
-function partText({ part, ours, survey }, typesByKey) {
+function partWording({ part, survey }, ours, typesByKey) {
   if (!part)
     return [
       "Whole observation",
@@ -81,7 +82,7 @@ const TYPE_DIFFERENCES = {
   field: (field, other) =>
     field ? fieldText(field) : `No ${labelWithUnit(other)}`,
   option: (option, other, field) =>
-    `${field.label}: ${option ? option.label + (option.retired ? ", retired" : "") : `no ${other.label}`}`,
+    `${field.label}: ${option ? option.label + (option.retired ? ", retired" : "") : `no new option ${other.label}`}`,
 };
 
 /** `{ ours, theirs }`: a line for each way in which two types differ. */
@@ -94,24 +95,29 @@ export const typeDifferenceTexts = (differences) =>
       .join("\n"),
   );
 
-/** `{ title, detail, label, ours, theirs }`: what differs, in which part, and both values. */
+/** `{ title, detail, label, texts }`: what differs, in which part, and each option's value. */
 export function differenceText(difference, typesByKey) {
-  const { ours, theirs, differences } = difference;
-  if (differences)
+  const copies = difference.options.map(({ copy }) => copy);
+  const [ours, ...others] = copies;
+  if (ours.fields) {
+    const pairs = others.map((theirs) =>
+      typeDifferenceTexts(typeDifferences(ours, theirs)),
+    );
+    const lines = new Set(pairs.flatMap((pair) => pair.ours.split("\n")));
     return {
       title: ours.name,
       detail: "Observation type",
       label: "Definition",
-      ...typeDifferenceTexts(differences),
+      texts: [[...lines].join("\n"), ...pairs.map(({ theirs }) => theirs)],
     };
-  const observation = ours.deletedAt ? theirs : ours;
+  }
+  const observation = copies.find(({ deletedAt }) => !deletedAt);
   const type = typesByKey[observation.type];
-  const [label, textOf] = partText(difference, typesByKey);
+  const [label, textOf] = partWording(difference, observation, typesByKey);
   return {
     title: summaryOf(type, observation) || type.name,
     detail: `${type.name} · ${observation.capturedAt ? capturedText(observation) : positionText(observation)}`,
     label,
-    ours: textOf(ours),
-    theirs: textOf(theirs),
+    texts: copies.map((copy) => textOf(copy)),
   };
 }

@@ -6,8 +6,7 @@ import { needsQuestions, proposeMapping } from "../../formats/mapping";
 import { readFile } from "../../formats/readFile";
 import { checkSize } from "../../formats/streams";
 import { useTask } from "../../hooks/useTask";
-import { sideOf } from "../../merge/planImport";
-import { stageImport } from "../../redux/importing";
+import { findSurveyHolding, stageImport } from "../../redux/importing";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { newId } from "../../utils/ids";
@@ -24,6 +23,11 @@ function sharedSurveyId(sources) {
   );
   return ids.size === 1 ? [...ids][0] : undefined;
 }
+
+export const isOverruled = ({ differences }, choices) =>
+  differences.some(
+    ({ key, proposed }) => (choices[key] ?? proposed) !== proposed,
+  );
 
 /** The steps of an import: choose files, settle each table's mapping, review the plan, store it. */
 export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
@@ -86,15 +90,25 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
             step(`Reading ${file.name}`),
           ),
         );
+      const isHere = (id) => Boolean(selectSurvey(store.getState(), id));
       const sharedId = sharedSurveyId(sources);
-      const newSurveyId =
-        sharedId && !selectSurvey(store.getState(), sharedId)
-          ? sharedId
-          : newId();
+      // Among several surveys, copies of one that is here merge into it, and the rest go where the user picks.
+      for (const source of sources)
+        source.isHome =
+          !initialSurveyId && !sharedId && isHere(sharedSurveyId([source]));
+      const newSurveyId = sharedId && !isHere(sharedId) ? sharedId : newId();
+      const ownTable = sources.find(({ mapping }) => mapping?.isOwn);
+      const surveyId =
+        initialSurveyId ??
+        sharedId ??
+        (ownTable &&
+          (await store.dispatch(
+            findSurveyHolding(ownTable, step("Looking for its survey")),
+          )));
       await advance(step, {
         sources,
         newSurveyId,
-        surveyId: initialSurveyId ?? sharedId ?? newSurveyId,
+        surveyId: surveyId ?? newSurveyId,
       });
     }, NOT_IMPORTED);
 
@@ -110,13 +124,26 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
 
   const commit = ({ choices, ...answers }) =>
     task.start(async (step) => {
-      const isAsProposed = state.plan.differences.every(
-        (difference) => sideOf(difference, choices) === difference.side,
-      );
       const plan =
-        isAsProposed && staged.current === state.plan
+        !isOverruled(state.plan, choices) && staged.current === state.plan
           ? state.plan
           : await stage(state, choices, step("Saving"));
+      // A choice can bring up a difference that the proposals did not. None is settled unseen.
+      const shown = new Set(state.plan.differences.map(({ key }) => key));
+      const unseen = plan.differences.filter(({ key }) => !shown.has(key));
+      if (unseen.length > 0) {
+        setState({
+          ...state,
+          plan: {
+            ...state.plan,
+            differences: [...state.plan.differences, ...unseen],
+          },
+        });
+        return {
+          tone: "amber",
+          text: "Your choices bring up more differences. Look them over, and press again.",
+        };
+      }
       plan.commit(answers);
       setState({ ...state, result: plan });
     }, NOT_IMPORTED);
@@ -127,7 +154,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
     unsettled,
     /** Whether any of it goes to the one survey that the user picks. */
     hasDestination: state.sources.some(
-      ({ kind }) => kind === "table" || kind === "survey",
+      ({ kind, isHome }) => kind === "table" || (kind === "survey" && !isHome),
     ),
     choose: () => choose(),
     commit,

@@ -4,7 +4,10 @@ import { BlankState } from "../../../components/BlankState";
 import { Screen } from "../../../components/Screen";
 import { Progress, WhenSlow } from "../../../components/TaskStatus";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
-import { selectOpenSurvey } from "../../redux/observationSelectors";
+import {
+  selectObservation,
+  selectOpenSurvey,
+} from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 
 /** Stands where a survey's observations will be. */
@@ -40,13 +43,24 @@ export function SurveyLoading({ surveyId, error, retry }) {
 /** For a screen that needs all the observations of its route's survey. */
 export const withLoadedSurvey = (Content) =>
   function LoadedSurvey(props) {
-    const { surveyId } = props.route.params;
+    const { surveyId, id } = props.route.params;
     const loading = useOpenSurvey(surveyId);
     const name = useSelector((state) => selectSurvey(state, surveyId)?.name);
-    if (loading.isLoaded) return <Content {...props} />;
+    const isGone = useSelector(
+      (state) => Boolean(id) && !selectObservation(state, surveyId, id),
+    );
+    if (loading.isLoaded && !isGone) return <Content {...props} />;
     return (
       <Screen fixed title={name}>
-        <SurveyLoading surveyId={surveyId} {...loading} />
+        {loading.isLoaded ? (
+          <BlankState
+            icon="delete-outline"
+            title="Deleted"
+            text="This observation is no longer in the survey."
+          />
+        ) : (
+          <SurveyLoading surveyId={surveyId} {...loading} />
+        )}
       </Screen>
     );
   };

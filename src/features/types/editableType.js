@@ -1,10 +1,5 @@
 import { PIN_SHAPES } from "../../catalog/pinShapes";
-import {
-  fieldKey,
-  freeTypeKey,
-  typeIdOf,
-  withUniqueId,
-} from "../../catalog/typeKeys";
+import { fieldKey, freeTypeKey } from "../../catalog/typeKeys";
 import { reviseType } from "../../catalog/typeRevision";
 import {
   hasOptions,
@@ -12,6 +7,7 @@ import {
   TYPE_LIMITS,
 } from "../../catalog/typeSchema";
 import { isEqual } from "../../utils/collections";
+import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
 
 // An editable is a type as the editor holds it. What is new in it has no key yet,
@@ -129,7 +125,7 @@ export function typeFromEditable(editable, { types, previous, usage }) {
   const leading = type.fields.filter(isAlwaysAsked).slice(0, 3);
   return {
     ...type,
-    id: previous?.id ?? withUniqueId({ id: typeIdOf(type) }, types).id,
+    id: previous?.id ?? newId(),
     summary: leading.flatMap(({ key }) =>
       [key, companionOf(type, key)?.key ?? []].flat(),
     ),

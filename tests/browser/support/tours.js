@@ -68,6 +68,7 @@ async function capture(app, stop) {
   await stop("capture-saved");
   await app.tap("Add another");
   await app.tap("Tree", "radio");
+  await app.sees("±18 m");
   await app.tap("Average position");
   await stop("capture-averaging");
   await app.tap("Hold position");
@@ -238,7 +239,7 @@ async function sharing(app, stop) {
     name: csv.name,
     bytes: Buffer.from(csv.text.replace("300.0", "30")),
   });
-  await app.fill({ "Import into": "Park transect" });
+
   await app.sees("Changed in the file: 1");
   await stop("merge-differences");
   await app.open("storage=memory");
