@@ -55,6 +55,8 @@ const DEVICE_PACKAGES = [
   "expo-file-system",
   "expo-sharing",
   "expo-document-picker",
+  "expo-linking",
+  "expo-sqlite",
   "expo-sensors",
   "expo-haptics",
   "expo-keep-awake",
@@ -84,7 +86,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
-      "no-unused-vars": "error",
+      "no-unused-vars": ["error", { varsIgnorePattern: "^_$" }],
       "prefer-const": "error",
       "import/named": "error",
       "import/no-restricted-paths": ["error", { zones, basePath: __dirname }],

@@ -6,6 +6,7 @@ import { createFiles } from "./src/services/files";
 import { createLightMeter } from "./src/services/lightMeter";
 import { createLocationSource } from "./src/services/location";
 import { createMapTiles } from "./src/services/mapTiles";
+import { createSqlite } from "./src/services/sqlite";
 import { createStorage } from "./src/services/storage";
 
 registerRootComponent(
@@ -13,6 +14,7 @@ registerRootComponent(
     storage: createStorage(),
     location: createLocationSource(),
     files: createFiles(),
+    sqlite: createSqlite(),
     lightMeter: createLightMeter(),
     device: createDevice(),
     mapTiles: createMapTiles({

@@ -21,6 +21,8 @@ const { conditions, log, services } = createStandIns({
     storage === "memory" || seed ? createMemoryStorage() : createStorage(),
   onHandOver: download,
   pick: chooseFiles,
+  loadSqlite: async () =>
+    (await import("sql.js/dist/sql-wasm-inline.js")).default(),
 });
 if (location === "browser") services.location = createLocationSource();
 else startWalk(services.location, conditions);

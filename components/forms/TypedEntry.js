@@ -1,8 +1,7 @@
-import { Platform, StyleSheet, TextInput, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { Platform, StyleSheet, View } from "react-native";
 
-import { useTapGuard } from "../TapGuard";
-import { FieldFrame, useBoxStyle } from "./FieldFrame";
+import { FieldFrame } from "./FieldFrame";
+import { TextBox } from "./TextBox";
 import { useEntry } from "./useEntry";
 
 // iOS's decimal pad has no minus sign.
@@ -21,10 +20,8 @@ export function TypedEntry({
   children,
   ...inputProps
 }) {
-  const { colors, dark } = useTheme();
   const { value, setValue, error, touch } = useEntry(name);
-  const tapGuard = useTapGuard();
-  const { box, text } = useBoxStyle(error);
+
   return (
     <FieldFrame
       label={label}
@@ -34,22 +31,17 @@ export function TypedEntry({
       below={children}
     >
       <View style={styles.row}>
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
+        <TextBox
+          label={label}
+          error={error}
           value={value}
-          onChangeText={(entry) => {
-            tapGuard.lift();
-            setValue(entry);
-          }}
+          onChange={setValue}
           onBlur={touch}
           keyboardType={numeric ? NUMBER_KEYS : "default"}
-          keyboardAppearance={dark ? "dark" : "light"}
           autoCorrect={Boolean(multiline)}
           multiline={multiline}
-          placeholderTextColor={colors.muted}
           {...inputProps}
-          style={[box, text, styles.input, multiline && styles.tall]}
+          style={[styles.input, multiline && styles.tall]}
         />
         {beside}
       </View>
@@ -64,6 +56,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: 6,
   },
-  input: { flex: 1, minWidth: 80, paddingHorizontal: 12, paddingVertical: 10 },
+  input: { flex: 1, minWidth: 80 },
   tall: { minHeight: 88, textAlignVertical: "top" },
 });

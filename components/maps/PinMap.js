@@ -1,8 +1,8 @@
-import { useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { project } from "../../src/map/mercator";
+import { areaInView, project } from "../../src/map/mercator";
 import { pointsAt } from "../../src/map/thinning";
 import { IconButton } from "../Button";
 import { useTapGuard } from "../TapGuard";
@@ -23,6 +23,7 @@ function MapSurface({
   ticked,
   tiles,
   onPick,
+  onArea,
   size,
 }) {
   const tapGuard = useTapGuard();
@@ -32,6 +33,7 @@ function MapSurface({
     size,
     circleM ? circleM * 3.5 : LEAST_SPAN_M,
   );
+  useEffect(() => onArea?.(areaInView(camera, size)), [onArea, camera, size]);
   const plate = {
     backgroundColor: palette.card,
     borderColor: palette.hairline,
@@ -158,10 +160,10 @@ export function PinMap({ children, ...props }) {
 }
 
 /** The small, still map of a card. */
-export function MapInset(props) {
+export function MapInset({ height = 180, ...props }) {
   const palette = usePalette();
   return (
-    <View style={[styles.inset, { borderColor: palette.hairline }]}>
+    <View style={[styles.inset, { height, borderColor: palette.hairline }]}>
       <PinMap {...props} />
     </View>
   );
@@ -170,7 +172,6 @@ export function MapInset(props) {
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: "hidden" },
   inset: {
-    height: 180,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     overflow: "hidden",

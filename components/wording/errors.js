@@ -28,17 +28,22 @@ const ERRORS = {
     "Your surveys changed while this was waiting. Go back and choose the files again.",
   overLimit: ({ what, limit }) => OVER_LIMIT[what](limit),
   fileTooLarge: ({ name, limit }) =>
-    `${name} is larger than the limit of ${megabytes(limit)}.`,
+    `${name} is larger than the limit of ${megabytes(limit)}, counted unpacked.`,
   tooManyColumns: ({ name, limit }) =>
     `${name} has more than the limit of ${grouped(limit)} columns.`,
   rowTooLong: ({ name, row }) =>
     `Row ${row} of ${name} is longer than the limit of a million characters.`,
-  wrongEncoding: ({ name }) =>
-    `${name} is not UTF-8 text. Save it again as UTF-8 (in Excel: Save As, "CSV UTF-8") and choose that copy.`,
+  wrongEncoding: ({ name, encoding = "utf-8" }) =>
+    `${name} is not ${encoding.toUpperCase()} text. Choose the encoding that it was saved in.`,
   emptyFile: ({ name }) => `${name} is empty.`,
   noRows: ({ name }) => `${name} has no rows to import.`,
   unknownFile: ({ name }) =>
-    `${name} is not a Groundnote, CSV or GeoJSON file.`,
+    `${name} is not a kind of file that Groundnote reads. Save it as CSV, XLSX, GeoJSON, GeoPackage, GPX or KML, or zip a Shapefile with all its parts.`,
+  notXml: ({ name }) => `${name} is not valid XML. It may be incomplete.`,
+  notGeopackage: ({ name }) => `${name} is not a GeoPackage, or it is damaged.`,
+  noPoints: ({ name }) => `${name} has no layer of points.`,
+  noDbf: ({ name }) =>
+    `${name} lacks its Shapefile's .dbf part. Zip all the parts together.`,
   newerFile: ({ name }) =>
     `${name} was made by a newer version of Groundnote. Update the app to open it.`,
   incompleteFile: ({ name }) =>
@@ -52,10 +57,10 @@ const ERRORS = {
     `${name} is not a GeoJSON FeatureCollection of points.`,
   unmatchedQuote: ({ name, row }) =>
     `${name} has an unmatched quotation mark in row ${row}. Mend it and try again.`,
-  otherCrs: ({ name, crs }) =>
-    `${name} is projected or on another datum (${crs}). Save it again from your GIS as WGS84 (EPSG:4326).`,
-  projected: ({ name, x, y }) =>
-    `${name} holds projected coordinates, such as ${Math.round(x)}, ${Math.round(y)}, not degrees. Save it again from your GIS as WGS84 (EPSG:4326).`,
+  unknownSystem: ({ name }) =>
+    `The coordinate system "${name}" is not known. Choose it by name, or paste its WKT or PROJ definition.`,
+  unknownDatum: ({ name }) =>
+    `The datum of "${name}" can't be shifted to WGS84 here, so points could be hundreds of metres out. Save the file from your GIS as WGS84, or paste a definition with its shift (TOWGS84).`,
   unknownType: ({ name, row, key }) =>
     `Row ${row} of ${name} is of a type "${key}" that is not one of this phone's. Ask for the survey's or the type's Groundnote file, and import that first.`,
   meaningFixed: ({ label }) =>

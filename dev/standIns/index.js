@@ -1,11 +1,13 @@
 import { createFakeFiles } from "./files";
 import { createFakeLocation } from "./location";
 import { createMemoryStorage, withWriteSwitch } from "./memoryStorage";
+import { createMemorySqlite } from "./sqlite";
 
 /** A stand-in for every service, steered by `conditions`. `log` counts what the device was asked to do. */
 export function createStandIns({
   storage = createMemoryStorage(),
 
+  loadSqlite,
   ...fileHooks
 }) {
   const conditions = {
@@ -30,6 +32,7 @@ export function createStandIns({
 
     location: createFakeLocation(conditions),
     files: createFakeFiles(conditions, fileHooks),
+    sqlite: createMemorySqlite(loadSqlite),
     mapTiles: { source: () => null },
     lightMeter: {
       isAvailable: async () => conditions.hasLightSensor,

@@ -12,12 +12,22 @@ const NO = /^(false|no|n|f|0|falsch|faux|falso|onwaar)$/i;
 
 const invalid = (code, values) => ({ problem: { code, ...values } });
 
-function readNumberField(
-  text,
+/** `{ value }`, or the `{ problem }` with a number under a field's rules. */
+export function checkNumber(
   { min, max, unit, positive, decimals },
-  decimalComma,
+  value,
+  typedDecimals,
 ) {
-  const value = readNumeral(text, decimalComma);
+  if (value < min || value > max)
+    return invalid("outOfRange", { min, max, unit });
+  if (positive && value <= 0) return invalid("notPositive");
+  if (decimals !== undefined && (typedDecimals ?? decimalsOf(value)) > decimals)
+    return invalid("tooManyDecimals", { decimals });
+  return { value };
+}
+
+function readNumberField(text, field) {
+  const value = readNumeral(text);
   if (Number.isNaN(value))
     return mayBeThousands(text)
       ? invalid("ambiguousNumber", {
@@ -25,18 +35,14 @@ function readNumberField(
           digits: readNumeral(text.replace(/[.,]/, "")),
         })
       : invalid("notNumber");
-  if (value < min || value > max)
-    return invalid("outOfRange", { min, max, unit });
-  if (positive && value <= 0) return invalid("notPositive");
-  if (decimals === undefined) return { value };
   // "1.500" may have been meant as 1500, so its zeros count.
-  const typed =
-    !decimalComma && text.endsWith("0") && mayBeThousands(text)
+  return checkNumber(
+    field,
+    value,
+    field.decimals < 3 && text.endsWith("0") && mayBeThousands(text)
       ? 3
-      : decimalsOf(value);
-  return typed <= decimals
-    ? { value }
-    : invalid("tooManyDecimals", { decimals });
+      : undefined,
+  );
 }
 
 function readChoice(text, { options }) {
@@ -131,8 +137,8 @@ export const FIELD_KINDS = {
   },
 };
 
-export const readValue = (field, text, decimalComma) =>
-  FIELD_KINDS[field.kind].read(text, field, decimalComma);
+export const readValue = (field, text) =>
+  FIELD_KINDS[field.kind].read(text, field);
 
 export const showValue = (field, value) =>
   FIELD_KINDS[field.kind].show(value, field);

@@ -8,7 +8,16 @@ export const NOTE = {
   kind: "text",
   part: "note",
   maxLength: 500,
-  aliases: ["notes", "comment", "comments", "remarks"],
+  aliases: [
+    "notes",
+    "comment",
+    "comments",
+    "remarks",
+    "remark",
+    "description",
+    "observaciones",
+    "bemerkung",
+  ],
 };
 
 export const ALTITUDE_DATUM = {
@@ -51,7 +60,7 @@ export const OBSERVATION_FIELDS = [
     name: "altitude",
     label: "Altitude",
     unit: "m",
-    aliases: ["alt", "elevation", "ele"],
+    aliases: ["alt", "elevation", "ele", "geometry z", "altitud"],
   },
   {
     ...place,

@@ -40,6 +40,8 @@ export const ACCURACY_LIMIT = {
 export const EXPORT_FORMATS = [
   { key: "csv", label: "CSV" },
   { key: "geojson", label: "GeoJSON" },
+  { key: "gpkg", label: "GeoPackage" },
+  { key: "kml", label: "KML" },
 ];
 
 export const THEMES = [

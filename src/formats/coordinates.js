@@ -1,45 +1,81 @@
 import { readNumeral } from "../utils/numbers";
 
-const DEGREES =
-  /^([NSEW+-]?)\s*([\d.]+)\s*[°º]?\s*(?:([\d.]+)\s*['′’]\s*(?:([\d.]+)\s*(?:["″”]|''))?)?\s*([NSEW]?)$/i;
+const SEXAGESIMAL =
+  /^([NSEW+-]?) ?(\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?))?)? ?([NSEW]?)$/i;
 const WKT =
-  /^(?:SRID=\d+;)?(?:MULTI)?POINT\s*Z?M?\s*\(+\s*([^\s(),]+)\s+([^\s(),]+)(?:\s[^(),]*)?\)+$/i;
+  /^(?:SRID=\d+;)?(?:MULTI)?POINT\s*(Z?M?)\s*\(+\s*([^\s(),]+)\s+([^\s(),]+)(?:\s+([^\s(),]+))?[^(),]*\)+$/i;
 const OTHER_WKT =
   /^(?:SRID=\d+;)?(?:MULTIPOINT|(?:MULTI)?(?:LINESTRING|POLYGON)|GEOMETRYCOLLECTION)/i;
+// ODK and Kobo: latitude, longitude, altitude and accuracy.
+const GEOPOINT = /^(-?\d+\.\d+) (-?\d+\.\d+) (-?[\d.]+)(?: ([\d.]+))?$/;
 // A bare comma parts two numbers only if both have a point, since "12,5" is one number.
-const PAIR_GAPS = [/;/, /,\s+/, /,(?=[^,]*\.)/, /\s+(?=-?\d+\.)/];
-const LONGEST_PAIR = 80;
+const PAIR_GAPS = [
+  /;/,
+  /,\s+/,
+  /,(?=[^,]*\.)/,
+  /\s+(?=-?\d+[.,]\d+$)/,
+  /(?<=[NS]),?\s*(?=\d[^NS]*[EW]$)/,
+  /,?\s+(?=[EW] ?\d)/,
+];
+const LONGEST_PAIR = 120;
 
-/** Decimal degrees, or degrees, minutes and seconds. NaN if it is neither. */
+function readSexagesimal(text) {
+  // A small "s" after "d" and "m" is seconds, not south.
+  const spaced = text
+    .replace(/(\d)d\s*([\d.]+)m(?:\s*([\d.]+)s)?/, "$1 $2 $3")
+    .replace(/[−–]/, "-")
+    .replace(/(?:deg|[°º˚:'′’"″”\s])+/g, " ")
+    .trim();
+  const [, before, degrees, minutes, seconds, after] =
+    SEXAGESIMAL.exec(spaced) ?? [];
+  const hasEarlyFraction =
+    (minutes && degrees.includes(".")) || (seconds && minutes.includes("."));
+  if (minutes >= 60 || seconds >= 60 || hasEarlyFraction) return NaN;
+  return (
+    (/[SW-]/i.test(before + after) ? -1 : 1) *
+    (Number(degrees) + (minutes ?? 0) / 60 + (seconds ?? 0) / 3600)
+  );
+}
+
+/** A coordinate as a decimal, or in degrees, minutes and seconds. NaN if it is neither. */
 export function readDegrees(cell) {
   // Only a decimal numeral gives a fraction.
   const decimal = +cell;
   if (decimal % 1) return decimal;
   // No coordinate in degrees reaches a thousand, so a lone comma is a decimal mark.
-  const text = cell.includes(".") ? cell : cell.replace(",", ".");
+  const text = cell.includes(".")
+    ? cell
+    : cell.replace(/^([^,]*),([^,]*)$/, "$1.$2");
   const plain = readNumeral(text);
-  if (!Number.isNaN(plain) || text.length > LONGEST_PAIR) return plain;
-  const [, before, degrees, minutes = 0, seconds = 0, after] =
-    DEGREES.exec(text.trim()) ?? [];
-  if (minutes >= 60 || seconds >= 60) return NaN;
-  return (
-    (/[SW-]/i.test(before + after) ? -1 : 1) *
-    (Number(degrees) + minutes / 60 + seconds / 3600)
-  );
+  return Number.isNaN(plain) && text.length <= LONGEST_PAIR
+    ? readSexagesimal(text)
+    : plain;
 }
 
-/** `[lat, lon]` from a WKT point or a "lat, lon" cell, or null. */
+/** `[lat, lon, altitude, accuracy]`, the last two if known, from a WKT point or a "lat, lon" cell. Null if it is neither. */
 export function readPair(cell) {
-  const point = WKT.exec(cell);
-  if (!point && cell.length > LONGEST_PAIR) return null;
+  if (cell.length > LONGEST_PAIR) return null;
+  const [, axes, x, y, z] = WKT.exec(cell) ?? [];
+  const geopoint = !x && GEOPOINT.exec(cell);
+  // There, 0 stands for unknown.
+  if (geopoint)
+    return [
+      +geopoint[1],
+      +geopoint[2],
+      +geopoint[3] || undefined,
+      +geopoint[4] || undefined,
+    ];
   const bare = cell.replace(/^\s*[([]|[)\]]\s*$/g, "").trim();
-  const parts = point
-    ? [point[2], point[1]]
+  const parts = x
+    ? [y, x]
     : PAIR_GAPS.map((gap) => bare.split(gap)).find(
         (split) => split.length === 2,
       );
   const pair = parts?.map(readDegrees);
-  return pair && !pair.some(Number.isNaN) ? pair : null;
+  if (!pair || pair.some(Number.isNaN)) return null;
+  return z && axes.toUpperCase() !== "M"
+    ? [...pair, Number(z) || undefined]
+    : pair;
 }
 
 export const isOtherGeometry = (cell) => OTHER_WKT.test(cell);

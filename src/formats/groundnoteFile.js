@@ -2,7 +2,6 @@ import { FORMAT } from "../catalog/migrations";
 import { areValidSettings } from "../catalog/settings";
 import { isValidSurvey } from "../catalog/survey";
 import { checkedType } from "../catalog/typeSchema";
-import { sumOf } from "../utils/collections";
 import { createProgress, stepOf } from "../utils/progress";
 import { parseJson } from "../utils/text";
 import { UserError } from "../utils/UserError";
@@ -111,7 +110,7 @@ async function* entryBatches(entry, name, progress) {
 export async function readGroundnoteFile({ name, entries }) {
   const manifest = entries.get(MANIFEST);
   checkSize({ name, size: manifest.size }, MAX_TEXT_BYTES);
-  checkSize({ name, size: sumOf([...entries.values()], ({ size }) => size) });
+
   const json = parseJson(
     await joinTexts(decode(manifest.chunks(createProgress()), { name })),
   );

@@ -10,7 +10,12 @@ const MAX_HELD_CHARACTERS = 16e6;
  * last `{ rest }`, the object with that array empty. This only finds where items end and
  * leaves parsing to JSON.parse, which without a JIT is 18 times faster than a parser in JavaScript.
  */
-export async function* streamJsonArray(file, member, progress) {
+export async function* streamJsonArray(
+  file,
+  member,
+  progress,
+  prepare = String,
+) {
   const opening = new RegExp(`"${member}"\\s*:\\s*\\[$`);
   let [buffer, rest] = ["", ""];
   let [at, depth, itemsEnd] = [0, 0, 0];
@@ -31,7 +36,7 @@ export async function* streamJsonArray(file, member, progress) {
   }
 
   const cutItems = (length) => ({
-    items: parse(`[${cut(length).replace(/^\s*,/, "")}]`),
+    items: parse(`[${prepare(cut(length)).replace(/^\s*,/, "")}]`),
   });
 
   for await (const text of textsOf(file, progress)) {
@@ -61,5 +66,5 @@ export async function* streamJsonArray(file, member, progress) {
     if (rest.length + buffer.length > MAX_HELD_CHARACTERS)
       throw new UserError("notGeojson", { name: file.name });
   }
-  yield { rest: parse(rest + buffer) };
+  yield { rest: parse(prepare(rest + buffer)) };
 }

@@ -1,5 +1,3 @@
-import { TextDecoder } from "@exodus/bytes/encoding.js";
-
 import { UserError } from "../utils/UserError";
 
 // A file to read is `{ name, size, read(offset, length) }`. One to write is
@@ -7,7 +5,7 @@ import { UserError } from "../utils/UserError";
 
 export const MAX_FILE_BYTES = 2e9;
 // Small enough that a phone deals with one in a few frames.
-const CHUNK_BYTES = 32_768;
+export const CHUNK_BYTES = 32_768;
 
 export function checkSize({ name, size }, limit = MAX_FILE_BYTES) {
   if (size > limit) throw new UserError("fileTooLarge", { name, limit });
@@ -24,18 +22,27 @@ export async function* chunksOf(
   }
 }
 
-export async function* decode(chunks, { name, encoding = "utf-8" }) {
+/** Makes `decodeText(bytes, options)` for a file, in UTF-8 unless the user has picked its `encoding`. */
+export function createDecoder({ name, encoding = "utf-8" }) {
+  const { TextDecoder } = require("@exodus/bytes/encoding.js");
   const decoder = new TextDecoder(encoding, { fatal: true });
-  function next(bytes) {
+  return (bytes, options) => {
     try {
-      return decoder.decode(bytes, { stream: Boolean(bytes) });
+      return decoder.decode(bytes, options);
     } catch (cause) {
       throw new UserError("wrongEncoding", { name, encoding, cause });
     }
-  }
-  for await (const bytes of chunks) yield next(bytes);
-  yield next();
+  };
 }
+
+export async function* decode(chunks, file) {
+  const decodeText = createDecoder(file);
+  for await (const bytes of chunks) yield decodeText(bytes, { stream: true });
+  yield decodeText();
+}
+
+export const viewOf = (bytes) =>
+  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export const textsOf = (file, progress) =>
   decode(chunksOf(file, progress), file);

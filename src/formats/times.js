@@ -29,6 +29,8 @@ const fullYear = (digits) =>
 
 /** The days that a text could mean, as `[year, month, day]` under the name of the part that comes first. */
 function readDate(text) {
+  // A time of day by itself is no date.
+  if (text.includes(":") && !/^\d{4}:/.test(text)) return null;
   const spaced = text
     .replace(FILLER, "")
     .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
@@ -109,7 +111,7 @@ function split(text) {
 
 /**
  * `{ value, offset }` for a date and time as people spell them, or `{ problem }`. `order`
- * ("day" or "month" first) and `zone` ("utc" or "phone") settle what the text leaves open.
+ * ("day" or "month" first) and `zone` ("phone", or minutes east of UTC) settle what the text leaves open.
  */
 export function readTime(text, { order, zone }) {
   if (isIso(text)) return { value: text, offset: 0 };
@@ -134,14 +136,21 @@ export function readTime(text, { order, zone }) {
       ? Math.round(
           -new Date(year, month - 1, day, ...parts.clock).getTimezoneOffset(),
         )
-      : 0);
+      : Number(zone));
   return { value: new Date(wall - offset * 60000).toISOString(), offset };
 }
 
+/** Midnight does not count: it is how databases write a bare date. */
 export const hasTimeOfDay = (text) =>
-  EPOCH.test(text) ||
-  SERIAL.test(text) ||
-  (split(text) !== null && CLOCK.test(text));
+  EPOCH.test(text) || Boolean(split(text)?.clock.some(Boolean));
+
+export const isDate = (text) => split(text) !== null;
+
+export const isClock = (text) => CLOCK.exec(` ${text}`)?.index === 0;
+
+/** A date with a time of day from another cell, in place of any that it has. */
+export const withClock = (date, clock) =>
+  clock === undefined ? date : `${date.replace(CLOCK, "")} ${clock || "?:"}`;
 
 /** The `order` that a column's own values prove, and an example for each question that it leaves open. */
 export function studyTimes(texts) {

@@ -1,7 +1,7 @@
 import { Inflate, strFromU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 
 import { UserError } from "../utils/UserError";
-import { chunksOf } from "./streams";
+import { CHUNK_BYTES, chunksOf, viewOf } from "./streams";
 
 // fflate reads an archive only whole or from start to end. Its directory is
 // read here, so that one entry of a large file can be streamed by itself.
@@ -12,9 +12,6 @@ const END_BYTES = 22;
 const MAX_DIRECTORY_BYTES = 16e6;
 const STORED = 0;
 const DEFLATED = 8;
-
-const viewOf = (bytes) =>
-  new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 
 export const isZip = (bytes) =>
   bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 8;
@@ -47,9 +44,14 @@ async function* entryChunks(
       throw damaged();
     }
     for (const piece of pieces.splice(0)) {
-      checksum.push(piece);
-      if (checksum.size > size) throw damaged();
-      yield piece;
+      // A little that is packed may unpack to a lot.
+      for (let at = 0; at < piece.length; at += CHUNK_BYTES) {
+        const chunk = piece.subarray(at, at + CHUNK_BYTES);
+        checksum.push(chunk);
+        if (checksum.size > size) throw damaged();
+        await progress(checksum.size / size);
+        yield chunk;
+      }
     }
   }
   checksum.push(new Uint8Array(), true);

@@ -82,6 +82,16 @@ export function fitCamera(
   };
 }
 
+/** What a camera shows, as `[south, west, north, east]`. */
+export function areaInView({ x, y, scale }, { width, height }) {
+  const latAt = (side) =>
+    Math.atan(
+      Math.sinh(2 * Math.PI * (0.5 - y - (side * height) / 2 / scale)),
+    ) / RADIANS;
+  const lonAt = (side) => 360 * (x + (side * width) / 2 / scale - 0.5);
+  return [latAt(1), lonAt(-1), latAt(-1), lonAt(1)];
+}
+
 export function panCamera({ x, y, scale }, dx, dy) {
   "worklet";
   return {

@@ -3,10 +3,15 @@ import { renameParts } from "../catalog/observationParts";
 import { keptColumns, ownColumnNames, STAMPS_COLUMN } from "../formats/columns";
 import { timeInFileName } from "../formats/fileNames";
 import { unguardText } from "../formats/formulaGuard";
-import { positionAt } from "../formats/positions";
-import { createRowReader } from "../formats/rowReader";
+import {
+  createPositionReader,
+  keptPosition,
+} from "../formats/mapping/positionReader";
+import { createRowReader } from "../formats/mapping/rowReader";
 import { addToGroup } from "../utils/collections";
+import { farPointTest } from "../utils/geometry";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
+import { withoutMismatched } from "./mismatchedValues";
 import { compareRow, copyFromRow } from "./rowCopy";
 import { createRowIds } from "./rowIds";
 
@@ -52,7 +57,9 @@ export async function mergeTable(
       report.refused.get(cause).rows.push(rowNumber);
     },
   });
-  const idOf = createRowIds(target, mapping);
+  const idOf = createRowIds(target, table, mapping);
+  const positionAt = createPositionReader(mapping);
+  const points = [];
   const names = [];
   const findHeading = (index) =>
     target.findHeading((names[index] ??= nameOf(index)));
@@ -81,9 +88,9 @@ export async function mergeTable(
       : observation;
   }
 
-  function mergeRow(reading, row) {
+  function mergeRow(reading, row, pair) {
     const { observation } = reading;
-    const id = (observation.id = idOf(observation, row));
+    const id = (observation.id = idOf(observation, row, pair));
     if (observation.stamps)
       observation.stamps = renameParts(
         observation.stamps,
@@ -97,7 +104,17 @@ export async function mergeTable(
     }
     const theirs = ours.deletedAt
       ? asNew(observation)
-      : copyFromRow(ours, reading, row, findHeading);
+      : copyFromRow(
+          isOwn
+            ? ours
+            : withoutMismatched(ours, reading, row, {
+                fileName: table.name,
+                type: types.find(({ key }) => key === ours.type),
+              }),
+          reading,
+          row,
+          findHeading,
+        );
     let merged = mergeEntries(
       ours,
       theirs,
@@ -105,7 +122,7 @@ export async function mergeTable(
       compareRow({ ...evidence, base: target.original(id) }),
     );
     // Someone else's values are not stamped, so that a later edition of their file can replace them.
-    if (merged !== ours && !isOwn && !merged.deletedAt)
+    if (merged !== ours && !isOwn && !merged.deletedAt && !merged.sourceRow)
       merged = { ...merged, updatedAt: now };
     if (merged !== ours) target.put(merged);
     return outcomeOf(ours, merged);
@@ -114,19 +131,23 @@ export async function mergeTable(
   for await (const batch of table.batches(progress)) {
     const { rows, rowNumbers } = batch;
     for (let index = 0; index < rows.length; index++) {
-      const position = positionAt(batch, index, mapping.position, isOwn);
+      const [row, rowNumber] = [rows[index], rowNumbers[index]];
+      const position = keptPosition(positionAt, batch, index, mapping.keep);
       const reading =
-        typeof position !== "string" &&
-        read(rows[index], position, rowNumbers[index]);
-      if (reading)
-        count(mergeRow(reading, rows[index]), reading.observation.id);
-      else
+        typeof position !== "string" && read(row, position, rowNumber);
+      if (reading) {
+        count(mergeRow(reading, row, position.pair), reading.observation.id);
+        points.push({ lat: position.lat, lon: position.lon, rowNumber });
+      } else
         addToGroup(
           report.leftOut,
           reading === null ? "noType" : position,
-          rowNumbers[index],
+          rowNumber,
         );
     }
     target.flush();
   }
+  report.far = points
+    .filter(farPointTest(points))
+    .map(({ rowNumber }) => rowNumber);
 }

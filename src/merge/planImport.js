@@ -2,7 +2,7 @@ import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { checkLimits, OWN_FILE_HEADROOM } from "../catalog/limits";
 import { newSurvey } from "../catalog/survey";
 import { timeInFileName } from "../formats/fileNames";
-import { samplePoints } from "../formats/positions";
+import { samplePoints } from "../formats/mapping/positionReader";
 import { addToGroup, isEqual, sumOf } from "../utils/collections";
 import { stepOf } from "../utils/progress";
 import { utcNow } from "../utils/time";
@@ -20,6 +20,7 @@ const newReport = ({ name, kind, strays = 0 }) => ({
   deleted: 0,
   present: 0,
   damaged: strays,
+  far: [],
   leftOut: new Map(),
   refused: new Map(),
 });
@@ -38,6 +39,7 @@ function checkEstimates(parts, headroom) {
       checkLimits({ surveyObservations: count }, headroom);
       continue;
     }
+    if (mapping.keep) continue;
     // Half, since a sample's rows may be shorter than the rest.
     const rows =
       (table.rowCount * samplePoints(table, mapping).length) /

@@ -110,7 +110,7 @@ export function copyFromRow(
       ({ value } = read(kept));
     const old = read && (isAttribute ? copy.attributes : stored)[key];
     const isChange = read && !agrees(old, value);
-    if (isChange && value !== undefined) kept = "";
+    if (isChange && value !== undefined && kept !== row[index]) kept = "";
     if (heading >= 0 && (!read || kept || isChange)) copy.cells[heading] = kept;
 
     if (!read || (value === undefined && row[index] !== "")) continue;
@@ -140,6 +140,9 @@ export const compareRow =
     if (base && !base.deletedAt && !differingParts(base, theirs).includes(part))
       return { side: "ours" };
     const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
+    // A cell that is newly kept replaces nothing.
+    if (!our && part.startsWith("cells.") && !ours.cells?.[part.slice(6)])
+      return { side: "theirs" };
     const verdict = (side, group) => ({
       side,
       group,
@@ -167,7 +170,14 @@ export const compareRow =
         ? verdict("theirs", "both")
         : verdict("ours", "older");
     }
-    if (!isOwn) return verdict("theirs", "newer");
+    // Under format 1, the user may have changed this very part.
+    if (!isOwn)
+      return verdict(
+        "theirs",
+        ours.sourceRow && (ours.updatedAt || ours.verified)
+          ? "unsure"
+          : "newer",
+      );
     // Changed under format 1, which did not say in which part.
     if (ours.updatedAt)
       return theirs.updatedAt >= ours.updatedAt

@@ -1,5 +1,5 @@
 import { checkLimits } from "../catalog/limits";
-import { samplePoints } from "../formats/positions";
+import { samplePoints } from "../formats/mapping/positionReader";
 import { planImport } from "../merge/planImport";
 import { createStagedSurvey } from "../storage/stagedSurvey";
 import { sumOf } from "../utils/collections";

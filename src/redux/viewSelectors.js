@@ -27,27 +27,26 @@ export const selectConcernsOf = createLatest(
     observations ? concernFinder(observations, typesByKey, limits) : null,
 );
 
-const selectNarrowed = createLatest(
-  [
-    selectObservations,
-    (state) => state.view.type,
-    (state) => state.view.status,
-    selectConcernsOf,
-  ],
-  (observations, type, status, concernsOf) => {
-    if (!observations) return null;
-    const filtered = filterObservations(observations, { type, status });
-    return concernsOf
-      ? filtered.filter((observation) => concernsOf(observation).length > 0)
-      : filtered;
-  },
+const selectConcerned = createLatest(
+  [selectObservations, selectConcernsOf],
+  (observations, concernsOf) =>
+    concernsOf
+      ? observations.filter((observation) => concernsOf(observation).length > 0)
+      : observations,
+);
+
+/** The open survey's observations that its search and "Needs a look" leave, of any type and status. */
+export const selectFound = createLatest(
+  [selectConcerned, selectTypesByKey, (state) => state.view.search],
+  (observations, typesByKey, query) =>
+    observations && searchObservations(observations, typesByKey, query),
 );
 
 /** The open survey's observations that pass its filters and search, oldest first. Null until it is loaded. */
 export const selectMatching = createLatest(
-  [selectNarrowed, selectTypesByKey, (state) => state.view.search],
-  (observations, typesByKey, query) =>
-    observations && searchObservations(observations, typesByKey, query),
+  [selectFound, (state) => state.view.type, (state) => state.view.status],
+  (observations, type, status) =>
+    observations && filterObservations(observations, { type, status }),
 );
 
 const newestFirst = (observations) => observations.slice().reverse();

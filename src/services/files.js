@@ -1,27 +1,29 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { isAvailableAsync, shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
 import { newId } from "../utils/ids";
+import { cacheFolder, readableFile } from "./cache";
 
 const CONTENT_TYPES = {
   ".csv": { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
   ".geojson": { mimeType: "application/geo+json", UTI: "public.json" },
+  ".gpkg": {
+    mimeType: "application/geopackage+sqlite3",
+    UTI: "public.database",
+  },
+  ".kml": {
+    mimeType: "application/vnd.google-earth.kml+xml",
+    UTI: "public.xml",
+  },
   ".json": { mimeType: "application/json", UTI: "public.json" },
   ".groundnote": {
     mimeType: "application/octet-stream",
     UTI: "org.groundnote.file",
   },
 };
-
-/** Everything that the app puts in its cache is in this folder, so that it can all be cleared. */
-function cacheFolder() {
-  const folder = new Directory(Paths.cache, "files");
-  folder.create({ idempotent: true });
-  return folder;
-}
 
 function create(name) {
   // The real name is given only to a whole file, so a kill can't leave half of one.
@@ -111,7 +113,8 @@ function onReceived(listener) {
     if (!/^(content|file):/.test(url)) return;
     clearInitialURL();
     // Android's address may end in a number. Its true name shows once it is copied.
-    listener({ name: new File(url).name, uri: url, isReceived: true });
+    const { name, size } = new File(url);
+    listener({ name, size, uri: takeOver(url), isReceived: true });
   }
   receive({ url: getLinkingURL() });
   const subscription = addEventListener("url", receive);
@@ -120,7 +123,7 @@ function onReceived(listener) {
 
 async function open({ uri, isReceived, ...picked }) {
   let file;
-  if (Platform.OS === "ios") file = new File(isReceived ? takeOver(uri) : uri);
+  if (Platform.OS === "ios") file = new File(uri);
   else {
     // A content address may be a pipe, which can't be read by ranges.
     const folder = new Directory(cacheFolder(), newId());
@@ -128,21 +131,10 @@ async function open({ uri, isReceived, ...picked }) {
     await new File(uri).copy(folder);
     [file] = folder.list();
     if (isReceived) picked.name = file.name;
+    // A plain name, which SQLite can open whatever signs the true one has.
+    file.moveSync(new File(cacheFolder(), newId()));
   }
-  return {
-    ...picked,
-    uri: file.uri,
-    size: file.size,
-    async read(offset, length) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    },
-  };
+  return { ...picked, ...readableFile(file) };
 }
 
 function clearCache() {

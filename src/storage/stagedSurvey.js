@@ -73,8 +73,11 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
 
   return {
     headings,
+    get hasStored() {
+      return storedEnd > 0;
+    },
     /** The entries before the import. */
-    stored,
+    entries: () => stored,
     addStoredPage(page) {
       page.entries.forEach(({ id }, at) =>
         slots.set(id, pages.length * PAGE_SIZE + at),

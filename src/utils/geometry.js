@@ -26,6 +26,12 @@ export function metresBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(h < 1 ? h : 1));
 }
 
+/** `east` may run past 180°, for an area across the antimeridian. */
+export const isInArea = ({ lat, lon }, [south, west, north, east]) =>
+  lat >= south &&
+  lat <= north &&
+  (((lon - west) % 360) + 360) % 360 <= east - west;
+
 const LEAST_FAR_M = 20_000;
 
 /** Makes `isFar(point)`, for one that lies far outside the main body of these points. */

@@ -18,19 +18,18 @@ const toAscii = (text) =>
 
 /** True for "1,500" and "1.500", which mean 1500 to some people and 1.5 to others. */
 export const mayBeThousands = (text) =>
+  text.length > 4 &&
+  text.length < 12 &&
   THOUSANDS_OR_DECIMAL.test(toAscii(text));
 
-/**
- * Reads a number as people type it. Gives NaN if it is none, or could be two.
- * `decimalComma` says that the text's source is known to write 1,5 for 1.5.
- */
-export function readNumeral(input, decimalComma = false) {
+/** Reads a number as people type it. Gives NaN if it is none, or could be two. */
+export function readNumeral(input) {
   if (input.length > LONGEST_NUMERAL) return NaN;
   let text = input;
-  if (decimalComma || !PLAIN.test(text)) {
+  if (!PLAIN.test(text)) {
     text = toAscii(text);
     const loneMark = THOUSANDS_OR_DECIMAL.exec(text)?.[1];
-    if (loneMark && loneMark !== (decimalComma ? "," : ".")) return NaN;
+    if (loneMark === ",") return NaN;
     const groupMark = !loneMark && GROUPED.exec(text)?.[1];
     if (groupMark) text = text.split(groupMark).join("");
     text = text.replace(",", ".");

@@ -32,6 +32,12 @@ export const squash = (text) => fold(text).replace(/[^\p{L}\p{N}]/gu, "");
 export const wordsOf = (text) =>
   text.normalize("NFC").match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 
+/** A column's name as folded words: "treeHeight_ft2" is tree, height, ft, 2. */
+export const headerWords = (header) =>
+  fold(header.replace(/([a-z])([A-Z])/g, "$1 $2")).match(
+    /\p{N}+|[\p{L}\p{M}]+/gu,
+  ) ?? [];
+
 /** Counts an emoji or a rare Chinese character once, where `length` counts it twice. */
 export const isLongerThan = (text, limit) =>
   text.length > limit && [...text].length > limit;

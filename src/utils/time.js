@@ -33,7 +33,7 @@ export const momentText = (date) => format(date, "d MMM yyyy, HH:mm");
 
 export const fileStamp = (date) => format(date, "yyyyMMdd-HHmm");
 
-function zoneText(offsetMin) {
+export function zoneText(offsetMin) {
   if (!offsetMin) return "UTC";
   const clock = new Date(Math.abs(offsetMin) * 60000)
     .toISOString()

@@ -174,7 +174,10 @@ test("a file imported or exported before the migration adds nothing after it", a
       pickedFile("a trees.csv", classroom.inventory),
       pickedFile("b.csv", classroom.csv),
     ],
-    { meanings: { noise: "noise" }, units: { tree_trunkDiameterCm: "cm" } },
+    {
+      answers: { "type noise": "noise", "unit 2": "cm" },
+      units: { tree_trunkDiameterCm: "cm" },
+    },
   );
   expect(reports).toMatchObject([
     { added: 0, present: 3 },

@@ -1,8 +1,9 @@
 import * as fc from "fast-check";
 import Papa from "papaparse";
 
+import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { updatedAtOf } from "../../src/catalog/observation";
-import { needsQuestions } from "../../src/formats/mapping";
+import { needsQuestions } from "../../src/formats/mapping/questions";
 import { between, userText } from "./arbitraries";
 import {
   BRIGHTNESS,
@@ -105,7 +106,9 @@ test.each(["csv", "geojson"])(
         withDetails: true,
       });
       const first = await importText(text);
-      expect(needsQuestions(first.table, first.mapping)).toBe(false);
+      expect(needsQuestions(first.table, first.mapping, BUILT_IN_TYPES)).toBe(
+        false,
+      );
       expect(first.observations.map(meaning)).toEqual(
         observations.map(meaning),
       );
@@ -249,7 +252,7 @@ test("dates that a spreadsheet made ambiguous are asked about", async () => {
   const { table, mapping } = await importText(
     await edited((row) => ({ ...row, captured_at_utc: "01/06/2026 12:00" })),
   );
-  expect(needsQuestions(table, mapping)).toBe(true);
+  expect(needsQuestions(table, mapping, BUILT_IN_TYPES)).toBe(true);
 });
 
 test("a type that this phone lacks is named", async () => {

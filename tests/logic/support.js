@@ -1,13 +1,15 @@
 import { errorText } from "../../components/wording/errors";
 import { addSurvey } from "../../dev/sampleData";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
+import { createMemorySqlite } from "../../dev/standIns/sqlite";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { buildObservation } from "../../src/catalog/observation";
 import { newSurvey } from "../../src/catalog/survey";
 import { typeFromEditable } from "../../src/features/types/editableType";
 import { BLANK_TYPE } from "../../src/features/types/starters";
 import { exportFile } from "../../src/formats/exportFile";
-import { proposeMapping } from "../../src/formats/mapping";
+import { proposeMapping } from "../../src/formats/mapping/proposeMapping";
+import { isOpen, questionsOf } from "../../src/formats/mapping/questions";
 import { readFile } from "../../src/formats/readFile";
 import { choiceFor } from "../../src/merge/differences";
 import { stageImport } from "../../src/redux/importing";
@@ -33,6 +35,8 @@ export const idOf = (number) =>
   `${(number % 16).toString(16)}0000000-0000-4000-8000-${String(number).padStart(12, "0")}`;
 
 export const SURVEY = newSurvey(idOf(0), "Park transect", NOON);
+
+export const sqlite = createMemorySqlite(() => require("sql.js")());
 
 export const noProgress = async () => {};
 
@@ -171,13 +175,14 @@ export class Phone {
       types: selectTypes(this.state),
       observations,
       chosen: observations,
+      sqlite,
       formatKey,
       withDetails,
     });
     return written({ ...file, name: name ?? file.name });
   }
 
-  /** Plans an import with the proposed mappings, changed by `answers`. */
+  /** Plans an import with the proposed mappings, with `changes` and the coordinate `system`. */
   async plan(
     files,
     {
@@ -185,25 +190,22 @@ export class Phone {
       choices,
       sides,
       progress = noProgress,
-      ...answers
+      system,
+      ...changes
     } = {},
   ) {
     const sources = [];
     for (const file of [files].flat()) {
-      const table = await readFile(file, noProgress);
-      sources.push(
-        table.kind === "table"
-          ? {
-              kind: "table",
-              name: file.name,
-              table,
-              mapping: {
-                ...proposeMapping(table, selectTypes(this.state)),
-                ...answers,
-              },
-            }
-          : table,
-      );
+      const table = await readFile({ ...file, sqlite }, noProgress);
+      if (table.kind !== "table") sources.push(table);
+      else {
+        const mapping = {
+          ...proposeMapping(table, selectTypes(this.state)),
+          ...changes,
+        };
+        if (system) mapping.position.system = system;
+        sources.push({ kind: "table", name: file.name, table, mapping });
+      }
     }
     const plan = await this.dispatch(
       sides
@@ -215,6 +217,15 @@ export class Phone {
       report: plan.reports[0],
       table: sources[0].table,
       mapping: sources[0].mapping,
+      asked:
+        sources[0].table &&
+        questionsOf(
+          sources[0].table,
+          { ...sources[0].mapping, answers: {} },
+          selectTypes(this.state),
+        )
+          .filter(isOpen)
+          .map(({ key }) => key),
     };
   }
 
@@ -259,6 +270,7 @@ export async function importText(
     survey = SURVEY,
     types = [],
     name = "trees.csv",
+    read,
     ...options
   } = {},
 ) {
@@ -267,7 +279,10 @@ export async function importText(
     observations: existing,
     types: types.filter(({ builtIn }) => !builtIn),
   });
-  const plan = await phone.import(pickedFile(name, text), options);
+  const plan = await phone.import(
+    { ...pickedFile(name, text), ...read },
+    options,
+  );
   const stored = [];
   await phone.dispatch(
     readSurvey(SURVEY.id, ({ entries }) => stored.push(...entries), noProgress),

@@ -29,7 +29,6 @@ import {
 } from "../../src/features/types/fieldForm";
 import { STARTERS } from "../../src/features/types/starters";
 import { attributeColumns, surveyColumns } from "../../src/formats/columns";
-import { proposeMapping } from "../../src/formats/mapping";
 import { typeFile } from "../../src/redux/ownFiles";
 import { userText } from "./arbitraries";
 import {
@@ -257,11 +256,11 @@ test("after keeping both of two like-named types, an import with no type ids ask
   );
   const text = `id,session,type,lat,lon,noise_loudness\n${idOf(1)},Park,Noise,1.5,2.5,72`;
   const types = [...BUILT_IN_TYPES, mine, withUniqueName(theirs, [mine])];
-  const { table, observations } = await importText(text, {
+  const { asked, observations } = await importText(text, {
     types,
-    meanings: { noise: "noise2" },
+    answers: { "type noise": "noise2" },
   });
-  expect(proposeMapping(table, types).meanings).toEqual({ noise: "" });
+  expect(asked).toEqual(["type noise"]);
   expect(observations).toMatchObject([
     { type: "noise2", attributes: { loudness: 72 } },
   ]);

@@ -17,6 +17,7 @@ import {
 } from "../../../components/wording/observations";
 import { filterObservations } from "../../analysis/filters";
 import { EXPORT_FORMATS } from "../../catalog/settings";
+import { useServices } from "../../context/ServicesContext";
 import { exportFile } from "../../formats/exportFile";
 import { stampedFileName } from "../../formats/fileNames";
 import { useChange } from "../../hooks/useChange";
@@ -25,6 +26,7 @@ import { selectObservations } from "../../redux/observationSelectors";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
+import { selectFound } from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
 import { counted, grouped } from "../../utils/numbers";
 
@@ -41,9 +43,14 @@ export function ExportScreen({ route }) {
   const [type, setType] = useState(view.type ?? "");
   const [status, setStatus] = useState(view.status);
 
+  const { sqlite } = useServices();
+  const isNarrowed = view.search.trim() !== "" || view.needsLook;
+  const [followsList, setFollowsList] = useState(false);
+  const found = useSelector((state) => selectFound(state, surveyId));
+
   const observations = useMemo(
-    () => filterObservations(all, { type, status }),
-    [all, type, status],
+    () => filterObservations(followsList ? found : all, { type, status }),
+    [followsList, found, all, type, status],
   );
   const leftOut = all.length - observations.length;
   const disabled = observations.length === 0;
@@ -55,6 +62,7 @@ export function ExportScreen({ route }) {
       types,
       withDetails,
       formatKey,
+      sqlite,
     });
 
   return (
@@ -103,10 +111,18 @@ export function ExportScreen({ route }) {
           value={status !== "verified"}
           onChange={(isOn) => setStatus(isOn ? "all" : "verified")}
         />
-        {(view.search !== "" || view.needsLook) && (
-          <Text kind="small" tone="muted">
-            Search and “Needs a look” don’t narrow an export.
-          </Text>
+        {isNarrowed && (
+          <SwitchRow
+            label="Only what the list shows"
+            hint={[
+              view.search && `Search for “${view.search}”`,
+              view.needsLook && "Needs a look",
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+            value={followsList}
+            onChange={setFollowsList}
+          />
         )}
       </Card>
       <Card title="File">

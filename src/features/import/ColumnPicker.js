@@ -1,5 +1,5 @@
 import { OptionPicker } from "../../../components/forms/OptionPicker";
-import { samplesOf } from "../../formats/samples";
+import { samplesOf } from "../../formats/mapping/samples";
 
 const shorten = (text) => (text.length > 30 ? `${text.slice(0, 29)}…` : text);
 

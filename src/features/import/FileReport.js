@@ -5,6 +5,7 @@ import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
 import { problemText } from "../../../components/wording/problems";
 import { grouped } from "../../utils/numbers";
+import { LeftOutRows } from "./LeftOutRows";
 
 const MOST_RUNS = 30;
 const MOST_CAUSES = 12;
@@ -23,20 +24,26 @@ function rowsText(numbers) {
   return `${numbers.length === 1 ? "Row" : "Rows"} ${runs.join(", ")}${rest > 0 ? ` and ${grouped(rest)} more` : ""}`;
 }
 
-export const LEFT_OUT = {
+const LEFT_OUT = {
   blank: "Position is blank",
   notPoint: "Position is not a point",
   notNumber: "Position is not a number",
   outOfRange: "Position is out of range",
   zero: "Position is a 0,0 placeholder",
   noType: "Type is blank",
+  tooLong: "More cells than the header",
+  dittoMarks: 'Ditto marks (") ran it into the next row',
+  deleted: "Marked as deleted in the file",
+  notKept: "Outside the part that you chose",
 };
 
 export function FileReport({
-  report: { name, added, updated, present, damaged, leftOut, refused },
+  report: { name, added, updated, present, damaged, leftOut, refused, far },
+  table,
 }) {
   const causes = [...refused.values()];
   const lines = [
+    ["Far from the rest, but imported", far],
     ...[...leftOut].map(([why, rows]) => [LEFT_OUT[why], rows]),
     ...causes
       .slice(0, MOST_CAUSES)
@@ -69,6 +76,13 @@ export function FileReport({
               </Text>
             </View>
           ),
+      )}
+      {[...leftOut.keys()].some((why) => why !== "notKept") && (
+        <LeftOutRows
+          table={table}
+          report={{ leftOut }}
+          reasonText={(code) => LEFT_OUT[code]}
+        />
       )}
     </Card>
   );

@@ -37,7 +37,7 @@ function ChooseStep({ task, onChoose }) {
       <BlankState
         icon="tray-arrow-down"
         title="Bring points in"
-        text={`Choose Groundnote files or exports, or any CSV or GeoJSON of points in WGS84. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
+        text={`Choose Groundnote files, or points in CSV, XLSX, GeoJSON, GeoPackage, GPX, KML or a zipped Shapefile. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
       />
     </Screen>
   );
@@ -69,7 +69,8 @@ export function ImportScreen({ navigation, route }) {
       {plan && <ReviewStep flow={flow} />}
       {unsettled && (
         <MappingStep
-          key={unsettled.table.name}
+          key={unsettled.name}
+          onReread={flow.reread}
           source={unsettled}
           task={flow.task}
           onSettle={flow.settle}

@@ -1,125 +1,142 @@
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
 import { Card } from "../../../components/Card";
-import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
-import { Text } from "../../../components/Text";
-import { typeOptions } from "../../../components/wording/observations";
-import { labelWithUnit } from "../../catalog/fieldKinds";
-import { proposeMatches, targetsOf, timeFindings } from "../../formats/mapping";
-import { samplePoints } from "../../formats/positions";
-import { selectActiveTypes, selectTypes } from "../../redux/typesSlice";
-import { ColumnPicker } from "./ColumnPicker";
+import { openSystem } from "../../formats/coordinateSystems";
+import { samplePoints } from "../../formats/mapping/positionReader";
+import { isOpen, questionsOf } from "../../formats/mapping/questions";
+import { selectTypes } from "../../redux/typesSlice";
+import { FieldsCard } from "./FieldsCard";
+import { FileCard } from "./FileCard";
+import { PartCard } from "./PartCard";
 import { PositionCard } from "./PositionCard";
-import { QuestionsCard, questionsFor } from "./QuestionsCard";
+import { PreviewCard } from "./PreviewCard";
+import { Question, questionLabel } from "./Question";
 
-function remarkFor({ kind, unit }) {
-  if (kind === "time") return "A date with no time counts as 00:00.";
-  return unit && `Read as ${unit}, with no conversion. Check the file's unit.`;
+/** `{ system, points }` for a table's sample, or the `error` that its coordinate system gives. */
+function findPoints(table, position, isOwn) {
+  try {
+    return position.system
+      ? {
+          system: openSystem(position.system),
+          points: samplePoints(table, { position, isOwn }),
+        }
+      : { points: [] };
+  } catch (error) {
+    return { error, points: [] };
+  }
 }
 
-/** Shows how a file would be read, and lets the user change it. */
-export function MappingStep({ source, task, onSettle }) {
-  const { table } = source;
-  const types = useSelector(selectActiveTypes);
-  const [mapping, setMapping] = useState(source.mapping);
-  const { isOwn, position, matches, typeKey } = mapping;
-  const set = (key) => (value) => setMapping({ ...mapping, [key]: value });
-  const typeOf = (wanted) => types.find(({ key }) => key === wanted);
-
-  const findings = useMemo(
-    () => timeFindings(table, { matches }),
-    [table, matches],
-  );
-  const questions = questionsFor(mapping, findings, useSelector(selectTypes));
-  const points = useMemo(
-    () => samplePoints(table, { position, isOwn }),
-    [table, position, isOwn],
-  );
-
-  // A column fills one field at most.
-  const match = (name) => (column) =>
-    set("matches")({
-      ...Object.fromEntries(
-        Object.entries(matches).filter(
-          ([other, index]) => other !== name && index !== column,
-        ),
-      ),
-      ...(column !== undefined && { [name]: column }),
-    });
-
-  const reason =
-    (!isOwn && !typeKey && "Choose an observation type") ||
-    (points.length === 0 &&
-      !(table.isSampled && (table.geometries || position.lon >= 0)) &&
-      "No row has a usable position") ||
-    (questions.some(({ value }) => !value) &&
-      "Answer what the file leaves open") ||
-    undefined;
-
+function Frame({ source, task, reason, onContinue, onReread, children }) {
   return (
     <Screen
       title="Match columns"
-      subtitle={table.name}
+      subtitle={source.name}
       footer={
         <>
           <TaskStatus task={task} />
           <SaveBar
             label="Continue"
-            reason={reason}
-            onPress={() => onSettle(mapping)}
+            reason={source.error ? "Choose the file's encoding" : reason}
+            onPress={onContinue}
           />
         </>
       }
     >
-      {!isOwn && (
-        <Card title="Fields">
-          <OptionPicker
-            label="Observation type"
-            blankLabel="Choose…"
-            options={typeOptions(types)}
-            value={typeKey}
-            onChange={(key) =>
-              setMapping({
-                ...mapping,
-                typeKey: key,
-                matches: key ? proposeMatches(table, typeOf(key)) : {},
-              })
-            }
-          />
-          {(typeKey ? targetsOf(typeOf(typeKey)) : []).map((target) => (
-            <ColumnPicker
-              key={target.name}
-              table={table}
-              label={labelWithUnit(target)}
-              remark={remarkFor(target)}
-              value={matches[target.name]}
-              onChange={match(target.name)}
-            />
-          ))}
-          <Text kind="small" tone="muted">
-            Other columns, and values that a field can’t take, stay with each
-            record as text.
-          </Text>
-        </Card>
-      )}
-      {questions.length > 0 && (
-        <QuestionsCard
-          questions={questions}
-          onAnswer={(changes) => setMapping({ ...mapping, ...changes })}
-        />
-      )}
-      {!isOwn && (
-        <PositionCard
-          table={table}
-          position={position}
-          points={points}
-          onChange={set("position")}
-        />
-      )}
+      <FileCard source={source} onChange={onReread} />
+      {children}
     </Screen>
+  );
+}
+
+/** Shows how a file would be read, and lets the user change it. */
+export function MappingStep({ source, task, onSettle, onReread }) {
+  const { table } = source;
+  const types = useSelector(selectTypes);
+  const [edited, setEdited] = useState({ table, mapping: source.mapping });
+  if (edited.table !== table) setEdited({ table, mapping: source.mapping });
+  const mapping = edited.table === table ? edited.mapping : source.mapping;
+  const { isOwn, position, typeKey, keep, answers } = mapping ?? {};
+  const change = useCallback(
+    (changes) =>
+      setEdited((old) => ({ ...old, mapping: { ...old.mapping, ...changes } })),
+    [],
+  );
+  const answer = (key, value) =>
+    change({ answers: { ...answers, [key]: value } });
+
+  const questions = useMemo(
+    () =>
+      table
+        ? questionsOf(table, mapping, types).filter(
+            ({ isOptional }) => !isOptional,
+          )
+        : [],
+    [table, mapping, types],
+  );
+  const found = useMemo(
+    () => table && findPoints(table, position, isOwn),
+    [table, position, isOwn],
+  );
+  if (!table) return <Frame {...{ source, task, onReread }} />;
+
+  const open = questions.find(isOpen);
+  const hasColumns =
+    table.geometries || (position.lat >= 0 && position.lon >= 0);
+  const reason =
+    (!hasColumns && "Choose the columns of the position") ||
+    (!found.system && "Choose the coordinate system") ||
+    (found.points.length === 0 &&
+      !table.isSampled &&
+      "No row has a usable position") ||
+    (!isOwn && !typeKey && "Choose an observation type") ||
+    (open && `Still to choose: ${questionLabel(open, types)}`) ||
+    (keep &&
+      !keep.area &&
+      !(keep.column >= 0 && keep.value.trim()) &&
+      "Choose the column and value to keep") ||
+    undefined;
+
+  return (
+    <Frame
+      {...{ source, task, reason, onReread }}
+      onContinue={() => onSettle(mapping)}
+    >
+      {isOwn ? (
+        <Card title="What the file leaves open">
+          {questions.map(
+            (question) =>
+              !question.stated && (
+                <Question
+                  key={question.key}
+                  question={question}
+                  onAnswer={answer}
+                />
+              ),
+          )}
+        </Card>
+      ) : (
+        <>
+          <PositionCard
+            {...{ table, position, found }}
+            onChange={(next) => change({ position: next })}
+          />
+          <FieldsCard
+            {...{ table, mapping, questions }}
+            onChange={change}
+            onAnswer={answer}
+          />
+          {Boolean(typeKey) && found.points.length > 0 && (
+            <PreviewCard table={table} mapping={mapping} />
+          )}
+          {found.system && (
+            <PartCard {...{ table, mapping, task }} onChange={change} />
+          )}
+        </>
+      )}
+    </Frame>
   );
 }

@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 import { object } from "yup";
 
+import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { SaveBar } from "../../../components/forms/SaveBar";
@@ -147,8 +148,11 @@ export function ReviewStep({ flow }) {
                 These counts are from before your choices below.
               </Text>
             )}
+            {sources.some(({ mapping }) => mapping && !mapping.isOwn) && (
+              <Button label="Change the columns" onPress={flow.reopen} />
+            )}
           </Card>
-        )}
+        )}{" "}
         {has("backup") && <BackupCard plan={plan} />}
       </FormikProvider>
       {has("type") && !plan.hasChanges && !groups.has("types") && (
@@ -176,8 +180,18 @@ export function ReviewStep({ flow }) {
         (report) =>
           report.kind !== "type" &&
           (sources.length > 1 ||
-            report.leftOut.size + report.refused.size + report.damaged > 0) && (
-            <FileReport key={report.name} report={report} />
+            report.leftOut.size +
+              report.refused.size +
+              report.far.length +
+              report.damaged >
+              0) && (
+            <FileReport
+              key={report.name}
+              report={report}
+              table={
+                sources.find((source) => source.name === report.name).table
+              }
+            />
           ),
       )}
     </Screen>

@@ -2,17 +2,21 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
 import { useServices } from "../../context/ServicesContext";
-import { needsQuestions, proposeMapping } from "../../formats/mapping";
+import { proposeMapping } from "../../formats/mapping/proposeMapping";
+import { needsQuestions } from "../../formats/mapping/questions";
 import { readFile } from "../../formats/readFile";
 import { checkSize } from "../../formats/streams";
 import { useTask } from "../../hooks/useTask";
 import { findSurveyHolding, stageImport } from "../../redux/importing";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
+import { isEqual, spliced } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
 
 const NOT_IMPORTED = "Nothing was imported";
+
+const replaced = (items, old, next) => spliced(items, items.indexOf(old), next);
 
 /** The id that the shared surveys among these sources have, if they are all copies of one. */
 function sharedSurveyId(sources) {
@@ -31,7 +35,7 @@ export const isOverruled = ({ differences }, choices) =>
 
 /** The steps of an import: choose files, settle each table's mapping, review the plan, store it. */
 export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
-  const { files } = useServices();
+  const { files, sqlite } = useServices();
   const store = useStore();
   const task = useTask();
   const [state, setState] = useState({ sources: [], plan: null, result: null });
@@ -52,27 +56,62 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
 
   async function advance(step, next) {
     const isSettled = next.sources.every((source) => source.isSettled);
-    setState({
-      ...next,
-      plan: isSettled ? await stage(next, {}, step("Checking the rows")) : null,
-      result: null,
-    });
+    try {
+      setState({
+        ...next,
+        plan: isSettled
+          ? await stage(next, {}, step("Checking the rows"))
+          : null,
+        result: null,
+      });
+    } catch (error) {
+      // The first letter that tells may come long after the sample.
+      const failed =
+        error.code === "wrongEncoding" &&
+        next.sources.find(
+          ({ name, table }) => table && name === error.values.name,
+        );
+      if (!failed) throw error;
+      setState({
+        ...next,
+        plan: null,
+        sources: replaced(next.sources, failed, {
+          ...failed,
+          error,
+          isSettled: false,
+        }),
+      });
+    }
   }
 
-  async function readSource(picked, progress) {
-    const contents = await readFile(await files.open(picked), progress);
-    const { name, modifiedAt } = picked;
-    if (contents.kind !== "table")
-      return { ...contents, modifiedAt, isSettled: true };
-    const mapping = proposeMapping(contents, selectTypes(store.getState()));
-    return {
-      kind: "table",
-      name,
-      modifiedAt,
-      table: contents,
-      mapping,
-      isSettled: !needsQuestions(contents, mapping),
-    };
+  const needsUser = ({ table, mapping }) =>
+    needsQuestions(table, mapping, selectTypes(store.getState()));
+
+  /** `earlier` is the same file as it was last read. Its mapping stands if the columns are the same. */
+  async function readSource(file, progress, earlier) {
+    const { name, modifiedAt } = file;
+    try {
+      const table = await readFile(file, progress);
+      if (table.kind !== "table")
+        return { ...table, modifiedAt, isSettled: true };
+      const mapping =
+        isEqual(earlier?.table?.headers, table.headers) &&
+        earlier.table.system === table.system
+          ? earlier.mapping
+          : proposeMapping(table, selectTypes(store.getState()));
+      return {
+        kind: "table",
+        name,
+        modifiedAt,
+        file,
+        table,
+        mapping,
+        isSettled: !needsUser({ table, mapping }),
+      };
+    } catch (error) {
+      if (error.code !== "wrongEncoding") throw error;
+      return { kind: "table", name, modifiedAt, file, error };
+    }
   }
 
   const choose = (given) =>
@@ -83,13 +122,16 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
       const sources = [];
       // Two students can export the same survey name in the same minute.
       const names = new Set();
-      for (const file of picked)
+      for (const each of picked) {
+        const progress = step(`Reading ${each.name}`);
+        const file = await files.open(each);
         sources.push(
           await readSource(
-            { ...file, name: claimName(file.name, names, " #") },
-            step(`Reading ${file.name}`),
+            { ...file, name: claimName(file.name, names, " #"), sqlite },
+            progress,
           ),
         );
+      }
       const isHere = (id) => Boolean(selectSurvey(store.getState(), id));
       const sharedId = sharedSurveyId(sources);
       // Among several surveys, copies of one that is here merge into it, and the rest go where the user picks.
@@ -160,12 +202,24 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
     commit,
     settle: (mapping) =>
       update({
-        sources: state.sources.map((source) =>
-          source === unsettled
-            ? { ...source, mapping, isSettled: true }
-            : source,
-        ),
+        sources: replaced(state.sources, unsettled, {
+          ...unsettled,
+          mapping,
+          isSettled: true,
+        }),
       }),
+    reread: (options) =>
+      task.start(async (step) => {
+        const source = await readSource(
+          { ...unsettled.file, ...options },
+          step(`Reading ${unsettled.name}`),
+          unsettled,
+        );
+        await advance(step, {
+          ...state,
+          sources: replaced(state.sources, unsettled, source),
+        });
+      }, NOT_IMPORTED),
     setDestination: (surveyId) => update({ surveyId }),
     reopen() {
       discard();
@@ -174,8 +228,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
         plan: null,
         sources: state.sources.map((source) => ({
           ...source,
-          isSettled:
-            !source.table || !needsQuestions(source.table, source.mapping),
+          isSettled: !source.table || !needsUser(source),
         })),
       });
     },

@@ -1,11 +1,10 @@
 import { memo, useState } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { IconButton } from "../../../components/Button";
 import { Choices, Strip, Toggle } from "../../../components/Choices";
-import { useBoxStyle } from "../../../components/forms/FieldFrame";
+import { TextBox } from "../../../components/forms/TextBox";
 import {
   STATUSES,
   typeOptions,
@@ -21,21 +20,16 @@ const MODES = [
 ];
 
 function SearchBox({ value, onChange, onClose }) {
-  const { colors, dark } = useTheme();
-  const { box, text } = useBoxStyle();
   return (
     <View style={styles.row}>
-      <TextInput
+      <TextBox
         autoFocus
-        aria-label="Search summaries and notes"
+        label="Search summaries and notes"
         placeholder="Search summaries and notes"
-        placeholderTextColor={colors.muted}
-        keyboardAppearance={dark ? "dark" : "light"}
-        autoCorrect={false}
         returnKeyType="search"
         value={value}
-        onChangeText={onChange}
-        style={[box, text, styles.search]}
+        onChange={onChange}
+        style={styles.search}
       />
       <IconButton label="Close search" icon="close" onPress={onClose} />
     </View>
@@ -148,5 +142,5 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  search: { flex: 1, minWidth: 0, paddingHorizontal: 12, marginVertical: 3 },
+  search: { flex: 1, minWidth: 0, marginVertical: 3 },
 });

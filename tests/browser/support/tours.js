@@ -9,7 +9,10 @@ const LONG_NOTE = "Roots lift the paving on the north side. "
   .slice(0, 500);
 const INVENTORY = {
   name: "city_trees.csv",
-  text: "tag,species,dbh,time,latitude,longitude\n1,Oak,30,03/04/2026 10:00,51.5,-0.12\n2,Elm,0,03/04/2026 10:05,51.501,-0.121\n3,Ash,12,,,\n",
+  bytes: Buffer.from(
+    "tag,species,dbh,time,easting,northing\nA1,Érable,30,03/04/2026 10:00,530100,179600\nA2,Elm,0,03/04/2026 10:05,530160,179690\nA3,Ash,12,,,\n",
+    "latin1",
+  ),
 };
 
 async function surveys(app, stop) {
@@ -157,17 +160,30 @@ async function review(app, stop) {
 
 async function files(app, stop) {
   await app.open();
-  await app.startImport({ name: "old.csv", text: [0xe9, 0x2c] });
+  await app.startImport(INVENTORY);
   await app.sees(/not UTF-8/);
-  await stop("import-refused");
-  await app.upload("Choose files", INVENTORY);
-  await app.sees("Match columns");
-  await stop("import-match");
-  await app.fill({ "Date order": "Day first", "Time zone": "UTC" });
-  await app.page.getByTestId("map").scrollIntoViewIfNeeded();
+  await stop("import-encoding");
+  await app.fill({ Encoding: "Western European (Windows-1252, Latin-1)" });
+  await app.fill({ "Coordinate system": "british" });
+  await app.control(/EPSG:27700/).scrollIntoViewIfNeeded();
+  await stop("import-system");
+  await app.tap(/EPSG:27700/);
   await stop("import-position");
+  await app.fill({
+    "Date order": "Day first",
+    "Time zone": "UTC+01:00",
+    "Unit of dbh": "Inches",
+  });
+  await app.field("Unit of dbh").scrollIntoViewIfNeeded();
+  await stop("import-match");
+  await app.tap("In an area", "radio");
+  await app.text(/^Move the map/).scrollIntoViewIfNeeded();
+  await stop("import-part");
   await app.tap("Continue");
   await stop("import-review");
+  await app.tap("See the rows left out");
+  await stop("import-left-out");
+  await app.tap("Close");
   await app.tap("Import");
   await app.sees("Import finished");
   await stop("import-done");

@@ -1,5 +1,5 @@
-import { realNumber } from "../utils/numbers";
-import { guardText } from "./formulaGuard";
+import { realNumber } from "../../utils/numbers";
+import { guardText } from "../formulaGuard";
 
 // Tabs and semicolons are quoted too: a spreadsheet that splits on them could otherwise start a formula.
 const NEEDS_QUOTES = /[",;\t\r\n]|^\s|\s$/;

@@ -1,9 +1,9 @@
-import { FROM_FORMAT_1 } from "../catalog/migrations";
-import { withUniqueId } from "../catalog/typeKeys";
-import { sortedBy, sumOf } from "../utils/collections";
-import { UserError } from "../utils/UserError";
-import { checkedContents, checkHeading } from "./groundnoteFile";
-import { streamJsonArray } from "./jsonStream";
+import { FROM_FORMAT_1 } from "../../catalog/migrations";
+import { withUniqueId } from "../../catalog/typeKeys";
+import { sortedBy, sumOf } from "../../utils/collections";
+import { UserError } from "../../utils/UserError";
+import { checkedContents, checkHeading } from "../groundnoteFile";
+import { streamJsonArray } from "../jsonStream";
 
 /** Gives `batches(first, last, progress)`, which goes on from where the last call stopped if it can. */
 function resumable(file) {

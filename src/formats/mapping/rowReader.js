@@ -1,19 +1,22 @@
-import { columnName } from "../catalog/fieldKinds";
-import { idsOf, namesItsUnits } from "../catalog/typeKeys";
-import { keyedBy } from "../utils/collections";
-import { weakMemo } from "../utils/memo";
-import { UserError } from "../utils/UserError";
-import { withCellReaders } from "./cellReaders";
+import { columnName } from "../../catalog/fieldKinds";
+import { idsOf, namesItsUnits } from "../../catalog/typeKeys";
+import { keyedBy } from "../../utils/collections";
+import { weakMemo } from "../../utils/memo";
+import { UserError } from "../../utils/UserError";
 import {
   attributeColumns,
   OBSERVATION_COLUMNS,
   TYPE_ID_COLUMN,
-} from "./columns";
-import { unguardText } from "./formulaGuard";
-import { ownMatches } from "./mapping";
+} from "../columns";
+import { knownSystem, WGS84 } from "../coordinateSystems";
+import { unguardText } from "../formulaGuard";
+import { createCellReaders } from "./cellReaders";
+import { ownMatches } from "./proposeMapping";
 
 // Most columns repeat a few values. Each is read once, and its observations share one string.
 const MOST_REMEMBERED = 2000;
+
+const TYPE_COLUMN = /^[a-z0-9]+_(?!imported)[a-zA-Z0-9]+$/;
 
 /** As when two phones have each copied one starter. */
 const hasSameColumns = (type, { headers }) =>
@@ -22,7 +25,7 @@ const hasSameColumns = (type, { headers }) =>
   type.fields.every((field) => headers.includes(columnName(type, field)));
 
 /** Gives `typeOf(row, rowNumber)`: `{ type, fileKey }`, the same object for like rows, or null if one of ours has no type. */
-function typeFinder(table, { isOwn, matches, typeKey, meanings = {} }, types) {
+function typeFinder(table, { isOwn, matches, typeKey, answers }, types) {
   const found = new Map();
   const idColumn = matches[TYPE_ID_COLUMN.name];
   return (row, rowNumber) => {
@@ -39,7 +42,7 @@ function typeFinder(table, { isOwn, matches, typeKey, meanings = {} }, types) {
         )?.[idColumn]
       )?.toLowerCase();
       const namesake = types.find(
-        ({ key }) => key === (meanings[fileKey] ?? fileKey),
+        ({ key }) => key === (answers[`type ${fileKey}`] ?? fileKey),
       );
       const type = id
         ? (types.find((each) => idsOf(each).includes(id)) ??
@@ -73,9 +76,14 @@ export function createRowReader({
   const { matches, isOwn, position: source } = mapping;
   const isGuarded = isOwn && !table.geometries;
   const typeOf = typeFinder(table, mapping, types);
+  const readerOf = createCellReaders(table, mapping, types);
+  // Coordinates in another system are kept as the file had them.
+  const inDegrees =
+    isOwn || knownSystem(source.system || WGS84)?.key === WGS84
+      ? [source, ...(source.others ?? [])]
+      : [];
   const skipped = new Set([
-    source.lat,
-    source.lon,
+    ...inDegrees.flatMap(({ lat, lon }) => [lat, lon]),
     matches.lat,
     matches.lon,
     matches.type,
@@ -92,15 +100,18 @@ export function createRowReader({
     key: field?.key,
     isAttribute: Boolean(field?.typeKey),
     read: field?.read,
+    join: field?.join,
     results: new Map(),
     // Someone else's columns are kept even if blank. In our own, a blank one may be another type's.
     heading:
-      field ||
-      matched.has(index) ||
-      (isOwn &&
-        /^[a-z0-9]+_(?!imported)[a-zA-Z0-9]+$/.test(table.headers[index]))
-        ? -1
-        : headingIndex(index),
+      field?.converts ||
+      !(
+        field ||
+        matched.has(index) ||
+        (isOwn && TYPE_COLUMN.test(table.headers[index]))
+      )
+        ? headingIndex(index)
+        : -1,
   });
 
   const layoutOf = weakMemo(({ type, fileKey }) => {
@@ -114,13 +125,10 @@ export function createRowReader({
           wanted.map(({ name }) => name),
         )
       : matches;
-    const fields = withCellReaders(
-      wanted
-        .filter(({ name }) => name in indexes)
-        .map((field) => ({ ...field, index: indexes[field.name] })),
-      table,
-      mapping,
-    );
+    const fields = wanted
+      .filter(({ name }) => name in indexes)
+      .map((field) => ({ ...field, index: indexes[field.name] }))
+      .map((field) => ({ ...field, ...readerOf(field) }));
     return { fields: keyedBy(fields, "index"), columns: [], width: 0 };
   });
 
@@ -130,7 +138,7 @@ export function createRowReader({
     return result;
   }
 
-  return (row, { lat, lon }, rowNumber) => {
+  return (row, { lat, lon, pair }, rowNumber) => {
     const found = typeOf(row, rowNumber);
     if (!found) return null;
     const layout = layoutOf(found);
@@ -156,19 +164,22 @@ export function createRowReader({
       attributes,
     };
 
+    if (pair[2]) observation.altitude = pair[2];
+    if (pair[3]) observation.accuracyM = pair[3];
     for (let at = 0; at < columns.length; at++) {
       const column = columns[at];
       const cell = row[column.index];
       if (!cell) continue;
       if (column.read) {
-        const result = column.results.get(cell) ?? readCell(column, cell);
-        if (!result.problem) {
+        const text = column.join ? column.join(cell, row) : cell;
+        const result = column.results.get(text) ?? readCell(column, text);
+        if (result.problem) onRefused(column.index, result.problem, rowNumber);
+        else {
           (column.isAttribute ? attributes : observation)[column.key] =
             result.value;
           if (result.offset && !isOwn) observation.tzOffsetMin = result.offset;
-          continue;
+          if (!result.isChanged) continue;
         }
-        onRefused(column.index, result.problem, rowNumber);
       } else if (column.isUnknownField)
         onRefused(column.index, { code: "unknownField" }, rowNumber);
       if (column.heading < 0) column.heading = headingIndex(column.index);

@@ -7,5 +7,9 @@ export function samplesOf({ rows }, column, most = 200) {
   return samples;
 }
 
+/** How files write that there is no value, or that it is the one above. */
+export const isNoValue = (text) =>
+  /^(NA|N\/A|n\/a|#N\/A|NaN|null|NULL|<Null>|\[\]|\{\}|\?|-+|"|〃)$/.test(text);
+
 export const mostly = (values, test) =>
   values.filter(test).length > values.length / 2;

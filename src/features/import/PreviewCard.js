@@ -1,0 +1,75 @@
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { Card } from "../../../components/Card";
+import { Text } from "../../../components/Text";
+import {
+  accuracyText,
+  attributeRows,
+} from "../../../components/wording/observations";
+import { createPositionReader } from "../../formats/mapping/positionReader";
+import { createRowReader } from "../../formats/mapping/rowReader";
+import { selectTypes } from "../../redux/typesSlice";
+import { positionText } from "../../utils/geometry";
+import { metres } from "../../utils/numbers";
+import { capturedText } from "../../utils/time";
+
+const SHOWN = 3;
+
+function firstObservations(table, mapping, types) {
+  const read = createRowReader({
+    table,
+    mapping,
+    types,
+    headingIndex: (index) => index,
+    onRefused() {},
+  });
+  const positionAt = createPositionReader(mapping);
+  const found = [];
+  for (
+    let index = 0;
+    index < table.rows.length && found.length < SHOWN;
+    index++
+  ) {
+    const position = positionAt(table, index);
+    if (typeof position !== "string")
+      found.push({
+        rowNumber: table.rowNumbers[index],
+        ...read(table.rows[index], position).observation,
+      });
+  }
+  return found;
+}
+
+/** The first rows as they would be stored. */
+export function PreviewCard({ table, mapping }) {
+  const types = useSelector(selectTypes);
+  const type = types.find(({ key }) => key === mapping.typeKey);
+  const observations = firstObservations(table, mapping, types);
+  return (
+    <Card title="As they would be stored">
+      {observations.map((observation) => {
+        const { rowNumber, attributes, accuracyM, altitude, capturedAt, note } =
+          observation;
+        const values = attributeRows(type, observation)
+          .filter(({ key }) => key in attributes)
+          .map(({ label, text }) => `${label}: ${text}`);
+        const place = [
+          accuracyM && `±${accuracyText(observation)}`,
+          altitude !== undefined && `altitude ${metres(altitude)}`,
+          capturedAt && capturedText(observation, { exact: true }),
+        ];
+        return (
+          <View key={rowNumber} testID="preview-row">
+            <Text kind="mono">{`${rowNumber}: ${positionText(observation)}`}</Text>
+            <Text kind="small" numberOfLines={5}>
+              {[...values, note && `Note: ${note}`, ...place]
+                .filter(Boolean)
+                .join(" · ") || "No values"}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import { checkNumber, readValue } from "../../catalog/fieldKinds";
+import { withLoosestLimits } from "../../catalog/typeRevision";
+import { isId } from "../../utils/ids";
+import { mayBeThousands, rounded } from "../../utils/numbers";
+import { fold, isObject, parseJson } from "../../utils/text";
+import { isIso } from "../../utils/time";
+import { STAMPS_COLUMN } from "../columns";
+import { readTime, withClock } from "../times";
+import { conversionFactor, splitCell } from "../units";
+import { questionsOf } from "./questions";
+import { isNoValue } from "./samples";
+
+const refused = (code) => ({ problem: { code } });
+
+const readId = (text) =>
+  isId(text.toLowerCase()) ? { value: text.toLowerCase() } : refused("notId");
+
+function readStamps(text) {
+  const value = parseJson(text);
+  return isObject(value) && Object.values(value).every(isIso)
+    ? { value }
+    : refused("notDate");
+}
+
+/** A numeral with what is known of its lone mark applied, so that it can be read one way only. */
+function settled(text, mark) {
+  if (!mark || !mayBeThousands(text)) return text;
+  return mark === "thousands"
+    ? text.replace(/[.,]/, "")
+    : `${text.replace(",", ".")}0`;
+}
+
+/** To a tenth or three digits, unless the factor only moves the point. */
+function converted(value, factor) {
+  const exact = value * factor;
+  if (Math.log10(Number(factor.toPrecision(12))) % 1 === 0)
+    return Number(exact.toPrecision(12));
+  return Math.abs(exact) < 10
+    ? Number(exact.toPrecision(3))
+    : rounded(exact, 1);
+}
+
+/** Reads someone else's number into the field's unit and decimals. `isChanged` says that the file's own cell is worth keeping. */
+const numberReader =
+  (field, { mark, unit, girth }) =>
+  (cell) => {
+    const parts = splitCell(cell, field.unit ?? "");
+    const read = readValue({ kind: "number" }, settled(parts.number, mark));
+    if (read.problem) return read;
+    if (field.unit && !(parts.unit ?? unit)) return refused("noUnit");
+    const factor =
+      (field.unit ? conversionFactor(parts.unit ?? unit, field.unit) : 1) /
+      (girth === "girth" ? Math.PI : 1);
+    let value = factor === 1 ? read.value : converted(read.value, factor);
+    // A count that is not whole is a mistake, but a measurement can be rounded.
+    if (field.decimals > 0 || (field.decimals === 0 && field.unit))
+      value = rounded(value, field.decimals);
+    return { ...checkNumber(field, value), isChanged: value !== read.value };
+  };
+
+/**
+ * Makes `readerOf(column)`, for a column with its `index` in the table. It gives `{ read(text), join(text, row), converts }`:
+ * `read` gives `{ value }` or `{ problem }`, and `join` first completes a cell from another column.
+ */
+export function createCellReaders(table, mapping, types) {
+  const known = Object.fromEntries(
+    questionsOf(table, mapping, types).map(({ key, value }) => [key, value]),
+  );
+  const { isOwn, clock, genus } = mapping;
+
+  return (column) => {
+    const { kind, index } = column;
+    if (kind === "id") return { read: readId };
+    if (column.name === STAMPS_COLUMN.name) return { read: readStamps };
+    if (kind === "time")
+      return {
+        read: (text) => readTime(text, known),
+        join: clock >= 0 && ((text, row) => withClock(text, row[clock])),
+      };
+    if (kind === "number") {
+      const [unit, girth, mark = table.kinds && "decimal"] = [
+        "unit",
+        "girth",
+        "mark",
+      ].map((code) => known[`${code} ${index}`]);
+      const field = withLoosestLimits(column);
+      if (isOwn)
+        return {
+          read: (text) =>
+            readValue(
+              field,
+              settled(text, mark ?? (text.includes(".") && "decimal")),
+            ),
+        };
+      return {
+        read: numberReader(column, { mark, unit, girth }),
+        converts:
+          girth === "girth" ||
+          Boolean(unit && conversionFactor(unit, column.unit) !== 1),
+      };
+    }
+    const read = (text) =>
+      !isOwn && kind === "text" && isNoValue(text)
+        ? refused("noValue")
+        : readValue(column, text);
+    const withGenus = (text, row) =>
+      !row[genus] || isNoValue(text) || fold(text).startsWith(fold(row[genus]))
+        ? text
+        : `${row[genus]} ${text}`;
+    return { read, join: column.key === "species" && genus >= 0 && withGenus };
+  };
+}

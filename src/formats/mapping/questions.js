@@ -1,0 +1,167 @@
+import { mayBeThousands } from "../../utils/numbers";
+import {
+  attributeColumns,
+  OBSERVATION_COLUMNS,
+  TYPE_ID_COLUMN,
+} from "../columns";
+import { studyTimes, withClock } from "../times";
+import { splitCell } from "../units";
+import { knownApp } from "./knownApps";
+import { namesGirth, statedUnit, TIME_COLUMN } from "./proposeMatches";
+import { samplesOf } from "./samples";
+
+/** "decimal" or "thousands": what the mark in a column's "1,500" or "1.500" is, or "" if the file does not show. */
+function loneMarkOf(table, mapping, numbers, example) {
+  const mark = example.includes(",") ? "," : ".";
+  const marksIn = (texts) =>
+    new Set(
+      texts
+        .filter((text) => !mayBeThousands(text))
+        .flatMap((text) => /[.,](?=\d+$)/.exec(text)?.[0] ?? []),
+    );
+  const inColumn = marksIn(numbers);
+  if (inColumn.size === 1) return inColumn.has(mark) ? "decimal" : "thousands";
+  const { lat, lon } = mapping.position;
+  const inPositions =
+    table.geometries || lat === lon
+      ? new Set(".")
+      : marksIn(samplesOf(table, lat));
+  // Coordinates keep their points even in files that write 1.500 for 1500, which are saved with semicolons.
+  const isTelling = mark === "," || mapping.isOwn || table.delimiter !== ";";
+  return inColumn.size === 0 && inPositions.has(mark) && isTelling
+    ? "decimal"
+    : "";
+}
+
+function numberFindings(table, mapping, column, index) {
+  const header = table.headers[index];
+  const cells = samplesOf(table, index, Infinity).map((cell) =>
+    splitCell(cell, column.unit ?? ""),
+  );
+  const numbers = cells.map(({ number }) => number);
+  const example =
+    !table.kinds?.[index]?.match(/real|integer/) &&
+    numbers.find(mayBeThousands);
+  const hasBareNumber =
+    cells.length === 0 ||
+    cells.some(({ number, unit }) => !unit && /\d$/.test(number));
+  return [
+    example && {
+      code: "mark",
+      key: `mark ${index}`,
+      header,
+      example,
+      stated: loneMarkOf(table, mapping, numbers, example),
+    },
+    !mapping.isOwn &&
+      column.unit && {
+        code: "unit",
+        key: `unit ${index}`,
+        header,
+        column,
+        stated: statedUnit(table, column, index),
+        isOptional: !hasBareNumber,
+      },
+    !mapping.isOwn &&
+      column.fromGirth && {
+        code: "girth",
+        key: `girth ${index}`,
+        header,
+        column,
+        stated: namesGirth(header) ? "girth" : "diameter",
+      },
+  ];
+}
+
+function timeFindings(table, { matches, clock }) {
+  const index = matches[TIME_COLUMN];
+  if (index === undefined) return [];
+  const header = [index, clock]
+    .map((at) => table.headers[at] ?? "")
+    .join(" ")
+    .trim();
+  const {
+    order = "",
+    orderExample,
+    zoneExample,
+  } = studyTimes(
+    table.rows.flatMap((row) =>
+      row[index] ? withClock(row[index], row[clock]) : [],
+    ),
+  );
+  const isUtc = /utc|gmt/i.test(header) || knownApp(table).utc?.test(header);
+  const [, sign, hours, minutes = 0] =
+    /(?:utc|gmt) ?([+-])(\d\d?):?(\d\d)?/i.exec(header) ?? [];
+  const zone = sign
+    ? String(Number(`${sign}1`) * (60 * hours + Number(minutes)))
+    : isUtc
+      ? "0"
+      : "";
+  return [
+    {
+      code: "order",
+      key: "order",
+      example: orderExample,
+      stated: order,
+      isOptional: !orderExample,
+    },
+    {
+      code: "zone",
+      key: "zone",
+      example: zoneExample,
+      stated: zone,
+      isOptional: !zoneExample,
+    },
+  ];
+}
+
+/** A type that was kept beside another still has that one's key in files with no type ids. */
+const typeFindings = (table, { isOwn, matches }, types) =>
+  !isOwn || TYPE_ID_COLUMN.name in matches
+    ? []
+    : [...new Set(types.map(({ sharedAs }) => sharedAs))]
+        .filter(
+          (fileKey) =>
+            fileKey &&
+            table.rows.some(
+              (row) => row[matches.type]?.toLowerCase() === fileKey,
+            ),
+        )
+        .map((fileKey) => ({
+          code: "type",
+          key: `type ${fileKey}`,
+          fileKey,
+          stated: "",
+        }));
+
+/**
+ * All that must be known to read a mapped table, as `{ code, key, value, stated, isOptional }`.
+ * `stated` is what the file shows, or "", and `value` is the user's answer or else that.
+ */
+export function questionsOf(table, mapping, types) {
+  const numbers = [
+    ...OBSERVATION_COLUMNS,
+    ...types.flatMap(attributeColumns),
+  ].filter(
+    ({ kind, name, required, typeKey }) =>
+      kind === "number" && name in mapping.matches && (typeKey || !required),
+  );
+  return [
+    ...typeFindings(table, mapping, types),
+    ...numbers.flatMap((column) =>
+      numberFindings(table, mapping, column, mapping.matches[column.name]),
+    ),
+    ...timeFindings(table, mapping),
+  ]
+    .filter(Boolean)
+    .map((question) => ({
+      ...question,
+      value: mapping.answers[question.key] ?? question.stated,
+    }));
+}
+
+export const isOpen = ({ value, isOptional }) => !value && !isOptional;
+
+export const needsQuestions = (table, mapping, types) =>
+  !mapping.isOwn ||
+  questionsOf(table, { ...mapping, answers: {} }, types).some(isOpen);

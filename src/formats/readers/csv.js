@@ -1,0 +1,126 @@
+import Papa from "papaparse";
+
+import { sortedBy } from "../../utils/collections";
+import { withUnixLines } from "../../utils/text";
+import { UserError } from "../../utils/UserError";
+import { namesPosition } from "../mapping/proposePosition";
+import { textsOf } from "../streams";
+import { findHeader, gridTable, holdsPosition, OPENING_ROWS } from "./grid";
+
+// In order of trust: a comma may be only a decimal mark.
+const DELIMITERS = ["\t", ";", ",", "|"];
+
+const OPENING_CHARACTERS = 300_000;
+const MAX_ROW_CHARACTERS = 1e6;
+
+const openingRows = (text, delimiter) =>
+  Papa.parse(text, { delimiter, newline: "\n", preview: OPENING_ROWS }).data;
+
+// Papa's own guess is thrown by a title row and by decimal commas. The right delimiter
+// gives a header that names a position, rows as wide as it, and positions in them.
+function findDelimiter(text) {
+  function scoreOf(delimiter) {
+    const data = openingRows(text, delimiter);
+    const [header = [], ...rows] = data
+      .slice(Math.max(findHeader(data), 0))
+      .filter((row) => row.some(Boolean));
+    const share = (test) => rows.filter(test).length / Math.max(rows.length, 1);
+    const isWide = header.length > 1;
+    return (
+      4 * namesPosition(header) +
+      (isWide ? 2 : 1) * share(({ length }) => length === header.length) +
+      share(holdsPosition) +
+      header.length / 1e5
+    );
+  }
+  return sortedBy(DELIMITERS, (delimiter) => -scoreOf(delimiter))[0];
+}
+
+/** The file's text with Unix line ends, even where a chunk ends between CR and LF. */
+async function* unixTexts(file, progress) {
+  let wasReturn = false;
+  for await (const text of textsOf(file, progress)) {
+    yield withUnixLines(wasReturn && text[0] === "\n" ? text.slice(1) : text);
+    wasReturn = text.endsWith("\r");
+  }
+}
+
+async function readOpening(file, progress) {
+  let opening = "";
+  for await (const text of unixTexts(file, progress)) {
+    opening += text;
+    if (
+      opening.length > OPENING_CHARACTERS ||
+      opening.split("\n").length > 2 * OPENING_ROWS
+    )
+      break;
+  }
+  return opening;
+}
+
+/** Runs of whole rows, as `{ data, before }`, with the count of rows before each. */
+async function* parseRows(file, delimiter, progress) {
+  const parse = (text, preview) =>
+    Papa.parse(text, { delimiter, newline: "\n", preview });
+  let buffer = "";
+  let before = 0;
+
+  function take({ data, errors }, text = buffer) {
+    // A stray quote swallows the rows after it, which must not pass unseen.
+    const broken = errors.find(({ type }) => type === "Quotes");
+    if (broken)
+      throw new UserError("unmatchedQuote", {
+        name: file.name,
+        row: before + broken.row + 1,
+      });
+    before += data.length;
+    return {
+      data,
+      before: before - data.length,
+      hasLineBreaks:
+        text.includes('"') &&
+        text.trimEnd().split("\n").length >
+          data.filter((row) => row.length > 1).length,
+    };
+  }
+
+  for await (const text of unixTexts(file, progress)) {
+    // Files pasted end to end have byte-order marks inside them.
+    buffer = (buffer + text).replace(/^\ufeff/, "");
+    let end = buffer.lastIndexOf("\n") + 1;
+    let result = parse(buffer.slice(0, end));
+    // The last row is the nothing after the last line, or a quoted cell that goes on.
+    result.data.pop();
+    if (result.data.length > 0) {
+      if (result.errors.at(-1)?.code === "MissingQuotes") {
+        result = parse(buffer, result.data.length);
+        end = result.meta.cursor;
+      }
+      const whole = buffer.slice(0, end);
+      buffer = buffer.slice(end);
+      yield take(result, whole);
+    }
+    if (buffer.length > MAX_ROW_CHARACTERS) {
+      take(parse(buffer));
+      throw new UserError("rowTooLong", { name: file.name, row: before });
+    }
+  }
+  yield take(parse(buffer));
+}
+
+export async function readCsv(file, progress) {
+  const text = await readOpening(file, progress);
+  const delimiter = file.delimiter ?? findDelimiter(text);
+  // Two lone quotation marks make one cell of the end of a row and the start of the next.
+  const isSwallowed = (cell) =>
+    cell.includes("\n") &&
+    cell.endsWith(delimiter) &&
+    holdsPosition(cell.split(new RegExp(`[\n${delimiter}]`)));
+  const contents = {
+    delimiter,
+    opening: openingRows(text, delimiter),
+    runs: (runProgress) => parseRows(file, delimiter, runProgress),
+    faultOf: (row) => row.some(isSwallowed) && "dittoMarks",
+  };
+  return gridTable(file, contents, progress);
+}

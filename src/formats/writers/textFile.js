@@ -1,0 +1,131 @@
+import { valueText } from "../../catalog/fieldKinds";
+import { keyedBy, mapValues } from "../../utils/collections";
+import { realNumber } from "../../utils/numbers";
+import { parseJson } from "../../utils/text";
+import { TYPE_ID_COLUMN } from "../columns";
+import { FORMATS } from "./textFormats";
+
+const ROWS_AT_ONCE = 200;
+
+const NUMERAL = /^-?(0|[1-9]\d*)(\.\d+)?(e[+-]?\d+)?$/i;
+
+// What can stand unquoted. Another file may have put other text in a kept column.
+const LITERALS = {
+  integer: NUMERAL,
+  real: NUMERAL,
+  boolean: /^(true|false)$/,
+};
+
+function keptEncoder({ kind }, format) {
+  if (kind === "text") return format.text;
+  if (kind === "json")
+    return (text) =>
+      format.quote && parseJson(text) ? text : format.text(text);
+  return (text) => {
+    if (!LITERALS[kind].test(text)) return format.text(text);
+    return kind === "real" && !/[.e]/i.test(text) ? `${text}.0` : text;
+  };
+}
+
+function encoderOf(column, format) {
+  if (column.isKept) return keptEncoder(column, format);
+  if (column.kind === "boolean" || column.whole) return null;
+  if (column.kind === "number") return realNumber;
+  if (column.kind === "text") return format.text;
+  if (column.kind === "choices") return (keys) => format.text(valueText(keys));
+  if (column.kind === "choice") {
+    const spelled = new Map(
+      column.options.map(({ key }) => [key, format.text(key)]),
+    );
+    return (key) => spelled.get(key) ?? format.text(key);
+  }
+  return format.quote ? (text) => format.quote + text + format.quote : null;
+}
+
+/** Writes one type's rows. All that is the same in each is joined up once, here. */
+function rowWriter(type, { columns, format, survey }) {
+  const constants = {
+    session: format.text(survey.name),
+    type: format.text(type.key),
+    [TYPE_ID_COLUMN.name]: type.id ? format.text(type.id) : format.empty,
+  };
+  const cells = [];
+  let fixed = "";
+  columns.forEach((column, index) => {
+    fixed += format.cellStart(column.name, index);
+    if (column.typeKey && column.typeKey !== type.key) fixed += format.empty;
+    else if (Object.hasOwn(constants, column.name))
+      fixed += constants[column.name];
+    else {
+      const { key, get, isKept, typeKey } = column;
+      const within = isKept ? "cells" : typeKey && "attributes";
+      cells.push({
+        before: fixed,
+        blank: fixed + format.empty,
+        within,
+        key,
+        get,
+        encode: encoderOf(column, format),
+      });
+      fixed = "";
+    }
+  });
+  const end = fixed + format.rowEnd;
+
+  return (observation) => {
+    let row = format.rowStart(observation);
+    for (let index = 0; index < cells.length; index++) {
+      const { before, blank, within, key, get, encode } = cells[index];
+      const value = within
+        ? observation[within]?.[key]
+        : get
+          ? get(observation)
+          : observation[key];
+      row +=
+        value === undefined || value === ""
+          ? blank
+          : before + (encode ? encode(value) : value);
+    }
+    return row + end;
+  };
+}
+
+/** Writes `rowOf(observation)` for each, with `between` them. */
+export async function writeRows(
+  observations,
+  rowOf,
+  between,
+  append,
+  progress,
+) {
+  for (let start = 0; start < observations.length; start += ROWS_AT_ONCE) {
+    await progress(start / observations.length);
+    append(
+      (start > 0 ? between : "") +
+        observations
+          .slice(start, start + ROWS_AT_ONCE)
+          .map(rowOf)
+          .join(between),
+    );
+  }
+}
+
+export async function writeTextFile(
+  { formatKey, survey, types, columns, chosen },
+  append,
+  progress,
+) {
+  const format = FORMATS[formatKey];
+  const writers = mapValues(keyedBy(types, "key"), (type) =>
+    rowWriter(type, { columns, format, survey }),
+  );
+  append(format.head(columns));
+  await writeRows(
+    chosen,
+    (observation) => writers[observation.type](observation),
+    format.between,
+    append,
+    progress,
+  );
+  append(format.tail);
+}
