@@ -80,11 +80,15 @@ export function BarButton({ icon, ...props }) {
  * Buttons side by side, stacking when their words don't fit. Falsy entries are left out.
  * On a phone a row with growing children takes all the width, so a `snug` one has none.
  */
-export function ButtonRow({ buttons, snug, style }) {
+export function ButtonRow({ buttons, snug, inOneLine, style }) {
   return (
     <View style={[styles.row, style]}>
       {buttons.filter(Boolean).map((button) => (
-        <Button key={button.label} {...button} style={!snug && styles.grow} />
+        <Button
+          key={button.label}
+          {...button}
+          style={inOneLine ? styles.share : !snug && styles.grow}
+        />
       ))}
     </View>
   );
@@ -111,4 +115,5 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   grow: { flexGrow: 1 },
+  share: { flex: 1, paddingHorizontal: 4, paddingVertical: 2 },
 });

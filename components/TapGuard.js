@@ -11,8 +11,8 @@ import { Platform, StyleSheet, View } from "react-native";
 import { createSignal } from "../src/utils/signal";
 
 // Two taps closer together than this were meant as one.
-const DOUBLE_TAP_MS = 400;
-const SHIELD_PX = 56;
+const DOUBLE_TAP_MS = 450;
+const SHIELD_PX = 80;
 
 const GuardContext = createContext(null);
 

@@ -4,7 +4,7 @@ import { TickedEntry } from "./TickedEntry";
 import { TypedEntry } from "./TypedEntry";
 import { useEntry } from "./useEntry";
 
-function MeasureChoice({ name, label, options, entryName }) {
+function MeasureChoice({ name, label, options, diameter, entryName }) {
   const entry = useEntry(entryName);
   const { value, setValue } = useEntry(name);
   const storedAs = (measure) =>
@@ -12,6 +12,7 @@ function MeasureChoice({ name, label, options, entryName }) {
   function choose(key) {
     // A stored value is converted. What has just been typed is what the tape read.
     if (entry.value === storedAs(value)) entry.setValue(storedAs(key));
+    else if (diameter && !key) entry.setValue(diameter);
     setValue(key);
   }
   return (

@@ -1,6 +1,5 @@
 import { addToGroup } from "../utils/collections";
 import { METRES_PER_DEGREE, metresBetween, RADIANS } from "../utils/geometry";
-import { filterObservations } from "./filters";
 
 // Less than a stride, so that the points of a slow transect are not twins.
 const SAME_SPOT_M = 0.75;
@@ -34,21 +33,23 @@ function cellsAround({ lat, lon }) {
 }
 
 /**
- * A Map from each extra copy to its twin, which has the same type, values and spot.
- * The one that counts as the original is a verified one, or else the first.
+ * A Map from each later copy to the first observation that says just the same at the same spot.
+ * Visits to a place are meant to be alike.
  */
 export function findDuplicates(observations, typesByKey) {
   // Keyed by values as well as by cell, and holding only the first of each spot, so no list grows long.
   const grid = new Map();
   const duplicates = new Map();
-  const byStatus = (status) => filterObservations(observations, { status });
-  for (const observation of byStatus("verified").concat(
-    byStatus("unverified"),
-  )) {
-    const { type, attributes } = observation;
-    const values =
-      type +
-      JSON.stringify(typesByKey[type].fields.map(({ key }) => attributes[key]));
+  for (const observation of observations) {
+    const { type, attributes, note, cells, photos, placeId } = observation;
+    if (placeId) continue;
+    const values = JSON.stringify([
+      type,
+      typesByKey[type].fields.map(({ key }) => attributes[key]),
+      note,
+      cells,
+      photos,
+    ]);
     const keys = cellsAround(observation).map((cell) => cell + values);
     let twin;
     for (const key of keys)

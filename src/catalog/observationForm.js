@@ -220,6 +220,7 @@ export function formInputs(type, values, original) {
         typedAs: field.fromGirth && {
           name: typedAsName(name),
           label: "Measured as",
+          diameter: original && valueText(converted),
           // `stored` is the observation's own value in that measure.
           options: [
             { key: "", label: "Diameter", stored: valueText(stored(field)) },

@@ -13,9 +13,11 @@ export function createFixFeed(location) {
   const state = createSignal(IDLE);
   const watchers = new Set();
   let stop = null;
+
   let isInFront = true;
   let hasAsked = false;
   let lastStored = null;
+  let beforeLeaving = null;
 
   const publish = (changes) => state.set({ ...state.get(), ...changes });
 
@@ -50,6 +52,8 @@ export function createFixFeed(location) {
     if (!isWanted && stop) {
       stop();
       stop = null;
+      beforeLeaving =
+        watchers.size > 0 ? (state.get().fix ?? beforeLeaving) : null;
       // The monotonic clock may stand still while the phone sleeps, so the fix can't be aged.
       publish(IDLE);
     }
@@ -77,6 +81,9 @@ export function createFixFeed(location) {
       const { fix } = state.get();
       return fix && isFresh(fix) && isNewer(fix, lastStored) ? fix : null;
     },
+    /** The latest fix, however old, even from before a switch to another app. */
+    lastKnown: () => state.get().fix ?? beforeLeaving,
+
     markStored(fix) {
       lastStored = fix;
     },

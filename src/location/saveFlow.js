@@ -12,19 +12,35 @@ const LEAST_JUMP_M = 10;
 // Further than anyone steps aside to type or to take a photo.
 const FAR_FROM_HELD_M = 100;
 
-const IDLE = { stage: "idle", question: null, unsaved: null, error: null };
+const IDLE = {
+  stage: "idle",
+  question: null,
+  unsaved: null,
+  error: null,
+  isHolding: false,
+};
 
 /**
  * Which position Save would store, and the way from a press to a stored place. Its state has:
  * - `held`, a place that stands in for the live fix, or `averaging`, `{ average }`;
  * - `stage`: "idle" (with `unsaved`, a code, if a press came to nothing), "waiting" for a fix,
  *   "asking" a `question` about the held place, or "failed" with an `error`.
- * A job is `{ limits, store(place), onSaved(place) }`, and `store` throws on failure.
+ * A job is `{ limits, isRetry, store(place), onSaved(place) }`, and `store` throws on failure.
  */
 export function createSaveFlow(fixFeed) {
   const state = createSignal({ ...IDLE, held: null, averaging: null });
   const set = (changes) => state.set({ ...state.get(), ...changes });
-  let [endWait, endAveraging, onYes] = [];
+  let [endWait, endAveraging, onYes, pressedNear] = [];
+
+  /** What to tell the user when something ends a wait or a question early. */
+  function cutShort(code) {
+    if (!isBusy()) return null;
+    return state.get().isHolding
+      ? code === "cancelled"
+        ? null
+        : "notHeld"
+      : code;
+  }
 
   function moveTo(changes) {
     endWait?.();
@@ -35,7 +51,12 @@ export function createSaveFlow(fixFeed) {
 
   function ask(question, place, next) {
     onYes = next;
-    moveTo({ stage: "asking", question, held: place });
+    moveTo({
+      stage: "asking",
+      question,
+      held: place,
+      isHolding: question.isHolding,
+    });
   }
 
   function commit(place, { store, onSaved }) {
@@ -72,24 +93,29 @@ export function createSaveFlow(fixFeed) {
       distance >
         Math.max(LEAST_JUMP_M, Math.hypot(last.accuracyM, fix.accuracyM))
     )
-      ask({ code: "jumped", distance }, place, checkAccuracy);
+      ask({ code: "jumped", distance, isHolding }, place, checkAccuracy);
     else checkAccuracy();
   }
 
   function takeWhenFresh(rules, onPlace) {
+    // An entry that is tried again belongs where Save was first pressed.
+    if (!rules.isRetry)
+      pressedNear = fixFeed.storableFix() ? null : fixFeed.lastKnown();
+    const last = pressedNear;
     if (fixFeed.storableFix())
-      return take(fixFeed.storableFix(), null, rules, onPlace);
-    const last = fixFeed.getState().fix;
-    moveTo({ stage: "waiting" });
+      return take(fixFeed.storableFix(), last, rules, onPlace);
+
+    moveTo({ stage: "waiting", isHolding: rules.isHolding });
     const timer = setTimeout(
-      () => moveTo({ unsaved: "noFix" }),
+      () => moveTo({ unsaved: cutShort("noFix") }),
       LONGEST_WAIT_MS,
     );
     const unsubscribe = fixFeed.subscribe(() => {
       const { blocker, since } = fixFeed.getState();
       // Averaging hears of a fix first, and may have ended this wait.
       if (state.get().stage !== "waiting") return;
-      if (blocker || since === null) moveTo({ unsaved: "interrupted" });
+      if (blocker || since === null)
+        moveTo({ unsaved: cutShort("interrupted") });
       else if (fixFeed.storableFix())
         take(fixFeed.storableFix(), last, rules, onPlace);
     });
@@ -100,7 +126,7 @@ export function createSaveFlow(fixFeed) {
   }
 
   function startAveraging() {
-    moveTo({ held: null });
+    moveTo({ held: null, unsaved: cutShort("cancelled") });
     const fixes = [];
     function gather() {
       const fix = fixFeed.storableFix();
@@ -114,6 +140,7 @@ export function createSaveFlow(fixFeed) {
         return set({ averaging: { average: averageFixes(fixes) } });
       // What was gathered is kept, but the user did not ask for a hold, so Save will ask.
       moveTo({
+        unsaved: cutShort("cancelled"),
         held: {
           ...placeOf({
             ...fixes[count - 1],
@@ -141,7 +168,11 @@ export function createSaveFlow(fixFeed) {
       if (!held) return takeWhenFresh(job, store);
       const { fix } = fixFeed.getState();
       const distance = fix && metresBetween(held, fix);
-      if (held.isAccidental || distance > FAR_FROM_HELD_M + held.accuracyM)
+      if (
+        held.isAccidental ||
+        held.isUnconfirmed ||
+        distance > FAR_FROM_HELD_M + held.accuracyM
+      )
         ask({ code: "away", distance }, held, () => store(held));
       else store(held);
     },
@@ -161,7 +192,7 @@ export function createSaveFlow(fixFeed) {
       const { question } = state.get();
       if (isBusy())
         moveTo({
-          unsaved: "cancelled",
+          unsaved: cutShort("cancelled"),
           ...(question && question.code !== "away" && { held: null }),
         });
     },

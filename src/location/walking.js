@@ -3,7 +3,7 @@ import { metresBetween, wrapLongitude } from "../utils/geometry";
 import { median } from "../utils/numbers";
 import { medianPlace } from "./averaging";
 
-// Fixes come about once a second.
+// In seconds.
 const RUN = 5;
 const LEAST_MOVE_M = 5;
 const WALKING_SPEED = 0.7;
@@ -29,11 +29,8 @@ const jitterOf = (fixes) =>
       ),
   );
 
-/**
- * If the surveyor has just walked off, how many of these fixes came before that; otherwise null.
- * A receiver drifts by its stated accuracy over minutes, so a walk is a shift that comes sooner.
- */
-export function fixesBeforeWalk(fixes) {
+/** For one fix a second. A receiver drifts by its stated accuracy over minutes, so a walk is a shift that comes sooner. */
+function secondsBeforeWalk(fixes) {
   const last = fixes.length - RUN;
   if (last < 1) return null;
   const latest = fixes.slice(last);
@@ -60,11 +57,24 @@ export function fixesBeforeWalk(fixes) {
     return latest.slice(1).every((fix) => metresBetween(place, fix) > least);
   }
 
-  const earliest = Math.max(
-    0,
-    last - Math.round(QUICK_SECONDS * Math.min(Math.max(accuracyM, 8), 30)),
-  );
-  for (let index = earliest; index <= last - RUN; index++)
-    if (hasLeft(index, QUICK_SHIFT)) return Math.max(index, 1);
+  // A walk takes longer to stand out from poorer fixes, and they drift further in that time.
+  const stretch = Math.min(Math.max(accuracyM, 8), 30) / 8;
+  const earliest = Math.max(0, last - Math.round(QUICK_SECONDS * 8 * stretch));
+  for (let index = last - RUN; index >= earliest; index--)
+    if (hasLeft(index, QUICK_SHIFT * stretch ** 0.43))
+      return Math.max(index, 1);
   return hasLeft(0, SLOW_SHIFT) ? Math.max(earliest, 1) : null;
+}
+
+/** If the surveyor has just walked off, how many of these fixes came before that; otherwise null. */
+export function fixesBeforeWalk(fixes) {
+  const eachSecond = [];
+  fixes.forEach((fix, index) => {
+    while (
+      eachSecond.length <= Math.round((fix.takenAt - fixes[0].takenAt) / 1000)
+    )
+      eachSecond.push(index);
+  });
+  const seconds = secondsBeforeWalk(eachSecond.map((index) => fixes[index]));
+  return seconds === null ? null : Math.max(eachSecond[seconds], 1);
 }

@@ -102,6 +102,44 @@ test("a reading typed while the last one waits for its fix is the next reading",
   ]);
 });
 
+test("a reading that came to nothing is neither typed over nor saved further on unasked", async ({
+  survey: app,
+}) => {
+  await app.set({ ...STILL, sendsFixes: false });
+  await app.startCapture([LUX[0], { ...LUX[1], Lux: "13" }]);
+  await app.tap("Keep adding", "switch");
+  await app.emit({ lat: 10 });
+  await app.tap("Save");
+  await app.page.keyboard.type("14");
+  await app.tap("Save");
+  await app.tap("Cancel");
+  await expect(app.field("Lux")).toHaveValue("");
+  await app.emit({ lat: 10.001 });
+  await app.tap("Save it here");
+  await app.sees("Are you still at the point?");
+});
+
+test("a hold stays with the tree that it was made for", async ({
+  survey: app,
+}) => {
+  await app.set({ ...STILL, lat: 10 });
+  await app.startCapture(TREE);
+  await app.tap("Hold position");
+  await app.sees("Held");
+  await app.set({ lat: 10.0007 });
+  await app.sees("78 m from you");
+  await app.tap(LUX[0], "radio");
+  await app.fill(LUX[1]);
+  for (const name of ["Save", "Release it", "Save", "Add another"])
+    await app.tap(name);
+  await app.tap("Tree", "radio");
+  for (const name of ["Save", "Done"]) await app.tap(name);
+  expect(await stored(app)).toMatchObject([
+    { type: "tree", lat: 10 },
+    { type: "brightness", lat: 10.0007 },
+  ]);
+});
+
 test("Girth and Keep adding are remembered for the survey, and Edit converts between the measures", async ({
   survey: app,
 }) => {

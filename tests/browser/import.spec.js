@@ -104,7 +104,7 @@ test("a file's unit and coordinate system are asked for, and nothing goes on unt
   await app.tap(/EPSG:32631/);
   await expect(app.control("Continue")).toBeDisabled();
   await app.fill({ "Unit of dbh": "Inches" });
-  await app.sees("50.8 cm");
+  await app.sees(/50\.8 cm/);
   await app.tap("With a value", "radio");
   await app.fill({ Column: "species", Value: "elm" });
   await app.tap("Continue");

@@ -57,8 +57,14 @@ test.each([
 
 const noticesWalk = (fixes) =>
   fixes.some((_, index) => fixesBeforeWalk(fixes.slice(0, index + 1)) !== null);
-
-const shareNoticed = (runs) => runs.filter(noticesWalk).length / runs.length;
+/** One in each `seconds` of these fixes, with its time. */
+const every = (seconds, fixes) =>
+  fixes.flatMap((each, index) =>
+    index % seconds ? [] : { ...each, takenAt: 1000 * index },
+  );
+const shareNoticed = (runs, seconds = 1) =>
+  runs.filter((fixes) => noticesWalk(every(seconds, fixes))).length /
+  runs.length;
 
 /**
  * A fix each second along `northAt(second)`. Its error drifts with a time constant of a
@@ -100,11 +106,34 @@ test("at ±8 m, a walk of 15 m is noticed within 10 s in 95% of runs, and a minu
   expect(shareNoticed(driftingRuns(8, 60, () => 0))).toBeLessThan(0.05);
 });
 
+test.each([
+  [15, 1, 40],
+  [25, 1, 75],
+  [8, 2, 20],
+  [8, 5, 20],
+])(
+  "at ±%d m with a fix every %d s, a walk of %d m is noticed and drift seldom is",
+  (accuracyM, seconds, length) => {
+    const walk = (second) => Math.min(Math.max(1.4 * (second - 20), 0), length);
+    const share = (duration, northAt) =>
+      shareNoticed(
+        driftingRuns(accuracyM, duration, northAt).slice(0, 300),
+        seconds,
+      );
+    expect(share(32 + Math.round(length / 1.4), walk)).toBeGreaterThan(0.9);
+    expect(share(60, () => 0)).toBeLessThan(0.1);
+  },
+);
+
 test("a receiver that reports its speed gives a walk away at any accuracy", () => {
   const moving = (count, speed) =>
     Array(count).fill({ ...fix(0, 0, 25), speed });
-  expect(fixesBeforeWalk([...moving(12, 0.1), ...moving(4, 1.3)])).toBeNull();
-  expect(fixesBeforeWalk([...moving(12, 0.1), ...moving(5, 1.3)])).toBe(10);
+  expect(
+    fixesBeforeWalk(every(1, [...moving(12, 0.1), ...moving(4, 1.3)])),
+  ).toBeNull();
+  expect(
+    fixesBeforeWalk(every(1, [...moving(12, 0.1), ...moving(5, 1.3)])),
+  ).toBe(10);
 });
 
 test("a fix twice as accurate counts four times", () => {

@@ -63,6 +63,7 @@ export function CaptureScreen({ route }) {
     const saved = pending ?? entry.current;
     let isInForm = !pending;
     saving.save({
+      isRetry: Boolean(pending),
       store: (place) =>
         dispatch(
           captureObservation({
@@ -93,17 +94,11 @@ export function CaptureScreen({ route }) {
   // A wait would otherwise store values that are no longer on the screen.
   const onEdit = useEffectEvent(
     () =>
-      stage === "waiting" && (!pending || question.visible) && flow.cancel(),
+      stage === "waiting" &&
+      (!(pending || flow.get().isHolding) || question.visible) &&
+      flow.cancel(),
   );
   useEffect(() => void onEdit(), [form.values, type, question.visible]);
-
-  // If it came to nothing and the form is still free, the entry goes back there.
-  const onIdle = useEffectEvent(() => {
-    if (!pending || filled.includes(type)) return;
-    entry.show(pending);
-    entry.setPending(null);
-  });
-  useEffect(() => void (stage === "idle" && onIdle()), [stage]);
 
   return (
     <Screen

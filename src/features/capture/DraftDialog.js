@@ -3,7 +3,7 @@ import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
-import { enteredRows } from "../../catalog/observationForm";
+import { enteredRows, withTypeShown } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
@@ -11,7 +11,14 @@ import { metresOrKm } from "../../utils/numbers";
 
 export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
   const typesByKey = useSelector(selectTypesByKey);
-  const rows = [draft.pending, draft].flatMap((entry) =>
+  const shown = typesByKey[draft.typeKey];
+  const others = Object.values(typesByKey)
+    .filter((type) => type !== shown)
+    .map((type) => ({
+      typeKey: type.key,
+      values: withTypeShown(draft.values, shown, type),
+    }));
+  const rows = [draft.pending, draft, ...others].flatMap((entry) =>
     typesByKey[entry?.typeKey]
       ? enteredRows(typesByKey[entry.typeKey], entry.values)
       : [],

@@ -68,7 +68,7 @@ function Panel({ tone, icon, title, place, age, remark, buttons, children }) {
         )}
       </View>
       {children}
-      <ButtonRow buttons={buttons} />
+      <ButtonRow buttons={buttons} inOneLine />
     </View>
   );
 }

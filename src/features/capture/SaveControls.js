@@ -9,6 +9,7 @@ import { PlaceQuestion } from "./PlaceQuestion";
 const UNSAVED = {
   cancelled: "This one is not saved yet.",
   noFix: "Not saved: no fresh fix came in 30 seconds.",
+  notHeld: "The position was not held: no fresh fix came.",
   interrupted: "Not saved: the wait for a fix was interrupted.",
 };
 
@@ -29,6 +30,8 @@ export function SaveControls({
   if (stage === "waiting") {
     return (
       <View style={styles.row}>
+        {/* Not where Save was, since on a transect that spot is tapped without looking. */}
+        <Button label="Cancel" onPress={flow.cancel} />
         <View style={styles.words}>
           <LiveText kind="strong" tone="amber">
             Waiting for a fresh fix
@@ -40,7 +43,6 @@ export function SaveControls({
             <Text kind="small" tone="muted">{`To save: ${pending}`}</Text>
           )}
         </View>
-        <Button label="Cancel" onPress={flow.cancel} />
       </View>
     );
   }
@@ -48,7 +50,7 @@ export function SaveControls({
   const reason = isBlocked && !held ? "Saving needs your location" : formError;
   const warning =
     (error &&
-      `Not saved. ${errorText(error)} Your entries are kept, and the position is held.`) ||
+      `${pending ? `Not saved yet: ${pending}.` : "Not saved."} ${errorText(error)} Your entries are kept, and the position is held.`) ||
     (pending && `Not saved yet: ${pending}`) ||
     UNSAVED[unsaved];
   const note = warning ?? (held ? "Position held" : status);

@@ -17,11 +17,13 @@ import { selectActiveTypes, selectTypesByKey } from "../../redux/typesSlice";
 import { isEqual } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 
+const holdName = (typeKey) => `${typeKey}__held`;
+
 /**
  * The form for the next point, with its id and type, copied to a draft at every change.
  * `pending` is an entry, `{ id, typeKey, values }`, that has left the form but waits to be stored.
  */
-export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
+export function useCaptureForm(surveyId, lastTypeKey, { flow, held, stage }) {
   const { drafts, fixFeed } = useServices();
   const store = useStore();
   const types = useSelector(selectActiveTypes);
@@ -67,7 +69,10 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
         id,
         typeKey: draftType.key,
         values: withTypeShown(values, type, draftType),
-        held,
+        held: held && {
+          ...held,
+          isUnconfirmed: held.isUnconfirmed || stage === "asking",
+        },
         pending,
         ...beginning.current,
       });
@@ -86,6 +91,7 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
     draftType,
     values,
     held,
+    stage,
     pending,
   ]);
 
@@ -94,12 +100,6 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
     if (!isEqual(current, drafts.get(habitsKey) ?? habits))
       drafts.keep(habitsKey, current);
   }, [drafts, habitsKey, habits, values, keepAdding]);
-
-  function show(entry) {
-    setId(entry.id);
-    setTypeKey(entry.typeKey);
-    form.setValues(entry.values);
-  }
 
   return {
     current: { id, typeKey, values },
@@ -114,14 +114,26 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held }) {
     pending,
     setPending,
     offered,
-    show,
     switchType(key) {
-      form.setValues(withTypeShown(values, type, typesByKey[key]));
+      // A hold stays with the entries that it was made for. Another type's may use it, after a question.
+      const isLeftBehind =
+        held && !held.isUnconfirmed && !pending && filled.includes(type);
+      const own = values[holdName(key)];
+      form.setValues({
+        ...withTypeShown(values, type, typesByKey[key]),
+        ...(isLeftBehind && { [holdName(typeKey)]: held }),
+        [holdName(key)]: undefined,
+      });
+      if (own) flow.holdAt(own);
+      else if (isLeftBehind && key !== typeKey)
+        flow.holdAt({ ...held, isUnconfirmed: true });
       setTypeKey(key);
     },
     continueDraft() {
       beginning.current = { begunAt: offered.begunAt, near: offered.near };
-      show(offered);
+      setId(offered.id);
+      setTypeKey(offered.typeKey);
+      form.setValues(offered.values);
       const isStored =
         offered.pending &&
         selectEntry(store.getState(), surveyId, offered.pending.id);

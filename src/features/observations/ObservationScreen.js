@@ -118,7 +118,6 @@ export function ObservationScreen({ navigation, route }) {
         }
       />
       <Card>
-        {" "}
         <View style={styles.heading}>
           <IconDisc icon={type.icon} colour={type.colour} />
           <VerifiedPill verified={observation.verified} />
