@@ -1,11 +1,13 @@
 import { registerRootComponent } from "expo";
 
 import { createApp } from "./app/createApp";
+import { createAttachments } from "./src/services/attachments";
 import { createDevice } from "./src/services/device";
 import { createFiles } from "./src/services/files";
 import { createLightMeter } from "./src/services/lightMeter";
 import { createLocationSource } from "./src/services/location";
 import { createMapTiles } from "./src/services/mapTiles";
+import { snapshot } from "./src/services/snapshot";
 import { createSqlite } from "./src/services/sqlite";
 import { createStorage } from "./src/services/storage";
 
@@ -14,6 +16,8 @@ registerRootComponent(
     storage: createStorage(),
     location: createLocationSource(),
     files: createFiles(),
+    attachments: createAttachments(),
+    snapshot,
     sqlite: createSqlite(),
     lightMeter: createLightMeter(),
     device: createDevice(),

@@ -16,7 +16,9 @@ import { RecaptureScreen } from "../src/features/capture/RecaptureScreen";
 import { ExportScreen } from "../src/features/export/ExportScreen";
 import { ShareSurveyScreen } from "../src/features/export/ShareSurveyScreen";
 import { ImportScreen } from "../src/features/import/ImportScreen";
+import { FigureScreen } from "../src/features/observations/FigureScreen";
 import { ObservationScreen } from "../src/features/observations/ObservationScreen";
+import { OutlinesScreen } from "../src/features/observations/OutlinesScreen";
 import { withLoadedSurvey } from "../src/features/observations/SurveyLoading";
 import { SurveyScreen } from "../src/features/observations/SurveyScreen";
 import { CrashScreen } from "../src/features/recovery/RecoveryScreen";
@@ -90,6 +92,8 @@ const SCREENS = {
   Recapture: withLoadedSurvey(RecaptureScreen),
   Summary: withLoadedSurvey(SummaryScreen),
   Export: withLoadedSurvey(ExportScreen),
+  Figure: withLoadedSurvey(FigureScreen),
+  Outlines: OutlinesScreen,
   ShareSurvey: ShareSurveyScreen,
   Import: ImportScreen,
   Backup: BackupScreen,

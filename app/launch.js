@@ -1,5 +1,7 @@
 import { createFixFeed } from "../src/location/fixFeed";
+import { createMapLibrary } from "../src/map/mapLibrary";
 import { isDraftWanted } from "../src/redux/draftKeys";
+import { selectMapFiles } from "../src/redux/settingsSlice";
 import { openStore } from "../src/redux/store";
 import { openDrafts } from "../src/storage/drafts";
 
@@ -11,11 +13,15 @@ export async function launch(services, progress) {
   );
   store.subscribe(drafts.flush);
   services.files.clearCache();
+  const mapLibrary = createMapLibrary(services);
+  // A kill may have come between keeping a file and listing it. The next launch tries again.
+  mapLibrary.keepOnly(selectMapFiles(store.getState())).catch(() => {});
   return {
     store,
     services: {
       ...services,
       drafts,
+      mapLibrary,
       fixFeed: createFixFeed(services.location),
     },
   };

@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADIUS.button,
   },
-  stacked: { flexDirection: "column", gap: 0 },
+  stacked: { flexDirection: "column", gap: 0, paddingVertical: 0 },
   lead: { flexDirection: "row", alignItems: "center", gap: 4 },
   strip: { flexGrow: 0, flexShrink: 0 },
   stripContent: { flexGrow: 1, gap: 4 },

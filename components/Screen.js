@@ -60,7 +60,7 @@ export function Screen({
             <Text
               kind="title"
               role="heading"
-              numberOfLines={2}
+              numberOfLines={pinned ? 1 : 2}
               maxFontSizeMultiplier={1.4}
             >
               {title}
@@ -111,13 +111,13 @@ const styles = StyleSheet.create({
     ...COLUMN,
     flexDirection: "row",
     alignItems: "center",
-    minHeight: 56,
+    minHeight: 52,
     paddingHorizontal: 4,
-    paddingVertical: 4,
+    paddingVertical: 2,
     gap: 2,
   },
   tabBar: { paddingLeft: 16, paddingRight: GUTTER },
-  pinned: { ...COLUMN, paddingHorizontal: GUTTER, paddingBottom: 4 },
+  pinned: { ...COLUMN, paddingHorizontal: GUTTER },
   bottom: { borderTopWidth: 1, maxHeight: "55%" },
   footer: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 8, gap: 6 },
 });

@@ -1,12 +1,15 @@
 import { registerRootComponent } from "expo";
+import * as blobDatabase from "idb-keyval";
 import { useEffect, useState } from "react";
 
 import { createApp } from "../app/createApp";
 import { createLocationSource } from "../src/services/location";
 import { createMapTiles } from "../src/services/mapTiles";
+import { snapshot } from "../src/services/snapshot";
 import { createStorage } from "../src/services/storage";
 import { ControlPanel } from "./ControlPanel";
-import { storeSample } from "./sampleData";
+import { sampleSurvey, storeSample } from "./sampleData";
+import { storeSampleMap } from "./sampleMap";
 import { createStandIns } from "./standIns";
 import { chooseFiles, download } from "./standIns/browserFiles";
 import { startWalk } from "./standIns/location";
@@ -16,14 +19,16 @@ const { location, tiles, storage, seed, layout, copies } = Object.fromEntries(
   new URLSearchParams(window.location.search),
 );
 
+const isLasting = storage !== "memory" && !seed;
 const { conditions, log, services } = createStandIns({
-  storage:
-    storage === "memory" || seed ? createMemoryStorage() : createStorage(),
+  storage: isLasting ? createStorage() : createMemoryStorage(),
+  blobDatabase: isLasting ? blobDatabase : undefined,
   onHandOver: download,
   pick: chooseFiles,
   loadSqlite: async () =>
     (await import("sql.js/dist/sql-wasm-inline.js")).default(),
 });
+services.snapshot = snapshot;
 if (location === "browser") services.location = createLocationSource();
 else startWalk(services.location, conditions);
 if (tiles)
@@ -33,7 +38,13 @@ if (tiles)
   });
 
 // Browser tests and benchmarks steer through this, and may give options for the sample beforehand.
-window.groundnote = { ...window.groundnote, conditions, log, services };
+window.groundnote = {
+  ...window.groundnote,
+  conditions,
+  log,
+  services,
+  sampleSurvey,
+};
 
 const App = createApp(services);
 
@@ -45,6 +56,8 @@ async function fill() {
       copies,
       ...window.groundnote.sample,
     });
+  if (seed && layout === "street") await storeSampleMap(services);
+  if (isLasting) await services.attachments.load();
   performance.measure("fill", { start });
 }
 
@@ -56,7 +69,9 @@ function DevRoot() {
     storeSample(services.storage, 200, {
       seed: Date.now() % 1e6,
       layout: "street",
-    }).then(() => setLaunches(launches + 1));
+    })
+      .then(() => storeSampleMap(services))
+      .then(() => setLaunches(launches + 1));
   return (
     <>
       {launches > 0 && <App key={launches} />}

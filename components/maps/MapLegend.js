@@ -1,38 +1,44 @@
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
 import { Text } from "../Text";
-import { MorePath, PinPath } from "./PinPath";
+import { usePalette } from "../theme";
+import { PinPath } from "./PinPath";
 
-/** `entries` are `{ label, look }`. The mark for thinned pins is added at the end. */
-export function MapLegend({ entries }) {
+/** A colouring's `looks`, each with its label. */
+export function MapLegend({ title, looks }) {
+  const hollow = {
+    label: "Hollow: unverified",
+    shape: "circle",
+    colour: usePalette().muted,
+    isHollow: true,
+  };
   return (
-    <ScrollView
-      tabIndex={0}
-      style={styles.scroll}
-      contentContainerStyle={styles.legend}
-    >
-      {[...entries, { label: "More here" }].map(({ label, look }, index) => (
-        <View key={index} style={styles.entry}>
-          <Svg aria-hidden width={22} height={22}>
-            {look ? (
-              <PinPath look={look} places={["M11 11"]} />
-            ) : (
-              <MorePath places={["M5 19"]} />
-            )}
-          </Svg>
-          <Text kind="small">{label}</Text>
-        </View>
-      ))}
-    </ScrollView>
+    <View testID="legend" style={styles.legend}>
+      {title && <Text kind="tag">{title}</Text>}
+      {[...looks.filter(({ isUnused }) => !isUnused), hollow].map(
+        (look, index) => (
+          <View key={index} style={styles.entry}>
+            <Svg aria-hidden width={22} height={22}>
+              <PinPath
+                look={look}
+                isHollow={look.isHollow}
+                places={["M11 11"]}
+              />
+            </Svg>
+            <Text kind="small">{look.label}</Text>
+          </View>
+        ),
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scroll: { flex: 1, maxHeight: 96 },
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     columnGap: 8,
     paddingVertical: 4,
   },

@@ -1,20 +1,31 @@
-import { memo } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import Svg, { Circle, Path } from "react-native-svg";
+import { Fragment, memo } from "react";
+import { Circle, Path } from "react-native-svg";
 
+import { marksInView } from "../../src/map/marks";
 import { metresPerPixel, project } from "../../src/map/mercator";
-import { thinPoints } from "../../src/map/thinning";
-import { groupBy } from "../../src/utils/collections";
+import { outlineTiles } from "../../src/map/outlineTiles";
+import { findSpots } from "../../src/map/thinning";
+import { evenSample } from "../../src/utils/collections";
 import { usePalette } from "../theme";
-import { MorePath, PinPath } from "./PinPath";
+import { Drawing } from "./Drawing";
+import { DotPath, PinPath } from "./PinPath";
+import { TilePath } from "./TilePath";
 
-const placeOf = ({ x, y }) => `M${Math.round(x)} ${Math.round(y)}`;
+const RING = "m-13 0a13 13 0 1 1 26 0a13 13 0 1 1-26 0";
 
-/** The pins as seen by `camera`, carried along by `live` until they are drawn again. */
+function spotsOf(points, camera, size) {
+  const { count, spotXs, spotYs } = findSpots(project(points), camera, size);
+  return Array.from({ length: count }, (_, spot) => ({
+    x: spotXs[spot],
+    y: spotYs[spot],
+  }));
+}
+
+/** A survey's own marks, in one Svg: outlines, the accuracy circle, dots and pins, and rings round the ticked ones. */
 export const PinLayer = memo(function PinLayer({
   points,
-  lookOf,
+  colouring,
+  outlines,
   circleM,
   ticked,
   camera,
@@ -22,60 +33,50 @@ export const PinLayer = memo(function PinLayer({
   size,
 }) {
   const palette = usePalette();
-  const { pins, counts } = thinPoints(project(points), camera, size);
-  const crowded = pins.filter((pin) => counts[pin.cell] > 1);
-
-  const carried = useAnimatedStyle(() => {
-    const now = live.get();
-    return {
-      transform: [
-        { translateX: (camera.x - now.x) * now.scale },
-        { translateY: (camera.y - now.y) * now.scale },
-        { scale: now.scale / camera.scale },
-      ],
-    };
-  });
-
+  const { marks, dotPx } = marksInView(points, colouring, camera, size);
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, carried]}>
-      <Svg testID="pins" width={size.width} height={size.height}>
-        {circleM > 0 &&
-          pins.map(({ index, x, y }) => (
-            <Circle
-              key={index}
-              cx={x}
-              cy={y}
-              r={circleM / metresPerPixel(camera.y, camera.scale)}
-              fill={palette.accent}
-              fillOpacity={0.12}
-              stroke={palette.accent}
-            />
-          ))}
-        {[...groupBy(pins, (pin) => lookOf(points[pin.index]))].map(
-          ([look, alike]) => (
-            <PinPath key={look.id} look={look} places={alike.map(placeOf)} />
-          ),
-        )}
-        {crowded.length > 0 && <MorePath places={crowded.map(placeOf)} />}
-        {ticked?.length > 0 && (
-          <Path
-            testID="ticked-pins"
-            fill="none"
-            stroke={palette.accent}
-            strokeWidth={3}
-            d={thinPoints(project(ticked), camera, size)
-              .pins.map(
-                (pin) =>
-                  `${placeOf(pin)}m-13 0a13 13 0 1 1 26 0a13 13 0 1 1-26 0`,
-              )
-              .join("")}
+    <Drawing testID="pins" {...{ camera, live, size }}>
+      {outlines?.length > 0 &&
+        outlineTiles(outlines, camera, size).map((tile) => (
+          <TilePath
+            key={tile.id}
+            testID="outline"
+            d={tile.path}
+            stroke={palette.map.outline}
+            width={2}
+            {...{ tile, camera, size }}
           />
-        )}
-      </Svg>
-    </Animated.View>
+        ))}
+      {circleM > 0 &&
+        spotsOf(points, camera, size).map(({ x, y }, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={circleM / metresPerPixel(camera.y, camera.scale)}
+            fill={palette.accent}
+            fillOpacity={0.12}
+            stroke={palette.accent}
+          />
+        ))}
+      {marks.map(({ look, dots, pins, hollowPins }, index) => (
+        <Fragment key={index}>
+          <DotPath colour={look.colour} size={dotPx} places={dots} />
+          <PinPath look={look} places={hollowPins} isHollow />
+          <PinPath look={look} places={pins} />
+        </Fragment>
+      ))}
+      {ticked?.length > 0 && (
+        <Path
+          testID="ticked-pins"
+          fill="none"
+          stroke={palette.accent}
+          strokeWidth={3}
+          d={evenSample(spotsOf(ticked, camera, size), 1000)
+            .map(({ x, y }) => `M${Math.round(x)} ${Math.round(y)}${RING}`)
+            .join("")}
+        />
+      )}
+    </Drawing>
   );
-});
-
-const styles = StyleSheet.create({
-  layer: { pointerEvents: "none" },
 });

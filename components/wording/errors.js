@@ -40,6 +40,14 @@ const ERRORS = {
   unknownFile: ({ name }) =>
     `${name} is not a kind of file that Groundnote reads. Save it as CSV, XLSX, GeoJSON, GeoPackage, GPX or KML, or zip a Shapefile with all its parts.`,
   notXml: ({ name }) => `${name} is not valid XML. It may be incomplete.`,
+  notMapFile: ({ name }) =>
+    `${name} is not a whole PMTiles or MBTiles file of PNG, JPEG, WebP or vector (MVT) tiles.`,
+  noOutlines: ({ name }) =>
+    `${name} has no lines or areas. Choose a GeoJSON, KML or KMZ file that has some.`,
+  outlinesNotInDegrees: ({ name }) =>
+    `${name} is not in degrees, and names no coordinate system. Save it as WGS84.`,
+  tooManyCorners: ({ name, limit }) =>
+    `With ${name}, this survey's outlines would have over ${grouped(limit)} corners. Simplify them, or make them a map file.`,
   notGeopackage: ({ name }) => `${name} is not a GeoPackage, or it is damaged.`,
   noPoints: ({ name }) => `${name} has no layer of points.`,
   noDbf: ({ name }) =>

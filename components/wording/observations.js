@@ -1,5 +1,5 @@
 import { showValue } from "../../src/catalog/fieldKinds";
-import { metres } from "../../src/utils/numbers";
+import { metres, rounded } from "../../src/utils/numbers";
 
 export const GRADE_WORDS = { green: "Good", amber: "Fair", red: "Poor" };
 
@@ -50,3 +50,8 @@ const CONCERNS = {
 };
 
 export const concernText = (concern) => CONCERNS[concern.code](concern);
+
+export const sizeText = (bytes) =>
+  bytes < 1e9
+    ? `${rounded(Math.max(bytes / 1e6, bytes && 0.1), 1)} MB`
+    : `${rounded(bytes / 1e9, 2)} GB`;

@@ -1,5 +1,11 @@
 import { createSignal } from "../../src/utils/signal";
 
+export const readableBlob = (blob) => ({
+  size: blob.size,
+  read: async (offset, length) =>
+    new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
+});
+
 /**
  * Files kept in memory, in `written`. `onHandOver(file, route)` hears of each share
  * and save, and `pick` stands in for the file chooser by giving named Blobs.
@@ -23,10 +29,7 @@ export function createFakeFiles(conditions, { onHandOver, pick }) {
     pick: async (options) => (await pick(options)).map(describe),
     open: async (picked) => ({
       ...picked,
-      read: async (offset, length) =>
-        new Uint8Array(
-          await blobs[picked.uri].slice(offset, offset + length).arrayBuffer(),
-        ),
+      ...readableBlob(blobs[picked.uri]),
     }),
     clearCache: () => void written.splice(0),
     create(name) {

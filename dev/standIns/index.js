@@ -1,3 +1,4 @@
+import { createFakeAttachments } from "./attachments";
 import { createFakeFiles } from "./files";
 import { createFakeLocation } from "./location";
 import { createMemoryStorage, withWriteSwitch } from "./memoryStorage";
@@ -8,6 +9,7 @@ export function createStandIns({
   storage = createMemoryStorage(),
 
   loadSqlite,
+  blobDatabase,
   ...fileHooks
 }) {
   const conditions = {
@@ -33,6 +35,7 @@ export function createStandIns({
     location: createFakeLocation(conditions),
     files: createFakeFiles(conditions, fileHooks),
     sqlite: createMemorySqlite(loadSqlite),
+    attachments: createFakeAttachments(conditions, blobDatabase),
     mapTiles: { source: () => null },
     lightMeter: {
       isAvailable: async () => conditions.hasLightSensor,

@@ -4,6 +4,7 @@ import { isId } from "../utils/ids";
 import { isIso, NEVER, utcNow } from "../utils/time";
 import { fieldRule } from "./entryRules";
 import { FIELD_KINDS } from "./fieldKinds";
+import { isValidOutline } from "./outline";
 
 export const SURVEY_NAME = {
   label: "Name",
@@ -33,6 +34,8 @@ export const isValidSurvey = (survey) =>
   isText(survey.notes ?? "") &&
   isIso(survey.createdAt) &&
   isIso(survey.updatedAt) &&
+  Array.isArray(survey.outlines ?? []) &&
+  (survey.outlines ?? []).every(isValidOutline) &&
   Array.isArray(survey.headings) &&
   survey.headings.every(
     (heading) => isText(heading?.name) && HEADING_KINDS.includes(heading.kind),

@@ -14,7 +14,7 @@ import { writeZip } from "./zip";
 
 export const MANIFEST = "manifest.json";
 const KINDS = ["survey", "backup", "type"];
-const MAX_TEXT_BYTES = 16e6;
+const MAX_TEXT_BYTES = 100e6;
 // Deflating runs at about 2 MB a second without a JIT.
 const MOST_COMPRESSED = 20_000;
 

@@ -13,7 +13,7 @@ import { farPointTest } from "../utils/geometry";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 import { withoutMismatched } from "./mismatchedValues";
 import { compareRow, copyFromRow } from "./rowCopy";
-import { createRowIds } from "./rowIds";
+import { createRowIds, idColumnFinder } from "./rowIds";
 
 /** What each of a table's columns is called among the survey's headings. */
 function headingNames(table, { isOwn }, target, types) {
@@ -39,7 +39,7 @@ function headingNames(table, { isOwn }, target, types) {
 /** Merges a table's rows into `target`, and accounts for each in `report`. */
 export async function mergeTable(
   { table, mapping },
-  { target, types, decide, report, count, now },
+  { target, types, decide, report, count, now, sameIds },
   progress,
 ) {
   const { isOwn } = mapping;
@@ -58,6 +58,8 @@ export async function mergeTable(
     },
   });
   const idOf = createRowIds(target, table, mapping);
+  const findByIdColumn =
+    mapping.idColumn >= 0 && idColumnFinder(target, table, mapping.idColumn);
   const positionAt = createPositionReader(mapping);
   const points = [];
   const names = [];
@@ -88,9 +90,22 @@ export async function mergeTable(
       : observation;
   }
 
-  function mergeRow(reading, row, pair) {
+  /** Whether a changed row under a known ID is a new edition of it, or another thing, is for the user to say. */
+  function identifyAndMerge(reading, batch, index, pair) {
     const { observation } = reading;
-    const id = (observation.id = idOf(observation, row, pair));
+    const row = batch.rows[index];
+    observation.id = idOf(observation, batch, index, pair);
+    const namesake = findByIdColumn && findByIdColumn(observation, row);
+    if (!namesake || target.get(observation.id)) return mergeRow(reading, row);
+    if (sameIds !== "add") observation.id = namesake;
+    const outcome = mergeRow(reading, row);
+    if (outcome !== "present") report.sameIds++;
+    return outcome;
+  }
+
+  function mergeRow(reading, row) {
+    const { observation } = reading;
+    const { id } = observation;
     if (observation.stamps)
       observation.stamps = renameParts(
         observation.stamps,
@@ -136,7 +151,10 @@ export async function mergeTable(
       const reading =
         typeof position !== "string" && read(row, position, rowNumber);
       if (reading) {
-        count(mergeRow(reading, row, position.pair), reading.observation.id);
+        count(
+          identifyAndMerge(reading, batch, index, position.pair),
+          reading.observation.id,
+        );
         points.push({ lat: position.lat, lon: position.lon, rowNumber });
       } else
         addToGroup(

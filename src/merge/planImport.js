@@ -1,5 +1,6 @@
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { checkLimits, OWN_FILE_HEADROOM } from "../catalog/limits";
+import { joinOutlines } from "../catalog/outline";
 import { newSurvey } from "../catalog/survey";
 import { timeInFileName } from "../formats/fileNames";
 import { samplePoints } from "../formats/mapping/positionReader";
@@ -19,6 +20,7 @@ const newReport = ({ name, kind, strays = 0 }) => ({
   updated: 0,
   deleted: 0,
   present: 0,
+  sameIds: 0,
   damaged: strays,
   far: [],
   leftOut: new Map(),
@@ -66,7 +68,7 @@ function checkEstimates(parts, headroom) {
  * where a survey's result is put. A shared survey that `isHome` does too. `choices` are as in differences.js.
  */
 export async function planImport(
-  { sources, surveyId, choices = {}, state, openTarget },
+  { sources, surveyId, choices = {}, sameIds, state, openTarget },
   progress,
 ) {
   const now = utcNow();
@@ -147,12 +149,21 @@ export async function planImport(
       headroom,
       step(0, start),
     );
-    const result = { ...survey, headings: target.headings };
+    const outlines = joinOutlines(
+      ours?.outlines,
+      ...parts.map((part) => part.survey?.outlines),
+    );
+    const result = {
+      ...survey,
+      headings: target.headings,
+      ...(outlines.length > 0 && { outlines }),
+    };
     for (const [at, part] of parts.entries()) {
       const context = {
         target,
         types,
         now,
+        sameIds,
         report: part.report,
         decide: deciderFor(part.report.name, result, target),
         count(outcome, observationId) {

@@ -1,7 +1,10 @@
-import { groupBy, isEqual } from "../utils/collections";
+import { pairAt } from "../formats/mapping/positionReader";
+import { proposePosition } from "../formats/mapping/proposePosition";
+import { groupBy, sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
 import { derivedId } from "../utils/ids";
-import { hashOf, squash } from "../utils/text";
+import { weakMemo } from "../utils/memo";
+import { hashOf } from "../utils/text";
 
 const microdegrees = (degrees) => Math.round(degrees * 1e6);
 
@@ -36,65 +39,54 @@ function rowHash(row, source) {
   return hash;
 }
 
-// An ID that turns up further away than this is another file's numbering, not a correction.
-const SAME_THING_M = 250;
+// For each survey being imported into, and each ID column: who has which ID, earlier files' rows included.
+const idHolders = weakMemo(() => new Map());
 
-/** Makes `find(observation, row)`: the id of what has the same value in the file's ID column, or a new one made from it. */
-function idColumnFinder(target, { name, headers }, idColumn) {
-  const heading = target.findHeading(headers[idColumn]);
-  const stored = groupBy(
-    target.entries().filter(({ cells }) => cells?.[heading]),
-    ({ cells }) => cells[heading],
-  );
+/** Makes `find(observation, row)`: the id of the nearest observation that had the row's ID before this file, if any. */
+export function idColumnFinder(target, { headers }, idColumn) {
+  const header = headers[idColumn];
+  const heading = target.findHeading(header);
+  const holders =
+    idHolders(target).get(header) ??
+    groupBy(
+      target.entries().filter(({ cells }) => cells?.[heading]),
+      ({ cells }) => cells[heading],
+    );
+  idHolders(target).set(header, holders);
   const seen = new Set();
-  const columnHash = hashOf(squash(headers[idColumn]));
-  return (observation, row) => {
+
+  return ({ id, lat, lon }, row) => {
     const key = row[idColumn];
     if (!key || seen.has(key)) return undefined;
     seen.add(key);
-    // A second reading at one station has another time.
-    const isSameThing = (other) =>
-      other.type === observation.type &&
-      metresBetween(other, observation) < SAME_THING_M &&
-      !(
-        other.capturedAt &&
-        observation.capturedAt &&
-        other.capturedAt !== observation.capturedAt
-      );
-    const id = derivedId(
-      hashOf(key),
-      hashOf(key.slice(1) + observation.type),
-      columnHash,
-      key.length,
-    );
-    const holder = target.get(id);
-    if (!holder && !stored.has(key)) return id;
-    const candidates = [
-      ...(stored.get(key) ?? []),
-      ...(holder && !holder.deletedAt ? [holder] : []),
-    ];
-    const match =
-      candidates.find(isSameThing) ??
-      candidates.find(
-        (other) =>
-          other.sourceFile === name && isEqual(other.cells, observation.cells),
-      );
-    return match?.id ?? (!holder || holder.deletedAt ? id : undefined);
+    if (holders.has(key))
+      return sortedBy(holders.get(key), (other) =>
+        metresBetween(other, { lat, lon }),
+      )[0].id;
+    holders.set(key, [{ id, lat, lon }]);
+    return undefined;
   };
 }
 
 /**
- * Makes `idOf(observation, row, pair)` for one file. A row with no id of ours gets one from its ID
- * column, or else from its cells, so it is the same observation on every phone. Identical rows are numbered.
+ * Makes `idOf(observation, batch, index, pair)` for one file. A row with no id of ours gets one from
+ * its cells, so it is the same observation on every phone. Identical rows are numbered.
  */
-export function createRowIds(target, table, { position, idColumn }) {
+export function createRowIds(target, table, mapping) {
+  // The proposed columns, so that choosing others moves a row's observation and adds none.
+  const proposed = !mapping.isOwn && proposePosition(table);
+  const position =
+    proposed.lat >= 0 &&
+    (proposed.lat !== mapping.position.lat ||
+      proposed.lon !== mapping.position.lon)
+      ? proposed
+      : mapping.position;
   const repeats = new Map();
   const firstWithId = new Map();
   const fromFormat1 = groupBy(
     target.entries().filter(({ sourceRow }) => sourceRow),
     ({ sourceRow }) => sourceRow,
   );
-  const findByColumn = idColumn >= 0 && idColumnFinder(target, table, idColumn);
 
   function idFromCells(observation, row, [y, x]) {
     const hash = rowHash(row, position);
@@ -113,7 +105,7 @@ export function createRowIds(target, table, { position, idColumn }) {
       : derivedId(microdegrees(y), microdegrees(x), hash, repeat);
   }
 
-  return (observation, row, pair) => {
+  return (observation, batch, index, pair) => {
     const { id, lat, lon } = observation;
     if (id) {
       const first = firstWithId.get(id);
@@ -121,12 +113,12 @@ export function createRowIds(target, table, { position, idColumn }) {
       // A row that was copied, id and time and all, and then given another place is another point.
       if (!first || (first.lat === lat && first.lon === lon)) return id;
     }
-    if (!findByColumn) return idFromCells(observation, row, pair);
-    // The same row may have come in before, with no ID column chosen.
-    const known = target.hasStored && idFromCells(observation, row, pair);
-    const byColumn = findByColumn(observation, row);
-    return known && target.get(known)
-      ? known
-      : (byColumn ?? (known || idFromCells(observation, row, pair)));
+    const proposedPair =
+      position === mapping.position ? pair : pairAt(batch, index, position);
+    return idFromCells(
+      observation,
+      batch.rows[index],
+      typeof proposedPair === "string" ? pair : proposedPair,
+    );
   };
 }

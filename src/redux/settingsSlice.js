@@ -38,6 +38,9 @@ export const settingsSlice = createSlice({
 export const phoneSlice = createSlice({
   name: "phone",
   initialState: {},
+  reducers: {
+    mapFilesChanged: (phone, { payload }) => void (phone.mapFiles = payload),
+  },
   extraReducers: (builder) =>
     builder
       .addCase(
@@ -52,3 +55,8 @@ export const selectSettings = createSelector(
   [(state) => state.settings, (state) => state.phone],
   (settings, phone) => ({ ...DEFAULT_SETTINGS, ...settings, ...phone }),
 );
+
+export const { mapFilesChanged } = phoneSlice.actions;
+
+const NO_MAP_FILES = [];
+export const selectMapFiles = (state) => state.phone.mapFiles ?? NO_MAP_FILES;

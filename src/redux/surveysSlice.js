@@ -1,5 +1,6 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice, original } from "@reduxjs/toolkit";
 
+import { joinOutlines } from "../catalog/outline";
 import { newSurvey } from "../catalog/survey";
 import { sortedBy, withoutNulls } from "../utils/collections";
 import { laterThan, utcNow } from "../utils/time";
@@ -23,6 +24,12 @@ export const surveysSlice = createSlice({
         });
       },
     },
+    outlinesChanged(surveys, { payload: { surveyId, outlines } }) {
+      surveys[surveyId].outlines = joinOutlines(
+        outlines,
+        original(surveys[surveyId]).outlines,
+      );
+    },
     surveyDeleted(surveys, { payload: id }) {
       delete surveys[id];
     },
@@ -33,7 +40,8 @@ export const surveysSlice = createSlice({
     }),
 });
 
-export const { surveySaved, surveyDeleted } = surveysSlice.actions;
+export const { surveySaved, outlinesChanged, surveyDeleted } =
+  surveysSlice.actions;
 
 export const selectSurvey = (state, surveyId) => state.surveys[surveyId];
 

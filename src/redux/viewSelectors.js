@@ -2,12 +2,14 @@ import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
 import { concernFinder } from "../analysis/concerns";
 import { filterObservations } from "../analysis/filters";
+import { groupingsOf } from "../analysis/groupings";
 import { searchObservations } from "../analysis/search";
 import { sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
-import { selectObservations } from "./observationSelectors";
+import { selectObservations, selectTally } from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
-import { selectTypesByKey } from "./typesSlice";
+import { selectSurvey } from "./surveysSlice";
+import { selectTypes, selectTypesByKey } from "./typesSlice";
 
 // Results here can be large, so only the latest is kept.
 const createLatest = createSelectorCreator({
@@ -15,6 +17,20 @@ const createLatest = createSelectorCreator({
   argsMemoize: lruMemoize,
   devModeChecks: { identityFunctionCheck: "never" },
 });
+
+/** The types that a survey has. It is the same list until one comes or goes. */
+export const selectSurveyTypes = createLatest(
+  [
+    selectTypes,
+    (state, id) => Object.keys(selectTally(state, id).byType).sort().join(),
+  ],
+  (types, keys) => types.filter(({ key }) => keys.split(",").includes(key)),
+);
+
+export const selectGroupings = createLatest(
+  [selectSurvey, selectSurveyTypes],
+  (survey, types) => (survey ? groupingsOf(survey, types) : []),
+);
 
 /** A function from an observation to its reasons for needing a look, or null while that filter is off. */
 export const selectConcernsOf = createLatest(

@@ -9,6 +9,7 @@ export const NO_FILTERS = {
 
 const initialState = {
   ...NO_FILTERS,
+  colourBy: null,
   sort: "newest",
   origin: null,
   isOriginLive: false,

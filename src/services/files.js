@@ -18,6 +18,8 @@ const CONTENT_TYPES = {
     mimeType: "application/vnd.google-earth.kml+xml",
     UTI: "public.xml",
   },
+  ".png": { mimeType: "image/png", UTI: "public.png" },
+  ".zip": { mimeType: "application/zip", UTI: "public.zip-archive" },
   ".json": { mimeType: "application/json", UTI: "public.json" },
   ".groundnote": {
     mimeType: "application/octet-stream",

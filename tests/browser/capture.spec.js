@@ -48,7 +48,7 @@ test("after a failed save the panel shows the place that Retry would store, unti
   await app.tap(BENCH[0], "radio");
   await app.fill(BENCH[1]);
   await expect(panel(app)).toContainText(/Held.*10\.000000.*556 m from you/);
-  await app.tap("Retry");
+  await app.tap("Save");
   await app.tap("Release it");
   await app.sees("This one is not saved yet.");
   await app.tap("Save");

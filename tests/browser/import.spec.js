@@ -71,7 +71,7 @@ test("a city's inventory is matched, imported whole or not at all, and completed
   await app.set({ failsStorage: false });
   await app.finishImport();
 
-  await app.tap("Needs a look", "checkbox");
+  await app.menu("Needs a look");
   await expect(app.rows).toHaveText([
     /Eiche.*Time unknown.*Accuracy unknown.*Condition missing/,
   ]);

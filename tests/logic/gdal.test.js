@@ -8,6 +8,7 @@ import {
   coordinateSystems,
   openSystem,
 } from "../../src/formats/coordinateSystems";
+import { keyedBy } from "../../src/utils/collections";
 import { metresBetween } from "../../src/utils/geometry";
 import { UserError } from "../../src/utils/UserError";
 import {
@@ -200,8 +201,15 @@ test.each(["gpkg", "kml"])(
     });
     const other = await Phone.with({});
     await other.import(file);
-    expect(String((await other.export()).bytes)).toBe(
-      String((await phone.export()).bytes),
-    );
+    const contents = async (each) =>
+      keyedBy(
+        (await each.observations()).map((found) => ({
+          ...found,
+          sourceFile: "",
+          sourceSurvey: "",
+        })),
+        "id",
+      );
+    expect(await contents(other)).toEqual(await contents(phone));
   },
 );

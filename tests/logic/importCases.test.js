@@ -3,6 +3,7 @@ import Papa from "papaparse";
 
 import { leftOutFile } from "../../src/formats/leftOutRows";
 import { sortedBy } from "../../src/utils/collections";
+import { metresBetween } from "../../src/utils/geometry";
 import { importText, messageOf, Phone, pickedFile, written } from "./support";
 
 // Small files of the kinds that people really hand in, each with its right result.
@@ -146,6 +147,41 @@ describe("positions", () => {
     ],
   ])("%j", async (text, place) => {
     expect(await first(text)).toMatchObject(place);
+  });
+
+  test("a datum in a column is applied, and rows on another are left out", async () => {
+    const result = await importText(
+      lines(
+        "lat,lon,geodeticDatum",
+        "40.4,-3.7,ED50",
+        "40.5,-3.7,ED 50",
+        "40.6,-3.7,WGS84",
+      ),
+    );
+    expect(
+      metresBetween(result.observations[0], { lat: 40.4, lon: -3.7 }),
+    ).toBeCloseTo(167, -1);
+    expect(leftOutOf(result)).toEqual({ otherDatum: [4] });
+    expect(
+      await messageOf(importText(lines("lat,lon,datum", "40.4,-93.7,NAD27"))),
+    ).toMatch("NAD27");
+    expect(
+      await first(lines("lat,lon,Datum", "40.4,9.7,12.03.2026")),
+    ).toMatchObject({ lat: 40.4 });
+  });
+
+  test("a pair in brackets has its order asked for, and a row that lost a cell is left out", async () => {
+    expect(
+      (await importText(lines("coordinates", '"[16.3701, 48.2001]"'))).mapping
+        .position.isOrderOpen,
+    ).toBe(true);
+    expect(
+      leftOutOf(
+        await importText(
+          lines("lat,lon,species,dbh_cm", "1.5,2.5,Oak,30", "1.6,2.5,35"),
+        ),
+      ),
+    ).toEqual({ tooShort: [3] });
   });
 
   test("ODK's 0 for an accuracy is unknown", async () => {
@@ -352,6 +388,41 @@ describe("times and columns", () => {
     expect(
       (await phone.observations()).map(({ attributes }) => attributes),
     ).toContainEqual({ species: "Ash", condition: "dead" });
+  });
+
+  test.each([
+    ["update", 2],
+    ["add", 4],
+  ])(
+    "two files with the same IDs are counted for the user, whose answer %s leaves %d",
+    async (sameIds, count) => {
+      const phone = await Phone.with({});
+      const { reports } = await phone.import(
+        ["Elm", "Pine"].map((name) =>
+          pickedFile(
+            `${name} trees.csv`,
+            lines(
+              "id,species,lat,lon",
+              `1,${name},1.5,2.5`,
+              `2,${name},1.6,2.5`,
+            ),
+          ),
+        ),
+        { sameIds },
+      );
+      expect([reports[1].sameIds, (await phone.observations()).length]).toEqual(
+        [2, count],
+      );
+    },
+  );
+
+  test("importing again with other position columns moves the same records", async () => {
+    const text = lines("lat,lon,tree_lat,tree_lon", "1.5,2.5,1.6,2.6");
+    const { phone } = await importText(text);
+    await phone.import(pickedFile("trees.csv", text), {
+      position: { lat: 2, lon: 3 },
+    });
+    expect(await phone.observations()).toMatchObject([{ lat: 1.6, lon: 2.6 }]);
   });
 
   test("kept columns come back out in their order, with their kinds and digits", async () => {

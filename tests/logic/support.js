@@ -189,6 +189,7 @@ export class Phone {
       surveyId = SURVEY.id,
       choices,
       sides,
+      sameIds,
       progress = noProgress,
       system,
       ...changes
@@ -210,7 +211,7 @@ export class Phone {
     const plan = await this.dispatch(
       sides
         ? stageTaking(sides, { sources, surveyId })
-        : stageImport({ sources, surveyId, choices }, progress),
+        : stageImport({ sources, surveyId, choices, sameIds }, progress),
     );
     return {
       ...plan,

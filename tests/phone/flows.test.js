@@ -112,7 +112,7 @@ test("a tree is captured, found on the map, verified, exported and there after a
     { translationX: 100 },
     { state: State.END, translationX: 100 },
   );
-  await gesture("map-tap", { state: State.ACTIVE, x: 300, y: 300 });
+  await gesture("map-tap", { state: State.ACTIVE, x: 274, y: 292 });
   await press("Verify");
   await press("Back");
 

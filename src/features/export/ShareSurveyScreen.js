@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
-import { ButtonRow } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { DamageNotice } from "../../../components/DamageNotice";
+import { DeliveryButtons } from "../../../components/DeliveryButtons";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
@@ -41,25 +40,7 @@ export function ShareSurveyScreen({ route }) {
     <Screen
       title="Share survey"
       subtitle={survey.name}
-      footer={
-        <>
-          <TaskStatus task={delivery} />
-          <ButtonRow
-            buttons={[
-              {
-                label: "Save to folder",
-                onPress: () => delivery.saveToFolder(file()),
-              },
-              {
-                label: "Share",
-                icon: "share-variant",
-                look: "primary",
-                onPress: () => delivery.share(file()),
-              },
-            ]}
-          />
-        </>
-      }
+      footer={<DeliveryButtons delivery={delivery} file={file} />}
     >
       {damage.damage.length > 0 && <DamageNotice {...damage} />}
       <Card title="One file for another phone">

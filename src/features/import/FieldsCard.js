@@ -115,7 +115,7 @@ export function FieldsCard({ table, mapping, questions, onChange, onAnswer }) {
         <ColumnPicker
           table={table}
           label="ID column"
-          remark="A row whose ID is already in the survey updates that observation."
+          remark="Lets a later edition of this file update its observations."
           value={mapping.idColumn}
           onChange={set("idColumn")}
         />

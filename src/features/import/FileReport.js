@@ -32,7 +32,10 @@ const LEFT_OUT = {
   zero: "Position is a 0,0 placeholder",
   noType: "Type is blank",
   tooLong: "More cells than the header",
-  dittoMarks: 'Ditto marks (") ran it into the next row',
+  tooShort: "Fewer cells than the other rows",
+  otherDatum: "On another datum than the other rows",
+  dittoMarks:
+    'Ditto marks (") joined it to the next line, so both are left out',
   deleted: "Marked as deleted in the file",
   notKept: "Outside the part that you chose",
 };

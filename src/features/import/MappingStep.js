@@ -33,6 +33,8 @@ function findPoints(table, position, isOwn) {
 function Frame({ source, task, reason, onContinue, onReread, children }) {
   return (
     <Screen
+      // Back to the top, where the cause is.
+      key={source.error ? "error" : "table"}
       title="Match columns"
       subtitle={source.name}
       footer={
@@ -88,6 +90,7 @@ export function MappingStep({ source, task, onSettle, onReread }) {
     table.geometries || (position.lat >= 0 && position.lon >= 0);
   const reason =
     (!hasColumns && "Choose the columns of the position") ||
+    (position.isOrderOpen && "Say whether latitude or longitude comes first") ||
     (!found.system && "Choose the coordinate system") ||
     (found.points.length === 0 &&
       !table.isSampled &&

@@ -7,12 +7,11 @@ import { FieldFrame } from "../../../components/forms/FieldFrame";
 import { LabelledChoices } from "../../../components/forms/LabelledChoices";
 import { TextBox } from "../../../components/forms/TextBox";
 import { LiveText } from "../../../components/LiveText";
-import { looksOf } from "../../../components/maps/pinLooks";
 import { MapInset } from "../../../components/maps/PinMap";
-import { usePalette } from "../../../components/theme";
 import { createPositionReader } from "../../formats/mapping/positionReader";
 import { samplesOf } from "../../formats/mapping/samples";
-import { useTiles } from "../../hooks/useTiles";
+import { useBaseMap } from "../../hooks/useBaseMap";
+import { areaInView } from "../../map/camera";
 import { isInArea } from "../../utils/geometry";
 import { counted } from "../../utils/numbers";
 import { fold } from "../../utils/text";
@@ -43,7 +42,6 @@ async function overviewOf(table, mapping, progress) {
 }
 
 function AreaChoice({ overview: { points, stride }, area, onChange }) {
-  const [, look] = looksOf("file", "circle", usePalette().accent);
   const inside = useMemo(
     () => (area ? points.filter((point) => isInArea(point, area)).length : 0),
     [points, area],
@@ -54,10 +52,10 @@ function AreaChoice({ overview: { points, stride }, area, onChange }) {
         height={320}
         label="Map of the area to import"
         points={points}
-        lookOf={() => look}
-        tiles={useTiles()}
+
+        baseMap={useBaseMap()}
         onPick={() => {}}
-        onArea={onChange}
+        onShown={onChange}
       />
       <LiveText
         kind="small"
@@ -104,7 +102,8 @@ export function PartCard({ table, mapping, task, onChange }) {
   const [overview, setOverview] = useState(null);
   const part = keep?.area ? "area" : keep ? "value" : "all";
   const setArea = useCallback(
-    (area) => onChange({ keep: { area } }),
+    ({ camera, size }) =>
+      onChange({ keep: { area: areaInView(camera, size) } }),
     [onChange],
   );
 

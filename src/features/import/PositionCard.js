@@ -2,14 +2,13 @@ import { useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { LabelledChoices } from "../../../components/forms/LabelledChoices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
-import { looksOf } from "../../../components/maps/pinLooks";
 import { MapInset } from "../../../components/maps/PinMap";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
-import { usePalette } from "../../../components/theme";
 import { samplePairs } from "../../formats/mapping/proposePosition";
-import { useTiles } from "../../hooks/useTiles";
+import { useBaseMap } from "../../hooks/useBaseMap";
 import { isOnEarth, positionText } from "../../utils/geometry";
 import { counted, grouped, plainNumber } from "../../utils/numbers";
 import { ColumnPicker } from "./ColumnPicker";
@@ -67,8 +66,7 @@ export function PositionCard({
   found: { points, system, error },
   onChange,
 }) {
-  const [, look] = looksOf("file", "circle", usePalette().accent);
-  const tiles = useTiles();
+  const baseMap = useBaseMap();
   const [isOpen, setOpen] = useState(
     !table.geometries && position.lat === undefined,
   );
@@ -81,8 +79,8 @@ export function PositionCard({
         <MapInset
           label="Map of the file's points"
           points={points}
-          lookOf={() => look}
-          tiles={tiles}
+
+          baseMap={baseMap}
         />
       )}
       {system && (
@@ -91,6 +89,18 @@ export function PositionCard({
             ? `Found in ${grouped(points.length)} of ${table.isSampled ? "the first " : ""}${counted(table.rows.length, "row")}. The first is at ${positionText(points[0])}.`
             : "No row has a usable position. If one column holds both parts, choose it twice."}
         </Text>
+      )}
+      {position.isOrderOpen && (
+        <LabelledChoices
+          label={`Which comes first in ${table.headers[position.lat]}?`}
+          options={[
+            { key: false, label: "Latitude" },
+            { key: true, label: "Longitude" },
+          ]}
+          onChange={(isSwapped) =>
+            onChange({ ...position, isSwapped, isOrderOpen: false })
+          }
+        />
       )}
       {isOpen && !table.geometries && (
         <>

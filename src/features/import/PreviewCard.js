@@ -10,11 +10,12 @@ import {
 import { createPositionReader } from "../../formats/mapping/positionReader";
 import { createRowReader } from "../../formats/mapping/rowReader";
 import { selectTypes } from "../../redux/typesSlice";
+import { sortedBy } from "../../utils/collections";
 import { positionText } from "../../utils/geometry";
 import { metres } from "../../utils/numbers";
 import { capturedText } from "../../utils/time";
 
-const SHOWN = 3;
+const LOOKED_AT = 60;
 
 function firstObservations(table, mapping, types) {
   const read = createRowReader({
@@ -28,7 +29,7 @@ function firstObservations(table, mapping, types) {
   const found = [];
   for (
     let index = 0;
-    index < table.rows.length && found.length < SHOWN;
+    index < table.rows.length && found.length < LOOKED_AT;
     index++
   ) {
     const position = positionAt(table, index);
@@ -38,7 +39,14 @@ function firstObservations(table, mapping, types) {
         ...read(table.rows[index], position).observation,
       });
   }
-  return found;
+  // The third is the fullest, so that each conversion has an example.
+  return [
+    ...found.slice(0, 2),
+    ...sortedBy(
+      found.slice(2),
+      ({ attributes }) => -Object.keys(attributes).length,
+    ).slice(0, 1),
+  ];
 }
 
 /** The first rows as they would be stored. */

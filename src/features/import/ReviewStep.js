@@ -5,6 +5,7 @@ import { object } from "yup";
 
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { Choices } from "../../../components/Choices";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { SaveBar } from "../../../components/forms/SaveBar";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
@@ -19,8 +20,8 @@ import { SURVEY_NAME } from "../../catalog/survey";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectSurveys } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
-import { groupBy, keyedBy } from "../../utils/collections";
-import { counted } from "../../utils/numbers";
+import { groupBy, keyedBy, sumOf } from "../../utils/collections";
+import { counted, grouped } from "../../utils/numbers";
 import { BackupCard, NewTypeCard } from "./ContentsCards";
 import {
   DIFFERENCE_GROUPS,
@@ -82,8 +83,12 @@ export function ReviewStep({ flow }) {
     plan.hasChanges ||
     Object.keys(phone).length > 0 ||
     isOverruled(plan, choices);
+  const sameIdCount = sumOf(plan.reports, ({ sameIds }) => sameIds);
   const reason =
     form.firstError ??
+    (sameIdCount > 0 && !flow.sameIds
+      ? "Say what the rows with known IDs are"
+      : undefined) ??
     (unanswered
       ? DIFFERENCE_GROUPS[unanswered.group].question
       : changesSomething
@@ -152,9 +157,26 @@ export function ReviewStep({ flow }) {
               <Button label="Change the columns" onPress={flow.reopen} />
             )}
           </Card>
-        )}{" "}
+        )}
         {has("backup") && <BackupCard plan={plan} />}
       </FormikProvider>
+      {sameIdCount > 0 && (
+        <Card title={`Changed rows with known IDs: ${grouped(sameIdCount)}`}>
+          <Text tone="muted">
+            A new edition updates the observations that have those IDs. Another
+            person’s numbering, or another visit, adds to them.
+          </Text>
+          <Choices
+            label="Rows with known IDs"
+            options={[
+              { key: "update", label: "Update them" },
+              { key: "add", label: "Add as new" },
+            ]}
+            value={flow.sameIds}
+            onChange={flow.setSameIds}
+          />
+        </Card>
+      )}
       {has("type") && !plan.hasChanges && !groups.has("types") && (
         <Notice tone="green" text="You already have this type." />
       )}

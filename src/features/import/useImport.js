@@ -46,10 +46,10 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
     staged.current = null;
   }
 
-  async function stage({ sources, surveyId }, choices, progress) {
+  async function stage({ sources, surveyId, sameIds }, choices, progress) {
     discard();
     staged.current = await store.dispatch(
-      stageImport({ sources, surveyId, choices }, progress),
+      stageImport({ sources, surveyId, sameIds, choices }, progress),
     );
     return staged.current;
   }
@@ -220,7 +220,8 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
           sources: replaced(state.sources, unsettled, source),
         });
       }, NOT_IMPORTED),
-    setDestination: (surveyId) => update({ surveyId }),
+    setDestination: (surveyId) => update({ surveyId, sameIds: undefined }),
+    setSameIds: (sameIds) => update({ sameIds }),
     reopen() {
       discard();
       setState({

@@ -4,14 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
-import { typeLooks } from "../../../components/maps/pinLooks";
 import { MapInset } from "../../../components/maps/PinMap";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
 import { accuracyText } from "../../../components/wording/observations";
 import { showValue } from "../../catalog/fieldKinds";
 import { ALTITUDE_DATUM } from "../../catalog/observation";
-import { useTiles } from "../../hooks/useTiles";
+import { useBaseMap } from "../../hooks/useBaseMap";
 import { positionText } from "../../utils/geometry";
 import { counted, metres } from "../../utils/numbers";
 import { capturedText } from "../../utils/time";
@@ -28,17 +27,18 @@ function altitudeText({ altitude, altitudeAccuracyM, altitudeDatum }) {
 
 export function PlaceCard({ observation, type, onRecapture }) {
   const palette = usePalette();
-  const tiles = useTiles();
+  const baseMap = useBaseMap();
   const points = useMemo(() => [observation], [observation]);
-  const look = typeLooks(type, palette)[Number(observation.verified)];
+
   return (
     <Card title="Location">
       <MapInset
         label="Map of the point and its accuracy circle"
         points={points}
-        lookOf={() => look}
+        shape={type.shape}
+        colour={type.colour}
         circleM={observation.accuracyM}
-        tiles={tiles}
+        baseMap={baseMap}
       >
         <View style={[styles.chip, { backgroundColor: palette.darkFill }]}>
           <Text

@@ -1,53 +1,29 @@
-import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/Button";
 import { CardList } from "../../../components/CardList";
 import { Dialog } from "../../../components/Dialog";
 import { MapLegend } from "../../../components/maps/MapLegend";
-import { looksOf } from "../../../components/maps/pinLooks";
 import { PinMap } from "../../../components/maps/PinMap";
-import { MenuDialog, radioIcon } from "../../../components/MenuDialog";
 import { usePalette } from "../../../components/theme";
-import { useTiles } from "../../hooks/useTiles";
-import { selectTypes } from "../../redux/typesSlice";
-import { selectView, viewChanged } from "../../redux/viewSlice";
 import { counted } from "../../utils/numbers";
+import { ColourDialog } from "./ColourDialog";
+import { MyPosition, MyPositionNotice } from "./MyPosition";
 import { ObservationCard } from "./ObservationCard";
-import { colourByField, colourByType } from "./pinColouring";
+import { useSurveyMarks } from "./useSurveyMarks";
 
 const CHOICE_ROW_PX = 110;
 
-export function SurveyMap({ observations, tally, ticked, onOpen, children }) {
+/** `map` is from useMapState, which the screen keeps so that it survives a trip to the list. */
+export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
   const palette = usePalette();
-  const tiles = useTiles();
-  const allTypes = useSelector(selectTypes);
-  const dispatch = useDispatch();
-  const view = useSelector(selectView);
-  const [chosenField, setChosenField] = useState(null);
+  const navigation = useNavigation();
+  const marks = useSurveyMarks(surveyId);
   const [isColouring, setColouring] = useState(false);
   const [underTap, setUnderTap] = useState(null);
-
-  // Colouring by a field narrows the view to its type, whose pins the others would hide.
-  const colouredBy = chosenField?.type.key === view.type ? chosenField : null;
-  const types = useMemo(
-    () => allTypes.filter(({ key }) => tally.byType[key]),
-    [allTypes, tally],
-  );
-  const { lookOf, legend } = useMemo(
-    () =>
-      colouredBy
-        ? colourByField(colouredBy, observations, palette)
-        : colourByType(types, palette),
-    [colouredBy, observations, types, palette],
-  );
-
-  function colourBy(choice) {
-    setChosenField(choice);
-    if (choice || colouredBy)
-      dispatch(viewChanged({ type: choice?.type.key ?? null }));
-  }
+  const { view, setView, showsMe, isFollowing } = map;
 
   function open(observation) {
     setUnderTap(null);
@@ -57,15 +33,25 @@ export function SurveyMap({ observations, tally, ticked, onOpen, children }) {
   return (
     <>
       <PinMap
-        label={`Map of ${counted(observations.length, "observation")}`}
-        points={observations}
-        lookOf={lookOf}
-        ticked={ticked}
-        tiles={tiles}
+        {...marks}
+        {...{ view, setView, ticked }}
+        onShown={map.shown.set}
         onPick={(found) =>
           found.length === 1 ? onOpen(found[0]) : setUnderTap(found)
         }
+        renderLayer={(surface) =>
+          showsMe && <MyPosition map={surface} isFollowing={isFollowing} />
+        }
+        button={
+          <IconButton
+            label={isFollowing ? "Hide my position" : "My position"}
+            icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
+            tone={showsMe ? "accent" : "text"}
+            onPress={map.pressMyPosition}
+          />
+        }
       >
+        {showsMe && <MyPositionNotice />}
         {children}
       </PinMap>
       <View
@@ -74,48 +60,33 @@ export function SurveyMap({ observations, tally, ticked, onOpen, children }) {
           { backgroundColor: palette.card, borderColor: palette.hairline },
         ]}
       >
-        <MapLegend
-          entries={[
-            ...legend,
-            {
-              label: "Hollow: unverified",
-              look: looksOf("hollow", "circle", palette.muted)[0],
-            },
-          ]}
-        />
+        <ScrollView tabIndex={0} style={styles.legend}>
+          <MapLegend {...marks.colouring} />
+        </ScrollView>
         <IconButton
           label="Colour pins by"
           icon="palette"
           tone="accent"
           onPress={() => setColouring(true)}
         />
+        <IconButton
+          label="Share figure"
+          icon="image-outline"
+          tone="accent"
+          onPress={() =>
+            navigation.navigate("Figure", { surveyId, ...map.shown.get() })
+          }
+        />
       </View>
-
       {isColouring && (
-        <MenuDialog
-          title="Colour pins by"
+        <ColourDialog
+          surveyId={surveyId}
           onDismiss={() => setColouring(false)}
-          items={[
-            {
-              label: "Type",
-              icon: radioIcon(!colouredBy),
-              onPress: () => colourBy(null),
-            },
-            ...types.flatMap((type) =>
-              type.fields
-                .filter(({ kind }) => kind !== "choices")
-                .map((field) => ({
-                  label: `${type.name}: ${field.label}`,
-                  icon: radioIcon(colouredBy?.field === field),
-                  onPress: () => colourBy({ type, field }),
-                })),
-            ),
-          ]}
         />
       )}
       {underTap && (
         <Dialog
-          title={`${counted(underTap.length, "observation")} here`}
+          title={`${counted(underTap.length, "point")} here`}
           onDismiss={() => setUnderTap(null)}
           list={
             <View
@@ -146,5 +117,6 @@ const styles = StyleSheet.create({
     paddingLeft: 8,
     borderTopWidth: 1,
   },
+  legend: { flex: 1, maxHeight: 96 },
   choices: { flexShrink: 1 },
 });

@@ -3,10 +3,9 @@ import { useDispatch, useSelector } from "react-redux";
 
 import { AddButton } from "../../../components/AddButton";
 import { BlankState } from "../../../components/BlankState";
-import { BarButton, IconButton } from "../../../components/Button";
+import { BarButton } from "../../../components/Button";
 import { CardList } from "../../../components/CardList";
 import { DamageNotice } from "../../../components/DamageNotice";
-import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
 import { concernText } from "../../../components/wording/observations";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
@@ -14,11 +13,7 @@ import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
-import {
-  selectConcernsOf,
-  selectListed,
-  selectMatching,
-} from "../../redux/viewSelectors";
+import { selectConcernsOf, selectListed } from "../../redux/viewSelectors";
 import {
   NO_FILTERS,
   selectView,
@@ -32,6 +27,8 @@ import { SelectionBar } from "./SelectionBar";
 import { SurveyDrafts } from "./SurveyDrafts";
 import { SurveyLoading } from "./SurveyLoading";
 import { SurveyMap } from "./SurveyMap";
+import { SurveyMenu } from "./SurveyMenu";
+import { useMapState } from "./useMapState";
 import { useSelection } from "./useSelection";
 import { ViewControls } from "./ViewControls";
 
@@ -44,16 +41,14 @@ export function SurveyScreen({ navigation, route }) {
   const view = useSelector(selectView);
   const survey = useSelector((state) => selectSurvey(state, surveyId));
   const tally = useFocusedSelector((state) => selectTally(state, surveyId));
-  const matching = useFocusedSelector((state) =>
-    selectMatching(state, surveyId),
-  );
+
   const listed = useFocusedSelector((state) => selectListed(state, surveyId));
   const concernsOf = useFocusedSelector((state) =>
     selectConcernsOf(state, surveyId),
   );
   const selection = useSelection(listed);
   const [mode, setMode] = useState("list");
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  const map = useMapState();
 
   useEffect(() => () => void dispatch(viewReset()), [dispatch]);
 
@@ -141,21 +136,15 @@ export function SurveyScreen({ navigation, route }) {
             icon="export-variant"
             onPress={goTo("Export")}
           />
-          <IconButton
-            label="Survey menu"
-            icon="dots-vertical"
-            onPress={() => setMenuOpen(true)}
+          <SurveyMenu
+            survey={survey}
+            isEmpty={tally.total === 0}
+            goTo={goTo}
+            onSelect={startSelecting}
           />
         </>
       }
-      pinned={
-        <ViewControls
-          tally={tally}
-          mode={mode}
-          onMode={setMode}
-          onSummary={goTo("Summary")}
-        />
-      }
+      pinned={<ViewControls tally={tally} mode={mode} onMode={setMode} />}
       footer={
         selection.ids &&
         listed && (
@@ -169,10 +158,10 @@ export function SurveyScreen({ navigation, route }) {
     >
       <SurveyDrafts surveyId={surveyId} />
       {view.sort === "nearest" && mode === "list" && <NearestOrigin />}
-      {mode === "map" && listed?.length > 0 ? (
+      {mode === "map" && listed ? (
         <SurveyMap
-          observations={matching}
-          tally={tally}
+          surveyId={surveyId}
+          map={map}
           ticked={selection.shown}
           onOpen={selection.ids ? selection.toggle : open}
         >
@@ -183,31 +172,6 @@ export function SurveyScreen({ navigation, route }) {
           {renderBody()}
           {addButton}
         </>
-      )}
-      {isMenuOpen && (
-        <MenuDialog
-          title={survey.name}
-          text={survey.notes}
-          onDismiss={() => setMenuOpen(false)}
-          items={[
-            tally.total > 0 && {
-              label: "Select",
-              icon: "checkbox-multiple-marked-outline",
-              onPress: startSelecting,
-            },
-            {
-              label: "Share survey",
-              icon: "share-variant",
-              onPress: goTo("ShareSurvey"),
-            },
-            {
-              label: "Import",
-              icon: "tray-arrow-down",
-              onPress: goTo("Import"),
-            },
-            { label: "Rename", icon: "pencil", onPress: goTo("SurveyForm") },
-          ]}
-        />
       )}
     </Screen>
   );

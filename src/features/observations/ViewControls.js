@@ -9,14 +9,14 @@ import {
   STATUSES,
   typeOptions,
 } from "../../../components/wording/observations";
+import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { selectTypes } from "../../redux/typesSlice";
-import { selectView, viewChanged } from "../../redux/viewSlice";
+import { NO_FILTERS, selectView, viewChanged } from "../../redux/viewSlice";
 import { grouped } from "../../utils/numbers";
-import { SortDialog } from "./SortDialog";
 
 const MODES = [
-  { key: "list", label: "List", icon: "format-list-bulleted" },
-  { key: "map", label: "Map", icon: "map-outline" },
+  { key: "list", label: "List" },
+  { key: "map", label: "Map" },
 ];
 
 function SearchBox({ value, onChange, onClose }) {
@@ -24,8 +24,8 @@ function SearchBox({ value, onChange, onClose }) {
     <View style={styles.row}>
       <TextBox
         autoFocus
-        label="Search summaries and notes"
-        placeholder="Search summaries and notes"
+        label="Search this survey"
+        placeholder="Search this survey"
         returnKeyType="search"
         value={value}
         onChange={onChange}
@@ -48,7 +48,7 @@ function useViewPart(key) {
 const TypeStrip = memo(function TypeStrip({ tally: { total, byType } }) {
   const chosen = useViewPart("type");
   const types = useSelector(selectTypes).filter(
-    ({ key, builtIn }) => builtIn || byType[key] || key === chosen.value,
+    ({ key }) => byType[key] || key === chosen.value,
   );
   const options = [
     { key: null, label: "Total", count: grouped(total) },
@@ -64,27 +64,36 @@ const TypeStrip = memo(function TypeStrip({ tally: { total, byType } }) {
   );
 });
 
-const StatusStrip = memo(function StatusStrip() {
-  return (
-    <Strip>
-      <Choices
-        label="Status"
-        options={STATUSES}
-        {...useViewPart("status")}
-        oneLine
-      />
-      <Toggle label="Needs a look" {...useViewPart("needsLook")} />
-    </Strip>
-  );
-});
-
-/** The counts by type, which are also the type filter, over the other ways to narrow and order a survey. */
-export function ViewControls({ tally, mode, onMode, onSummary }) {
+/** The filters that no other control shows, each a chip that takes it off. */
+function FilterChips({ hidden }) {
   const dispatch = useDispatch();
+  const filters = useActiveFilters().filter(({ key }) => !hidden.includes(key));
+  return (
+    filters.length > 0 && (
+      <Strip>
+        {filters.map(({ key, label }) => (
+          <Toggle
+            key={key}
+            snug
+            label={label}
+            icon="close"
+            value
+            onChange={() => dispatch(viewChanged({ [key]: NO_FILTERS[key] }))}
+          />
+        ))}
+      </Strip>
+    )
+  );
+}
+
+/** The counts by type, which are also the type filter, over List and Map, the status filter and search. */
+export const ViewControls = memo(function ViewControls({
+  tally,
+  mode,
+  onMode,
+}) {
   const search = useViewPart("search");
-  const sort = useViewPart("sort").value;
   const [isSearching, setSearching] = useState(false);
-  const [isSorting, setSorting] = useState(false);
 
   function closeSearch() {
     setSearching(false);
@@ -99,48 +108,41 @@ export function ViewControls({ tally, mode, onMode, onSummary }) {
       ) : (
         <TypeStrip tally={tally} />
       )}
-      <StatusStrip />
-      <Strip>
-        <Choices
-          label="View"
-          options={MODES}
-          value={mode}
-          onChange={onMode}
-          oneLine
-        />
-        <View style={styles.row}>
-          {!isSearching && (
-            <IconButton
-              label="Search"
-              icon="magnify"
-              onPress={() => setSearching(true)}
+      <View style={styles.row}>
+        <View style={styles.choices}>
+          <Strip>
+            <Choices
+              label="View"
+              options={MODES}
+              value={mode}
+              onChange={onMode}
+              oneLine
             />
-          )}
-          <IconButton
-            label="Sort"
-            icon="sort"
-            tone={sort === "newest" ? "text" : "accent"}
-            onPress={() => setSorting(true)}
-          />
-          <IconButton
-            label="Summary"
-            icon="chart-box-outline"
-            onPress={onSummary}
-          />
+            <View style={styles.gap} />
+            <Choices
+              label="Status"
+              options={STATUSES}
+              {...useViewPart("status")}
+              oneLine
+            />
+          </Strip>
         </View>
-      </Strip>
-      {isSorting && (
-        <SortDialog
-          sort={sort}
-          onChange={(key) => dispatch(viewChanged({ sort: key, origin: null }))}
-          onDismiss={() => setSorting(false)}
-        />
-      )}
+        {!isSearching && (
+          <IconButton
+            label="Search"
+            icon="magnify"
+            onPress={() => setSearching(true)}
+          />
+        )}
+      </View>
+      <FilterChips hidden={["status", "search", !isSearching && "type"]} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  search: { flex: 1, minWidth: 0, marginVertical: 3 },
+  search: { flex: 1, minWidth: 0 },
+  choices: { flex: 1 },
+  gap: { width: 2 },
 });

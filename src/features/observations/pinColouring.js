@@ -1,30 +1,40 @@
-import { looksOf, typeLooks } from "../../../components/maps/pinLooks";
-import { classesOf, valuesOf } from "../../analysis/classes";
+import { classesOf } from "../../analysis/classes";
+import { filterObservations } from "../../analysis/filters";
+import { labelWithUnit } from "../../catalog/fieldKinds";
 
-// Each gives the map its `lookOf(observation)` and the legend its entries.
+// Each gives a colouring (see marks.js) whose looks have labels for the legend.
 
 export function colourByType(types, palette) {
-  const looks = Object.fromEntries(
-    types.map((type) => [type.key, typeLooks(type, palette)]),
+  const classes = Object.fromEntries(
+    types.map(({ key }, index) => [key, index]),
   );
   return {
-    lookOf: (observation) =>
-      looks[observation.type][Number(observation.verified)],
-    legend: types.map((type) => ({
-      label: type.name,
-      look: looks[type.key][1],
+    looks: types.map(({ name, shape, colour }) => ({
+      label: name,
+      shape,
+      colour: palette.pins[colour],
     })),
+    classOf: ({ type }) => classes[type],
   };
 }
 
-/** Colours the pins of one type by a field. Blanks go grey. */
-export function colourByField({ type, field }, observations, palette) {
-  const values = valuesOf(field, observations);
+/** The classes come from all a survey's observations, so that a filter does not change what a colour means. Blanks go grey. */
+export function colourByGrouping(
+  { label: title, type, field, valueOf },
+  all,
+  palette,
+) {
+  const candidates = filterObservations(all, {
+    type: type?.key,
+    status: "all",
+  });
+  const values = candidates.map(valueOf).filter((value) => value !== undefined);
   const { labels, indexOf, isOrdered } = classesOf(
     field,
     values,
     palette.distinct.length,
   );
+  const shape = type?.shape ?? "circle";
   const colourAt = (index) =>
     isOrdered
       ? palette.ordered[
@@ -33,25 +43,26 @@ export function colourByField({ type, field }, observations, palette) {
           )
         ]
       : palette.distinct[index];
-  const classLooks = labels.map((_, index) =>
-    looksOf(`class ${index}`, type.shape, colourAt(index), true),
-  );
-  const greys = looksOf("blank", type.shape, palette.unknown);
   return {
-    lookOf(observation) {
-      const value = observation.attributes[field.key] ?? null;
-      return (value === null ? greys : classLooks[indexOf(value)])[
-        Number(observation.verified)
-      ];
-    },
-    legend: [
+    title: type ? labelWithUnit(field) : title,
+    looks: [
       ...labels.map((label, index) => ({
-        label: field.unit ? `${label} ${field.unit}` : label,
-        look: classLooks[index][1],
+        label,
+        shape,
+        colour: colourAt(index),
       })),
-      ...(values.length < observations.length
-        ? [{ label: "No value", look: greys[1] }]
-        : []),
+      {
+        label: "No value",
+        shape,
+        colour: palette.unknown,
+        isBlank: true,
+        isUnused: values.length === candidates.length,
+      },
     ],
+    orderedCount: isOrdered ? labels.length : 0,
+    classOf(observation) {
+      const value = valueOf(observation);
+      return value === undefined ? labels.length : indexOf(value);
+    },
   };
 }

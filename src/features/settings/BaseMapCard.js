@@ -4,7 +4,8 @@ import { Card } from "../../../components/Card";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { readEntry, ruleFrom } from "../../catalog/entryRules";
-import { useTiles } from "../../hooks/useTiles";
+import { useBaseMap } from "../../hooks/useBaseMap";
+import { MapFiles } from "./MapFiles";
 import { SettingsForm } from "./SettingsForm";
 
 const FIELDS = {
@@ -33,7 +34,7 @@ const schema = object({
 });
 
 export function BaseMapCard({ isShown, onShow }) {
-  const tiles = useTiles();
+  const { server, files } = useBaseMap();
   const none = isShown
     ? "None is set, so pins draw on a plain background"
     : "Pins draw on a plain background";
@@ -41,10 +42,11 @@ export function BaseMapCard({ isShown, onShow }) {
     <Card title="Base map">
       <SwitchRow
         label="Show base map"
-        hint={tiles?.credit ?? none}
+        hint={(server ?? files.at(-1))?.credit ?? none}
         value={isShown}
         onChange={onShow}
       />
+      <MapFiles />
       {isShown && (
         <SettingsForm fields={FIELDS} schema={schema}>
           <TypedEntry

@@ -10,6 +10,7 @@ import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
 import { summarise } from "../../analysis/statistics";
+import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
@@ -88,6 +89,7 @@ export function SummaryScreen({ route }) {
     [observations, types, limits],
   );
   const { total, verified } = summary;
+  const filters = useActiveFilters();
 
   return (
     <Screen title="Summary" subtitle={survey.name} fixed={total === 0}>
@@ -106,6 +108,11 @@ export function SummaryScreen({ route }) {
                 : "Whole survey"
             }
           >
+            {filters.length > 0 && (
+              <Text tone="muted">
+                {filters.map(({ label }) => label).join(" · ")}
+              </Text>
+            )}
             <Figures
               figures={{
                 Observations: grouped(total),

@@ -2,6 +2,7 @@ import { isInArea, isOnEarth } from "../../utils/geometry";
 import { fold } from "../../utils/text";
 import { isOtherGeometry, readDegrees, readPair } from "../coordinates";
 import { openSystem, WGS84 } from "../coordinateSystems";
+import { systemInCell } from "./systemColumn";
 
 // A position's source is `{ lat, lon, others, isSwapped, system, signs }`. `lat` and `lon` are
 // column indexes: the same for a WKT or "lat, lon" column, and unused when the table has
@@ -43,11 +44,18 @@ function signed(degrees, sign, row) {
  */
 export function createPositionReader({ position: source, isOwn }) {
   const { toDegrees } = openSystem(source.system || WGS84);
-  const { isSwapped, signs } = source;
+  const { isSwapped, signs, inColumn } = source;
+  const systems = new Map();
+  const isOtherSystem = (cell) =>
+    cell &&
+    (systems.get(cell) ?? systems.set(cell, systemInCell(cell)).get(cell)) !==
+      inColumn.system;
   return (batch, index) => {
     const fault = batch.faults?.get(index);
     const pair = fault ?? pairAt(batch, index, source);
     if (typeof pair === "string") return pair;
+    if (inColumn && isOtherSystem(batch.rows[index][inColumn.column]))
+      return "otherDatum";
     let lat = pair[isSwapped ? 1 : 0];
     let lon = pair[isSwapped ? 0 : 1];
     if (signs)

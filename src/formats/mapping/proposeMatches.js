@@ -8,10 +8,11 @@ import { isNoValue, mostly, samplesOf } from "./samples";
 
 export const TIME_COLUMN = "captured_at_utc";
 
-const GIRTH = /girth|circ|umfang|perimetr|omtrek|gbh|^cap$|幹周|胸围/;
+const GIRTH = /girth|circ|umfang|perimetr|omtrek|[gc]bh|^cap$|幹周|胸围/;
 const GIRTH_NAMES = [
   "girth",
   "gbh",
+  "cbh",
   "circumference",
   "trunk girth",
   "circonference",
@@ -101,12 +102,10 @@ function dateAndClock(table, isFree) {
 function idColumnOf(table, isFree) {
   function fits(index) {
     const samples = samplesOf(table, index, Infinity);
-    const isRunning =
-      samples.every((cell, at) => cell - samples[0] === at) && samples[0] <= 1;
+
     return (
       samples.length >= 0.95 * table.rows.length &&
-      new Set(samples).size === samples.length &&
-      !isRunning
+      new Set(samples).size === samples.length
     );
   }
   const isNamedSo = (header) =>

@@ -11,6 +11,7 @@ import { isOtherGeometry, readPair } from "../coordinates";
 import { knownSystem, WGS84 } from "../coordinateSystems";
 import { pairAt } from "./positionReader";
 import { mostly, samplesOf } from "./samples";
+import { findSystemColumn } from "./systemColumn";
 
 // Best names first. Those of the first two lines say that a column is in degrees.
 const LAT_NAMES = [
@@ -98,6 +99,9 @@ function* candidatesIn(table) {
         lon: index,
         isSwapped,
         isNamed: !isWkt,
+        // A list in brackets may be GeoJSON's, with the longitude first.
+        isOrderOpen:
+          samples[0][0] === "[" && !/lat|geolocation/.test(headers[index]),
         stated: /^SRID=(\d+)/.exec(samples[0])?.[1],
       };
   }
@@ -163,6 +167,7 @@ export function proposePosition(table) {
   const candidates = [...candidatesIn(table)];
   const fits = (pairs, isSwapped) =>
     mostly(pairs, ([a, b]) => (isSwapped ? isOnEarth(b, a) : isOnEarth(a, b)));
+  const inColumn = !table.geometries ? findSystemColumn(table) : undefined;
   let unknown = null;
 
   for (const {
@@ -171,7 +176,8 @@ export function proposePosition(table) {
     isSwapped = false,
     isNamed,
     isGrid,
-    stated = table.system,
+    isOrderOpen,
+    stated = table.system ?? inColumn?.system,
   } of candidates) {
     const pairs = samplePairs(table, { lat, lon });
     const others = candidates
@@ -193,6 +199,8 @@ export function proposePosition(table) {
       lon,
       others,
       isSwapped,
+      inColumn,
+      isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
       signs: signsOf(table, { lat, lon }),
     };
 

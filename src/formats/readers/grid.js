@@ -67,6 +67,14 @@ export function gridTable(
     opening.slice(headerAt + 1, OPENING_ROWS - 1).filter(filled),
   );
   checkWidth(names.length, name);
+  // A file typed by hand may leave off its blank last cells. In any other, a short row has lost one.
+  const body = opening.slice(headerAt + 1, OPENING_ROWS - 1).filter(filled);
+  const leastCells =
+    rest.delimiter &&
+    3 * body.filter(({ length }) => length >= names.length).length >=
+      body.length
+      ? lastFilled(names)
+      : 0;
   const isHeaderAgain = (row) =>
     names.every((header, index) => (row[index] ?? "") === header);
 
@@ -87,7 +95,10 @@ export function gridTable(
         }
         if (end === 0 || (row[0] === names[0] && isHeaderAgain(row))) continue;
         // An extra cell has pushed the others out of their columns.
-        const fault = end > names.length ? "tooLong" : textFault;
+        const fault =
+          end > names.length
+            ? "tooLong"
+            : textFault || (row.length < leastCells && "tooShort");
         if (fault) batch.faults.set(batch.rows.length, fault);
         batch.rows.push(row);
         batch.rowNumbers.push(before + at + 1);

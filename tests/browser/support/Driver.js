@@ -82,6 +82,11 @@ class Driver {
     await this.control(name, role).click();
   }
 
+  async menu(item) {
+    await this.tap("Survey menu");
+    await this.tap(item);
+  }
+
   async openRow(text) {
     this.taps++;
     await this.rows.filter({ hasText: text }).first().click();

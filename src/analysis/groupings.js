@@ -1,0 +1,108 @@
+import { columnName } from "../catalog/fieldKinds";
+import { isInOutline, outlineSize, outlinesOf } from "../catalog/outline";
+import { sortedBy } from "../utils/collections";
+import { weakMemo } from "../utils/memo";
+
+// A grouping is a way to sort a survey's observations, for the map's colours, Summary's groups and
+// the filter: `{ key, label, field, valueOf(observation) }`. One for a type's field also has that `type`.
+
+const TEXT = { kind: "text" };
+
+const localTime = ({ capturedAt, tzOffsetMin = 0 }) =>
+  capturedAt &&
+  new Date(Date.parse(capturedAt) + tzOffsetMin * 60_000).toISOString();
+
+const fieldGroupings = (type) =>
+  type.fields
+    .filter(({ kind }) => kind !== "choices")
+    .map((field) => ({
+      key: columnName(type, field),
+      label: `${type.name}: ${field.label}`,
+      type,
+      field,
+      valueOf: (observation) =>
+        observation.type === type.key
+          ? observation.attributes[field.key]
+          : undefined,
+    }));
+
+function outlineGrouping(survey) {
+  // The smallest first, so that a park inside the study area is a group of its own.
+  const areas = sortedBy(
+    outlinesOf(survey).filter(({ isArea }) => isArea),
+    outlineSize,
+  );
+  const nameOf = weakMemo(
+    (observation) =>
+      areas.find((area) => isInOutline(observation, area))?.name ?? "",
+  );
+  return areas.length > 0
+    ? [
+        {
+          key: "outline",
+          label: "Outline",
+          field: TEXT,
+          valueOf: (observation) => nameOf(observation) || undefined,
+        },
+      ]
+    : [];
+}
+
+/** The groupings of a survey that has these types. */
+export const groupingsOf = (survey, types) => [
+  ...types.flatMap(fieldGroupings),
+  ...outlineGrouping(survey),
+  {
+    key: "observer",
+    label: "Observer",
+    field: TEXT,
+    valueOf: ({ observer }) => observer,
+  },
+  {
+    key: "source",
+    label: "Source file",
+    field: TEXT,
+    valueOf: ({ sourceFile }) => sourceFile,
+  },
+  {
+    key: "day",
+    label: "Day",
+    field: TEXT,
+    isInOrder: true,
+    valueOf: (observation) => localTime(observation)?.slice(0, 10),
+  },
+  {
+    key: "hour",
+    label: "Hour",
+    field: TEXT,
+    isInOrder: true,
+    valueOf: (observation) =>
+      localTime(observation)?.slice(11, 14).concat("00"),
+  },
+  ...survey.headings.map(({ name }, index) => ({
+    key: `kept ${name}`,
+    label: name,
+    field: TEXT,
+    valueOf: ({ cells }) => cells?.[index] || undefined,
+  })),
+];
+
+/** The first and last local days of capture, or an empty list. */
+export function daysSpanned(observations) {
+  let [first, last] = [];
+  for (const observation of observations) {
+    if (!observation.capturedAt) continue;
+    if (!first || observation.capturedAt < first.capturedAt)
+      first = observation;
+    if (!last || observation.capturedAt > last.capturedAt) last = observation;
+  }
+  return first
+    ? [
+        ...new Set(
+          [first, last].map((observation) =>
+            localTime(observation).slice(0, 10),
+          ),
+        ),
+      ]
+    : [];
+}

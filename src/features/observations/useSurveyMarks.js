@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+
+import { usePalette } from "../../../components/theme";
+import { outlinesOf } from "../../catalog/outline";
+import { useBaseMap } from "../../hooks/useBaseMap";
+import { useFocusedSelector } from "../../hooks/useFocusedSelector";
+import { selectObservations } from "../../redux/observationSelectors";
+import { selectSurvey } from "../../redux/surveysSlice";
+import {
+  selectGroupings,
+  selectMatching,
+  selectSurveyTypes,
+} from "../../redux/viewSelectors";
+import { selectView } from "../../redux/viewSlice";
+import { counted } from "../../utils/numbers";
+import { colourByGrouping, colourByType } from "./pinColouring";
+
+/** What a survey's map draws, as PinMap's props. */
+export function useSurveyMarks(surveyId) {
+  const palette = usePalette();
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const all = useFocusedSelector((state) =>
+    selectObservations(state, surveyId),
+  );
+  const points = useFocusedSelector((state) => selectMatching(state, surveyId));
+  const types = useFocusedSelector((state) =>
+    selectSurveyTypes(state, surveyId),
+  );
+  const grouping = useFocusedSelector((state) =>
+    selectGroupings(state, surveyId).find(
+      ({ key }) => key === selectView(state).colourBy,
+    ),
+  );
+  const byType = useMemo(() => colourByType(types, palette), [types, palette]);
+  const byGrouping = useMemo(
+    () => grouping && all && colourByGrouping(grouping, all, palette),
+    [grouping, all, palette],
+  );
+  return {
+    label: `Map of ${counted(points?.length ?? 0, "observation")}`,
+    points: points ?? [],
+    colouring: byGrouping ?? byType,
+    outlines: outlinesOf(survey),
+    baseMap: useBaseMap(),
+  };
+}

@@ -1,0 +1,71 @@
+import { useDispatch, useSelector } from "react-redux";
+
+import { Button } from "../../../components/Button";
+import { RemovableRow } from "../../../components/RemovableRow";
+import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
+import { sizeText } from "../../../components/wording/observations";
+import { useServices } from "../../context/ServicesContext";
+import { checkSize } from "../../formats/streams";
+import { useTask } from "../../hooks/useTask";
+import { mapFilesChanged, selectMapFiles } from "../../redux/settingsSlice";
+
+const MAX_MAP_BYTES = 8e9;
+
+export function MapFiles() {
+  const { files, mapLibrary } = useServices();
+  const dispatch = useDispatch();
+  const entries = useSelector(selectMapFiles);
+  const task = useTask();
+
+  async function keep(next) {
+    dispatch(mapFilesChanged(next));
+    await mapLibrary.keepOnly(next);
+  }
+
+  const add = () =>
+    task.start(async (step) => {
+      const [picked] = await files.pick({ multiple: false });
+      if (!picked) return;
+      try {
+        checkSize(picked, MAX_MAP_BYTES);
+        const progress = step(`Reading ${picked.name}`);
+        const file = await files.open(picked);
+        await progress(1);
+        const entry = await mapLibrary.add(file);
+        await keep([
+          ...entries.filter(
+            ({ name, size }) => name !== entry.name || size !== entry.size,
+          ),
+          entry,
+        ]);
+      } finally {
+        files.clearCache();
+      }
+    });
+
+  return (
+    <>
+      {entries.map((entry) => (
+        <RemovableRow
+          key={entry.id}
+          name={entry.name}
+          text={`${sizeText(entry.size)} · ${entry.credit}`}
+          onRemove={() =>
+            task.start(() => keep(entries.filter((other) => other !== entry)))
+          }
+        />
+      ))}
+      <TaskStatus task={task} />
+      <Button
+        label="Add a map file"
+        icon="map-plus"
+        look="tinted"
+        onPress={add}
+      />
+      <Text kind="small" tone="muted">
+        A PMTiles or MBTiles file gives you a map with no signal.
+      </Text>
+    </>
+  );
+}

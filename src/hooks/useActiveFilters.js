@@ -1,0 +1,21 @@
+import { useSelector } from "react-redux";
+
+import { STATUSES } from "../../components/wording/observations";
+import { selectTypesByKey } from "../redux/typesSlice";
+import { selectView } from "../redux/viewSlice";
+
+/** `{ key, label }` for each filter that narrows the open survey. */
+export function useActiveFilters() {
+  const { type, status, needsLook, search } = useSelector(selectView);
+  const typesByKey = useSelector(selectTypesByKey);
+  const labels = {
+    type: typesByKey[type]?.name,
+    status:
+      status !== "all" && STATUSES.find(({ key }) => key === status).label,
+    needsLook: needsLook && "Needs a look",
+    search: search.trim() && `“${search.trim()}”`,
+  };
+  return Object.entries(labels).flatMap(([key, label]) =>
+    label ? { key, label } : [],
+  );
+}
