@@ -19,6 +19,7 @@ import { ImportScreen } from "../src/features/import/ImportScreen";
 import { FigureScreen } from "../src/features/observations/FigureScreen";
 import { ObservationScreen } from "../src/features/observations/ObservationScreen";
 import { OutlinesScreen } from "../src/features/observations/OutlinesScreen";
+import { RepeatScreen } from "../src/features/observations/RepeatScreen";
 import { withLoadedSurvey } from "../src/features/observations/SurveyLoading";
 import { SurveyScreen } from "../src/features/observations/SurveyScreen";
 import { CrashScreen } from "../src/features/recovery/RecoveryScreen";
@@ -93,6 +94,7 @@ const SCREENS = {
   Summary: withLoadedSurvey(SummaryScreen),
   Export: withLoadedSurvey(ExportScreen),
   Figure: withLoadedSurvey(FigureScreen),
+  Repeat: RepeatScreen,
   Outlines: OutlinesScreen,
   ShareSurvey: ShareSurveyScreen,
   Import: ImportScreen,

@@ -1,6 +1,7 @@
 import uuid from "react-native-uuid";
 
 import { buildObservation } from "../src/catalog/observation";
+import { asEarlierVisit } from "../src/catalog/places";
 import { newSurvey } from "../src/catalog/survey";
 import { typeFromEditable } from "../src/features/types/editableType";
 import { BLANK_TYPE } from "../src/features/types/starters";
@@ -150,10 +151,13 @@ export async function addSurvey(
 export async function storeSample(
   storage,
   count,
-  { ownTypes = 0, copies = 1, isShuffled, ...options } = {},
+  { ownTypes = 0, copies = 1, isShuffled, isRepeat, ...options } = {},
 ) {
   const store = await openStore(storage);
-  const { survey, observations } = sampleSurvey(count, options);
+  const { survey, observations: made } = sampleSurvey(count, options);
+  const observations = isRepeat
+    ? made.map((each) => asEarlierVisit(each, "Last year"))
+    : made;
   for (let copy = 0; copy < copies; copy++) {
     await addSurvey(store, {
       survey:

@@ -1,4 +1,6 @@
 import { showValue } from "../../src/catalog/fieldKinds";
+import { summaryOf } from "../../src/catalog/summary";
+import { labelHeading } from "../../src/catalog/survey";
 import { metres, rounded } from "../../src/utils/numbers";
 
 export const GRADE_WORDS = { green: "Good", amber: "Fair", red: "Poor" };
@@ -39,6 +41,16 @@ export const attributeRows = (type, { attributes }) =>
       text: field.kind === "boolean" ? "Not assessed" : "Not recorded",
     };
   });
+
+/** An observation's line in a list, led by the ID or name that its file gave it. */
+export const titleOf = (type, observation, { headings }) =>
+  [
+    observation.cells?.[labelHeading(headings)],
+    observation.notFound && "Not found",
+    summaryOf(type, observation),
+  ]
+    .filter(Boolean)
+    .join(" · ") || type.name;
 
 const CONCERNS = {
   poorAccuracy: () => "Poor accuracy",

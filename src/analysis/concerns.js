@@ -74,7 +74,7 @@ export function concernFinder(observations, typesByKey, limits, only) {
     const { required, numbers } = rulesOf(typesByKey[type]);
     required.forEach((rule) => {
       const { field } = rule;
-      if (field.key in attributes) return;
+      if (field.key in attributes || observation.notFound) return;
       if (
         field.when
           ? appliesTo(field, attributes)

@@ -1,7 +1,8 @@
 import { columnName } from "../catalog/fieldKinds";
 import { isInOutline, outlineSize, outlinesOf } from "../catalog/outline";
-import { sortedBy } from "../utils/collections";
+import { groupBy, sortedBy } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
+import { fold } from "../utils/text";
 
 // A grouping is a way to sort a survey's observations, for the map's colours, Summary's groups and
 // the filter: `{ key, label, field, valueOf(observation) }`. One for a type's field also has that `type`.
@@ -86,6 +87,28 @@ export const groupingsOf = (survey, types) => [
     valueOf: ({ cells }) => cells?.[index] || undefined,
   })),
 ];
+
+/** Texts that differ only in case, accents or spacing are one group. Blanks are the group null. */
+export function groupKeyOf({ valueOf }, observation) {
+  const value = valueOf(observation) ?? null;
+  return typeof value === "string" ? fold(value).replace(/\s+/g, " ") : value;
+}
+
+/** `{ key, value, observations }` for each group: days and hours in order, and others the largest first. */
+export function groupsOf(grouping, observations) {
+  const groups = [
+    ...groupBy(observations, (observation) =>
+      groupKeyOf(grouping, observation),
+    ),
+  ].map(([key, members]) => ({
+    key,
+    value: grouping.valueOf(members[0]),
+    observations: members,
+  }));
+  return grouping.isInOrder
+    ? groups.sort((a, b) => (String(a.key) < String(b.key) ? -1 : 1))
+    : sortedBy(groups, (group) => -group.observations.length);
+}
 
 /** The first and last local days of capture, or an empty list. */
 export function daysSpanned(observations) {

@@ -1,39 +1,78 @@
 import { summaryPart } from "../catalog/summary";
+import { mapValues } from "../utils/collections";
+import { readNumeral } from "../utils/numbers";
 import { fold } from "../utils/text";
 
-/** Values repeat across a survey, so each is worded and folded once, not once for each observation. */
+const NUMBER = /^-?\d+([.,]\d+)?$/;
+const LEAST_PREFIX = 3;
+const LEAST_ID_PART = 8;
+
+/** Makes `holds(text)`. A number matches whole, with either decimal mark, or as the start of a longer code. */
+function textTest(word, { isCode } = {}) {
+  if (!NUMBER.test(word)) return (text) => fold(text).includes(word);
+  const ending =
+    isCode && word.length >= LEAST_PREFIX
+      ? ""
+      : `(${/[.,]/.test(word) ? "0+" : "[.,]0+"})?(?![.,]?\\d)`;
+  const pattern = new RegExp(
+    `(^|[^\\d.,]|\\D[.,])${word.replace(/[.,]/, "[.,]")}${ending}`,
+  );
+  return (text) => pattern.test(text);
+}
+
+/** Values repeat across a survey, so each is worded and tested once, not once for each observation. */
 function wordFinder(type, word) {
-  if (fold(type.name).includes(word)) return () => true;
+  const [holds, holdsCode] = [
+    textTest(word),
+    textTest(word, { isCode: /^\d+$/.test(word) }),
+  ];
+  if (holds(type.name)) return () => true;
+  const number = readNumeral(word);
+  const isMatch = (field, value) =>
+    field.kind === "number" && NUMBER.test(word)
+      ? value === number
+      : (field.kind === "text" ? holdsCode : holds)(summaryPart(field, value));
   const parts = type.fields.map((field) => ({
     field,
     key: field.key,
     answers: new Map([[null, false]]),
   }));
-  return ({ attributes, note }) => {
+
+  return ({ id, attributes, note, observer, cells }) => {
     for (let index = 0; index < parts.length; index++) {
       const { field, key, answers } = parts[index];
       const value = attributes[key] ?? null;
       let isFound = answers.get(value);
       if (isFound === undefined)
-        answers.set(
-          value,
-          (isFound = fold(summaryPart(field, value)).includes(word)),
-        );
+        answers.set(value, (isFound = isMatch(field, value)));
       if (isFound) return true;
     }
-    return note !== undefined && fold(note).includes(word);
+    return (
+      (note && holds(note)) ||
+      (observer && holds(observer)) ||
+      (cells && holdsCode(cells.join(" "))) ||
+      (word.length >= LEAST_ID_PART && id.includes(word))
+    );
   };
 }
 
-/** The observations whose type, values or note holds every word of the query, whatever its case and accents. */
+/** The observations that hold every word of the query, whatever its case and accents. */
 export function searchObservations(observations, typesByKey, query) {
-  return (fold(query).match(/[^\s·]+/g) ?? []).reduce((left, word) => {
-    const finders = {};
-    return left.filter((observation) =>
-      (finders[observation.type] ??= wordFinder(
-        typesByKey[observation.type],
-        word,
-      ))(observation),
-    );
+  const words = fold(query).match(/[^\s·]+/g) ?? [];
+  return words.reduce((left, word, index) => {
+    const finders = mapValues(typesByKey, (type) => {
+      // "30 cm" asks for a measurement, not for a house number.
+      const measures = NUMBER.test(word)
+        ? type.fields.filter(
+            ({ unit }) => unit && fold(unit) === words[index + 1],
+          )
+        : [];
+      const number = readNumeral(word);
+      return measures.length > 0
+        ? ({ attributes }) =>
+            measures.some(({ key }) => attributes[key] === number)
+        : wordFinder(type, word);
+    });
+    return left.filter((observation) => finders[observation.type](observation));
   }, observations);
 }

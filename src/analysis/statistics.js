@@ -3,6 +3,7 @@ import { gradeAccuracy } from "../location/fixes";
 import { evenSample, groupBy } from "../utils/collections";
 import { ascending, decimalsOf, middleOf } from "../utils/numbers";
 import { classesOf, valuesOf } from "./classes";
+import { filterObservations } from "./filters";
 
 const MOST_CLASSES = 12;
 
@@ -19,8 +20,8 @@ function spreadOf(values) {
   };
 }
 
-function summariseField(field, observations, title) {
-  const values = valuesOf(field, observations);
+/** A section of Summary for a field's values, out of `total` that could have had one. With no values, an empty list. */
+export function summariseValues(field, values, title, total = values.length) {
   if (values.length === 0) return [];
   // An observation counts once under each of its several choices.
   const counted = field.kind === "choices" ? values.flat() : values;
@@ -34,8 +35,9 @@ function summariseField(field, observations, title) {
     spread?.mean > 0 && isIlluminance(field) ? spread.min / spread.mean : null;
   return {
     title,
+    name: field.key,
     count: values.length,
-    blank: observations.length - values.length,
+    blank: total - values.length,
     classes,
     spread,
     uniformity,
@@ -54,6 +56,14 @@ function summariseField(field, observations, title) {
   };
 }
 
+const summariseField = (field, observations, title) =>
+  summariseValues(
+    field,
+    valuesOf(field, observations),
+    title,
+    observations.length,
+  );
+
 function sectionsOf(field, all) {
   const observations = field.when
     ? all.filter(
@@ -70,9 +80,28 @@ function sectionsOf(field, all) {
   );
   return [
     summariseField(field, halves.get(false) ?? [], title),
-    summariseField(field, halves.get(true) ?? [], `${title}, ${label}`),
+    summariseValues(
+      { ...field, key: `${field.key}_${is}` },
+      valuesOf(field, halves.get(true) ?? []),
+      `${title}, ${label}`,
+    ),
   ].flat();
 }
+
+export const withoutNotFound = (observations) =>
+  observations.filter(({ notFound }) => !notFound);
+
+/** The sections for the number fields alone, each with its `type`. */
+export const numberSections = (observations, types) =>
+  types.flatMap((type) => {
+    const own = withoutNotFound(
+      filterObservations(observations, { type: type.key, status: "all" }),
+    );
+    return type.fields
+      .filter(({ kind }) => kind === "number")
+      .flatMap((field) => sectionsOf(field, own))
+      .map((section) => ({ ...section, type }));
+  });
 
 /** Figures for any observations, derived from the kinds of their types' fields. */
 export function summarise(observations, types, limits) {

@@ -79,6 +79,7 @@ export const BUILT_IN_TYPES = [
         label: "Species",
         kind: "text",
         maxLength: 80,
+        identifies: true,
         suggest: true,
         aliases: [
           "scientific name",
@@ -159,6 +160,7 @@ export const BUILT_IN_TYPES = [
         label: "Facility type",
         kind: "choice",
         required: true,
+        identifies: true,
         aliases: ["facility", "type", "amenity", "highway"],
         options: options(
           "Bench",

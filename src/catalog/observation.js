@@ -122,7 +122,8 @@ export const OBSERVATION_FIELDS = [
   { key: "cells", kind: "texts", eachIsPart: true },
   // When each photo was added, by its id.
   { key: "photos", kind: "times", eachIsPart: true },
-  // The earlier observation that this one visits again.
+  // The place that this is a visit to. See places.js.
+  { key: "isEarlier", kind: "boolean" },
   { key: "placeId", kind: "id" },
   { key: "notFound", kind: "boolean" },
   // When each part last changed, for those that have.

@@ -13,6 +13,7 @@ import {
   valueText,
 } from "./fieldKinds";
 import { NOTE } from "./observation";
+import { isIdentifying } from "./places";
 
 // A form's values are texts under column names, so one form can hold several
 // types at once. `original` is the observation being edited, if there is one.
@@ -110,6 +111,24 @@ export function readObservationForm(type, values, original) {
     attributes[field.key] = readField(type, field, values, original).value;
   return { attributes, note: readEntry(NOTE, values.note).value };
 }
+
+const visitName = (type) => `${type.key}__visit`;
+
+/** The values that begin a visit to a place: which place it is, and what identifies it. */
+export const visitValues = (type, { placeId, cells, attributes }) => ({
+  ...Object.fromEntries(
+    type.fields
+      .filter((field) => isIdentifying(type, field) && field.key in attributes)
+      .map((field) => [
+        columnName(type, field),
+        valueText(attributes[field.key]),
+      ]),
+  ),
+  [visitName(type)]: { placeId, cells },
+});
+
+/** `{ placeId, cells }` if this type's form is for a visit. A visit keeps its place's cells, and so its owner's ID. */
+export const visitIn = (type, values) => values[visitName(type)];
 
 export const formValuesOf = (type, observation) => ({
   ...Object.fromEntries(

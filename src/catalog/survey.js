@@ -1,6 +1,8 @@
 import { object } from "yup";
 
 import { isId } from "../utils/ids";
+import { weakMemo } from "../utils/memo";
+import { headerWords, squash } from "../utils/text";
 import { isIso, NEVER, utcNow } from "../utils/time";
 import { fieldRule } from "./entryRules";
 import { FIELD_KINDS } from "./fieldKinds";
@@ -17,6 +19,27 @@ export const surveySchema = object({ name: fieldRule(SURVEY_NAME) });
 
 /** What a column kept from a file holds. Its cells are always stored as the file's text. */
 const HEADING_KINDS = ["text", "integer", "real", "boolean", "json"];
+
+const ID =
+  /(^| )(id|uuid|guid|globalid|code|codigo|tag|ref|nr|no|number|nummer|numero|identificador)$|^id /;
+// These are numbered afresh with each export.
+const ROW_NUMBER =
+  /^(fid|objectid|ogcfid|oid|gid|index|row(no|number|id)?)\d*$/;
+
+export const namesId = (header) =>
+  ID.test(headerWords(header).join(" ")) &&
+  !ROW_NUMBER.test(squash(header)) &&
+  !/zip|post|house|phone/i.test(header);
+
+/** The index of the kept column that says what a file's owner calls each thing, or -1. */
+export const labelHeading = weakMemo((headings) => {
+  const id = headings.findIndex(({ name }) => namesId(name));
+  return id >= 0
+    ? id
+    : headings.findIndex(({ name }) =>
+        /^(name|nom|nombre|nome|label|title)$/i.test(name),
+      );
+});
 
 /** The kind that holds the values of both. */
 export function widerKind(a, b) {

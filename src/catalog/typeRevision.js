@@ -108,6 +108,7 @@ const RULES = [
   "required",
   "retired",
   "carryOver",
+  "identifies",
   "suggest",
   "fromGirth",
   "min",

@@ -115,6 +115,7 @@ const fieldSchema = object({
   kind: string().required().oneOf(Object.keys(FIELD_KINDS)),
   required: boolean(),
   carryOver: boolean(),
+  identifies: boolean(),
   suggest: boolean(),
   changedAt: string().datetime(),
   fromGirth: boolean(),

@@ -2,6 +2,7 @@ import { columnName } from "../catalog/fieldKinds";
 import { OBSERVATION_FIELDS } from "../catalog/observation";
 import { renameParts } from "../catalog/observationParts";
 import { claimName } from "../utils/text";
+import { PLACE_ID_COLUMN, repeatColumns, RESULT_COLUMN } from "./repeatColumns";
 
 // A column is a field with a `name` in files. Its value is `get(observation)`, or its
 // `key` on the observation, in its attributes (with a `typeKey`) or in its cells (`isKept`).
@@ -33,6 +34,8 @@ export const OBSERVATION_COLUMNS = [
   ...CORE_COLUMNS,
   ...DETAIL_COLUMNS,
   TYPE_ID_COLUMN,
+  PLACE_ID_COLUMN,
+  RESULT_COLUMN,
 ];
 
 export const attributeColumns = (type) =>
@@ -50,8 +53,9 @@ export const ownColumnNames = (types) =>
   );
 
 /** Kept columns keep their names unless one of ours has it, in any letter case. */
-export function keptColumns(headings, types) {
+export function keptColumns(headings, types, extraColumns = []) {
   const taken = ownColumnNames(types);
+  extraColumns.forEach(({ name }) => taken.add(name.toLowerCase()));
   return headings.map(({ name, kind }, index) => ({
     name: claimName(
       taken.has(name.toLowerCase()) ? `${name}_imported` : name,
@@ -95,12 +99,12 @@ const NEEDED_WHEN = {
 
 /** The columns of a survey's exports. They follow all its observations, so a filter never moves them. */
 export async function surveyColumns(
-  { survey, observations, types, withDetails },
+  { survey, observations, types, withDetails, places = new Map() },
   progress,
 ) {
   const values = await valuesIn(
     observations,
-    ["type", ...Object.keys(NEEDED_WHEN)],
+    ["type", "placeId", ...Object.keys(NEEDED_WHEN)],
     progress,
   );
   const used = types.filter(
@@ -115,6 +119,10 @@ export async function surveyColumns(
         renameParts(stamps, "cells", (index) => survey.headings[index]?.name),
       ),
   };
+  const extraColumns =
+    places.size > 0 || [...values.placeId].some(Boolean)
+      ? repeatColumns(types.flatMap(attributeColumns), places)
+      : [];
   return [
     ...CORE_COLUMNS,
     ...used.flatMap(attributeColumns),
@@ -122,6 +130,7 @@ export async function surveyColumns(
     ...DETAIL_COLUMNS.filter(
       ({ key }) => withDetails || NEEDED_WHEN[key]?.(values, survey),
     ).map((column) => ({ get: getters[column.key], ...column })),
-    ...keptColumns(survey.headings, types),
+    ...extraColumns,
+    ...keptColumns(survey.headings, types, extraColumns),
   ];
 }

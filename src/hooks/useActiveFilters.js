@@ -6,13 +6,14 @@ import { selectView } from "../redux/viewSlice";
 
 /** `{ key, label }` for each filter that narrows the open survey. */
 export function useActiveFilters() {
-  const { type, status, needsLook, search } = useSelector(selectView);
+  const { type, status, needsLook, search, group } = useSelector(selectView);
   const typesByKey = useSelector(selectTypesByKey);
   const labels = {
     type: typesByKey[type]?.name,
     status:
       status !== "all" && STATUSES.find(({ key }) => key === status).label,
     needsLook: needsLook && "Needs a look",
+    group: group?.name,
     search: search.trim() && `“${search.trim()}”`,
   };
   return Object.entries(labels).flatMap(([key, label]) =>

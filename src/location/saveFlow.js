@@ -12,6 +12,9 @@ const LEAST_JUMP_M = 10;
 // Further than anyone steps aside to type or to take a photo.
 const FAR_FROM_HELD_M = 100;
 
+// Someone else's position, with no accuracy given.
+const USUAL_ACCURACY_M = 10;
+
 const IDLE = {
   stage: "idle",
   question: null,
@@ -25,7 +28,7 @@ const IDLE = {
  * - `held`, a place that stands in for the live fix, or `averaging`, `{ average }`;
  * - `stage`: "idle" (with `unsaved`, a code, if a press came to nothing), "waiting" for a fix,
  *   "asking" a `question` about the held place, or "failed" with an `error`.
- * A job is `{ limits, isRetry, store(place), onSaved(place) }`, and `store` throws on failure.
+ * A job is `{ limits, isRetry, expected, store(place), onSaved(place) }`. `expected` is where a visit should be, and `store` throws on failure.
  */
 export function createSaveFlow(fixFeed) {
   const state = createSignal({ ...IDLE, held: null, averaging: null });
@@ -164,7 +167,23 @@ export function createSaveFlow(fixFeed) {
     save(job) {
       if (isBusy()) return;
       const { held } = state.get();
-      const store = (place) => commit(place, job);
+      function store(place) {
+        const { expected } = job;
+        const gap = expected ? metresBetween(expected, place) : 0;
+        if (
+          gap <=
+          Math.max(
+            LEAST_JUMP_M,
+            place.accuracyM + (expected?.accuracyM ?? USUAL_ACCURACY_M),
+          )
+        )
+          return commit(place, job);
+        ask(
+          { code: "elsewhere", distance: gap, keepsHold: Boolean(held) },
+          place,
+          () => commit(place, job),
+        );
+      }
       if (!held) return takeWhenFresh(job, store);
       const { fix } = fixFeed.getState();
       const distance = fix && metresBetween(held, fix);
@@ -173,7 +192,9 @@ export function createSaveFlow(fixFeed) {
         held.isUnconfirmed ||
         distance > FAR_FROM_HELD_M + held.accuracyM
       )
-        ask({ code: "away", distance }, held, () => store(held));
+        ask({ code: "away", distance, keepsHold: true }, held, () =>
+          store(held),
+        );
       else store(held);
     },
     hold({ limits }) {
@@ -193,7 +214,7 @@ export function createSaveFlow(fixFeed) {
       if (isBusy())
         moveTo({
           unsaved: cutShort("cancelled"),
-          ...(question && question.code !== "away" && { held: null }),
+          ...(question && !question.keepsHold && { held: null }),
         });
     },
   };

@@ -98,7 +98,9 @@ export async function mergeSurvey(
         : theirs;
       if (merged !== ours) target.put(merged);
       const outcome = outcomeOf(ours, merged);
-      if (!entry.deletedAt || outcome === "deleted") count(outcome, entry.id);
+      if (entry.isEarlier) report.earlier += Number(outcome === "added");
+      else if (!entry.deletedAt || outcome === "deleted")
+        count(outcome, entry.id);
     }
     target.flush();
   }

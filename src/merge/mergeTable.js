@@ -48,6 +48,7 @@ export async function mergeTable(
     table,
     mapping,
     types,
+    hasPlaces: target.entries().some(({ isEarlier }) => isEarlier),
     headingIndex: (index) =>
       target.addHeading(nameOf(index), table.kinds?.[index]),
     onRefused(index, problem, rowNumber) {

@@ -21,6 +21,7 @@ const newReport = ({ name, kind, strays = 0 }) => ({
   deleted: 0,
   present: 0,
   sameIds: 0,
+  earlier: 0,
   damaged: strays,
   far: [],
   leftOut: new Map(),

@@ -49,7 +49,9 @@ export function idColumnFinder(target, { headers }, idColumn) {
   const holders =
     idHolders(target).get(header) ??
     groupBy(
-      target.entries().filter(({ cells }) => cells?.[heading]),
+      target
+        .entries()
+        .filter(({ cells, placeId }) => cells?.[heading] && !placeId),
       ({ cells }) => cells[heading],
     );
   idHolders(target).set(header, holders);
@@ -84,7 +86,9 @@ export function createRowIds(target, table, mapping) {
   const repeats = new Map();
   const firstWithId = new Map();
   const fromFormat1 = groupBy(
-    target.entries().filter(({ sourceRow }) => sourceRow),
+    target
+      .entries()
+      .filter(({ sourceRow, isEarlier }) => sourceRow && !isEarlier),
     ({ sourceRow }) => sourceRow,
   );
 

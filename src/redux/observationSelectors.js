@@ -1,5 +1,11 @@
+import { placesFrom } from "../catalog/places";
 import { tallyIn } from "../storage/archive";
-import { findEntry, lastAdded, oldestFirst } from "../storage/pages";
+import {
+  earlierVisitsIn,
+  findEntry,
+  lastAdded,
+  oldestFirst,
+} from "../storage/pages";
 
 /** The survey's pages and how far they have loaded, if it is the open one. */
 export const selectOpenSurvey = ({ observations: { open } }, surveyId) =>
@@ -26,9 +32,17 @@ export function selectEntry(state, surveyId, id) {
 
 export function selectObservation(state, surveyId, id) {
   const entry = selectEntry(state, surveyId, id);
-  return entry?.deletedAt ? undefined : entry;
+  return entry?.deletedAt || entry?.isEarlier ? undefined : entry;
 }
 
 /** The observation that was added to a survey last. */
 export const selectLastAdded = (state, surveyId) =>
   lastAdded(selectOpenSurvey(state, surveyId)?.pages ?? []);
+
+const NO_PLACES = new Map();
+
+/** A repeat survey's places by id. It is empty for any other, and until the survey is loaded. */
+export const selectPlaces = (state, surveyId) =>
+  selectIsLoaded(state, surveyId)
+    ? placesFrom(earlierVisitsIn(state.observations.open.pages))
+    : NO_PLACES;

@@ -84,7 +84,7 @@ export function observationsReducer(
 }
 
 export const captureObservation =
-  ({ surveyId, id, type, place, attributes, note }) =>
+  ({ surveyId, id, type, place, ...entered }) =>
   (dispatch, getState) => {
     dispatch(openSurvey(surveyId));
     const { error } = selectOpenSurvey(getState(), surveyId);
@@ -100,8 +100,7 @@ export const captureObservation =
           id,
           type,
           ...placeOf(place),
-          attributes,
-          note,
+          ...entered,
           observer,
         }),
       ]),

@@ -1,4 +1,5 @@
 import { PHONE_SETTINGS, settingsIn } from "../catalog/settings";
+import { storedByType, storedCount } from "../catalog/tally";
 import { groundnoteFile } from "../formats/groundnoteFile";
 import { selectTally } from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
@@ -10,7 +11,7 @@ import { selectOwnTypes, typesShared } from "./typesSlice";
 
 const surveyPart = (survey, dispatch, state) => ({
   survey,
-  count: selectTally(state, survey.id).total,
+  count: storedCount(selectTally(state, survey.id)),
   read: (visit, progress) => dispatch(readSurvey(survey.id, visit, progress)),
 });
 
@@ -39,7 +40,7 @@ export const surveyFile =
   (dispatch, getState) => {
     const state = getState();
     const survey = selectSurvey(state, surveyId);
-    const { byType } = selectTally(state, surveyId);
+    const byType = storedByType(selectTally(state, surveyId));
     return sharing(
       selectOwnTypes(state).filter(
         ({ key }) => byType[key] || extraTypeKeys.includes(key),

@@ -1,9 +1,11 @@
+import { storedCount } from "../catalog/tally";
 import {
   joinPages,
   lastPageOnly,
   loadPages,
   withoutMarkers,
 } from "../storage/pages";
+import { isEqual } from "../utils/collections";
 import { Cancelled, createProgress } from "../utils/progress";
 import { observationsLost } from "./damageSlice";
 import { selectOpenSurvey, selectTally } from "./observationSelectors";
@@ -30,12 +32,16 @@ const finishLoading =
       await progress(1);
       const open = selectOpenSurvey(getState(), surveyId);
       const { pages, tally } = joinPages(loaded, open.pages);
-      const lost = expected - loaded.tally.total;
+      const lost = expected - storedCount(loaded.tally);
       if (lost > 0) dispatch(observationsLost({ surveyId, count: lost }));
       // An equal tally keeps its identity, so that opening a survey writes nothing.
-      const isSame = ["total", "verified", "bounds"].every(
-        (key) => String(tally[key]) === String(open.tally[key]),
-      );
+      const isSame = [
+        "total",
+        "verified",
+        "bounds",
+        "earlierByType",
+        "photos",
+      ].every((key) => isEqual(tally[key], open.tally[key]));
       dispatch(
         loadUpdated({
           pages,
@@ -74,7 +80,8 @@ export const openSurvey = (surveyId) => (dispatch, getState, archive) => {
     }),
   );
   forgetLists(getState());
-  const expected = tally.total - withoutMarkers(Object.values(last)).length;
+  const expected =
+    storedCount(tally) - withoutMarkers(Object.values(last)).length;
   return dispatch(
     finishLoading(
       surveyId,
@@ -97,7 +104,7 @@ export const readSurvey =
   async (dispatch, getState, archive) => {
     const { pageCount } = archive.contentsOf(surveyId);
     const typesByKey = selectTypesByKey(getState());
-    let lost = selectTally(getState(), surveyId).total;
+    let lost = storedCount(selectTally(getState(), surveyId));
     for (
       let number = Math.max(pageCount - lastPages, 0);
       number < pageCount;

@@ -1,12 +1,18 @@
 import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
+import { changeGroupings } from "../analysis/change";
 import { concernFinder } from "../analysis/concerns";
 import { filterObservations } from "../analysis/filters";
-import { groupingsOf } from "../analysis/groupings";
+import { groupingsOf, groupKeyOf } from "../analysis/groupings";
 import { searchObservations } from "../analysis/search";
+import { storedByType } from "../catalog/tally";
 import { sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
-import { selectObservations, selectTally } from "./observationSelectors";
+import {
+  selectObservations,
+  selectPlaces,
+  selectTally,
+} from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
 import { selectSurvey } from "./surveysSlice";
 import { selectTypes, selectTypesByKey } from "./typesSlice";
@@ -22,14 +28,20 @@ const createLatest = createSelectorCreator({
 export const selectSurveyTypes = createLatest(
   [
     selectTypes,
-    (state, id) => Object.keys(selectTally(state, id).byType).sort().join(),
+    (state, id) =>
+      Object.keys(storedByType(selectTally(state, id)))
+        .sort()
+        .join(),
   ],
   (types, keys) => types.filter(({ key }) => keys.split(",").includes(key)),
 );
 
 export const selectGroupings = createLatest(
-  [selectSurvey, selectSurveyTypes],
-  (survey, types) => (survey ? groupingsOf(survey, types) : []),
+  [selectSurvey, selectSurveyTypes, selectPlaces],
+  (survey, types, places) =>
+    survey
+      ? [...changeGroupings(types, places), ...groupingsOf(survey, types)]
+      : [],
 );
 
 /** A function from an observation to its reasons for needing a look, or null while that filter is off. */
@@ -51,11 +63,56 @@ const selectConcerned = createLatest(
       : observations,
 );
 
-/** The open survey's observations that its search and "Needs a look" leave, of any type and status. */
-export const selectFound = createLatest(
-  [selectConcerned, selectTypesByKey, (state) => state.view.search],
-  (observations, typesByKey, query) =>
-    observations && searchObservations(observations, typesByKey, query),
+const selectGroupTest = createLatest(
+  [selectGroupings, (state) => state.view.group],
+  (groupings, group) => {
+    const grouping = groupings.find(({ key }) => key === group?.by);
+    return (
+      grouping &&
+      ((observation) => groupKeyOf(grouping, observation) === group.key)
+    );
+  },
+);
+
+const selectFoundAmong = (selectItems) =>
+  createLatest(
+    [
+      selectItems,
+      selectGroupTest,
+      selectTypesByKey,
+      (state) => state.view.search,
+    ],
+    (items, isInGroup, typesByKey, query) =>
+      items &&
+      searchObservations(
+        isInGroup ? items.filter(isInGroup) : items,
+        typesByKey,
+        query,
+      ),
+  );
+
+/** The open survey's observations that its search, group and "Needs a look" leave, of any type and status. */
+export const selectFound = selectFoundAmong(selectConcerned);
+
+export const selectUnvisited = createLatest(
+  [selectPlaces, selectObservations],
+  (places, observations) => {
+    const visited = new Set(
+      places.size > 0 ? observations.map(({ placeId }) => placeId) : [],
+    );
+    return [...places.values()].filter(({ placeId }) => !visited.has(placeId));
+  },
+);
+
+/** The places still to visit that pass the filters. They have no status, and never need a look. */
+export const selectMatchingPlaces = createLatest(
+  [
+    selectFoundAmong(selectUnvisited),
+    (state) => state.view.type,
+    ({ view }) => view.needsLook || view.status !== "all",
+  ],
+  (places, type, isRuledOut) =>
+    isRuledOut ? [] : filterObservations(places, { type, status: "all" }),
 );
 
 /** The open survey's observations that pass its filters and search, oldest first. Null until it is loaded. */
@@ -88,5 +145,46 @@ export const selectListed = createLatest(
     observations && ORDERS[sort](observations, origin),
 );
 
+export const selectNearestPlaces = createLatest(
+  [selectMatchingPlaces, (state) => state.view.origin],
+  (places, origin) => (origin ? ORDERS.nearest(places, origin) : places),
+);
+
+/** Whether the list shows the places to visit, as it does in a repeat survey until the user asks for its observations. */
+export const selectListsPlaces = (state, surveyId) => {
+  const { listsPlaces, needsLook, status, group } = state.view;
+  return (
+    listsPlaces &&
+    !needsLook &&
+    !group &&
+    status === "all" &&
+    selectUnvisited(state, surveyId).length > 0
+  );
+};
+
+/** The matching places and observations together. */
+export const selectShown = createLatest(
+  [selectMatchingPlaces, selectMatching],
+  (places, observations) =>
+    places.length > 0 ? places.concat(observations) : observations,
+);
+
+/** The list's rows. A search finds both places and observations. */
+export const selectRows = createLatest(
+  [
+    selectListed,
+    (state, id) =>
+      (state.view.search || selectListsPlaces(state, id)) &&
+      selectNearestPlaces(state, id),
+    (state) => state.view.search,
+  ],
+  (observations, places, query) =>
+    observations &&
+    (query ? places.concat(observations) : places || observations),
+);
+
 /** Lets go of the lists above, which would keep a closed survey in memory. */
-export const forgetLists = (state) => void selectListed(state, null);
+export const forgetLists = (state) =>
+  [selectRows, selectShown, selectNearestPlaces].forEach((select) =>
+    select(state, null),
+  );

@@ -5,10 +5,12 @@ export const NO_FILTERS = {
   status: "all",
   needsLook: false,
   search: "",
+  group: null,
 };
 
 const initialState = {
   ...NO_FILTERS,
+  listsPlaces: true,
   colourBy: null,
   sort: "newest",
   origin: null,

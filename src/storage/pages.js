@@ -4,7 +4,7 @@ import { stepOf } from "../utils/progress";
 import { sortInSteps } from "../utils/sortInSteps";
 
 // A survey's keyed map of observations is cut into pages, so that a change copies
-// and writes little however much is stored. An entry is an observation or a deletion marker.
+// and writes little however much is stored. An entry is an observation, an earlier visit or a deletion marker.
 export const PAGE_SIZE = 64;
 
 export function pageOf(entries) {
@@ -17,7 +17,10 @@ export function pageOf(entries) {
 export const withoutMarkers = (entries) =>
   entries.filter((entry) => !entry.deletedAt);
 
-const observationsIn = (page) => withoutMarkers(Object.values(page ?? {}));
+const isObservation = (entry) => !entry.deletedAt && !entry.isEarlier;
+
+const observationsIn = (page) =>
+  Object.values(page ?? {}).filter(isObservation);
 
 // Shared by every version of a survey's pages. Entries never change page, so `numbers`
 // holds for all; one may outlive a failed save, and the page has the last word.
@@ -31,7 +34,12 @@ function withIndex(pages, index, from = pages.length) {
   return pages;
 }
 
-const newIndex = () => ({ numbers: new Map(), listed: [], list: [] });
+const newIndex = () => ({
+  numbers: new Map(),
+  listed: [],
+  list: [],
+  earlier: [],
+});
 
 // Observations with no time count as the oldest.
 const timeOf = (observation) => observation.capturedAt ?? "";
@@ -53,7 +61,9 @@ export async function loadPages(count, readPage, progress) {
     index.listed.push(page);
     entries.forEach(({ id }) => index.numbers.set(id, number));
     const found = withoutMarkers(entries);
-    observations.push(...found);
+    found.forEach((entry) =>
+      (entry.isEarlier ? index.earlier : observations).push(entry),
+    );
     tally = tallyWith(tally, found);
     await progress((0.9 * number) / count);
   }
@@ -64,9 +74,15 @@ export async function loadPages(count, readPage, progress) {
 /** What `loadPages` gave, followed by the pages of `current` that were already at hand. */
 export function joinPages({ pages, tally }, current) {
   const rest = current.slice(pages.length);
+  const found = withoutMarkers(
+    rest.flatMap((page) => Object.values(page ?? {})),
+  );
+  indexes
+    .get(pages)
+    .earlier.push(...found.filter(({ isEarlier }) => isEarlier));
   return {
     pages: withIndex(pages.concat(rest), indexes.get(pages), pages.length),
-    tally: tallyWith(tally, rest.flatMap(observationsIn)),
+    tally: tallyWith(tally, found),
   };
 }
 
@@ -115,7 +131,7 @@ export function oldestFirst(pages) {
   pages.forEach((page, number) =>
     forEachChange(index.listed[number] ?? {}, page, (id, entry) => {
       const old = index.listed[number]?.[id];
-      const observation = entry?.deletedAt ? undefined : entry;
+      const observation = entry && isObservation(entry) ? entry : undefined;
       const staysPut =
         old &&
         observation &&
@@ -138,3 +154,6 @@ export const lastAdded = (pages) =>
   observationsIn(pages.findLast((page) => observationsIn(page).length > 0)).at(
     -1,
   );
+
+/** A loaded survey's earlier visits, which only an import changes. */
+export const earlierVisitsIn = (pages) => indexes.get(pages).earlier;

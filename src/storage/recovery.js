@@ -1,6 +1,6 @@
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
 import { recoveredSurvey } from "../catalog/survey";
-import { tallyWith } from "../catalog/tally";
+import { storedByType, tallyWith } from "../catalog/tally";
 import { rebuiltType, usageIn } from "../catalog/typeRevision";
 import { newId } from "../utils/ids";
 import { hasCopies, openCopies } from "./ledger";
@@ -75,7 +75,7 @@ async function rebuildType(archive, key, progress) {
         if (Array.isArray(attributes[name])) listKeys.add(name);
   }
   for (const [surveyId, { tally }] of archive.contents)
-    if (tally.byType[key])
+    if (storedByType(tally)[key])
       await forEachPage(archive, surveyId, visit, progress);
   return rebuiltType(key, usage, listKeys);
 }
@@ -107,7 +107,7 @@ export async function recover(archive, stored, broken, progress) {
       };
       lost.push(`session/${id}`);
     }
-    for (const key in tally.byType) {
+    for (const key in storedByType(tally)) {
       if (types[key] || BUILT_IN_TYPES.some((type) => type.key === key))
         continue;
       types[key] = await rebuildType(archive, key, progress);

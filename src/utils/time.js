@@ -29,6 +29,8 @@ export function deviceMoment() {
 
 export const dayText = (date) => format(date, "d MMM yyyy");
 
+export const monthText = (date) => format(date, "MMM yyyy");
+
 export const momentText = (date) => format(date, "d MMM yyyy, HH:mm");
 
 export const fileStamp = (date) => format(date, "yyyyMMdd-HHmm");

@@ -3,18 +3,22 @@ import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../../components/Button";
-import { Dialog } from "../../../components/Dialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
-import { Text } from "../../../components/Text";
-import { accuracyText } from "../../../components/wording/observations";
-import { formInputs, readObservationForm } from "../../catalog/observationForm";
+import {
+  formInputs,
+  readObservationForm,
+  visitIn,
+} from "../../catalog/observationForm";
 import { summaryOf } from "../../catalog/summary";
 import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
-import { selectLastAdded } from "../../redux/observationSelectors";
+import {
+  selectLastAdded,
+  selectPlaces,
+} from "../../redux/observationSelectors";
 import { captureObservation } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { grouped } from "../../utils/numbers";
@@ -22,11 +26,14 @@ import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";
 import { ObservationForm } from "./ObservationForm";
 import { SaveControls } from "./SaveControls";
+import { SavedDialog } from "./SavedDialog";
 import { TypeChoice } from "./TypeChoice";
 import { useCaptureForm } from "./useCaptureForm";
 import { useSaving } from "./useSaving";
+import { VisitCard } from "./VisitCard";
 
-const distanceText = (distance) => `${distance} from the last point`;
+const fromLastText = (distance) => `${distance} from the last point`;
+const fromPlaceText = (distance) => `${distance} from the place`;
 
 export function CaptureScreen({ route }) {
   const { surveyId } = route.params;
@@ -37,8 +44,19 @@ export function CaptureScreen({ route }) {
   const last = useSelector((state) => selectLastAdded(state, surveyId));
   const saving = useSaving();
   const { flow, stage } = saving;
-  const entry = useCaptureForm(surveyId, last?.type, saving);
-  const { type, typesByKey, form, filled, keepAdding, pending } = entry;
+  const places = useSelector((state) => selectPlaces(state, surveyId));
+  const entry = useCaptureForm(
+    surveyId,
+    last?.type,
+    saving,
+    places.get(route.params.placeId),
+  );
+  const { type, typesByKey, form, filled, pending } = entry;
+  const visit = visitIn(type, form.values);
+  const visited = places.get(visit?.placeId);
+  const keepAdding = entry.keepAdding && !visit;
+  const [wasNotFound, setWasNotFound] = useState(false);
+  const retriesNotFound = wasNotFound && stage === "failed";
   const { leave, question } = useLeaveGuard(entry.isFilled, entry.discardDraft);
   const [savedCount, setSavedCount] = useState(0);
   const [isAsking, setAsking] = useState(false);
@@ -59,11 +77,13 @@ export function CaptureScreen({ route }) {
   const readEntered = ({ typeKey, values }) =>
     readObservationForm(typesByKey[typeKey], values);
 
-  function save() {
+  function save(notFound) {
+    setWasNotFound(notFound);
     const saved = pending ?? entry.current;
     let isInForm = !pending;
     saving.save({
       isRetry: Boolean(pending),
+      expected: visited,
       store: (place) =>
         dispatch(
           captureObservation({
@@ -72,6 +92,8 @@ export function CaptureScreen({ route }) {
             type: saved.typeKey,
             place,
             ...readEntered(saved),
+            ...visitIn(typesByKey[saved.typeKey], saved.values),
+            ...(notFound && { notFound, attributes: {} }),
           }),
         ),
       onSaved() {
@@ -109,14 +131,14 @@ export function CaptureScreen({ route }) {
         <SaveControls
           saving={saving}
           label={pending ? "Save it here" : "Save"}
-          formError={pending ? undefined : form.firstError}
+          formError={pending || retriesNotFound ? undefined : form.firstError}
           status={savedCount > 0 && `${grouped(savedCount)} saved`}
           pending={
             pending &&
             (summaryOf(typesByKey[pending.typeKey], readEntered(pending)) ||
               typesByKey[pending.typeKey].name)
           }
-          onSave={save}
+          onSave={() => save(retriesNotFound)}
         >
           {pending ? (
             <Button
@@ -128,22 +150,42 @@ export function CaptureScreen({ route }) {
               }}
             />
           ) : (
-            <SwitchRow
-              label="Keep adding"
-              value={keepAdding}
-              onChange={entry.setKeepAdding}
-            />
+            !visit && (
+              <SwitchRow
+                label="Keep adding"
+                value={keepAdding}
+                onChange={entry.setKeepAdding}
+              />
+            )
           )}
         </SaveControls>
       }
     >
-      <TypeChoice
-        types={entry.types}
-        value={type.key}
-        onChange={entry.switchType}
+      {visit ? (
+        <VisitCard
+          survey={survey}
+          type={type}
+          place={visited}
+          onNotFound={
+            !form.errors.note &&
+            !(saving.isBlocked && !saving.held) &&
+            (() => save(true))
+          }
+        />
+      ) : (
+        <TypeChoice
+          types={entry.types}
+          value={type.key}
+          onChange={entry.switchType}
+        />
+      )}
+      <FixPanel
+        flow={flow}
+        from={visited ?? last}
+        distanceText={visited ? fromPlaceText : fromLastText}
       />
-      <FixPanel flow={flow} from={last} distanceText={distanceText} />
       <ObservationForm
+        place={visited}
         form={form}
         type={type}
         onInputRef={(name, node) => (textBoxes.current[name] = node)}
@@ -158,28 +200,17 @@ export function CaptureScreen({ route }) {
         />
       )}
       {isAsking && last && (
-        <Dialog
-          title={`${type.name} saved`}
-          text={[summaryOf(type, last), `±${accuracyText(last)}`]
-            .filter(Boolean)
-            .join(" · ")}
-          onDismiss={() => setAsking(false)}
-          buttons={[
-            { label: "Done", onPress: leave },
-            {
-              label: "Add another",
-              look: "primary",
-              onPress: () => setAsking(false),
-            },
-          ]}
-        >
-          {filled.map(({ key, name }) => (
-            <Text
-              key={key}
-              tone="amber"
-            >{`What you entered under ${name} is kept, but not saved yet.`}</Text>
-          ))}
-        </Dialog>
+        <SavedDialog
+          survey={survey}
+          saved={last}
+          unsavedTypes={filled}
+          onDone={leave}
+          onAnother={() => setAsking(false)}
+          onVisit={(place) => {
+            setAsking(false);
+            entry.startVisit(place);
+          }}
+        />
       )}
       <DiscardDialog {...question} />
     </Screen>

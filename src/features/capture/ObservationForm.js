@@ -2,11 +2,38 @@ import { FormikProvider } from "formik";
 
 import { Card } from "../../../components/Card";
 import { ObservationInputs } from "../../../components/forms/ObservationInputs";
+import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
 import { formInputs } from "../../catalog/observationForm";
+import { isIdentifying } from "../../catalog/places";
+import { monthText } from "../../utils/time";
 import { LightReading } from "./LightReading";
 import { Suggestions } from "./Suggestions";
 
-export function ObservationForm({ form, type, original, onInputRef }) {
+/** An input with what the last visit measured as its hint. */
+function withEarlierValue(input, type, { attributes, capturedAt }) {
+  const { field, hint } = input;
+  if (isIdentifying(type, field) || !(field.key in attributes)) return input;
+  const value = showValue(field, attributes[field.key]);
+  const was = capturedAt
+    ? `was ${value}, ${monthText(capturedAt)}`
+    : `was ${value}`;
+  return {
+    ...input,
+    hint: [
+      hint,
+      input.label === labelWithUnit(field) || hint
+        ? was
+        : `${field.label}: ${was}`,
+    ]
+      .filter(Boolean)
+      .join(" · "),
+  };
+}
+
+export function ObservationForm({ form, type, original, place, onInputRef }) {
+  const inputs = original?.notFound
+    ? []
+    : formInputs(type, form.values, original);
   function helperFor({ name, field, offersLight }) {
     // The light here and now says nothing about an observation made elsewhere.
     if (offersLight && !original)
@@ -22,7 +49,11 @@ export function ObservationForm({ form, type, original, onInputRef }) {
     <FormikProvider value={form}>
       <Card>
         <ObservationInputs
-          inputs={formInputs(type, form.values, original)}
+          inputs={
+            place
+              ? inputs.map((input) => withEarlierValue(input, type, place))
+              : inputs
+          }
           helperFor={helperFor}
           onInputRef={onInputRef}
         />

@@ -26,6 +26,14 @@ const QUESTIONS = {
       { label: "I am at the point", look: "primary", onPress: confirm },
     ],
   }),
+  elsewhere: ({ distance }, { cancel, confirm }) => ({
+    title: "Is this the right place?",
+    text: `It was last recorded ${metresOrKm(distance)} from here.`,
+    buttons: [
+      { label: "Look again", look: "primary", onPress: cancel },
+      { label: "Save anyway", look: "dangerOutline", onPress: confirm },
+    ],
+  }),
   away: ({ distance }, { release, confirm }) => ({
     title: "Save at the held position?",
     text:

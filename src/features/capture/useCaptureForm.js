@@ -8,6 +8,7 @@ import {
   measureValues,
   observationSchema,
   otherTypesValues,
+  visitValues,
   withTypeShown,
 } from "../../catalog/observationForm";
 import { useServices } from "../../context/ServicesContext";
@@ -23,7 +24,12 @@ const holdName = (typeKey) => `${typeKey}__held`;
  * The form for the next point, with its id and type, copied to a draft at every change.
  * `pending` is an entry, `{ id, typeKey, values }`, that has left the form but waits to be stored.
  */
-export function useCaptureForm(surveyId, lastTypeKey, { flow, held, stage }) {
+export function useCaptureForm(
+  surveyId,
+  lastTypeKey,
+  { flow, held, stage },
+  firstPlace,
+) {
   const { drafts, fixFeed } = useServices();
   const store = useStore();
   const types = useSelector(selectActiveTypes);
@@ -38,15 +44,21 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held, stage }) {
   const [keepAdding, setKeepAdding] = useState(habits.keepAdding);
   const [id, setId] = useState(newId);
   const [typeKey, setTypeKey] = useState(
-    () => (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
+    () =>
+      firstPlace?.type ??
+      (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
   );
   const [offered, setOffered] = useState(() => drafts.get(draftKey));
   const [pending, setPending] = useState(null);
   const beginning = useRef(null);
 
   const type = typesByKey[typeKey];
+  const [firstValues] = useState(() => ({
+    ...habits.values,
+    ...(firstPlace && visitValues(type, firstPlace)),
+  }));
   const form = useCheckedForm(
-    habits.values,
+    firstValues,
     useMemo(() => observationSchema(type), [type]),
   );
   const { values, initialValues } = form;
@@ -145,6 +157,13 @@ export function useCaptureForm(surveyId, lastTypeKey, { flow, held, stage }) {
     discardDraft() {
       drafts.drop(draftKey);
       setOffered(undefined);
+    },
+    startVisit(place) {
+      const next = typesByKey[place.type];
+      const given = visitValues(next, place);
+      form.resetForm({ values: { ...initialValues, ...given } });
+      form.setValues({ ...withTypeShown(values, type, next), ...given });
+      setTypeKey(place.type);
     },
     /** Clears this type's entries for the next point, and gives the values that were carried over. */
     startNext() {

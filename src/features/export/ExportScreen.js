@@ -16,17 +16,26 @@ import {
   typeOptions,
 } from "../../../components/wording/observations";
 import { filterObservations } from "../../analysis/filters";
+import { unvisitedRow } from "../../catalog/places";
 import { EXPORT_FORMATS } from "../../catalog/settings";
 import { useServices } from "../../context/ServicesContext";
 import { exportFile } from "../../formats/exportFile";
 import { stampedFileName } from "../../formats/fileNames";
+import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { useChange } from "../../hooks/useChange";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
-import { selectObservations } from "../../redux/observationSelectors";
+import {
+  selectObservations,
+  selectPlaces,
+} from "../../redux/observationSelectors";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
-import { selectFound } from "../../redux/viewSelectors";
+import {
+  selectFound,
+  selectMatchingPlaces,
+  selectUnvisited,
+} from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
 import { counted, grouped } from "../../utils/numbers";
 
@@ -44,7 +53,15 @@ export function ExportScreen({ route }) {
   const [status, setStatus] = useState(view.status);
 
   const { sqlite } = useServices();
-  const isNarrowed = view.search.trim() !== "" || view.needsLook;
+  const listFilters = useActiveFilters().filter(
+    ({ key }) => key !== "type" && key !== "status",
+  );
+  const places = useSelector((state) => selectPlaces(state, surveyId));
+  const unvisited = useSelector((state) => selectUnvisited(state, surveyId));
+  const matchingPlaces = useSelector((state) =>
+    selectMatchingPlaces(state, surveyId),
+  );
+  const [withUnvisited, setWithUnvisited] = useState(false);
   const [followsList, setFollowsList] = useState(false);
   const found = useSelector((state) => selectFound(state, surveyId));
 
@@ -53,12 +70,19 @@ export function ExportScreen({ route }) {
     [followsList, found, all, type, status],
   );
   const leftOut = all.length - observations.length;
-  const disabled = observations.length === 0;
+  const extraRows = withUnvisited
+    ? filterObservations(followsList ? matchingPlaces : unvisited, {
+        type,
+        status: "all",
+      })
+    : [];
+  const disabled = observations.length + extraRows.length === 0;
   const contents = () =>
     exportFile({
       survey,
       observations: all,
-      chosen: observations,
+      chosen: observations.concat(extraRows.map(unvisitedRow)),
+      places,
       types,
       withDetails,
       formatKey,
@@ -111,15 +135,18 @@ export function ExportScreen({ route }) {
           value={status !== "verified"}
           onChange={(isOn) => setStatus(isOn ? "all" : "verified")}
         />
-        {isNarrowed && (
+        {unvisited.length > 0 && (
+          <SwitchRow
+            label="Include places not visited"
+            hint={withUnvisited && counted(extraRows.length, "place")}
+            value={withUnvisited}
+            onChange={setWithUnvisited}
+          />
+        )}
+        {listFilters.length > 0 && (
           <SwitchRow
             label="Only what the list shows"
-            hint={[
-              view.search && `Search for “${view.search}”`,
-              view.needsLook && "Needs a look",
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            hint={listFilters.map(({ label }) => label).join(" · ")}
             value={followsList}
             onChange={setFollowsList}
           />

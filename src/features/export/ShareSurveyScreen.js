@@ -8,6 +8,7 @@ import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
+import { storedByType } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { selectTally } from "../../redux/observationSelectors";
@@ -20,9 +21,8 @@ export function ShareSurveyScreen({ route }) {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const survey = useSelector((state) => selectSurvey(state, surveyId));
-  const { total, byType } = useSelector((state) =>
-    selectTally(state, surveyId),
-  );
+  const tally = useSelector((state) => selectTally(state, surveyId));
+  const [total, byType] = [tally.total, storedByType(tally)];
   const ownTypes = useSelector(selectOwnTypes);
   const delivery = useFileDelivery();
   const damage = useDamageNotice(surveyId);

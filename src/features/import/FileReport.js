@@ -37,6 +37,7 @@ const LEFT_OUT = {
   dittoMarks:
     'Ditto marks (") joined it to the next line, so both are left out',
   deleted: "Marked as deleted in the file",
+  notVisited: "A place that was not visited",
   notKept: "Outside the part that you chose",
 };
 

@@ -13,6 +13,7 @@ export function PlanCounts({
     [isDone ? "Added" : "To add", total("added"), hasRows],
     [isDone ? "Updated" : "To update", updated, hasRows && isDone],
     ["Deleted", isDone && total("deleted")],
+    ["Earlier visits to places", total("earlier")],
     ["Already here", total("present")],
     [
       "Left out",

@@ -68,6 +68,7 @@ function fieldText(field) {
     decimals !== undefined && counted(decimals, "decimal"),
     required && "required",
     field.carryOver && "carries over",
+    field.identifies && "identifies",
     field.suggest && "suggests",
     field.fromGirth && "offers girth",
     retired && "retired",

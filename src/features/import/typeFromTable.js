@@ -33,7 +33,11 @@ function rulesFor(samples, isSampled) {
     all((cell) => cell === cut(cell));
   return isChoice
     ? { kind: "choice", options: values.map((label) => ({ label })) }
-    : { kind: "text", suggest: values.length < samples.length / 2 };
+    : {
+        kind: "text",
+        identifies: true,
+        suggest: values.length < samples.length / 2,
+      };
 }
 
 /** A type for the editor, with a field for each of a table's columns that holds values and has no other use. */

@@ -42,7 +42,13 @@ export function ConcernsCard({ surveyId, observation, onOpen }) {
             : "Correct it, or verify it if it is right."
         }
       />
-      {twin && <ObservationCard observation={twin} onPress={onOpen} />}
+      {twin && (
+        <ObservationCard
+          surveyId={surveyId}
+          observation={twin}
+          onPress={onOpen}
+        />
+      )}
     </>
   );
 }

@@ -8,7 +8,8 @@ import { IconDisc } from "../../../components/IconDisc";
 import { Pill, PillRow } from "../../../components/Pill";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
-import { summaryOf } from "../../catalog/summary";
+import { titleOf } from "../../../components/wording/observations";
+import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 import { metresOrKm } from "../../utils/numbers";
@@ -17,6 +18,7 @@ import { AccuracyPill, VerifiedPill } from "./ObservationPills";
 
 /** `isSelected` is undefined unless the list is in selection mode. */
 export const ObservationCard = memo(function ObservationCard({
+  surveyId,
   observation,
   isSelected,
   concerns,
@@ -25,28 +27,37 @@ export const ObservationCard = memo(function ObservationCard({
   onHold,
 }) {
   const type = useSelector(selectTypesByKey)[observation.type];
-  const isSelecting = isSelected !== undefined;
+  const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const { isEarlier, capturedAt, accuracyM } = observation;
+  const isSelecting = isSelected !== undefined && !isEarlier;
   return (
     <Tappable
       testID="observation"
       role={isSelecting ? "checkbox" : "button"}
       aria-checked={isSelected}
       onPress={() => onPress(observation)}
-      onLongPress={onHold && (() => onHold(observation))}
+      onLongPress={onHold && !isEarlier ? () => onHold(observation) : undefined}
       style={[useCardStyle(), styles.card]}
     >
       <IconDisc icon={type.icon} colour={type.colour} size={40} />
       <View style={styles.words}>
         <Text kind="strong" numberOfLines={2}>
-          {summaryOf(type, observation) || type.name}
+          {titleOf(type, observation, survey)}
         </Text>
-        <Text
-          kind="small"
-          tone="muted"
-        >{`${type.name} · ${capturedText(observation)}`}</Text>
+        <Text kind="small" tone="muted">
+          {capturedAt
+            ? `${type.name} · ${capturedText(observation)}`
+            : type.name}
+        </Text>
         <PillRow>
-          <AccuracyPill accuracyM={observation.accuracyM} />
-          <VerifiedPill verified={observation.verified} />
+          {accuracyM > 0 && !isEarlier && (
+            <AccuracyPill accuracyM={accuracyM} />
+          )}
+          {isEarlier ? (
+            <Pill label="To visit" />
+          ) : (
+            <VerifiedPill verified={observation.verified} />
+          )}
           {origin && (
             <Pill
               tone="accent"

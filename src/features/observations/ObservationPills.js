@@ -15,7 +15,7 @@ export function VerifiedPill({ verified }) {
 
 export function AccuracyPill({ accuracyM }) {
   const limits = useSelector(selectSettings);
-  if (accuracyM === undefined) return <Pill label="Accuracy unknown" />;
+
   return (
     <Pill
       tone={gradeAccuracy(accuracyM, limits)}

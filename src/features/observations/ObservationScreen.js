@@ -22,6 +22,7 @@ import { momentText } from "../../utils/time";
 import { ConcernsCard } from "./ConcernsCard";
 import { VerifiedPill } from "./ObservationPills";
 import { PlaceCard } from "./PlaceCard";
+import { VisitsCard } from "./VisitsCard";
 
 function HistoryCard({ observation, survey }) {
   const facts = {
@@ -129,9 +130,11 @@ export function ObservationScreen({ navigation, route }) {
             style={styles.edit}
           />
         </View>
-        {attributeRows(type, observation).map(({ key, label, text }) => (
-          <Fact key={key} label={label} text={text} />
-        ))}
+        {observation.notFound && <Text kind="strong">Not found</Text>}
+        {!observation.notFound &&
+          attributeRows(type, observation).map(({ key, label, text }) => (
+            <Fact key={key} label={label} text={text} />
+          ))}
         {Boolean(observation.note) && (
           <View>
             <Text tone="muted">Note</Text>
@@ -139,6 +142,9 @@ export function ObservationScreen({ navigation, route }) {
           </View>
         )}
       </Card>
+      {observation.placeId && (
+        <VisitsCard survey={survey} observation={observation} />
+      )}
       <PlaceCard
         observation={observation}
         type={type}

@@ -99,7 +99,11 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
                 inDialog
                 items={underTap}
                 renderCard={(observation) => (
-                  <ObservationCard observation={observation} onPress={open} />
+                  <ObservationCard
+                    surveyId={surveyId}
+                    observation={observation}
+                    onPress={open}
+                  />
                 )}
               />
             </View>

@@ -6,7 +6,7 @@ import { MenuDialog } from "../../../components/MenuDialog";
 import { selectView, viewChanged } from "../../redux/viewSlice";
 import { SortDialog } from "./SortDialog";
 
-export function SurveyMenu({ survey, isEmpty, goTo, onSelect }) {
+export function SurveyMenu({ survey, isEmpty, goTo, onSelect, onRepeat }) {
   const dispatch = useDispatch();
   const sort = useSelector((state) => selectView(state).sort);
   const [shown, setShown] = useState(null);
@@ -39,6 +39,11 @@ export function SurveyMenu({ survey, isEmpty, goTo, onSelect }) {
           onDismiss={close}
           items={[
             ...(isEmpty ? [] : reviewing),
+            onRepeat && {
+              label: "Repeat this survey",
+              icon: "repeat",
+              onPress: onRepeat,
+            },
             {
               label: "Share survey",
               icon: "share-variant",

@@ -8,12 +8,20 @@ import { CardList } from "../../../components/CardList";
 import { DamageNotice } from "../../../components/DamageNotice";
 import { Screen } from "../../../components/Screen";
 import { concernText } from "../../../components/wording/observations";
+import { storedCount } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
-import { selectTally } from "../../redux/observationSelectors";
+import { areaInView } from "../../map/camera";
+import { selectPlaces, selectTally } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
-import { selectConcernsOf, selectListed } from "../../redux/viewSelectors";
+import {
+  selectConcernsOf,
+  selectListed,
+  selectListsPlaces,
+  selectRows,
+  selectUnvisited,
+} from "../../redux/viewSelectors";
 import {
   NO_FILTERS,
   selectView,
@@ -43,6 +51,16 @@ export function SurveyScreen({ navigation, route }) {
   const tally = useFocusedSelector((state) => selectTally(state, surveyId));
 
   const listed = useFocusedSelector((state) => selectListed(state, surveyId));
+  const rows = useFocusedSelector((state) => selectRows(state, surveyId));
+  const listsPlaces = useFocusedSelector((state) =>
+    selectListsPlaces(state, surveyId),
+  );
+  const placeCount = useFocusedSelector(
+    (state) => selectPlaces(state, surveyId).size,
+  );
+  const toVisit = useFocusedSelector(
+    (state) => selectUnvisited(state, surveyId).length,
+  );
   const concernsOf = useFocusedSelector((state) =>
     selectConcernsOf(state, surveyId),
   );
@@ -54,7 +72,10 @@ export function SurveyScreen({ navigation, route }) {
 
   const goTo = (screen) => () => navigation.navigate(screen, { surveyId });
   const open = useCallback(
-    ({ id }) => navigation.navigate("Observation", { surveyId, id }),
+    ({ id, isEarlier, placeId }) =>
+      isEarlier
+        ? navigation.navigate("Capture", { surveyId, placeId })
+        : navigation.navigate("Observation", { surveyId, id }),
     [navigation, surveyId],
   );
   const addButton = !selection.ids && (
@@ -63,11 +84,31 @@ export function SurveyScreen({ navigation, route }) {
 
   function startSelecting() {
     setMode("list");
+    dispatch(viewChanged({ listsPlaces: false }));
     selection.selectNone();
   }
 
+  function repeat() {
+    const { camera, size } = map.shown.get() ?? {};
+    navigation.navigate("Repeat", {
+      surveyId,
+      area: mode === "map" && areaInView(camera, size),
+    });
+  }
+
+  function subtitle() {
+    if (listed?.length < tally.total)
+      return `${grouped(listed.length)} of ${grouped(tally.total)} shown`;
+    return placeCount > 0
+      ? `${grouped(placeCount - toVisit)} of ${grouped(placeCount)} visited`
+      : counted(tally.total, "observation");
+  }
+
   function renderBody() {
-    if (tally.total === 0) {
+    if (
+      storedCount(tally) === 0 ||
+      (tally.total === 0 && rows?.length === 0 && !view.search)
+    ) {
       return (
         <BlankState
           icon="map-marker-plus"
@@ -79,7 +120,7 @@ export function SurveyScreen({ navigation, route }) {
       );
     }
     if (!listed) return <SurveyLoading surveyId={surveyId} {...loading} />;
-    if (listed.length === 0) {
+    if (rows.length === 0) {
       const clear = {
         label: "Clear filters",
         onPress: () => dispatch(viewChanged(NO_FILTERS)),
@@ -95,7 +136,7 @@ export function SurveyScreen({ navigation, route }) {
     }
     return (
       <CardList
-        items={listed}
+        items={rows}
         header={notice}
         order={[
           view.type,
@@ -103,9 +144,12 @@ export function SurveyScreen({ navigation, route }) {
           view.needsLook,
           view.search,
           view.sort,
+          view.group?.key,
+          listsPlaces,
         ].join()}
         renderCard={(observation) => (
           <ObservationCard
+            surveyId={surveyId}
             observation={observation}
             origin={view.isOriginLive && view.origin}
             concerns={
@@ -124,11 +168,7 @@ export function SurveyScreen({ navigation, route }) {
     <Screen
       fixed
       title={survey.name}
-      subtitle={
-        listed?.length < tally.total
-          ? `${grouped(listed.length)} of ${grouped(tally.total)} shown`
-          : counted(tally.total, "observation")
-      }
+      subtitle={subtitle()}
       actions={
         <>
           <BarButton
@@ -141,10 +181,17 @@ export function SurveyScreen({ navigation, route }) {
             isEmpty={tally.total === 0}
             goTo={goTo}
             onSelect={startSelecting}
+            onRepeat={tally.total > 0 && listed && repeat}
           />
         </>
       }
-      pinned={<ViewControls tally={tally} mode={mode} onMode={setMode} />}
+      pinned={
+        <ViewControls
+          {...{ tally, toVisit, listsPlaces }}
+          mode={mode}
+          onMode={setMode}
+        />
+      }
       footer={
         selection.ids &&
         listed && (
@@ -157,7 +204,9 @@ export function SurveyScreen({ navigation, route }) {
       }
     >
       <SurveyDrafts surveyId={surveyId} />
-      {view.sort === "nearest" && mode === "list" && <NearestOrigin />}
+      {(view.sort === "nearest" || listsPlaces) && mode === "list" && (
+        <NearestOrigin />
+      )}
       {mode === "map" && listed ? (
         <SurveyMap
           surveyId={surveyId}

@@ -45,13 +45,28 @@ function useViewPart(key) {
   };
 }
 
-const TypeStrip = memo(function TypeStrip({ tally: { total, byType } }) {
+// No type can have this key.
+const PLACES = "_places";
+
+const TypeStrip = memo(function TypeStrip({
+  tally: { total, byType },
+  toVisit,
+  listsPlaces,
+}) {
+  const dispatch = useDispatch();
   const chosen = useViewPart("type");
   const types = useSelector(selectTypes).filter(
     ({ key }) => byType[key] || key === chosen.value,
   );
   const options = [
-    { key: null, label: "Total", count: grouped(total) },
+    ...(toVisit > 0
+      ? [{ key: PLACES, label: "To visit", count: grouped(toVisit) }]
+      : []),
+    {
+      key: null,
+      label: toVisit > 0 ? "Recorded" : "Total",
+      count: grouped(total),
+    },
     ...typeOptions(types).map((option) => ({
       ...option,
       count: grouped(byType[option.key] ?? 0),
@@ -59,7 +74,21 @@ const TypeStrip = memo(function TypeStrip({ tally: { total, byType } }) {
   ];
   return (
     <Strip>
-      <Choices label="Type" options={options} {...chosen} oneLine />
+      <Choices
+        label="Type"
+        options={options}
+        value={listsPlaces ? PLACES : chosen.value}
+        onChange={(key) =>
+          dispatch(
+            viewChanged(
+              key === PLACES
+                ? { ...NO_FILTERS, listsPlaces: true }
+                : { type: key, listsPlaces: false },
+            ),
+          )
+        }
+        oneLine
+      />
     </Strip>
   );
 });
@@ -88,9 +117,9 @@ function FilterChips({ hidden }) {
 
 /** The counts by type, which are also the type filter, over List and Map, the status filter and search. */
 export const ViewControls = memo(function ViewControls({
-  tally,
   mode,
   onMode,
+  ...counts
 }) {
   const search = useViewPart("search");
   const [isSearching, setSearching] = useState(false);
@@ -106,7 +135,7 @@ export const ViewControls = memo(function ViewControls({
       {isSearching ? (
         <SearchBox {...search} onClose={closeSearch} />
       ) : (
-        <TypeStrip tally={tally} />
+        <TypeStrip {...counts} />
       )}
       <View style={styles.row}>
         <View style={styles.choices}>
@@ -135,7 +164,13 @@ export const ViewControls = memo(function ViewControls({
           />
         )}
       </View>
-      <FilterChips hidden={["status", "search", !isSearching && "type"]} />
+      <FilterChips
+        hidden={[
+          "status",
+          "search",
+          !isSearching && !counts.listsPlaces && "type",
+        ]}
+      />
     </>
   );
 });

@@ -66,3 +66,13 @@ export function colourByGrouping(
     },
   };
 }
+
+/** The same, with the places still to visit in a class of their own. */
+export const withPlaces = ({ looks, classOf, ...rest }, palette) => ({
+  ...rest,
+  looks: [
+    ...looks,
+    { label: "To visit", shape: "circle", colour: palette.border },
+  ],
+  classOf: (point) => (point.isEarlier ? looks.length : classOf(point)),
+});

@@ -8,7 +8,8 @@ export function useSelection(listed) {
   usePreventRemove(useIsFocused() && ids !== null, () => setIds(null));
 
   const toggle = useCallback(
-    ({ id }) =>
+    ({ id, isEarlier }) =>
+      !isEarlier &&
       setIds((old) => {
         const next = new Set(old);
         if (!next.delete(id)) next.add(id);

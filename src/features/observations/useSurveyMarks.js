@@ -5,16 +5,19 @@ import { usePalette } from "../../../components/theme";
 import { outlinesOf } from "../../catalog/outline";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
-import { selectObservations } from "../../redux/observationSelectors";
+import {
+  selectObservations,
+  selectPlaces,
+} from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 import {
   selectGroupings,
-  selectMatching,
+  selectShown,
   selectSurveyTypes,
 } from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
 import { counted } from "../../utils/numbers";
-import { colourByGrouping, colourByType } from "./pinColouring";
+import { colourByGrouping, colourByType, withPlaces } from "./pinColouring";
 
 /** What a survey's map draws, as PinMap's props. */
 export function useSurveyMarks(surveyId) {
@@ -23,7 +26,7 @@ export function useSurveyMarks(surveyId) {
   const all = useFocusedSelector((state) =>
     selectObservations(state, surveyId),
   );
-  const points = useFocusedSelector((state) => selectMatching(state, surveyId));
+  const points = useFocusedSelector((state) => selectShown(state, surveyId));
   const types = useFocusedSelector((state) =>
     selectSurveyTypes(state, surveyId),
   );
@@ -37,10 +40,18 @@ export function useSurveyMarks(surveyId) {
     () => grouping && all && colourByGrouping(grouping, all, palette),
     [grouping, all, palette],
   );
+  const isRepeat = useFocusedSelector(
+    (state) => selectPlaces(state, surveyId).size > 0,
+  );
+  const plain = byGrouping ?? byType;
+  const colouring = useMemo(
+    () => (isRepeat ? withPlaces(plain, palette) : plain),
+    [isRepeat, plain, palette],
+  );
   return {
-    label: `Map of ${counted(points?.length ?? 0, "observation")}`,
+    label: `Map of ${counted(points?.length ?? 0, "point")}`,
     points: points ?? [],
-    colouring: byGrouping ?? byType,
+    colouring,
     outlines: outlinesOf(survey),
     baseMap: useBaseMap(),
   };

@@ -1,15 +1,12 @@
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
-import { Divider } from "react-native-paper";
 import { useSelector } from "react-redux";
 
 import { BlankState } from "../../../components/BlankState";
 import { Card } from "../../../components/Card";
-import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
-import { summarise } from "../../analysis/statistics";
+import { summarise, withoutNotFound } from "../../analysis/statistics";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
@@ -17,40 +14,11 @@ import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectMatching } from "../../redux/viewSelectors";
 import { grouped } from "../../utils/numbers";
+import { ChangeCard } from "./ChangeCard";
 import { CountBars } from "./CountBars";
-import { Figures, figureText, spreadFigures } from "./Figures";
-import { Histogram } from "./Histogram";
-
-function FieldSummary({
-  section: { title, count, blank, classes, spread, decimals, uniformity },
-}) {
-  return (
-    <View testID={`summary of ${title}`} style={styles.section}>
-      <Divider />
-      <View>
-        <Text kind="label" role="heading">
-          {title}
-        </Text>
-        <Text
-          kind="small"
-          tone="muted"
-        >{`${grouped(count)} recorded${blank > 0 ? `, ${grouped(blank)} blank` : ""}`}</Text>
-      </View>
-      {spread && <Figures figures={spreadFigures(spread, decimals)} />}
-      {uniformity !== null && (
-        <Fact
-          label="Uniformity (minimum ÷ mean)"
-          text={figureText(uniformity)}
-        />
-      )}
-      {spread ? (
-        <Histogram title={title} classes={classes} />
-      ) : (
-        <CountBars classes={classes} />
-      )}
-    </View>
-  );
-}
+import { FieldSummary } from "./FieldSummary";
+import { Figures, spreadFigures } from "./Figures";
+import { GroupsCard } from "./GroupsCard";
 
 function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
   const ranges = {
@@ -85,15 +53,19 @@ export function SummaryScreen({ route }) {
   const types = useSelector(selectTypes);
   const limits = useSelector(selectSettings);
   const summary = useMemo(
-    () => summarise(observations, types, limits),
+    () => summarise(withoutNotFound(observations), types, limits),
     [observations, types, limits],
   );
   const { total, verified } = summary;
   const filters = useActiveFilters();
 
   return (
-    <Screen title="Summary" subtitle={survey.name} fixed={total === 0}>
-      {total === 0 ? (
+    <Screen
+      title="Summary"
+      subtitle={survey.name}
+      fixed={observations.length === 0}
+    >
+      {observations.length === 0 ? (
         <BlankState
           icon="chart-box-outline"
           title="Nothing to summarise"
@@ -103,8 +75,8 @@ export function SummaryScreen({ route }) {
         <>
           <Card
             title={
-              total < tally.total
-                ? `Filtered: ${grouped(total)} of ${grouped(tally.total)}`
+              observations.length < tally.total
+                ? `Filtered: ${grouped(observations.length)} of ${grouped(tally.total)}`
                 : "Whole survey"
             }
           >
@@ -121,6 +93,10 @@ export function SummaryScreen({ route }) {
               }}
             />
           </Card>
+          {tally.earlierByType && (
+            <ChangeCard surveyId={surveyId} observations={observations} />
+          )}
+          <GroupsCard survey={survey} observations={observations} />
           <AccuracyCard accuracy={summary.accuracy} limits={limits} />
           {summary.types.map(({ type, count, sections }) => (
             <Card key={type.key} title={`${type.name}: ${grouped(count)}`}>
@@ -134,7 +110,3 @@ export function SummaryScreen({ route }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: 10 },
-});

@@ -13,7 +13,7 @@ import { counted, grouped } from "../../utils/numbers";
 import { dayText } from "../../utils/time";
 
 export const SurveyCard = memo(function SurveyCard({ survey, onOpen, onMenu }) {
-  const { total, verified } = useFocusedSelector((state) =>
+  const { total, verified, earlierByType } = useFocusedSelector((state) =>
     selectTally(state, survey.id),
   );
   const longPress = Gesture.LongPress()
@@ -47,6 +47,7 @@ export const SurveyCard = memo(function SurveyCard({ survey, onOpen, onMenu }) {
               icon="check-decagram"
               label={`${grouped(verified)} verified`}
             />
+            {earlierByType && <Pill icon="repeat" label="Repeat" />}
           </PillRow>
         </Tappable>
         <IconButton

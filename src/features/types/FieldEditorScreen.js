@@ -130,6 +130,11 @@ export function FieldEditorScreen({ navigation, route }) {
             label="Carry over"
             hint="Keep the value for the next point"
           />
+          <SwitchedEntry
+            name="identifies"
+            label="Identifies the thing"
+            hint="Filled in when a survey is repeated"
+          />
           {kind === "number" &&
             /^([cm]?m|in)$/.test(form.values.unit.trim()) && (
               <SwitchedEntry

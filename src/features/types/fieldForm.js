@@ -145,7 +145,8 @@ export function withoutRelabelling(usedOptions, options) {
 
 /** The edited field, holding only what its kind uses. */
 export function readFieldForm(values) {
-  const { key, kind, required, carryOver, retired, widest } = values;
+  const { key, kind, required, carryOver, identifies, retired, widest } =
+    values;
   const particulars = {
     number: () => ({
       ...mapRules(
@@ -165,6 +166,7 @@ export function readFieldForm(values) {
     kind,
     required,
     carryOver,
+    identifies,
     retired,
     ...particulars[kind]?.(),
   };

@@ -54,8 +54,8 @@ export const STARTERS = [
     icon: "leaf",
     colour: "olive",
     fields: [
-      text("Tag"),
-      text("Species", { suggest: true }),
+      text("Tag", { identifies: true }),
+      text("Species", { suggest: true, identifies: true }),
       choice(
         "Status",
         ["Alive", "Standing dead", "Stump", "Vacant site"],
@@ -79,7 +79,7 @@ export const STARTERS = [
     icon: "lightbulb-on",
     colour: "pink",
     fields: [
-      text("Label"),
+      text("Label", { identifies: true }),
       number("Lux", "lux", 0, undefined, 4, {
         ...required,
         hint: "Keep your shadow off the sensor",

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
+import { storedByType } from "../../catalog/tally";
 import { usageElsewhere, usageIn } from "../../catalog/typeRevision";
 import { useTask } from "../../hooks/useTask";
 import { selectTally } from "../../redux/observationSelectors";
@@ -19,7 +20,7 @@ export function useTypeUsage(key) {
   const [found] = useState(() => {
     const state = store.getState();
     const types = selectTypes(state);
-    const countIn = (id) => selectTally(state, id).byType[key] ?? 0;
+    const countIn = (id) => storedByType(selectTally(state, id))[key] ?? 0;
     const surveyIds = Object.keys(state.surveys).filter(countIn);
     return {
       types,

@@ -5,6 +5,7 @@ import { mayBeThousands, rounded } from "../../utils/numbers";
 import { fold, isObject, parseJson } from "../../utils/text";
 import { isIso } from "../../utils/time";
 import { STAMPS_COLUMN } from "../columns";
+import { RESULT_COLUMN } from "../repeatColumns";
 import { readTime, withClock } from "../times";
 import { conversionFactor, splitCell } from "../units";
 import { questionsOf } from "./questions";
@@ -72,6 +73,8 @@ export function createCellReaders(table, mapping, types) {
     const { kind, index } = column;
     if (kind === "id") return { read: readId };
     if (column.name === STAMPS_COLUMN.name) return { read: readStamps };
+    if (column.name === RESULT_COLUMN.name)
+      return { read: (text) => ({ value: text === "not_found" || undefined }) };
     if (kind === "time")
       return {
         read: (text) => readTime(text, known),

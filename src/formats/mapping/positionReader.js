@@ -2,6 +2,7 @@ import { isInArea, isOnEarth } from "../../utils/geometry";
 import { fold } from "../../utils/text";
 import { isOtherGeometry, readDegrees, readPair } from "../coordinates";
 import { openSystem, WGS84 } from "../coordinateSystems";
+import { RESULT_COLUMN } from "../repeatColumns";
 import { systemInCell } from "./systemColumn";
 
 // A position's source is `{ lat, lon, others, isSwapped, system, signs }`. `lat` and `lon` are
@@ -42,7 +43,7 @@ function signed(degrees, sign, row) {
  * Makes `positionAt(batch, index)`: a row's `{ lat, lon, pair }`, with `pair` as the
  * file has it, or the code for why the row is left out. Throws for a system that can't be used.
  */
-export function createPositionReader({ position: source, isOwn }) {
+export function createPositionReader({ position: source, isOwn, matches }) {
   const { toDegrees } = openSystem(source.system || WGS84);
   const { isSwapped, signs, inColumn } = source;
   const systems = new Map();
@@ -54,6 +55,11 @@ export function createPositionReader({ position: source, isOwn }) {
     const fault = batch.faults?.get(index);
     const pair = fault ?? pairAt(batch, index, source);
     if (typeof pair === "string") return pair;
+    if (
+      isOwn &&
+      batch.rows[index][matches?.[RESULT_COLUMN.name]] === "not_visited"
+    )
+      return "notVisited";
     if (inColumn && isOtherSystem(batch.rows[index][inColumn.column]))
       return "otherDatum";
     let lat = pair[isSwapped ? 1 : 0];

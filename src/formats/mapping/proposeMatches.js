@@ -1,4 +1,5 @@
 import { readValue } from "../../catalog/fieldKinds";
+import { namesId } from "../../catalog/survey";
 import { fold, headerWords, squash } from "../../utils/text";
 import { attributeColumns, CORE_COLUMNS } from "../columns";
 import { hasTimeOfDay, isClock, isDate } from "../times";
@@ -25,11 +26,6 @@ const GIRTH_NAMES = [
   "幹周",
 ];
 const GENUS = /^(genus|gattung|genre|genero|genere)$/;
-const ID =
-  /(^| )(id|uuid|guid|globalid|code|codigo|tag|ref|nr|no|number|nummer|numero|identificador)$|^id /;
-// These are numbered afresh with each export.
-const ROW_NUMBER =
-  /^(fid|objectid|ogcfid|oid|gid|index|row(no|number|id)?)\d*$/;
 
 /** What the columns of someone else's file can be matched to. */
 export const targetsOf = (type) => [
@@ -108,15 +104,14 @@ function idColumnOf(table, isFree) {
       new Set(samples).size === samples.length
     );
   }
-  const isNamedSo = (header) =>
-    ID.test(headerWords(header).join(" ")) && !ROW_NUMBER.test(squash(header));
+
   const where = (test) =>
     [...table.headers.keys()].filter(
       (index) => isFree(index) && test(table.headers[index]),
     );
   return [
     ...where((header) => knownApp(table).id?.test(header)),
-    ...where(isNamedSo),
+    ...where(namesId),
   ].find(fits);
 }
 

@@ -10,6 +10,7 @@ import {
 } from "../columns";
 import { knownSystem, WGS84 } from "../coordinateSystems";
 import { unguardText } from "../formulaGuard";
+import { isPlaceColumn } from "../repeatColumns";
 import { createCellReaders } from "./cellReaders";
 import { ownMatches } from "./proposeMapping";
 
@@ -70,6 +71,7 @@ export function createRowReader({
   table,
   mapping,
   types,
+  hasPlaces,
   headingIndex,
   onRefused,
 }) {
@@ -88,6 +90,9 @@ export function createRowReader({
     matches.lon,
     matches.type,
     matches[TYPE_ID_COLUMN.name],
+    ...table.headers.flatMap((header, index) =>
+      isOwn && hasPlaces && isPlaceColumn(header) ? index : [],
+    ),
   ]);
   const matched = new Set(Object.values(matches));
 

@@ -7,10 +7,14 @@ function getterOf(column, type, survey) {
   if (column.isKept) return ({ cells }) => cells?.[key] || undefined;
   if (name === "session") return () => survey.name;
   if (name === TYPE_ID_COLUMN.name) return () => type.id;
-  if (kind === "choices")
-    return ({ attributes }) => attributes[key] && valueText(attributes[key]);
-  if (column.typeKey) return ({ attributes }) => attributes[key];
-  return column.get ?? ((observation) => observation[key]);
+  const get =
+    column.get ??
+    (column.typeKey
+      ? ({ attributes }) => attributes[key]
+      : (observation) => observation[key]);
+  return kind === "choices"
+    ? (observation) => get(observation) && valueText(get(observation))
+    : get;
 }
 
 /** `{ type, observations, columns }` for each type in an export, with only its own columns, each with `get(observation)`. */

@@ -58,7 +58,7 @@ function rowWriter(type, { columns, format, survey }) {
       fixed += constants[column.name];
     else {
       const { key, get, isKept, typeKey } = column;
-      const within = isKept ? "cells" : typeKey && "attributes";
+      const within = isKept ? "cells" : typeKey && !get && "attributes";
       cells.push({
         before: fixed,
         blank: fixed + format.empty,

@@ -1,0 +1,94 @@
+import { columnName, labelWithUnit, showValue } from "../catalog/fieldKinds";
+import { visitResult } from "../catalog/places";
+import { groupBy } from "../utils/collections";
+import { rounded } from "../utils/numbers";
+import { summariseValues } from "./statistics";
+
+const TEXT = { kind: "text" };
+
+const RESULT = {
+  kind: "choice",
+  options: [
+    { key: "found", label: "Found" },
+    { key: "new", label: "New" },
+    { key: "not_found", label: "Not found" },
+  ],
+};
+
+function changeGrouping(type, field, places) {
+  const isNumber = field.kind === "number";
+  // An estimate says nothing of how a measurement changed.
+  const isApart = ({ attributes }) =>
+    field.apartWhen && attributes[field.apartWhen.field] === field.apartWhen.is;
+  return {
+    key: `change ${columnName(type, field)}`,
+    label: `${type.name}: change in ${field.label}`,
+    type,
+    isChange: true,
+    field: {
+      ...(isNumber ? { kind: "number", unit: field.unit } : TEXT),
+      label: `Change in ${field.label}`,
+    },
+    valueOf(visit) {
+      const place =
+        visit.type === type.key &&
+        !visit.isEarlier &&
+        places.get(visit.placeId);
+      const [before, now] = [
+        place?.attributes?.[field.key],
+        visit.attributes[field.key],
+      ];
+      if (
+        before === undefined ||
+        now === undefined ||
+        isApart(place) !== isApart(visit)
+      )
+        return undefined;
+      return isNumber
+        ? rounded(now - before, 8)
+        : `${showValue(field, before)} → ${showValue(field, now)}`;
+    },
+  };
+}
+
+/** A repeat survey's own groupings: the result of the visit, and the change in each measured field. */
+export const changeGroupings = (types, places) =>
+  places.size === 0
+    ? []
+    : [
+        {
+          key: "result",
+          label: "Result of the visit",
+          field: RESULT,
+          valueOf: visitResult,
+        },
+        ...types.flatMap((type) =>
+          type.fields
+            .filter(({ kind }) => kind !== "text")
+            .map((field) => changeGrouping(type, field, places)),
+        ),
+      ];
+
+/** `{ counts, sections }` for observations, oldest first. A place that was visited twice counts once, by its later visit. */
+export function summariseChange(observations, types, places) {
+  const latest = [
+    ...new Map(
+      observations.map((visit) => [visit.placeId ?? visit.id, visit]),
+    ).values(),
+  ];
+  const results = groupBy(latest, visitResult);
+  return {
+    counts: Object.fromEntries(
+      RESULT.options.map(({ key }) => [key, results.get(key)?.length ?? 0]),
+    ),
+    sections: changeGroupings(types, places)
+      .filter(({ isChange }) => isChange)
+      .flatMap(({ label, field, valueOf }) =>
+        summariseValues(
+          field,
+          latest.map(valueOf).filter((value) => value !== undefined),
+          labelWithUnit(types.length > 1 ? { ...field, label } : field),
+        ),
+      ),
+  };
+}

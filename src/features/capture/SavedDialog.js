@@ -1,0 +1,76 @@
+import { useMemo } from "react";
+import { useSelector } from "react-redux";
+
+import { Dialog } from "../../../components/Dialog";
+import { Fact } from "../../../components/Fact";
+import { Text } from "../../../components/Text";
+import {
+  accuracyText,
+  titleOf,
+} from "../../../components/wording/observations";
+import { summaryOf } from "../../catalog/summary";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { selectUnvisited } from "../../redux/viewSelectors";
+import { METRES_PER_DEGREE, metresBetween } from "../../utils/geometry";
+import { metresOrKm } from "../../utils/numbers";
+
+function nearestOf(places, point) {
+  let [nearest, least] = [undefined, Infinity];
+  for (const place of places) {
+    // Most are ruled out by their latitude alone.
+    if (Math.abs(place.lat - point.lat) * METRES_PER_DEGREE >= least) continue;
+    const distance = metresBetween(point, place);
+    if (distance < least) [nearest, least] = [place, distance];
+  }
+  return nearest;
+}
+
+/** What was just saved, and the way on: another point or, in a repeat survey, the nearest place not yet visited. */
+export function SavedDialog({
+  survey,
+  saved,
+  unsavedTypes,
+  onDone,
+  onAnother,
+  onVisit,
+}) {
+  const typesByKey = useSelector(selectTypesByKey);
+  const unvisited = useSelector((state) => selectUnvisited(state, survey.id));
+  const next = useMemo(() => nearestOf(unvisited, saved), [unvisited, saved]);
+  const type = typesByKey[saved.type];
+  return (
+    <Dialog
+      title={saved.notFound ? "Saved as not found" : `${type.name} saved`}
+      text={[summaryOf(type, saved), `±${accuracyText(saved)}`]
+        .filter(Boolean)
+        .join(" · ")}
+      onDismiss={onAnother}
+      buttons={[
+        { label: "Done", onPress: onDone },
+        {
+          label: "Add another",
+          look: next ? "outline" : "primary",
+          onPress: onAnother,
+        },
+        next && {
+          label: "Next place",
+          look: "primary",
+          onPress: () => onVisit(next),
+        },
+      ]}
+    >
+      {next && (
+        <Fact
+          label={`Next, ${metresOrKm(metresBetween(saved, next))} away`}
+          text={titleOf(typesByKey[next.type], next, survey)}
+        />
+      )}
+      {unsavedTypes.map(({ key, name }) => (
+        <Text
+          key={key}
+          tone="amber"
+        >{`What you entered under ${name} is kept, but not saved yet.`}</Text>
+      ))}
+    </Dialog>
+  );
+}

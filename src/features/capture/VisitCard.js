@@ -1,0 +1,41 @@
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "../../../components/Button";
+import { IconDisc } from "../../../components/IconDisc";
+import { Text } from "../../../components/Text";
+import { titleOf } from "../../../components/wording/observations";
+
+/** The place that is being visited, in the stead of the choice of type. */
+export function VisitCard({ survey, type, place, onNotFound }) {
+  return (
+    <View style={styles.row}>
+      <IconDisc icon={type.icon} colour={type.colour} size={40} />
+      <View style={styles.words}>
+        <Text kind="strong" numberOfLines={2}>
+          {place ? titleOf(type, place, survey) : type.name}
+        </Text>
+        {Boolean(place?.note) && (
+          <Text kind="small" tone="muted" numberOfLines={2}>
+            {place.note}
+          </Text>
+        )}
+      </View>
+      <Button
+        label="Not found"
+        look="dangerOutline"
+        disabled={!onNotFound}
+        onPress={onNotFound}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: 10,
+  },
+  words: { flex: 1, minWidth: 110 },
+});

@@ -1,0 +1,119 @@
+import { FormikProvider } from "formik";
+import { useState } from "react";
+import { useStore } from "react-redux";
+
+import { Card } from "../../../components/Card";
+import { LabelledChoices } from "../../../components/forms/LabelledChoices";
+import { SaveBar } from "../../../components/forms/SaveBar";
+import { TypedEntry } from "../../../components/forms/TypedEntry";
+import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { Screen } from "../../../components/Screen";
+import { TaskStatus } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
+import { surveySchema } from "../../catalog/survey";
+import { useTask } from "../../hooks/useTask";
+import { selectObservations } from "../../redux/observationSelectors";
+import { repeatSurvey } from "../../redux/repeating";
+import { openSurvey } from "../../redux/surveyLoading";
+import { selectSurvey } from "../../redux/surveysSlice";
+import { selectShown, selectUnvisited } from "../../redux/viewSelectors";
+import { viewReset } from "../../redux/viewSlice";
+import { isInArea } from "../../utils/geometry";
+import { newId } from "../../utils/ids";
+import { grouped } from "../../utils/numbers";
+import { dayText } from "../../utils/time";
+
+/** Names a repeat of a survey, and chooses its places. `area` is what the map was showing, if it was. */
+export function RepeatScreen({ navigation, route }) {
+  const { surveyId, area } = route.params;
+  const store = useStore();
+  const task = useTask();
+  // As the screen opened: making the repeat closes this survey.
+  const [{ survey, scopes }] = useState(() => {
+    const state = store.getState();
+    const all = selectUnvisited(state, surveyId).concat(
+      selectObservations(state, surveyId),
+    );
+    const shown = selectShown(state, surveyId);
+    const inArea = area
+      ? shown.filter((point) => isInArea(point, area))
+      : shown;
+    return {
+      survey: selectSurvey(state, surveyId),
+      scopes: [
+        { label: "All", chosen: all },
+        shown.length < all.length && { label: "The filter", chosen: shown },
+        inArea.length < shown.length && {
+          label: "The map’s area",
+          chosen: inArea,
+        },
+      ].filter(Boolean),
+    };
+  });
+  const [scope, setScope] = useState(scopes.length - 1);
+  const { chosen } = scopes[scope];
+  const [name] = useState(
+    () =>
+      `${[...survey.name.replace(/, \d.*\d{4}$/, "")].slice(0, 60).join("")}, ${dayText(new Date())}`,
+  );
+  const form = useCheckedForm({ name }, surveySchema);
+
+  const start = () =>
+    task.start(async (step) => {
+      const id = newId();
+      await store.dispatch(openSurvey(surveyId));
+      await store.dispatch(
+        repeatSurvey(
+          { surveyId, id, name: form.values.name.trim(), chosen },
+          step("Making the survey"),
+        ),
+      );
+      store.dispatch(viewReset());
+      navigation.reset({
+        routes: [
+          navigation.getState().routes[0],
+          { name: "Survey", params: { surveyId: id } },
+        ],
+      });
+    });
+
+  return (
+    <Screen
+      title="Repeat this survey"
+      subtitle={survey.name}
+      footer={
+        <>
+          <TaskStatus task={task} />
+          <SaveBar
+            label="Start"
+            reason={
+              form.firstError ??
+              (chosen.length === 0 ? "There is no place to visit" : undefined)
+            }
+            onPress={start}
+          />
+        </>
+      }
+    >
+      <FormikProvider value={form}>
+        <Card>
+          <Text tone="muted">
+            A new survey lists these places to visit again, and shows what has
+            changed. This one stays as it is.
+          </Text>
+          <TypedEntry name="name" label="Name" />
+          <LabelledChoices
+            label="Places to visit"
+            options={scopes.map((each, key) => ({
+              key,
+              label: each.label,
+              count: grouped(each.chosen.length),
+            }))}
+            value={scope}
+            onChange={setScope}
+          />
+        </Card>
+      </FormikProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from "react-native";
+import { useSelector } from "react-redux";
+
+import { Card } from "../../../components/Card";
+import { Text } from "../../../components/Text";
+import { usePalette } from "../../../components/theme";
+import { attributeRows } from "../../../components/wording/observations";
+import {
+  selectObservations,
+  selectPlaces,
+} from "../../redux/observationSelectors";
+import { selectTypesByKey } from "../../redux/typesSlice";
+import { capturedText } from "../../utils/time";
+
+/** Every visit to an observation's place, the latest first. */
+export function VisitsCard({ survey, observation }) {
+  const palette = usePalette();
+  const typesByKey = useSelector(selectTypesByKey);
+  const { placeId } = observation;
+  const place = useSelector((state) =>
+    selectPlaces(state, survey.id).get(placeId),
+  );
+  const observations = useSelector((state) =>
+    selectObservations(state, survey.id),
+  );
+  const visits = [
+    ...(place?.history ?? []),
+    ...observations.filter((other) => other.placeId === placeId),
+  ].reverse();
+  return (
+    <Card title="Visits to this place">
+      {visits.map((visit) => (
+        <View
+          key={visit.id}
+          testID="visit"
+          style={[
+            styles.visit,
+            {
+              borderColor:
+                visit === observation ? palette.accent : palette.hairline,
+            },
+          ]}
+        >
+          <Text kind="small" tone="muted">
+            {[
+              visit.capturedAt && capturedText(visit),
+              visit.isEarlier && visit.sourceSurvey,
+              visit.observer,
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+          <Text>
+            {visit.notFound
+              ? "Not found"
+              : attributeRows(typesByKey[visit.type], visit)
+                  .filter(({ key }) => key in visit.attributes)
+                  .map(({ text }) => text)
+                  .join(" · ")}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  visit: { borderLeftWidth: 3, paddingLeft: 10, gap: 2 },
+});
