@@ -1,8 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { IconButton as PaperIconButton } from "react-native-paper";
 
 import { Icon } from "./Icon";
-import { useGuardedPress } from "./TapGuard";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
 import { NARROW, RADIUS, TARGET, usePalette } from "./theme";
@@ -47,22 +45,15 @@ export function Button({
   );
 }
 
-export function IconButton({
-  label,
-  tone = "text",
-  onPress,
-  repeats,
-  ...props
-}) {
+export function IconButton({ label, icon, tone = "text", ...props }) {
   return (
-    <PaperIconButton
+    <Tappable
+      aria-label={label}
       {...props}
-      accessibilityLabel={label}
-      iconColor={usePalette()[tone]}
-      hitSlop={0}
-      onPress={useGuardedPress(onPress, repeats)}
-      style={styles.round}
-    />
+      style={[styles.round, props.disabled && styles.faded]}
+    >
+      <Icon name={icon} size={24} tone={tone} />
+    </Tappable>
   );
 }
 
@@ -110,9 +101,10 @@ const styles = StyleSheet.create({
   round: {
     width: TARGET,
     height: TARGET,
-    margin: 0,
-    borderRadius: RADIUS.pill,
+    alignItems: "center",
+    justifyContent: "center",
   },
+  faded: { opacity: 0.35 },
   row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   grow: { flexGrow: 1 },
   share: { flex: 1, paddingHorizontal: 4, paddingVertical: 2 },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
 
@@ -6,7 +7,7 @@ import { usePalette } from "../theme";
 import { PinPath } from "./PinPath";
 
 /** A colouring's `looks`, each with its label. */
-export function MapLegend({ title, looks }) {
+export const MapLegend = memo(function MapLegend({ title, looks }) {
   const hollow = {
     label: "Hollow: unverified",
     shape: "circle",
@@ -32,7 +33,7 @@ export function MapLegend({ title, looks }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: {

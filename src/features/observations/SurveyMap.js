@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useState, useSyncExternalStore } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/Button";
@@ -23,7 +23,17 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
   const marks = useSurveyMarks(surveyId);
   const [isColouring, setColouring] = useState(false);
   const [underTap, setUnderTap] = useState(null);
-  const { view, setView, showsMe, isFollowing } = map;
+  const view = useSyncExternalStore(map.view.subscribe, map.view.get);
+  const showsMe = useSyncExternalStore(map.showsMe.subscribe, map.showsMe.get);
+  const isFollowing = view.movedBy === "position";
+
+  function pressMyPosition() {
+    map.showsMe.set(!isFollowing);
+    map.view.set({
+      camera: map.shown.get().camera,
+      movedBy: isFollowing ? "finger" : "position",
+    });
+  }
 
   function open(observation) {
     setUnderTap(null);
@@ -34,7 +44,9 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
     <>
       <PinMap
         {...marks}
-        {...{ view, setView, ticked }}
+        view={view}
+        setView={map.view.set}
+        ticked={ticked}
         onShown={map.shown.set}
         onPick={(found) =>
           found.length === 1 ? onOpen(found[0]) : setUnderTap(found)
@@ -47,7 +59,7 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
             label={isFollowing ? "Hide my position" : "My position"}
             icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
             tone={showsMe ? "accent" : "text"}
-            onPress={map.pressMyPosition}
+            onPress={pressMyPosition}
           />
         }
       >
