@@ -8,6 +8,10 @@ const FILE_TYPE = "org.groundnote.file";
 const MOTION =
   "Groundnote does not read motion or fitness data, and never asks for it.";
 
+const CAMERA =
+  "Groundnote takes photos of what you observe. They stay on this device.";
+const LIBRARY = "Groundnote copies only the pictures that you choose.";
+
 module.exports = {
   name: "Groundnote",
   slug: "groundnote",
@@ -64,6 +68,10 @@ module.exports = {
           "application/zip",
           "application/json",
           "application/geo+json",
+          "application/geopackage+sqlite3",
+          "application/gpx+xml",
+          "application/vnd.google-earth.kml+xml",
+          "application/vnd.google-earth.kmz",
           "text/csv",
           "text/comma-separated-values",
         ].map((mimeType) => ({ scheme: "content", mimeType })),
@@ -78,6 +86,7 @@ module.exports = {
       "android.permission.ACCESS_BACKGROUND_LOCATION",
       "android.permission.ACTIVITY_RECOGNITION",
       "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.RECORD_AUDIO",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
@@ -91,6 +100,24 @@ module.exports = {
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: MOTION,
+      },
+    ],
+    // The barcode scanner would bring in Google's ML Kit, which reports its use.
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: LIBRARY,
+        cameraPermission: CAMERA,
+        microphonePermission: false,
       },
     ],
     ["expo-sensors", { motionPermission: MOTION }],

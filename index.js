@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 
 import { createApp } from "./app/createApp";
 import { createAttachments } from "./src/services/attachments";
+import { createCamera } from "./src/services/camera";
 import { createDevice } from "./src/services/device";
 import { createFiles } from "./src/services/files";
 import { createLightMeter } from "./src/services/lightMeter";
@@ -18,6 +19,7 @@ registerRootComponent(
     files: createFiles(),
     attachments: createAttachments(),
     snapshot,
+    camera: createCamera(),
     sqlite: createSqlite(),
     lightMeter: createLightMeter(),
     device: createDevice(),

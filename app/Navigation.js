@@ -106,7 +106,7 @@ const SCREENS = {
 
 export function Navigation() {
   const { dark, colors } = useTheme();
-  const { drafts } = useServices();
+  const { drafts, photoStore } = useServices();
   const theme = {
     ...DefaultTheme,
     dark,
@@ -122,7 +122,10 @@ export function Navigation() {
   return (
     <NavigationContainer
       theme={theme}
-      onStateChange={drafts.flush}
+      onStateChange={() => {
+        drafts.flush();
+        photoStore.sweep();
+      }}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

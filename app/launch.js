@@ -1,6 +1,7 @@
 import { createFixFeed } from "../src/location/fixFeed";
 import { createMapLibrary } from "../src/map/mapLibrary";
 import { isDraftWanted } from "../src/redux/draftKeys";
+import { createPhotoStore } from "../src/redux/photoStore";
 import { selectMapFiles } from "../src/redux/settingsSlice";
 import { openStore } from "../src/redux/store";
 import { openDrafts } from "../src/storage/drafts";
@@ -16,12 +17,15 @@ export async function launch(services, progress) {
   const mapLibrary = createMapLibrary(services);
   // A kill may have come between keeping a file and listing it. The next launch tries again.
   mapLibrary.keepOnly(selectMapFiles(store.getState())).catch(() => {});
+  const photoStore = createPhotoStore({ ...services, store, drafts });
+  photoStore.sweep();
   return {
     store,
     services: {
       ...services,
       drafts,
       mapLibrary,
+      photoStore,
       fixFeed: createFixFeed(services.location),
     },
   };

@@ -10,13 +10,13 @@ export function DeliveryButtons({ delivery, file }) {
         buttons={[
           {
             label: "Save to folder",
-            onPress: () => delivery.saveToFolder(file()),
+            onPress: () => delivery.saveToFolder(file),
           },
           {
             label: "Share",
             icon: "share-variant",
             look: "primary",
-            onPress: () => delivery.share(file()),
+            onPress: () => delivery.share(file),
           },
         ]}
       />

@@ -8,6 +8,7 @@ const SWITCHES = {
   hasLightSensor: "Light sensor",
   failsStorage: "Fail storage writes",
   failsFileWrites: "Fail file writes",
+  allowsCamera: "Camera allowed",
   canShare: "Share sheet available",
 };
 

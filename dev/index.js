@@ -3,6 +3,7 @@ import * as blobDatabase from "idb-keyval";
 import { useEffect, useState } from "react";
 
 import { createApp } from "../app/createApp";
+import { photoIdsOf } from "../src/catalog/photos";
 import { createLocationSource } from "../src/services/location";
 import { createMapTiles } from "../src/services/mapTiles";
 import { snapshot } from "../src/services/snapshot";
@@ -12,6 +13,7 @@ import { sampleSurvey, storeSample } from "./sampleData";
 import { storeSampleMap } from "./sampleMap";
 import { createStandIns } from "./standIns";
 import { chooseFiles, download } from "./standIns/browserFiles";
+import { createFakeCamera, storeSamplePhotos } from "./standIns/camera";
 import { startWalk } from "./standIns/location";
 import { createMemoryStorage } from "./standIns/memoryStorage";
 
@@ -29,6 +31,7 @@ const { conditions, log, services } = createStandIns({
     (await import("sql.js/dist/sql-wasm-inline.js")).default(),
 });
 services.snapshot = snapshot;
+services.camera = createFakeCamera(conditions, log);
 if (location === "browser") services.location = createLocationSource();
 else startWalk(services.location, conditions);
 if (tiles)
@@ -56,6 +59,13 @@ async function fill() {
       copies,
       ...window.groundnote.sample,
     });
+  if (window.groundnote.sample?.withPhotos)
+    await storeSamplePhotos(
+      services,
+      sampleSurvey(Number(seed), window.groundnote.sample).observations.flatMap(
+        photoIdsOf,
+      ),
+    );
   if (seed && layout === "street") await storeSampleMap(services);
   if (isLasting) await services.attachments.load();
   performance.measure("fill", { start });

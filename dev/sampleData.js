@@ -8,6 +8,7 @@ import { BLANK_TYPE } from "../src/features/types/starters";
 import { stageImport } from "../src/redux/importing";
 import { openStore } from "../src/redux/store";
 import { sortedBy } from "../src/utils/collections";
+import { derivedId } from "../src/utils/ids";
 import { createProgress } from "../src/utils/progress";
 
 const SPECIES = [
@@ -49,7 +50,10 @@ const LAYOUTS = {
 };
 
 /** `{ survey, observations }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
-export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
+export function sampleSurvey(
+  count,
+  { layout = "city", seed = 1, withPhotos } = {},
+) {
   const random = seededRandom(seed);
   const pick = (...items) => items[Math.floor(random() * items.length)];
   const tenths = (least, most) =>
@@ -115,6 +119,7 @@ export function sampleSurvey(count, { layout = "city", seed = 1 } = {}) {
       attributes: attributes[type](),
       ...fix,
       ...review,
+      photos: withPhotos ? { [derivedId(index, 0, 0, 0)]: capturedAt } : null,
     });
   });
   return { survey, observations };

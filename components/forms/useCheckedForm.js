@@ -39,5 +39,7 @@ export function useCheckedForm(initialValues, schema) {
   return {
     ...formik,
     ...useMemo(() => check(formik.values, schema), [formik.values, schema]),
+    // Why the form can't be saved just now, if something is under way.
+    ...(formik.status && { firstError: formik.status }),
   };
 }

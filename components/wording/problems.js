@@ -22,6 +22,7 @@ const PROBLEMS = {
       : "Enter a whole number",
   converted: ({ field, value, problem }) =>
     `${field.label} would be ${showValue(field, value)}. ${problemText(problem)}`,
+  noPhoto: () => "Add a photo",
   notOption: () => "Not one of the choices",
   notYesOrNo: () => "Not yes or no",
   unknownField: () => "This phone's type has no such field",

@@ -26,8 +26,9 @@ export function createStandIns({
     failsStorage: false,
     failsFileWrites: false,
     canShare: true,
+    allowsCamera: true,
   };
-  const log = { settingsOpened: 0, buzzes: 0, wakeLocks: 0 };
+  const log = { settingsOpened: 0, buzzes: 0, cameraRequests: 0, wakeLocks: 0 };
 
   const services = {
     storage: withWriteSwitch(storage, () => conditions.failsStorage),

@@ -121,7 +121,7 @@ export const OBSERVATION_FIELDS = [
   // Texts kept from a file, in the order of the survey's headings.
   { key: "cells", kind: "texts", eachIsPart: true },
   // When each photo was added, by its id.
-  { key: "photos", kind: "times", eachIsPart: true },
+  { key: "photos", kind: "photos", eachIsPart: true },
   // The place that this is a visit to. See places.js.
   { key: "isEarlier", kind: "boolean" },
   { key: "placeId", kind: "id" },

@@ -14,6 +14,8 @@ const HOLDS = {
   id: isId,
   time: isIso,
   values: isObject,
+  // Their ids name files.
+  photos: (photos) => HOLDS.times(photos) && Object.keys(photos).every(isId),
   texts: (cells) => Array.isArray(cells) && cells.every(isText),
   times: (times) => isObject(times) && Object.values(times).every(isIso),
 };

@@ -91,8 +91,22 @@ function readField(type, field, values, original) {
   );
 }
 
+/** The value that holds a type's photos, as an observation does. */
+export const photosName = (type) => `${type.key}__photos`;
+
+export const photoIdsIn = (values) =>
+  Object.keys(values).flatMap((name) =>
+    name.endsWith("__photos") ? Object.keys(values[name] ?? {}) : [],
+  );
+
 export const observationSchema = (type, original) =>
   object({
+    [photosName(type)]: ruleFrom(
+      (photos) =>
+        !photos &&
+        type.needsPhoto &&
+        (!original || original.photos) && { code: "noPhoto" },
+    ),
     ...Object.fromEntries(
       type.fields.map((field) => [
         columnName(type, field),
@@ -109,7 +123,11 @@ export function readObservationForm(type, values, original) {
   const attributes = original ? cloneDeep(original.attributes) : {};
   for (const field of type.fields)
     attributes[field.key] = readField(type, field, values, original).value;
-  return { attributes, note: readEntry(NOTE, values.note).value };
+  return {
+    attributes,
+    note: readEntry(NOTE, values.note).value,
+    photos: values[photosName(type)] || undefined,
+  };
 }
 
 const visitName = (type) => `${type.key}__visit`;
@@ -138,6 +156,7 @@ export const formValuesOf = (type, observation) => ({
     ]),
   ),
   note: observation.note ?? "",
+  [photosName(type)]: observation.photos ?? "",
 });
 
 /** The values that describe the outing rather than the point, and so stay for the next one. */
@@ -183,6 +202,7 @@ export const filledTypes = (types, shown, values, carried) =>
   types.filter((type) =>
     [
       ...type.fields.map((field) => columnName(type, field)),
+      photosName(type),
       type === shown ? "note" : noteName(type),
     ].some((name) => values[name] && values[name] !== carried[name]),
   );

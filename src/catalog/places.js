@@ -27,6 +27,7 @@ export const placesFrom = weakMemo((earlierVisits) => {
         : visits;
     places.set(placeId, {
       ...(history.findLast(({ notFound }) => !notFound) ?? history[0]),
+      photos: history.findLast(({ photos }) => photos)?.photos,
       verified: false,
       history,
     });

@@ -159,6 +159,7 @@ const typeSchema = object({
   colour: string().required().oneOf(TYPE_COLOURS),
   shape: string().required().oneOf(Object.keys(PIN_SHAPES)),
   retired: boolean(),
+  needsPhoto: boolean(),
   isShared: boolean(),
   isRebuilt: boolean(),
   isFromFormat1: boolean(),

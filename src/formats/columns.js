@@ -1,6 +1,7 @@
 import { columnName } from "../catalog/fieldKinds";
 import { OBSERVATION_FIELDS } from "../catalog/observation";
 import { renameParts } from "../catalog/observationParts";
+import { photoIdsOf, photoPath } from "../catalog/photos";
 import { claimName } from "../utils/text";
 import { PLACE_ID_COLUMN, repeatColumns, RESULT_COLUMN } from "./repeatColumns";
 
@@ -99,7 +100,7 @@ const NEEDED_WHEN = {
 
 /** The columns of a survey's exports. They follow all its observations, so a filter never moves them. */
 export async function surveyColumns(
-  { survey, observations, types, withDetails, places = new Map() },
+  { survey, observations, types, withDetails, places = new Map(), photoIds },
   progress,
 ) {
   const values = await valuesIn(
@@ -123,6 +124,15 @@ export async function surveyColumns(
     places.size > 0 || [...values.placeId].some(Boolean)
       ? repeatColumns(types.flatMap(attributeColumns), places)
       : [];
+  if (photoIds)
+    extraColumns.push({
+      name: "photos",
+      kind: "text",
+      get: (observation) =>
+        photoIdsOf(observation)
+          .flatMap((id) => (photoIds.has(id) ? photoPath(id) : []))
+          .join(";") || undefined,
+    });
   return [
     ...CORE_COLUMNS,
     ...used.flatMap(attributeColumns),

@@ -1,5 +1,6 @@
 import { surveyColumns } from "./columns";
 import { stampedFileName } from "./fileNames";
+import { archivesWithPhotos } from "./photoArchive";
 import { writeGeopackage } from "./writers/geopackage";
 import { writeKml } from "./writers/kml";
 import { writeTextFile } from "./writers/textFile";
@@ -23,3 +24,17 @@ export const exportFile = (contents) => ({
     );
   },
 });
+
+/** The same in a ZIP with its `photos` (see photoArchive.js), and a column of their paths. */
+export function exportWithPhotos(contents, photos) {
+  const { name, write } = exportFile({
+    ...contents,
+    photoIds: new Set(photos.map(({ id }) => id)),
+  });
+  return archivesWithPhotos(
+    name.replace(/\w+$/, "zip"),
+    photos,
+    (add, progress) =>
+      add(name, (put) => write(put, progress), { compress: false }),
+  );
+}

@@ -1,4 +1,5 @@
 import { FORMAT } from "../catalog/migrations";
+import { MAX_PHOTO_BYTES } from "../catalog/photos";
 import { areValidSettings } from "../catalog/settings";
 import { isValidSurvey } from "../catalog/survey";
 import { checkedType } from "../catalog/typeSchema";
@@ -6,11 +7,11 @@ import { createProgress, stepOf } from "../utils/progress";
 import { parseJson } from "../utils/text";
 import { UserError } from "../utils/UserError";
 import { stampedFileName } from "./fileNames";
+import { archivesWithPhotos } from "./photoArchive";
 import { checkSize, decode, joinTexts } from "./streams";
-import { writeZip } from "./zip";
 
 // A .groundnote file is a ZIP of "manifest.json" and, for each survey,
-// "observations/<id>.jsonl". Its kind is "survey", "backup" or "type".
+// "observations/<id>.jsonl". The photos follow. Its kind is "survey", "backup" or "type".
 
 export const MANIFEST = "manifest.json";
 const KINDS = ["survey", "backup", "type"];
@@ -20,14 +21,15 @@ const MOST_COMPRESSED = 20_000;
 
 const observationsPath = (surveyId) => `observations/${surveyId}.jsonl`;
 
-/** Each of `surveys` is `{ survey, count, read(visit, progress) }`, and `read` hands `visit` its pages. */
-export const groundnoteFile = (
+/** A list of files to write. Each of `surveys` is `{ survey, count, read(visit, progress) }`, and `read` hands `visit` its pages. */
+export const groundnoteFiles = (
   title,
-  { kind, surveys = [], types, settings, phone },
-) => ({
-  name: stampedFileName(title, "groundnote"),
-  write: (append, progress) =>
-    writeZip(append, async (add) => {
+  { kind, surveys = [], photos = [], types, settings, phone },
+) =>
+  archivesWithPhotos(
+    stampedFileName(title, "groundnote"),
+    photos,
+    async (add, progress) => {
       const sessions = surveys.map(({ survey, count }) => ({
         ...survey,
         count,
@@ -57,8 +59,8 @@ export const groundnoteFile = (
           compress: count <= MOST_COMPRESSED,
         });
       }
-    }),
-});
+    },
+  );
 
 /** Refuses a heading that is not one of ours, or is from a later release. */
 export function checkHeading(json, name) {
@@ -127,5 +129,16 @@ export async function readGroundnoteFile({ name, entries }) {
     batches: (progress) =>
       entryBatches(entries.get(observationsPath(survey.id)), name, progress),
   }));
-  return checkedContents({ kind, name, surveys, types, settings, phone });
+  for (const [path, { size }] of entries)
+    if (path.endsWith(".jpg"))
+      checkSize({ name: `${name}/${path}`, size }, MAX_PHOTO_BYTES);
+  return checkedContents({
+    entries,
+    kind,
+    name,
+    surveys,
+    types,
+    settings,
+    phone,
+  });
 }

@@ -3,7 +3,7 @@ import { UserError } from "../utils/UserError";
 // A file to read is `{ name, size, read(offset, length) }`. One to write is
 // `{ name, write(append, progress) }`. Neither is ever held whole.
 
-export const MAX_FILE_BYTES = 2e9;
+export const MAX_FILE_BYTES = 4e9;
 // Small enough that a phone deals with one in a few frames.
 export const CHUNK_BYTES = 32_768;
 
@@ -20,6 +20,10 @@ export async function* chunksOf(
     await progress(done / length);
     yield await file.read(start + done, Math.min(step, length - done));
   }
+}
+
+export async function copyChunks(chunks, append) {
+  for await (const bytes of chunks) append(bytes);
 }
 
 /** Makes `decodeText(bytes, options)` for a file, in UTF-8 unless the user has picked its `encoding`. */

@@ -5,21 +5,31 @@ import { writeFile } from "../formats/streams";
 import { UserError } from "../utils/UserError";
 import { useTask } from "./useTask";
 
-/** A task that writes a file, `{ name, write }`, and hands it to the share sheet or a folder. */
+/**
+ * A task that hands files to the share sheet or a folder. `makeFiles({ attachments, progress })`
+ * gives a file to write, `{ name, write }`, or a list of them.
+ */
 export function useFileDelivery() {
-  const { files } = useServices();
+  const { files, attachments } = useServices();
   const task = useTask();
-  function deliver(contents, handOver) {
+
+  const deliver = (makeFiles, handOver) =>
     task.start(async (step) => {
-      const file = await writeFile(files, contents, step("Writing the file"));
-      step(null);
-
-      return handOver(file);
+      const done = [];
+      for (const contents of [
+        await makeFiles({ attachments, progress: step("Writing the file") }),
+      ].flat()) {
+        const file = await writeFile(files, contents, step("Writing the file"));
+        step(null);
+        const outcome = await handOver(file, contents);
+        if (outcome?.tone !== "green") return outcome;
+        done.push(outcome.text);
+      }
+      return { tone: "green", text: done.join("\n") };
     });
-  }
 
-  const share = (contents) =>
-    deliver(contents, async (file) => {
+  const share = (makeFiles) =>
+    deliver(makeFiles, async (file, contents) => {
       // A cancelled share looks like a finished one, so nothing here says "shared".
       if (await files.share(file).catch(() => false))
         return { tone: "green", text: `Wrote ${contents.name}` };
@@ -29,8 +39,8 @@ export function useFileDelivery() {
       };
     });
 
-  const saveToFolder = (contents) =>
-    deliver(contents, async (file) => {
+  const saveToFolder = (makeFiles) =>
+    deliver(makeFiles, async (file) => {
       const name = await files.saveToFolder(file).catch((cause) => {
         throw new UserError("exportFailed", { cause });
       });

@@ -8,9 +8,9 @@ export function useRawData() {
   const { storage } = useServices();
   const delivery = useFileDelivery();
   const save = () =>
-    delivery.saveToFolder({
+    delivery.saveToFolder(() => ({
       name: stampedFileName("groundnote raw data", "json"),
       write: (append, progress) => writeRawData(storage, append, progress),
-    });
+    }));
   return { ...delivery, save };
 }

@@ -3,6 +3,7 @@ import { columnName } from "../catalog/fieldKinds";
 import { buildObservation } from "../catalog/observation";
 import { isValidEntry } from "../catalog/observationCheck";
 import { renameParts } from "../catalog/observationParts";
+import { photoPath } from "../catalog/photos";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 
 /** Makes a function that puts a file's observation under this phone's type, field and heading keys. */
@@ -59,7 +60,7 @@ function withoutKeptValues(ours, theirs, target) {
 /** Merges one survey of one of our own files into `target`. A damaged observation is counted, and the rest come in. */
 export async function mergeSurvey(
   { source, survey, count: expected, batches, typeMatches },
-  { target, decide, report, count },
+  { target, decide, report, count, photos },
   progress,
 ) {
   const typesByKey = typesByKeyWith(source.types);
@@ -97,6 +98,8 @@ export async function mergeSurvey(
         ? mergeEntries(withoutKeptValues(ours, theirs, target), theirs, decide)
         : theirs;
       if (merged !== ours) target.put(merged);
+      for (const id in merged.photos)
+        if (source.entries?.has(photoPath(id))) photos.set(id, source.entries);
       const outcome = outcomeOf(ours, merged);
       if (entry.isEarlier) report.earlier += Number(outcome === "added");
       else if (!entry.deletedAt || outcome === "deleted")

@@ -81,6 +81,8 @@ export async function planImport(
     types: [],
     settings: state.settings,
     phoneOffers: {},
+    // For each photo that the result has, the entries of an archive that holds it.
+    photos: new Map(),
   };
   let types = [...BUILT_IN_TYPES, ...Object.values(state.types)];
   const partsBySurvey = new Map();
@@ -165,6 +167,7 @@ export async function planImport(
         types,
         now,
         sameIds,
+        photos: plan.photos,
         report: part.report,
         decide: deciderFor(part.report.name, result, target),
         count(outcome, observationId) {

@@ -1,8 +1,11 @@
 import { checkLimits } from "../catalog/limits";
+import { droppedPhotoIds, photoPath } from "../catalog/photos";
 import { samplePoints } from "../formats/mapping/positionReader";
+import { copyChunks, writeFile } from "../formats/streams";
 import { planImport } from "../merge/planImport";
 import { createStagedSurvey } from "../storage/stagedSurvey";
 import { sumOf } from "../utils/collections";
+import { newId } from "../utils/ids";
 import { UserError } from "../utils/UserError";
 import { dataImported } from "./dataImported";
 import { selectTally } from "./observationSelectors";
@@ -19,6 +22,7 @@ export const stageImport =
     const state = getState();
     const staging = archive.stage();
     const tallies = {};
+    const droppedPhotos = [];
 
     async function openTarget(survey, headroom, openProgress) {
       const others = Object.keys({ ...state.surveys, ...tallies }).filter(
@@ -47,6 +51,11 @@ export const stageImport =
       await dispatch(readSurvey(survey.id, target.addStoredPage, openProgress));
       return {
         ...target,
+        put(entry) {
+          const replaced = target.put(entry);
+          if (replaced?.photos)
+            droppedPhotos.push(...droppedPhotoIds(replaced, entry));
+        },
         async finish(finishProgress) {
           tallies[survey.id] = await target.finish(finishProgress);
         },
@@ -75,6 +84,7 @@ export const stageImport =
           getState().surveys !== state.surveys
         )
           throw new UserError("changedMeanwhile");
+        archive.loosePhotos.add(droppedPhotos);
         archive.saveWith(staging, () => dispatch(dataImported(changes)));
       }
       const hasChanges =
@@ -86,6 +96,43 @@ export const stageImport =
       throw error;
     }
   };
+
+/** Unpacks the photos that a staged import brings and this phone lacks, and then commits it. */
+export function commitWithPhotos(
+  { photoStore, files },
+  plan,
+  answers,
+  progress,
+) {
+  const ids = [...plan.photos.keys()];
+  let unpacked = 0;
+  async function fileOf(path, _folder, id) {
+    await progress(unpacked++ / (2 * ids.length));
+    const entry = plan.photos.get(id).get(path);
+    return (
+      entry &&
+      writeFile(files, {
+        name: newId(),
+        write: (append) =>
+          copyChunks(
+            entry.chunks(async () => {}),
+            append,
+          ),
+      })
+    );
+  }
+  return photoStore.add(ids, fileOf, () => plan.commit(answers));
+}
+
+/** How many of a staged import's photos this phone lacks. */
+export async function countNewPhotos({ attachments }, plan) {
+  if (plan.photos.size === 0) return 0;
+  const here = new Set(
+    (await attachments.list("photos")).map(({ name }) => `photos/${name}`),
+  );
+  return [...plan.photos.keys()].filter((id) => !here.has(photoPath(id)))
+    .length;
+}
 
 const MOST_SEARCHED = 5;
 

@@ -10,12 +10,14 @@ import {
   stampOf,
   withPart,
 } from "../catalog/observationParts";
+import { droppedPhotoIds, photoIdsOf } from "../catalog/photos";
 import { tallyWith } from "../catalog/tally";
 import { findEntry, withEntries, withoutMarkers } from "../storage/pages";
 import { withoutNulls } from "../utils/collections";
 import { laterThan, utcNow } from "../utils/time";
 import { dataImported } from "./dataImported";
 import {
+  selectEntry,
   selectIsLoaded,
   selectObservation,
   selectOpenSurvey,
@@ -85,7 +87,7 @@ export function observationsReducer(
 
 export const captureObservation =
   ({ surveyId, id, type, place, ...entered }) =>
-  (dispatch, getState) => {
+  (dispatch, getState, { loosePhotos }) => {
     dispatch(openSurvey(surveyId));
     const { error } = selectOpenSurvey(getState(), surveyId);
     if (error) {
@@ -105,30 +107,38 @@ export const captureObservation =
         }),
       ]),
     );
+    loosePhotos.remove(photoIdsOf(entered));
   };
 
 /** `change(observation, now)` gives what replaces it. */
-const changeEach = (surveyId, ids, change) => (dispatch, getState) => {
-  const state = getState();
-  if (!selectIsLoaded(state, surveyId))
-    throw new Error("The survey is not loaded");
-  const now = utcNow();
-  const entries = [];
-  for (const id of new Set(ids)) {
-    const observation = selectObservation(state, surveyId, id);
-    const next = observation && change(observation, now);
-    if (next !== observation) entries.push(next);
-  }
-  if (entries.length > 0) dispatch(entriesPut(entries));
-};
+const changeEach =
+  (surveyId, ids, change) =>
+  (dispatch, getState, { loosePhotos }) => {
+    const state = getState();
+    if (!selectIsLoaded(state, surveyId))
+      throw new Error("The survey is not loaded");
+    const now = utcNow();
+    const entries = [];
+    for (const id of new Set(ids)) {
+      const observation = selectObservation(state, surveyId, id);
+      const next = observation && change(observation, now);
+      if (next !== observation) entries.push(next);
+    }
+    loosePhotos.add(
+      entries.flatMap((entry) =>
+        droppedPhotoIds(selectEntry(state, surveyId, entry.id), entry),
+      ),
+    );
+    if (entries.length > 0) dispatch(entriesPut(entries));
+  };
 
 const revise = (surveyId, id, changes) =>
   changeEach(surveyId, [id], (observation, now) =>
     reviseObservation(observation, changes, now),
   );
 
-export const editObservation = ({ surveyId, id, attributes, note }) =>
-  revise(surveyId, id, { attributes, note });
+export const editObservation = ({ surveyId, id, ...entered }) =>
+  revise(surveyId, id, entered);
 
 export const recaptureObservation = ({ surveyId, id, place }) =>
   revise(surveyId, id, { ...placeOf(place), verified: false });

@@ -142,9 +142,13 @@ async function open({ uri, isReceived, ...picked }) {
 function clearCache() {
   try {
     cacheFolder().delete();
-    // Earlier releases left their exports and picked files in the cache itself.
+    // Earlier releases left their exports in the cache itself, and libraries have folders there.
     for (const entry of Paths.cache.list())
-      if (/\.(csv|geojson|json|part)$|^DocumentPicker$/.test(entry.name))
+      if (
+        /\.(csv|geojson|json|part)$|^(DocumentPicker|Camera|Image(Picker|Manipulator))$/.test(
+          entry.name,
+        )
+      )
         entry.delete();
   } catch {
     // The next launch tries again.

@@ -2,6 +2,7 @@ import { EMPTY_TALLY } from "../catalog/tally";
 import { forEachChange } from "../utils/collections";
 import { UserError } from "../utils/UserError";
 import { openCopies, openLedger } from "./ledger";
+import { openLoosePhotos } from "./loosePhotos";
 import { pageOf } from "./pages";
 import { readIndex } from "./readIndex";
 import { recover } from "./recovery";
@@ -171,6 +172,7 @@ export async function openArchive(device, progress) {
     state,
     save,
     stage: volumes.stage,
+    loosePhotos: openLoosePhotos(storage),
     /** Runs `change`, whose save takes in the staged pages. If it fails, they can be tried again. */
     saveWith(staging, change) {
       ahead = staging;

@@ -51,6 +51,12 @@ export function openDrafts(storage, isWanted) {
 
   return {
     get,
+    /** With any older version that is still on disk, since a kill would bring that back. */
+    all: () =>
+      [
+        ...[...drafts.keys()].map(get),
+        ...[...unwritten].map((key) => parseJson(storage.get(PREFIX + key))),
+      ].filter(Boolean),
     /** The rest of the first key that begins so. */
     find: (prefix) =>
       [...drafts.keys()]

@@ -1,5 +1,5 @@
 import { widerKind } from "../catalog/survey";
-import { EMPTY_TALLY, tallyWith } from "../catalog/tally";
+import { EMPTY_TALLY, storedCount, tallyWith } from "../catalog/tally";
 import { sumOf } from "../utils/collections";
 import { PAGE_SIZE, withoutMarkers } from "./pages";
 
@@ -64,7 +64,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     [added, removed] = [[], []];
     if (hasGrown || headings.length > survey.headings.length)
       onGrowth({
-        total: tally.total,
+        total: storedCount(tally),
         filledCells,
         headings: headings.length,
         bytes: staging.contentsOf(survey.id).bytes,
@@ -73,9 +73,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
 
   return {
     headings,
-    get hasStored() {
-      return storedEnd > 0;
-    },
+
     /** The entries before the import. */
     entries: () => stored,
     addStoredPage(page) {
@@ -119,8 +117,10 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     writerOf: (id) =>
       writers.get(id) ??
       turns.findLast(({ from }) => from <= slots.get(id))?.name,
+    /** Gives the entry that it replaces, if any. */
     put(entry) {
       let slot = slots.get(entry.id);
+      const replaced = slot === undefined ? undefined : entryAt(slot);
       if (slot === undefined) {
         const last = pages[pages.length - 1];
         if (
@@ -134,16 +134,17 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
           pages[pages.length - 1].entries.length;
         slots.set(entry.id, slot);
       } else {
-        removed.push(entryAt(slot));
-        countCells(entryAt(slot), -1);
+        removed.push(replaced);
+        countCells(replaced, -1);
         writers.set(entry.id, turns.at(-1).name);
-        if (!originals.has(entry.id)) originals.set(entry.id, entryAt(slot));
+        if (!originals.has(entry.id)) originals.set(entry.id, replaced);
       }
       const number = Math.floor(slot / PAGE_SIZE);
       pages[number].entries[slot % PAGE_SIZE] = entry;
       pages[number].length += countCells(entry, 1);
       changed.add(number);
       added.push(entry);
+      return replaced;
     },
     flush,
     async finish(progress) {

@@ -8,6 +8,7 @@ const MEANT = [
   "ACCESS_COARSE_LOCATION",
   "ACCESS_FINE_LOCATION",
   "ACCESS_NETWORK_STATE",
+  "CAMERA",
   "INTERNET",
   "VIBRATE",
 ];
@@ -97,10 +98,12 @@ test("iOS describes foreground location and no background mode", () => {
       .filter((key) => key.endsWith("UsageDescription"))
       .sort(),
   ).toEqual([
+    "NSCameraUsageDescription",
     // The development client's, which its own build step takes out of release builds.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
     "NSMotionUsageDescription",
+    "NSPhotoLibraryUsageDescription",
   ]);
   expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
 });
@@ -124,7 +127,7 @@ test("the iOS plugin excludes the store from backups in Expo's own app delegate,
     ).modResults.contents;
   const once = await apply(template);
   expect(once).toMatch(
-    /didFinishLaunchingWithOptions[^]*"mmkv"[^]*isExcludedFromBackup = true[^]*return super\.application/,
+    /didFinishLaunchingWithOptions[^]*"mmkv", "attachments"[^]*isExcludedFromBackup = true[^]*return super\.application/,
   );
   expect(await apply(once)).toBe(once);
   expect(require("../../app.config").plugins).toContain(

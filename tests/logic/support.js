@@ -1,5 +1,6 @@
 import { errorText } from "../../components/wording/errors";
 import { addSurvey } from "../../dev/sampleData";
+import { createFakeAttachments } from "../../dev/standIns/attachments";
 import { createMemoryStorage } from "../../dev/standIns/memoryStorage";
 import { createMemorySqlite } from "../../dev/standIns/sqlite";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
@@ -18,6 +19,10 @@ import {
   selectObservation,
   selectObservations,
 } from "../../src/redux/observationSelectors";
+import {
+  deleteObservations,
+  setVerified,
+} from "../../src/redux/observationsSlice";
 import { backupFile, surveyFile } from "../../src/redux/ownFiles";
 import { openStore } from "../../src/redux/store";
 import {
@@ -81,7 +86,8 @@ export function pickedFile(name, contents) {
 }
 
 /** A file that the app writes, as one that it can read. */
-export async function written({ name, write }) {
+export async function written(parts) {
+  const [{ name, write }] = [await parts].flat();
   const pieces = [];
   await write((data) => pieces.push(Buffer.from(data)), noProgress);
   return pickedFile(name, Buffer.concat(pieces));
@@ -140,8 +146,9 @@ export class Phone {
     this.dispatch(
       action({
         surveyId: SURVEY.id,
-        id: idOf(number),
-        ids: [idOf(number)],
+        ...([setVerified, deleteObservations].includes(action)
+          ? { ids: [idOf(number)] }
+          : { id: idOf(number) }),
         ...values,
       }),
     );
@@ -157,13 +164,19 @@ export class Phone {
     return { surveys, types, settings, phone, observations };
   }
 
-  backup = () => written(this.dispatch(backupFile()));
+  attachments = createFakeAttachments({});
+  tools = () => ({ attachments: this.attachments, progress: noProgress });
 
-  share = (name) =>
-    written({
-      ...this.dispatch(surveyFile(SURVEY.id, Object.keys(this.state.types))),
-      ...(name && { name }),
-    });
+  backup = () => written(this.dispatch(backupFile(this.tools())));
+
+  share = async (name) => ({
+    ...(await written(
+      this.dispatch(
+        surveyFile(SURVEY.id, Object.keys(this.state.types), this.tools()),
+      ),
+    )),
+    ...(name && { name }),
+  });
 
   async export(
     formatKey = "csv",

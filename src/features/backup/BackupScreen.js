@@ -19,6 +19,8 @@ export function BackupScreen() {
   const restore = useImportPicker(task);
   const [isBackingUp, setBackingUp] = useState(false);
 
+  const backUp = (tools) => dispatch(backupFile(tools));
+
   return (
     <Screen title="Back up and restore">
       <TaskStatus task={task} />
@@ -26,7 +28,7 @@ export function BackupScreen() {
       <LinkCard
         icon="tray-arrow-up"
         title="Back up everything"
-        text="Surveys, observations, your types and settings, in one file"
+        text="Surveys, photos, your types and settings, in one file"
         onPress={() => setBackingUp(true)}
       />
       <LinkCard
@@ -47,12 +49,12 @@ export function BackupScreen() {
             {
               label: "Share",
               icon: "export-variant",
-              onPress: () => task.share(dispatch(backupFile())),
+              onPress: () => task.share(backUp),
             },
             {
               label: "Save to folder",
               icon: "folder-open",
-              onPress: () => task.saveToFolder(dispatch(backupFile())),
+              onPress: () => task.saveToFolder(backUp),
             },
           ]}
         />

@@ -113,6 +113,13 @@ export function CaptureScreen({ route }) {
     }
   }
 
+  // People step back to frame a tree.
+  function holdForPhoto() {
+    if (flow.get().held || pending) return null;
+    saving.hold();
+    return flow.release;
+  }
+
   // A wait would otherwise store values that are no longer on the screen.
   const onEdit = useEffectEvent(
     () =>
@@ -168,6 +175,7 @@ export function CaptureScreen({ route }) {
           place={visited}
           onNotFound={
             !form.errors.note &&
+            !form.status &&
             !(saving.isBlocked && !saving.held) &&
             (() => save(true))
           }
@@ -186,6 +194,8 @@ export function CaptureScreen({ route }) {
       />
       <ObservationForm
         place={visited}
+        entryId={entry.current.id}
+        onFirstPhoto={holdForPhoto}
         form={form}
         type={type}
         onInputRef={(name, node) => (textBoxes.current[name] = node)}

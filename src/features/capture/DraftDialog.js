@@ -3,11 +3,15 @@ import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
-import { enteredRows, withTypeShown } from "../../catalog/observationForm";
+import {
+  enteredRows,
+  photoIdsIn,
+  withTypeShown,
+} from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
-import { metresOrKm } from "../../utils/numbers";
+import { grouped, metresOrKm } from "../../utils/numbers";
 
 export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
   const typesByKey = useSelector(selectTypesByKey);
@@ -44,6 +48,9 @@ export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
       {rows.map((row, index) => (
         <Fact key={index} {...row} />
       ))}
+      {photoIdsIn(draft.values).length > 0 && (
+        <Fact label="Photos" text={grouped(photoIdsIn(draft.values).length)} />
+      )}
       <Fact
         label="Begun"
         text={formatDistanceToNowStrict(draft.begunAt, { addSuffix: true })}

@@ -3,10 +3,11 @@ import { FormikProvider } from "formik";
 import { Card } from "../../../components/Card";
 import { ObservationInputs } from "../../../components/forms/ObservationInputs";
 import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
-import { formInputs } from "../../catalog/observationForm";
+import { formInputs, photosName } from "../../catalog/observationForm";
 import { isIdentifying } from "../../catalog/places";
 import { monthText } from "../../utils/time";
 import { LightReading } from "./LightReading";
+import { PhotoEntry } from "./PhotoEntry";
 import { Suggestions } from "./Suggestions";
 
 /** An input with what the last visit measured as its hint. */
@@ -30,7 +31,15 @@ function withEarlierValue(input, type, { attributes, capturedAt }) {
   };
 }
 
-export function ObservationForm({ form, type, original, place, onInputRef }) {
+export function ObservationForm({
+  form,
+  type,
+  original,
+  place,
+  entryId,
+  onFirstPhoto,
+  onInputRef,
+}) {
   const inputs = original?.notFound
     ? []
     : formInputs(type, form.values, original);
@@ -56,6 +65,12 @@ export function ObservationForm({ form, type, original, place, onInputRef }) {
           }
           helperFor={helperFor}
           onInputRef={onInputRef}
+        />
+        <PhotoEntry
+          key={`${entryId} ${type.key}`}
+          form={form}
+          name={photosName(type)}
+          onFirst={onFirstPhoto}
         />
       </Card>
     </FormikProvider>

@@ -2,14 +2,27 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
 import { IconDisc } from "../../../components/IconDisc";
+import { PhotoRibbon } from "../../../components/media/PhotoRibbon";
 import { Text } from "../../../components/Text";
 import { titleOf } from "../../../components/wording/observations";
+import { photoIdsOf } from "../../catalog/photos";
+import { useServices } from "../../context/ServicesContext";
 
 /** The place that is being visited, in the stead of the choice of type. */
 export function VisitCard({ survey, type, place, onNotFound }) {
+  const { photoStore } = useServices();
   return (
     <View style={styles.row}>
-      <IconDisc icon={type.icon} colour={type.colour} size={40} />
+      {place?.photos ? (
+        <PhotoRibbon
+          ids={photoIdsOf(place)}
+          uriOf={photoStore.uriOf}
+          size={56}
+          most={1}
+        />
+      ) : (
+        <IconDisc icon={type.icon} colour={type.colour} size={40} />
+      )}
       <View style={styles.words}>
         <Text kind="strong" numberOfLines={2}>
           {place ? titleOf(type, place, survey) : type.name}

@@ -36,6 +36,7 @@ export function useSaving() {
     error: usePart("error"),
     held: usePart("held"),
     isBlocked: Boolean(useFixFeed("blocker")),
+    hold: () => flow.hold({ limits }),
     save: (job) => flow.save({ limits, ...job }),
   };
 }

@@ -12,6 +12,7 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import {
+  sizeText,
   STATUSES,
   typeOptions,
 } from "../../../components/wording/observations";
@@ -19,7 +20,7 @@ import { filterObservations } from "../../analysis/filters";
 import { unvisitedRow } from "../../catalog/places";
 import { EXPORT_FORMATS } from "../../catalog/settings";
 import { useServices } from "../../context/ServicesContext";
-import { exportFile } from "../../formats/exportFile";
+import { exportFile, exportWithPhotos } from "../../formats/exportFile";
 import { stampedFileName } from "../../formats/fileNames";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { useChange } from "../../hooks/useChange";
@@ -37,7 +38,9 @@ import {
   selectUnvisited,
 } from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
+import { sumOf } from "../../utils/collections";
 import { counted, grouped } from "../../utils/numbers";
+import { usePhotoFiles } from "./usePhotoFiles";
 
 export function ExportScreen({ route }) {
   const { surveyId } = route.params;
@@ -76,9 +79,12 @@ export function ExportScreen({ route }) {
         status: "all",
       })
     : [];
-  const disabled = observations.length + extraRows.length === 0;
-  const contents = () =>
-    exportFile({
+  const photos = usePhotoFiles(observations);
+  const [withPhotos, setWithPhotos] = useState(false);
+  const disabled =
+    observations.length + extraRows.length === 0 || (withPhotos && !photos);
+  function makeFiles() {
+    const contents = {
       survey,
       observations: all,
       chosen: observations.concat(extraRows.map(unvisitedRow)),
@@ -87,7 +93,11 @@ export function ExportScreen({ route }) {
       withDetails,
       formatKey,
       sqlite,
-    });
+    };
+    return withPhotos && photos.length > 0
+      ? exportWithPhotos(contents, photos)
+      : exportFile(contents);
+  }
 
   return (
     <Screen
@@ -102,14 +112,14 @@ export function ExportScreen({ route }) {
               {
                 label: "Save to folder",
                 disabled,
-                onPress: () => delivery.saveToFolder(contents()),
+                onPress: () => delivery.saveToFolder(makeFiles),
               },
               {
                 label: "Export",
                 icon: "export-variant",
                 look: "primary",
                 disabled,
-                onPress: () => delivery.share(contents()),
+                onPress: () => delivery.share(makeFiles),
               },
             ]}
           />
@@ -165,8 +175,21 @@ export function ExportScreen({ route }) {
           value={withDetails}
           onChange={(isOn) => change(settingsChanged({ withDetails: isOn }))}
         />
+        {photos?.length > 0 && (
+          <SwitchRow
+            label="Include photos"
+            hint={`A ZIP with ${counted(photos.length, "photo")}, ${sizeText(sumOf(photos, ({ size }) => size))}`}
+            value={withPhotos}
+            onChange={setWithPhotos}
+          />
+        )}
         <FieldFrame label="File name">
-          <Text kind="mono">{stampedFileName(survey.name, formatKey)}</Text>
+          <Text kind="mono">
+            {stampedFileName(
+              survey.name,
+              withPhotos && photos?.length > 0 ? "zip" : formatKey,
+            )}
+          </Text>
         </FieldFrame>
       </Card>
     </Screen>

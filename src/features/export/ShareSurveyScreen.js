@@ -34,7 +34,7 @@ export function ShareSurveyScreen({ route }) {
   const [extraKeys, setExtraKeys] = useState(
     total === 0 ? unused.map(({ key }) => key) : [],
   );
-  const file = () => dispatch(surveyFile(surveyId, extraKeys));
+  const file = (tools) => dispatch(surveyFile(surveyId, extraKeys, tools));
 
   return (
     <Screen
@@ -49,6 +49,9 @@ export function ShareSurveyScreen({ route }) {
           it back, their changes merge with yours.
         </Text>
         <Fact label="Observations" text={grouped(total)} />
+        {tally.photos > 0 && (
+          <Fact label="Photos" text={grouped(tally.photos)} />
+        )}
         {used.length > 0 && (
           <Fact
             label="Your types"

@@ -33,7 +33,7 @@ export function LeftOutRows({ table, report, reasonText }) {
 
   function deliver(handOver) {
     close();
-    handOver(leftOutFile(table, report, reasonText));
+    handOver(() => leftOutFile(table, report, reasonText));
   }
 
   return (

@@ -4,7 +4,7 @@ import { grouped } from "../../utils/numbers";
 
 /** What an import would do in all, or has done. */
 export function PlanCounts({
-  plan: { reports, updated, newTypes, types },
+  plan: { reports, updated, newTypes, types, newPhotos },
   isDone,
 }) {
   const total = (key) => sumOf(reports, (report) => report[key]);
@@ -23,6 +23,7 @@ export function PlanCounts({
           ({ length }) => length,
         ),
     ],
+    ["Photos", newPhotos],
     ["New types", newTypes.length],
     ["Updated types", types.length - newTypes.length],
   ];

@@ -81,6 +81,7 @@ export function ReviewStep({ flow }) {
   );
   const changesSomething =
     plan.hasChanges ||
+    plan.newPhotos > 0 ||
     Object.keys(phone).length > 0 ||
     isOverruled(plan, choices);
   const sameIdCount = sumOf(plan.reports, ({ sameIds }) => sameIds);

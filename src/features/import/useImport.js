@@ -7,7 +7,12 @@ import { needsQuestions } from "../../formats/mapping/questions";
 import { readFile } from "../../formats/readFile";
 import { checkSize } from "../../formats/streams";
 import { useTask } from "../../hooks/useTask";
-import { findSurveyHolding, stageImport } from "../../redux/importing";
+import {
+  commitWithPhotos,
+  countNewPhotos,
+  findSurveyHolding,
+  stageImport,
+} from "../../redux/importing";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { isEqual, spliced } from "../../utils/collections";
@@ -35,7 +40,8 @@ export const isOverruled = ({ differences }, choices) =>
 
 /** The steps of an import: choose files, settle each table's mapping, review the plan, store it. */
 export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
-  const { files, sqlite } = useServices();
+  const services = useServices();
+  const { files, sqlite } = services;
   const store = useStore();
   const task = useTask();
   const [state, setState] = useState({ sources: [], plan: null, result: null });
@@ -51,6 +57,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
     staged.current = await store.dispatch(
       stageImport({ sources, surveyId, sameIds, choices }, progress),
     );
+    staged.current.newPhotos = await countNewPhotos(services, staged.current);
     return staged.current;
   }
 
@@ -186,7 +193,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
           text: "Your choices bring up more differences. Look them over, and press again.",
         };
       }
-      plan.commit(answers);
+      await commitWithPhotos(services, plan, answers, step("Saving"));
       setState({ ...state, result: plan });
     }, NOT_IMPORTED);
 

@@ -5,10 +5,14 @@ import { useSelector } from "react-redux";
 import { useCardStyle } from "../../../components/Card";
 import { Icon } from "../../../components/Icon";
 import { IconDisc } from "../../../components/IconDisc";
+import { Photo } from "../../../components/media/Photo";
 import { Pill, PillRow } from "../../../components/Pill";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
+import { RADIUS } from "../../../components/theme";
 import { titleOf } from "../../../components/wording/observations";
+import { photoIdsOf } from "../../catalog/photos";
+import { useServices } from "../../context/ServicesContext";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
@@ -28,6 +32,7 @@ export const ObservationCard = memo(function ObservationCard({
 }) {
   const type = useSelector(selectTypesByKey)[observation.type];
   const survey = useSelector((state) => selectSurvey(state, surveyId));
+  const { photoStore } = useServices();
   const { isEarlier, capturedAt, accuracyM } = observation;
   const isSelecting = isSelected !== undefined && !isEarlier;
   return (
@@ -67,6 +72,12 @@ export const ObservationCard = memo(function ObservationCard({
           {concerns && <Pill tone="amber" icon="alert" label={concerns} />}
         </PillRow>
       </View>
+      {observation.photos && (
+        <Photo
+          uri={photoStore.uriOf(photoIdsOf(observation)[0], "thumbnails")}
+          style={styles.thumbnail}
+        />
+      )}
       {isSelecting && (
         <Icon
           name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -80,5 +91,6 @@ export const ObservationCard = memo(function ObservationCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: 10, gap: 10 },
+  thumbnail: { width: 60, height: 60, borderRadius: RADIUS.field },
   words: { flex: 1, gap: 3 },
 });

@@ -7,10 +7,13 @@ import { Card } from "../../../components/Card";
 import { DeleteDialog } from "../../../components/DeleteDialog";
 import { Fact } from "../../../components/Fact";
 import { IconDisc } from "../../../components/IconDisc";
+import { PhotoRibbon } from "../../../components/media/PhotoRibbon";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { attributeRows } from "../../../components/wording/observations";
 import { createdAtOf, updatedAtOf } from "../../catalog/observation";
+import { photoIdsOf } from "../../catalog/photos";
+import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { selectObservation } from "../../redux/observationSelectors";
 import { deleteObservations, setVerified } from "../../redux/observationsSlice";
@@ -47,6 +50,7 @@ function HistoryCard({ observation, survey }) {
 export function ObservationScreen({ navigation, route }) {
   const { surveyId, id } = route.params;
   const store = useStore();
+  const { photoStore } = useServices();
   const change = useChange();
   const observation = useSelector((state) =>
     selectObservation(state, surveyId, id),
@@ -135,6 +139,14 @@ export function ObservationScreen({ navigation, route }) {
           attributeRows(type, observation).map(({ key, label, text }) => (
             <Fact key={key} label={label} text={text} />
           ))}
+        {observation.photos && (
+          <PhotoRibbon
+            key={id}
+            ids={photoIdsOf(observation)}
+            uriOf={photoStore.uriOf}
+            size={96}
+          />
+        )}
         {Boolean(observation.note) && (
           <View>
             <Text tone="muted">Note</Text>

@@ -4,12 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { Button, ButtonRow, IconButton } from "../../../components/Button";
 import { DeleteDialog } from "../../../components/DeleteDialog";
 import { LiveText } from "../../../components/LiveText";
+import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { deleteObservations, setVerified } from "../../redux/observationsSlice";
 import { counted, grouped } from "../../utils/numbers";
 
 export function SelectionBar({ surveyId, selection, listedCount }) {
   const change = useChange();
+  const { photoStore } = useServices();
   const [isConfirming, setConfirming] = useState(false);
   const ids = [...selection.ids];
   const hidden = ids.length - selection.shown.length;
@@ -64,7 +66,10 @@ export function SelectionBar({ surveyId, selection, listedCount }) {
           }
           onDismiss={() => setConfirming(false)}
           onDelete={() =>
-            change(deleteObservations({ surveyId, ids }), selection.stop)
+            change(deleteObservations({ surveyId, ids }), () => {
+              selection.stop();
+              photoStore.sweep();
+            })
           }
         />
       )}

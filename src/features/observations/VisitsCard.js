@@ -2,9 +2,12 @@ import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { Card } from "../../../components/Card";
+import { PhotoRibbon } from "../../../components/media/PhotoRibbon";
 import { Text } from "../../../components/Text";
 import { usePalette } from "../../../components/theme";
 import { attributeRows } from "../../../components/wording/observations";
+import { photoIdsOf } from "../../catalog/photos";
+import { useServices } from "../../context/ServicesContext";
 import {
   selectObservations,
   selectPlaces,
@@ -16,6 +19,7 @@ import { capturedText } from "../../utils/time";
 export function VisitsCard({ survey, observation }) {
   const palette = usePalette();
   const typesByKey = useSelector(selectTypesByKey);
+  const { photoStore } = useServices();
   const { placeId } = observation;
   const place = useSelector((state) =>
     selectPlaces(state, survey.id).get(placeId),
@@ -58,6 +62,13 @@ export function VisitsCard({ survey, observation }) {
                   .map(({ text }) => text)
                   .join(" · ")}
           </Text>
+          {visit.photos && visit !== observation && (
+            <PhotoRibbon
+              ids={photoIdsOf(visit)}
+              uriOf={photoStore.uriOf}
+              size={56}
+            />
+          )}
         </View>
       ))}
     </Card>

@@ -10,12 +10,13 @@ export function AboutCard() {
         server, and the developer collects no user data.
       </Text>
       <Text>
-        Your surveys are kept out of the phone’s cloud backup, so a lost phone
-        loses whatever was not exported or backed up to a file.
+        The camera is used only when you take a photo. Surveys and photos are
+        kept out of the gallery and out of the phone’s cloud backup, so a lost
+        phone loses whatever was not exported or backed up to a file.
       </Text>
       <Text>
-        With a base map on, tile requests show that map’s server the area you
-        view.
+        With an online base map, tile requests show that map’s server the area
+        you view.
       </Text>
       <Text
         kind="small"

@@ -14,6 +14,7 @@ import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { AboutCard } from "./AboutCard";
 import { BaseMapCard } from "./BaseMapCard";
 import { SettingsForm } from "./SettingsForm";
+import { SpaceCard } from "./SpaceCard";
 import { ThresholdsCard } from "./ThresholdsCard";
 
 const observerSchema = object({ observer: fieldRule(OBSERVER) });
@@ -63,6 +64,7 @@ export function SettingsScreen({ navigation }) {
         onPress={() => navigation.navigate("Backup")}
       />
       <BaseMapCard isShown={settings.showBaseMap} onShow={set("showBaseMap")} />
+      <SpaceCard />
       <AboutCard />
     </Screen>
   );

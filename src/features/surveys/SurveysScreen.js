@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { useSelector } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 
 import { AddButton } from "../../../components/AddButton";
 import { BlankState } from "../../../components/BlankState";
@@ -17,8 +17,10 @@ import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useDrafts } from "../../hooks/useDrafts";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectTally } from "../../redux/observationSelectors";
-import { selectSurveys, surveyDeleted } from "../../redux/surveysSlice";
+import { deleteSurvey, readPhotoIds } from "../../redux/photoStore";
+import { selectSurveys } from "../../redux/surveysSlice";
 import { counted } from "../../utils/numbers";
+import { createProgress } from "../../utils/progress";
 import { SurveyCard } from "./SurveyCard";
 
 function SurveyDraft() {
@@ -37,7 +39,8 @@ function SurveyDraft() {
 export function SurveysScreen({ navigation }) {
   const surveys = useSelector(selectSurveys);
   const damage = useDamageNotice();
-  const { files } = useServices();
+  const { files, photoStore } = useServices();
+  const dispatch = useDispatch();
   const change = useChange();
   const [menuFor, setMenuFor] = useState(null);
   const [toDelete, setToDelete] = useState(null);
@@ -49,6 +52,17 @@ export function SurveysScreen({ navigation }) {
     (survey) => navigation.navigate("Survey", { surveyId: survey.id }),
     [navigation],
   );
+  async function remove({ id }) {
+    // A survey that can't be read can still be deleted.
+    const photoIds = await dispatch(readPhotoIds([id], createProgress())).catch(
+      () => [],
+    );
+    change(deleteSurvey(id, photoIds), () => {
+      files.clearCache();
+      photoStore.sweep();
+    });
+  }
+
   const newSurvey = {
     label: "New survey",
     onPress: () => navigation.navigate("SurveyForm"),
@@ -122,7 +136,7 @@ export function SurveysScreen({ navigation }) {
           title="Delete this survey?"
           text={`"${toDelete.name}" and its ${counted(countToDelete, "observation")} will be deleted.`}
           onDismiss={() => setToDelete(null)}
-          onDelete={() => change(surveyDeleted(toDelete.id), files.clearCache)}
+          onDelete={() => remove(toDelete)}
         />
       )}
     </Screen>

@@ -10,6 +10,7 @@ import { DiscardDialog } from "../../../components/DiscardDialog";
 import { RestoredNotice } from "../../../components/DraftNotice";
 import { FormPreview } from "../../../components/forms/FormPreview";
 import { SaveBar } from "../../../components/forms/SaveBar";
+import { SwitchedEntry } from "../../../components/forms/SwitchedEntry";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
@@ -71,11 +72,12 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       name: editable.name,
       icon: editable.icon,
       colour: editable.colour,
+      needsPhoto: Boolean(editable.needsPhoto),
       fields: editable.fields,
     },
     schema,
   );
-  const { name, icon, colour, fields } = form.values;
+  const { name, colour, fields } = form.values;
   const { setFieldValue } = form;
   useLayoutEffect(() => {
     if (handedBack) setFieldValue("fields", handedBack);
@@ -84,7 +86,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
   const { leave, question } = useLeaveGuard(form.dirty);
 
   const type = typeFromEditable(
-    { name: name.trim(), icon, colour, fields },
+    { ...editable, ...form.values, name: name.trim() },
     { types, previous: stored, usage },
   );
   const activeCount = fields.filter((field) => !field.retired).length;
@@ -139,6 +141,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
             icon="plus"
             onPress={() => openField(fields.length)}
           />
+          <SwitchedEntry name="needsPhoto" label="Require a photo" />
         </Card>
         <Card title="Look">
           <SwatchEntry

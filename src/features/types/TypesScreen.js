@@ -102,12 +102,13 @@ export function TypesScreen({ navigation }) {
             {
               label: "Share",
               icon: "export-variant",
-              onPress: () => task.share(dispatch(typeFile(menuFor))),
+              onPress: () => task.share(() => dispatch(typeFile(menuFor))),
             },
             {
               label: "Save to folder",
               icon: "folder-open",
-              onPress: () => task.saveToFolder(dispatch(typeFile(menuFor))),
+              onPress: () =>
+                task.saveToFolder(() => dispatch(typeFile(menuFor))),
             },
           ]}
         />

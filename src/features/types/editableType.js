@@ -115,6 +115,7 @@ export function typeFromEditable(editable, { types, previous, usage }) {
     name: editable.name,
     icon: editable.icon,
     colour: editable.colour,
+    needsPhoto: editable.needsPhoto || undefined,
     shape: previous?.shape ?? leastUsedShape(types),
     retired: previous?.retired,
     sharedAs: previous?.sharedAs,

@@ -13,6 +13,7 @@ import { unguardText } from "../formulaGuard";
 import { isPlaceColumn } from "../repeatColumns";
 import { createCellReaders } from "./cellReaders";
 import { ownMatches } from "./proposeMapping";
+import { samplesOf } from "./samples";
 
 // Most columns repeat a few values. Each is read once, and its observations share one string.
 const MOST_REMEMBERED = 2000;
@@ -91,7 +92,12 @@ export function createRowReader({
     matches.type,
     matches[TYPE_ID_COLUMN.name],
     ...table.headers.flatMap((header, index) =>
-      isOwn && hasPlaces && isPlaceColumn(header) ? index : [],
+      isOwn &&
+      ((hasPlaces && isPlaceColumn(header)) ||
+        (header === "photos" &&
+          samplesOf(table, index).every((cell) => cell.startsWith("photos/"))))
+        ? index
+        : [],
     ),
   ]);
   const matched = new Set(Object.values(matches));

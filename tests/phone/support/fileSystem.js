@@ -55,6 +55,10 @@ export class File {
     this.delete();
     this.uri = target.uri;
   }
+  move = async (...values) => this.moveSync(...values);
+  get parentDirectory() {
+    return new Directory(this.uri.replace(/\/[^/]*$/, ""));
+  }
   delete = () => disk.files.delete(this.uri);
 }
 
