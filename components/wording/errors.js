@@ -40,6 +40,8 @@ const ERRORS = {
   unknownFile: ({ name }) =>
     `${name} is not a kind of file that Groundnote reads. Save it as CSV, XLSX, GeoJSON, GeoPackage, GPX or KML, or zip a Shapefile with all its parts.`,
   notXml: ({ name }) => `${name} is not valid XML. It may be incomplete.`,
+  ownRepeat: ({ name }) =>
+    `${name} is a repeat of that survey, so it can't go into it. Import it into the repeat, or as a new survey.`,
   notPicture: () =>
     "The picture could not be read or saved. It may be damaged, or the phone may be full.",
   notMapFile: ({ name }) =>

@@ -1,6 +1,6 @@
 import { columnName, labelWithUnit, showValue } from "../catalog/fieldKinds";
 import { visitResult } from "../catalog/places";
-import { groupBy } from "../utils/collections";
+import { groupBy, sortedBy } from "../utils/collections";
 import { rounded } from "../utils/numbers";
 import { summariseValues } from "./statistics";
 
@@ -69,11 +69,13 @@ export const changeGroupings = (types, places) =>
         ),
       ];
 
-/** `{ counts, sections }` for observations, oldest first. A place that was visited twice counts once, by its later visit. */
+/** `{ counts, sections }` for observations, oldest first. A place that was visited twice counts once, by the later visit that found it. */
 export function summariseChange(observations, types, places) {
   const latest = [
     ...new Map(
-      observations.map((visit) => [visit.placeId ?? visit.id, visit]),
+      sortedBy(observations, ({ notFound }) => Number(!notFound)).map(
+        (visit) => [visit.placeId ?? visit.id, visit],
+      ),
     ).values(),
   ];
   const results = groupBy(latest, visitResult);

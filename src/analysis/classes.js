@@ -25,7 +25,9 @@ function numberClasses(field, values) {
     const top = isWhole
       ? plainNumber(breaks[index + 1] - 1)
       : limits[index + 1];
-    return top === limits[index] ? top : `${limits[index]}–${top}`;
+    return top === limits[index]
+      ? top
+      : [limits[index], top].join(breaks[0] < 0 ? " … " : "–");
   }
   return {
     isOrdered: true,

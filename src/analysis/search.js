@@ -38,7 +38,10 @@ function wordFinder(type, word) {
     answers: new Map([[null, false]]),
   }));
 
-  return ({ id, attributes, note, observer, cells }) => {
+  const saysNotFound = holds("Not found");
+
+  return ({ id, attributes, note, observer, cells, notFound }) => {
+    if (notFound && saysNotFound) return true;
     for (let index = 0; index < parts.length; index++) {
       const { field, key, answers } = parts[index];
       const value = attributes[key] ?? null;

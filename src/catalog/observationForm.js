@@ -13,7 +13,7 @@ import {
   valueText,
 } from "./fieldKinds";
 import { NOTE } from "./observation";
-import { isIdentifying } from "./places";
+import { identityOf, isIdentifying } from "./places";
 
 // A form's values are texts under column names, so one form can hold several
 // types at once. `original` is the observation being edited, if there is one.
@@ -133,17 +133,23 @@ export function readObservationForm(type, values, original) {
 const visitName = (type) => `${type.key}__visit`;
 
 /** The values that begin a visit to a place: which place it is, and what identifies it. */
-export const visitValues = (type, { placeId, cells, attributes }) => ({
+export const visitValues = (type, place) => ({
   ...Object.fromEntries(
-    type.fields
-      .filter((field) => isIdentifying(type, field) && field.key in attributes)
-      .map((field) => [
-        columnName(type, field),
-        valueText(attributes[field.key]),
-      ]),
+    Object.entries(identityOf(type, place)).map(([key, value]) => [
+      columnName(type, { key }),
+      valueText(value),
+    ]),
   ),
-  [visitName(type)]: { placeId, cells },
+  [visitName(type)]: { placeId: place.placeId, cells: place.cells },
 });
+
+export const hasMeasurements = (type, values) =>
+  type.fields.some(
+    (field) =>
+      !isIdentifying(type, field) &&
+      !field.carryOver &&
+      values[columnName(type, field)],
+  );
 
 /** `{ placeId, cells }` if this type's form is for a visit. A visit keeps its place's cells, and so its owner's ID. */
 export const visitIn = (type, values) => values[visitName(type)];

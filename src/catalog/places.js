@@ -1,16 +1,18 @@
-import { groupBy, sortedBy } from "../utils/collections";
+import { groupBy, sortedBy, withoutNulls } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
 
 // A repeat survey holds a copy of each earlier visit, marked `isEarlier`. Those with one `placeId` make
-// a place: the last visit that found it, with all of them, oldest first, as its `history`.
+// a place: the last visit that found it, with each field's last known value, and all of them, oldest first, as its `history`.
 
-/** An observation as an earlier visit. Its id is another, and the same on every phone. */
+/** An observation's id as an earlier visit's, and back. It is the same on every phone. */
+export const earlierVisitId = (id) =>
+  id.slice(0, 14) + (parseInt(id[14], 16) ^ 15).toString(16) + id.slice(15);
+
 export function asEarlierVisit(observation, surveyName) {
   const { id, placeId = id } = observation;
-  const version = (parseInt(id[14], 16) ^ 15).toString(16);
   return {
     ...observation,
-    id: id.slice(0, 14) + version + id.slice(15),
+    id: earlierVisitId(id),
     placeId,
     isEarlier: true,
     sourceSurvey: surveyName,
@@ -27,8 +29,13 @@ export const placesFrom = weakMemo((earlierVisits) => {
         : visits;
     places.set(placeId, {
       ...(history.findLast(({ notFound }) => !notFound) ?? history[0]),
+      attributes:
+        history.length > 1
+          ? Object.assign({}, ...history.map(({ attributes }) => attributes))
+          : history[0].attributes,
       photos: history.findLast(({ photos }) => photos)?.photos,
-      verified: false,
+      // So that its pin is not hollow.
+      verified: true,
       history,
     });
   });
@@ -46,6 +53,16 @@ export function visitResult({ isEarlier, notFound, placeId }) {
 export const isIdentifying = (type, field) =>
   (field.when ? type.fields.find(({ key }) => key === field.when.field) : field)
     .identifies;
+
+/** The values that say which thing a place is. */
+export const identityOf = (type, place) =>
+  withoutNulls(
+    Object.fromEntries(
+      type.fields
+        .filter((field) => isIdentifying(type, field))
+        .map(({ key }) => [key, place?.attributes[key]]),
+    ),
+  );
 
 /** A place as a row of an export, in which nothing has been observed. */
 export const unvisitedRow = ({ id, type, lat, lon, cells, placeId }) => ({

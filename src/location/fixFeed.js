@@ -49,14 +49,16 @@ export function createFixFeed(location) {
   function settle() {
     const isWanted = isInFront && watchers.size > 0;
     if (isWanted && !stop) stop = start();
-    if (!isWanted && stop) {
-      stop();
-      stop = null;
-      beforeLeaving =
-        watchers.size > 0 ? (state.get().fix ?? beforeLeaving) : null;
-      // The monotonic clock may stand still while the phone sleeps, so the fix can't be aged.
-      publish(IDLE);
-    }
+    if (!isWanted && stop) stopWatching();
+  }
+
+  function stopWatching() {
+    stop();
+    stop = null;
+    beforeLeaving =
+      watchers.size > 0 ? (state.get().fix ?? beforeLeaving) : null;
+    // The monotonic clock may stand still while the phone sleeps, so the fix can't be aged.
+    publish(IDLE);
   }
 
   return {
@@ -65,6 +67,8 @@ export function createFixFeed(location) {
     /** Gives the function that lets go. */
     watch(mayAsk) {
       const watcher = { mayAsk };
+      // A watch that could not ask starts again, so that the question comes at once.
+      if (mayAsk && state.get().blocker === "denied") stopWatching();
       watchers.add(watcher);
       settle();
       return () => {

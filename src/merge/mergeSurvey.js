@@ -4,6 +4,8 @@ import { buildObservation } from "../catalog/observation";
 import { isValidEntry } from "../catalog/observationCheck";
 import { renameParts } from "../catalog/observationParts";
 import { photoPath } from "../catalog/photos";
+import { earlierVisitId } from "../catalog/places";
+import { UserError } from "../utils/UserError";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 
 /** Makes a function that puts a file's observation under this phone's type, field and heading keys. */
@@ -85,6 +87,8 @@ export async function mergeSurvey(
         damaged++;
         continue;
       }
+      if (entry.isEarlier && target.get(earlierVisitId(entry.id)))
+        throw new UserError("ownRepeat", { name: source.name });
       if (!entry.deletedAt) whole++;
       const ours = target.get(entry.id);
       let theirs = entry.deletedAt ? entry : localise(entry);

@@ -14,7 +14,7 @@ import { typeDifferences } from "./typeDifferences";
 // A field's key, kind and unit never change, and nor does an option's key. So two
 // versions of a type merge by keeping the fields and options of both, and no value changes meaning.
 
-const identityOf = ({ key, sharedAs, kind, unit }) =>
+const fieldIdentity = ({ key, sharedAs, kind, unit }) =>
   JSON.stringify([sharedAs ?? key, kind, unit ?? ""]);
 
 /** `winner`'s items and then the other's, with those that both have made one by `merge`. */
@@ -32,8 +32,8 @@ function withLocalKeys(ours, theirs) {
   const fieldKeys = new Map();
   for (const field of theirs.fields) {
     const key =
-      ours.fields.find((our) => identityOf(our) === identityOf(field))?.key ??
-      claimName(field.key, taken);
+      ours.fields.find((our) => fieldIdentity(our) === fieldIdentity(field))
+        ?.key ?? claimName(field.key, taken);
     if (key !== field.key) fieldKeys.set(field.key, key);
   }
   const local = (key) => fieldKeys.get(key) ?? key;

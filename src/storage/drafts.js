@@ -52,11 +52,17 @@ export function openDrafts(storage, isWanted) {
   return {
     get,
     /** With any older version that is still on disk, since a kill would bring that back. */
-    all: () =>
-      [
-        ...[...drafts.keys()].map(get),
-        ...[...unwritten].map((key) => parseJson(storage.get(PREFIX + key))),
-      ].filter(Boolean),
+    all() {
+      for (const key of drafts.keys())
+        if (!get(key) && drafts.delete(key)) unwritten.add(key);
+      flush();
+      return [
+        ...drafts.values(),
+        ...[...unwritten].flatMap(
+          (key) => parseJson(storage.get(PREFIX + key)) ?? [],
+        ),
+      ];
+    },
     /** The rest of the first key that begins so. */
     find: (prefix) =>
       [...drafts.keys()]

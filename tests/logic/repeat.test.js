@@ -1,3 +1,4 @@
+import { summariseChange } from "../../src/analysis/change";
 import { groupingsOf, groupsOf } from "../../src/analysis/groupings";
 import { searchObservations } from "../../src/analysis/search";
 import { numberSections } from "../../src/analysis/statistics";
@@ -6,6 +7,7 @@ import {
   selectTally,
 } from "../../src/redux/observationSelectors";
 import { captureObservation } from "../../src/redux/observationsSlice";
+import { surveyFile } from "../../src/redux/ownFiles";
 import { repeatSurvey } from "../../src/redux/repeating";
 import { surveyDeleted } from "../../src/redux/surveysSlice";
 import { selectShown } from "../../src/redux/viewSelectors";
@@ -13,12 +15,14 @@ import { keyedBy } from "../../src/utils/collections";
 import {
   BRIGHTNESS,
   idOf,
+  messageOf,
   noProgress,
   observation,
   Phone,
   SURVEY,
   TREE,
   tree,
+  written,
 } from "./support";
 
 const sized = (number, trunkDiameterCm, fields) =>
@@ -59,6 +63,22 @@ test("a repeat can be repeated, stands alone, and never counts its places as obs
     );
   visit(1, { attributes: { trunkDiameterCm: 32 } });
   visit(2, { attributes: {}, notFound: true });
+  const visits = [
+    ...(await phone.observations(second)),
+    tree(50, { placeId: idOf(1), notFound: true }),
+  ];
+  expect(
+    summariseChange(visits, [TREE], selectPlaces(phone.state, second)),
+  ).toMatchObject({
+    counts: { found: 1, not_found: 1 },
+    sections: [{ spread: { median: 2 } }],
+  });
+  const returned = await written(
+    phone.dispatch(surveyFile(second, [], phone.tools())),
+  );
+  expect(await messageOf(phone.import(returned))).toMatch(
+    "is a repeat of that survey",
+  );
   await repeated(phone, second, third);
   [SURVEY.id, second].forEach((id) => phone.dispatch(surveyDeleted(id)));
 

@@ -8,9 +8,11 @@ import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
 import {
   formInputs,
+  hasMeasurements,
   readObservationForm,
   visitIn,
 } from "../../catalog/observationForm";
+import { identityOf } from "../../catalog/places";
 import { summaryOf } from "../../catalog/summary";
 import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
@@ -55,8 +57,13 @@ export function CaptureScreen({ route }) {
   const visit = visitIn(type, form.values);
   const visited = places.get(visit?.placeId);
   const keepAdding = entry.keepAdding && !visit;
-  const [wasNotFound, setWasNotFound] = useState(false);
-  const retriesNotFound = wasNotFound && stage === "failed";
+  const [notFoundWith, setNotFoundWith] = useState(null);
+  const retriesNotFound = notFoundWith === form.values && stage === "failed";
+  const mayBeNotFound =
+    !hasMeasurements(type, form.values) &&
+    !form.errors.note &&
+    !form.status &&
+    !(saving.isBlocked && !saving.held);
   const { leave, question } = useLeaveGuard(entry.isFilled, entry.discardDraft);
   const [savedCount, setSavedCount] = useState(0);
   const [isAsking, setAsking] = useState(false);
@@ -78,7 +85,7 @@ export function CaptureScreen({ route }) {
     readObservationForm(typesByKey[typeKey], values);
 
   function save(notFound) {
-    setWasNotFound(notFound);
+    setNotFoundWith(notFound && form.values);
     const saved = pending ?? entry.current;
     let isInForm = !pending;
     saving.save({
@@ -93,7 +100,10 @@ export function CaptureScreen({ route }) {
             place,
             ...readEntered(saved),
             ...visitIn(typesByKey[saved.typeKey], saved.values),
-            ...(notFound && { notFound, attributes: {} }),
+            ...(notFound && {
+              notFound,
+              attributes: identityOf(type, visited),
+            }),
           }),
         ),
       onSaved() {
@@ -173,12 +183,7 @@ export function CaptureScreen({ route }) {
           survey={survey}
           type={type}
           place={visited}
-          onNotFound={
-            !form.errors.note &&
-            !form.status &&
-            !(saving.isBlocked && !saving.held) &&
-            (() => save(true))
-          }
+          onNotFound={mayBeNotFound && (() => save(true))}
         />
       ) : (
         <TypeChoice
@@ -203,7 +208,9 @@ export function CaptureScreen({ route }) {
 
       {entry.offered && (
         <DraftDialog
+          survey={survey}
           draft={entry.offered}
+          wanted={visited}
           onContinue={entry.continueDraft}
           onDiscard={entry.discardDraft}
           onDismiss={() => leave()}

@@ -3,19 +3,35 @@ import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
+import { Text } from "../../../components/Text";
+import { titleOf } from "../../../components/wording/observations";
 import {
   enteredRows,
   photoIdsIn,
+  visitIn,
   withTypeShown,
 } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
+import { selectPlaces } from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 import { grouped, metresOrKm } from "../../utils/numbers";
 
-export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
+/** `wanted` is the place that the user has just tapped, if any. */
+export function DraftDialog({
+  survey,
+  draft,
+  wanted,
+  onContinue,
+  onDiscard,
+  onDismiss,
+}) {
   const typesByKey = useSelector(selectTypesByKey);
   const shown = typesByKey[draft.typeKey];
+  const place = useSelector((state) =>
+    selectPlaces(state, survey.id).get(visitIn(shown, draft.values)?.placeId),
+  );
+  const isElsewhere = wanted && wanted !== place;
   const others = Object.values(typesByKey)
     .filter((type) => type !== shown)
     .map((type) => ({
@@ -41,9 +57,17 @@ export function DraftDialog({ draft, onContinue, onDiscard, onDismiss }) {
       onDismiss={onDismiss}
       buttons={[
         { label: "Discard", look: "dangerOutline", onPress: onDiscard },
-        { label: "Continue", look: "primary", onPress: onContinue },
+        {
+          label: isElsewhere ? "Finish that first" : "Continue",
+          look: "primary",
+          onPress: onContinue,
+        },
       ]}
     >
+      {isElsewhere && (
+        <Text tone="amber">It is not for the place that you just chose.</Text>
+      )}
+      {place && <Fact label="Place" text={titleOf(shown, place, survey)} />}
       <Fact label="Type" text={typesByKey[draft.typeKey].name} />
       {rows.map((row, index) => (
         <Fact key={index} {...row} />

@@ -11,9 +11,11 @@ import { PhotoEntry } from "./PhotoEntry";
 import { Suggestions } from "./Suggestions";
 
 /** An input with what the last visit measured as its hint. */
-function withEarlierValue(input, type, { attributes, capturedAt }) {
+function withEarlierValue(input, type, { history }) {
   const { field, hint } = input;
-  if (isIdentifying(type, field) || !(field.key in attributes)) return input;
+  const { attributes, capturedAt } =
+    history.findLast((visit) => field.key in visit.attributes) ?? {};
+  if (isIdentifying(type, field) || !attributes) return input;
   const value = showValue(field, attributes[field.key]);
   const was = capturedAt
     ? `was ${value}, ${monthText(capturedAt)}`

@@ -27,6 +27,11 @@ export function VisitCard({ survey, type, place, onNotFound }) {
         <Text kind="strong" numberOfLines={2}>
           {place ? titleOf(type, place, survey) : type.name}
         </Text>
+        {place?.history.at(-1).notFound && (
+          <Text kind="small" tone="amber">
+            Not found at the last visit
+          </Text>
+        )}
         {Boolean(place?.note) && (
           <Text kind="small" tone="muted" numberOfLines={2}>
             {place.note}

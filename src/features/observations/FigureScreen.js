@@ -33,7 +33,9 @@ export function FigureScreen({ route }) {
   const figure = useRef(null);
   const inView = useMemo(() => {
     const area = areaInView(camera, size);
-    return marks.points.filter((point) => isInArea(point, area));
+    return marks.points.filter(
+      (point) => !point.isEarlier && isInArea(point, area),
+    );
   }, [marks.points, camera, size]);
 
   const file = () => ({

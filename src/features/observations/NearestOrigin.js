@@ -1,8 +1,9 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 
+import { Button } from "../../../components/Button";
 import { LiveText } from "../../../components/LiveText";
 import { WhenSlow } from "../../../components/TaskStatus";
 import { GUTTER } from "../../../components/theme";
@@ -15,14 +16,16 @@ import { metresBetween } from "../../utils/geometry";
 // Any less and the receiver's own wander would shuffle the list under a finger.
 const RESORT_AFTER_M = 5;
 
-/** While mounted, keeps the view's origin at the surveyor, or says that it can't. It never asks for permission. */
+/** While mounted, keeps the view's origin at the surveyor, or says that it can't. It asks for permission only at a press. */
 export function NearestOrigin() {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const origin = useSelector((state) => selectView(state).origin);
   const fix = useFixFeed("fix");
   const isLive = Boolean(useTicker().now && fix && isFresh(fix));
-  useLocationWatch({ mayAsk: false });
+  const [mayAsk, setMayAsk] = useState(false);
+  const isDenied = useFixFeed("blocker") === "denied";
+  useLocationWatch({ mayAsk });
 
   useEffect(() => {
     if (!isFocused) return;
@@ -39,6 +42,17 @@ export function NearestOrigin() {
       );
   }, [dispatch, isFocused, isLive, fix, origin]);
 
+  if (isDenied && !mayAsk)
+    return (
+      <View style={styles.notice}>
+        <Button
+          icon="crosshairs"
+          look="tinted"
+          label="Show the nearest first"
+          onPress={() => setMayAsk(true)}
+        />
+      </View>
+    );
   return (
     !isLive && (
       <WhenSlow>

@@ -1,5 +1,5 @@
 import { FormikProvider } from "formik";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "react-redux";
 
 import { Card } from "../../../components/Card";
@@ -52,6 +52,17 @@ export function RepeatScreen({ navigation, route }) {
   });
   const [scope, setScope] = useState(scopes.length - 1);
   const { chosen } = scopes[scope];
+  const options = useMemo(
+    () =>
+      scopes.map((each, key) => ({
+        key,
+        label: each.label,
+        count: grouped(
+          new Set(each.chosen.map(({ id, placeId = id }) => placeId)).size,
+        ),
+      })),
+    [scopes],
+  );
   const [name] = useState(
     () =>
       `${[...survey.name.replace(/, \d.*\d{4}$/, "")].slice(0, 60).join("")}, ${dayText(new Date())}`,
@@ -104,11 +115,7 @@ export function RepeatScreen({ navigation, route }) {
           <TypedEntry name="name" label="Name" />
           <LabelledChoices
             label="Places to visit"
-            options={scopes.map((each, key) => ({
-              key,
-              label: each.label,
-              count: grouped(each.chosen.length),
-            }))}
+            options={options}
             value={scope}
             onChange={setScope}
           />

@@ -67,12 +67,18 @@ export function colourByGrouping(
   };
 }
 
-/** The same, with the places still to visit in a class of their own. */
+/** The same, with the places still to visit and those not found in classes of their own. */
 export const withPlaces = ({ looks, classOf, ...rest }, palette) => ({
   ...rest,
   looks: [
     ...looks,
     { label: "To visit", shape: "circle", colour: palette.border },
+    { label: "Not found", shape: "hourglass", colour: palette.pins.red },
   ],
-  classOf: (point) => (point.isEarlier ? looks.length : classOf(point)),
+  classOf: (point) =>
+    point.isEarlier
+      ? looks.length
+      : point.notFound
+        ? looks.length + 1
+        : classOf(point),
 });

@@ -3,6 +3,7 @@ import { useSelector } from "react-redux";
 
 import { BlankState } from "../../../components/BlankState";
 import { Card } from "../../../components/Card";
+import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
@@ -41,6 +42,12 @@ function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
             : classes
         }
       />
+      {total < observations.length && (
+        <Fact
+          label="Not found, and left out of the figures"
+          text={grouped(observations.length - total)}
+        />
+      )}
     </Card>
   );
 }

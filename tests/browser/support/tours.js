@@ -173,6 +173,7 @@ async function repeat(app, stop) {
   await app.fill({ Name: "High Street trees" });
   await stop("repeat");
   await app.tap("Start");
+  await app.tap("Show the nearest first");
   await app.sees(/ away$/);
   await stop("places");
   await app.openRow(/\b\d m away/);
