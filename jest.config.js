@@ -1,6 +1,6 @@
 // Packages that are published as untranspiled source.
 const SOURCE_PACKAGES =
-  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|gifted-charts-core|@reduxjs|react-redux|immer|standard-navigation|@exodus|saxen|geojson-vt|pbf|@mapbox";
+  "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@shopify|@reduxjs|react-redux|immer|standard-navigation|@exodus|saxen|geojson-vt|pbf|@mapbox";
 const transformIgnorePatterns = [`node_modules/(?!(${SOURCE_PACKAGES}))`];
 
 const phone = (platform) => ({

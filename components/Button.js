@@ -6,36 +6,32 @@ import { Text } from "./Text";
 import { NARROW, RADIUS, TARGET, usePalette } from "./theme";
 
 const LOOKS = {
-  primary: { tone: "inverse", fill: "accentFill", edge: "accentFill" },
-  danger: { tone: "inverse", fill: "redFill", edge: "redFill" },
-  dark: { tone: "inverse", fill: "darkFill", edge: "darkFill" },
-  outline: { tone: "accent", fill: "card", edge: "border" },
-  dangerOutline: { tone: "red", fill: "card", edge: "border" },
-  tinted: { tone: "accent", fill: "accentTint", edge: "accentTint" },
-  disabled: { tone: "muted", fill: "ground", edge: "hairline" },
+  primary: { tone: "inverse", fill: "accentFill" },
+  danger: { tone: "inverse", fill: "redFill" },
+  dark: { tone: "inverse", fill: "darkFill" },
+  plain: { tone: "accent", fill: "card" },
+  tinted: { tone: "accent", fill: "accentTint" },
+  tintedDanger: { tone: "red", fill: "redTint" },
+  disabled: { tone: "muted", fill: "well" },
 };
 
 /** Paper's own button keeps to one line, and so cuts its words at large text sizes. */
 export function Button({
   label,
   icon,
-  look = "outline",
+  look = "tinted",
   disabled,
   style,
   ...props
 }) {
   const palette = usePalette();
-  const { tone, fill, edge } = LOOKS[disabled ? "disabled" : look];
+  const { tone, fill } = LOOKS[disabled ? "disabled" : look];
   return (
     <Tappable
       aria-label={label}
       {...props}
       disabled={disabled}
-      style={[
-        styles.button,
-        { backgroundColor: palette[fill], borderColor: palette[edge] },
-        style,
-      ]}
+      style={[styles.button, { backgroundColor: palette[fill] }, style]}
     >
       {icon && <Icon name={icon} size={20} tone={tone} />}
       <Text kind="strong" tone={tone} style={styles.label}>
@@ -62,9 +58,7 @@ export function BarButton({ icon, ...props }) {
   const { width, fontScale } = useWindowDimensions();
   const room = width / fontScale;
   if (room < 300) return <IconButton {...props} icon={icon} tone="accent" />;
-  return (
-    <Button {...props} icon={room < NARROW ? undefined : icon} look="tinted" />
-  );
+  return <Button {...props} icon={room < NARROW ? undefined : icon} />;
 }
 
 /**
@@ -94,7 +88,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     paddingVertical: 8,
     borderRadius: RADIUS.button,
-    borderWidth: 1,
+
     maxWidth: "100%",
   },
   label: { fontSize: 15, textAlign: "center" },

@@ -30,8 +30,8 @@ function Option({ option, isChosen, role, snug, onChange }) {
           isStacked && styles.stacked,
           snug && styles.padded,
           {
-            backgroundColor: isChosen ? palette.accentTint : palette.card,
-            borderColor: isChosen ? palette.accent : palette.hairline,
+            backgroundColor: isChosen ? palette.accentTint : "transparent",
+            borderColor: isChosen ? palette.accent : "transparent",
           },
         ]}
       >
@@ -58,12 +58,14 @@ function Option({ option, isChosen, role, snug, onChange }) {
 
 /** A segmented control over `options`: `{ key, label }`, with an icon, colour and count if wanted. */
 export function Choices({ label, options, value, onChange, oneLine, snug }) {
+  const { well } = usePalette();
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[styles.group, !oneLine && styles.wrapping, !snug && styles.grow]}
     >
+      <View style={[styles.track, { backgroundColor: well }]} />
       {options.map((option) => (
         <Option
           key={String(option.key)}
@@ -107,10 +109,18 @@ export function Strip({ children }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", columnGap: 4 },
+  group: { flexDirection: "row" },
+  track: {
+    position: "absolute",
+    top: 3,
+    bottom: 3,
+    left: 0,
+    right: 0,
+    borderRadius: RADIUS.button,
+  },
   grow: { flexGrow: 1 },
   padded: { paddingHorizontal: 8 },
-  compact: { fontSize: 12 },
+  compact: { fontSize: 12, letterSpacing: -0.3, marginHorizontal: -2 },
   wrapping: { flexWrap: "wrap", maxWidth: "100%" },
   target: { paddingVertical: 3, maxWidth: "100%" },
   face: {

@@ -8,7 +8,7 @@ export function DiscardDialog({ visible, onKeep, onDiscard }) {
       text="It has not been saved."
       onDismiss={onKeep}
       buttons={[
-        { label: "Discard", look: "dangerOutline", onPress: onDiscard },
+        { label: "Discard", look: "tintedDanger", onPress: onDiscard },
         { label: "Keep editing", look: "primary", onPress: onKeep },
       ]}
     />

@@ -6,13 +6,7 @@ import { Notice } from "./Notice";
 /** Leads to a half-filled form. */
 export function DraftNotice({ label, onPress }) {
   return (
-    <Button
-      look="tinted"
-      icon="pencil"
-      label={label}
-      onPress={onPress}
-      style={styles.band}
-    />
+    <Button icon="pencil" label={label} onPress={onPress} style={styles.band} />
   );
 }
 

@@ -7,7 +7,7 @@ export function Fact({ label, text, mono }) {
   return (
     <View style={styles.fact}>
       <Text tone="muted">{label}</Text>
-      <Text kind={mono ? "mono" : "strong"} selectable style={styles.value}>
+      <Text kind={mono ? "mono" : "body"} selectable style={styles.value}>
         {text}
       </Text>
     </View>

@@ -20,9 +20,7 @@ export function MenuDialog({ title, text, items, onDismiss }) {
           }}
         >
           <Icon name={icon} tone={tone ?? "accent"} />
-          <Text kind="strong" tone={tone}>
-            {label}
-          </Text>
+          <Text tone={tone}>{label}</Text>
         </Tappable>
       ))}
       {text && <Text tone="muted">{text}</Text>}

@@ -13,12 +13,11 @@ export function Pill({ label, icon, tone = "muted" }) {
         styles.pill,
         {
           backgroundColor: fill,
-          borderColor: tone === "muted" ? palette.hairline : fill,
         },
       ]}
     >
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text kind="tag" tone={tone}>
+      <Text kind="small" tone={tone}>
         {label}
       </Text>
     </View>
@@ -35,8 +34,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 4,
     paddingHorizontal: 8,
-    paddingVertical: 1,
-    borderWidth: 1,
+    paddingVertical: 2,
     borderRadius: RADIUS.card,
     maxWidth: "100%",
   },

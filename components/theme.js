@@ -7,13 +7,13 @@ import {
 
 export const FONT_FILES = {
   "Inter-Medium": require("../assets/fonts/Inter-Medium.ttf"),
-  "Inter-ExtraBold": require("../assets/fonts/Inter-ExtraBold.ttf"),
+  "Inter-SemiBold": require("../assets/fonts/Inter-SemiBold.ttf"),
   "JetBrainsMono-Bold": require("../assets/fonts/JetBrainsMono-Bold.ttf"),
 };
 
 export const FONT = {
   body: "Inter-Medium",
-  heavy: "Inter-ExtraBold",
+  heavy: "Inter-SemiBold",
   mono: "JetBrainsMono-Bold",
 };
 export const RADIUS = { field: 8, button: 12, card: 16, dialog: 20, pill: 999 };
@@ -28,12 +28,13 @@ export const COLUMN = { width: "100%", maxWidth: 720, alignSelf: "center" };
 const LIGHT = {
   ground: "#f8fafc",
   card: "#ffffff",
+  well: "#f1f5f9",
   hairline: "#e2e8f0",
   border: "#64748b",
   text: "#0f172a",
   inverse: "#ffffff",
-  muted: "#475569",
-  mutedTint: "#f8fafc",
+  muted: "#445165",
+  mutedTint: "#f1f5f9",
   accent: "#1e40af",
   accentTint: "#eff6ff",
   green: "#14532d",
@@ -45,6 +46,7 @@ const LIGHT = {
   accentFill: "#1e40af",
   redFill: "#991b1b",
   darkFill: "#0f172a",
+  black: "#000000",
   mapGround: "#eef1f5",
   map: {
     water: "#c3dcf0",
@@ -88,11 +90,12 @@ const DARK = {
   ...LIGHT,
   ground: "#020617",
   card: "#0f172a",
+  well: "#182236",
   hairline: "#27354a",
   text: "#e2e8f0",
   inverse: "#f1f5f9",
   muted: "#a8b5c7",
-  mutedTint: "#020617",
+  mutedTint: "#182236",
   accent: "#93c5fd",
   accentTint: "#14213f",
   green: "#86efac",

@@ -12,7 +12,7 @@ export function useBoxStyle(hasError) {
       styles.box,
       hasError && styles.errorBar,
       {
-        backgroundColor: hasError ? palette.redTint : palette.ground,
+        backgroundColor: hasError ? palette.redTint : palette.well,
         borderColor: hasError ? palette.red : palette.border,
       },
     ],
@@ -59,7 +59,13 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 8,
   },
-  box: { minHeight: TARGET, borderWidth: 1, borderRadius: RADIUS.field },
+  box: {
+    minHeight: TARGET,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderTopLeftRadius: RADIUS.field,
+    borderTopRightRadius: RADIUS.field,
+  },
   errorBar: { borderLeftWidth: 5 },
   text: { fontFamily: FONT.body, fontSize: 16 },
 });

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     columnGap: 6,
   },
   input: { flex: 1, minWidth: 80 },
-  tall: { minHeight: 88, textAlignVertical: "top" },
+  tall: { minHeight: 64, textAlignVertical: "top" },
 });

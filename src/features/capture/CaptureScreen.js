@@ -160,7 +160,7 @@ export function CaptureScreen({ route }) {
           {pending ? (
             <Button
               label="Discard it"
-              look="dangerOutline"
+              look="tintedDanger"
               onPress={() => {
                 entry.setPending(null);
                 flow.release();

@@ -56,7 +56,7 @@ export function DraftDialog({
       }
       onDismiss={onDismiss}
       buttons={[
-        { label: "Discard", look: "dangerOutline", onPress: onDiscard },
+        { label: "Discard", look: "tintedDanger", onPress: onDiscard },
         {
           label: isElsewhere ? "Finish that first" : "Continue",
           look: "primary",

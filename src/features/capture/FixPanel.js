@@ -68,7 +68,10 @@ function Panel({ tone, icon, title, place, age, remark, buttons, children }) {
         )}
       </View>
       {children}
-      <ButtonRow buttons={buttons} inOneLine />
+      <ButtonRow
+        buttons={buttons.map((button) => ({ ...button, look: "plain" }))}
+        inOneLine
+      />
     </View>
   );
 }

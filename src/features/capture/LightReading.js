@@ -27,7 +27,6 @@ export function LightReading({ name, decimals }) {
   const text = plainNumber(rounded(lux, decimals));
   return (
     <Button
-      look="tinted"
       icon="brightness-6"
       label={`Use ${text} lux (uncalibrated)`}
       onPress={() => setValue(text)}

@@ -83,7 +83,7 @@ export function PhotoEntry({ form, name, onFirst }) {
           <Button
             label="Add photo"
             icon="camera-outline"
-            look="tinted"
+
             disabled={Boolean(form.status)}
             onPress={() => setShown("menu")}
           />

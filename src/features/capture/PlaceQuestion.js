@@ -13,7 +13,7 @@ const QUESTIONS = {
       { label: "Wait for a better fix", look: "primary", onPress: cancel },
       {
         label: isHolding ? "Hold anyway" : "Save anyway",
-        look: "dangerOutline",
+        look: "tintedDanger",
         onPress: confirm,
       },
     ],
@@ -31,7 +31,7 @@ const QUESTIONS = {
     text: `It was last recorded ${metresOrKm(distance)} from here.`,
     buttons: [
       { label: "Look again", look: "primary", onPress: cancel },
-      { label: "Save anyway", look: "dangerOutline", onPress: confirm },
+      { label: "Save anyway", look: "tintedDanger", onPress: confirm },
     ],
   }),
   away: ({ distance }, { release, confirm }) => ({

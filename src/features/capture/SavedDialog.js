@@ -49,7 +49,7 @@ export function SavedDialog({
         { label: "Done", onPress: onDone },
         {
           label: "Add another",
-          look: next ? "outline" : "primary",
+          look: next ? "tinted" : "primary",
           onPress: onAnother,
         },
         next && {

@@ -73,7 +73,7 @@ export function Suggestions({ name, typeKey, fieldKey }) {
       {offers.map((text) => (
         <Button
           key={text}
-          look="tinted"
+
           label={text}
           onPress={() => setValue(text)}
         />

@@ -40,7 +40,7 @@ export function VisitCard({ survey, type, place, onNotFound }) {
       </View>
       <Button
         label="Not found"
-        look="dangerOutline"
+        look="tintedDanger"
         disabled={!onNotFound}
         onPress={onNotFound}
       />

@@ -85,7 +85,7 @@ function ValueChoice({ table, keep, onChange }) {
           {offered.slice(0, MOST_OFFERED).map((value) => (
             <Button
               key={value}
-              look="tinted"
+
               label={value.slice(0, 40)}
               onPress={() => setValue(value)}
             />

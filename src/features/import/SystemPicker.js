@@ -28,7 +28,7 @@ export function SystemPicker({ value, system, error, hint, onChange }) {
           <Button
             label="Change"
             aria-label="Change the coordinate system"
-            look="tinted"
+
             onPress={() => onChange("")}
           />
         </View>
@@ -58,14 +58,14 @@ export function SystemPicker({ value, system, error, hint, onChange }) {
           {isDefinition && (
             <Button
               label="Use this definition"
-              look="tinted"
+
               onPress={() => onChange(query)}
             />
           )}
           {offered.slice(0, MOST_OFFERED).map(({ key, name }) => (
             <Button
               key={key}
-              look="tinted"
+
               label={`${name} (${key})`}
               onPress={() => onChange(key)}
             />

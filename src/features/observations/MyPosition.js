@@ -38,11 +38,7 @@ export function MyPositionNotice() {
   return (
     <MapPlate corner="topLeft">
       {blocker && blocker !== "off" ? (
-        <Button
-          look="tinted"
-          label="Allow precise location"
-          onPress={device.openSettings}
-        />
+        <Button label="Allow precise location" onPress={device.openSettings} />
       ) : (
         <LiveText kind="small" style={styles.words}>
           {blocker ? "Location services are off" : "Looking for your position…"}

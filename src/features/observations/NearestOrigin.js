@@ -47,7 +47,7 @@ export function NearestOrigin() {
       <View style={styles.notice}>
         <Button
           icon="crosshairs"
-          look="tinted"
+
           label="Show the nearest first"
           onPress={() => setMayAsk(true)}
         />

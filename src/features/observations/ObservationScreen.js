@@ -129,7 +129,7 @@ export function ObservationScreen({ navigation, route }) {
           <Button
             label="Edit"
             icon="pencil"
-            look="tinted"
+
             onPress={goTo("Edit")}
             style={styles.edit}
           />

@@ -32,24 +32,16 @@ export function SelectionBar({ surveyId, selection, listedCount }) {
           style={styles.count}
         >{`${grouped(ids.length)} selected${hidden > 0 ? `, ${grouped(hidden)} not shown` : ""}`}</LiveText>
         {selection.shown.length < listedCount ? (
-          <Button
-            look="tinted"
-            label="Select all"
-            onPress={selection.selectAll}
-          />
+          <Button label="Select all" onPress={selection.selectAll} />
         ) : (
-          <Button
-            look="tinted"
-            label="Select none"
-            onPress={selection.selectNone}
-          />
+          <Button label="Select none" onPress={selection.selectNone} />
         )}
       </View>
       <ButtonRow
         buttons={[
           {
             label: "Delete",
-            look: "dangerOutline",
+            look: "tintedDanger",
             disabled,
             onPress: () => setConfirming(true),
           },

@@ -60,7 +60,7 @@ export function MapFiles() {
       <Button
         label="Add a map file"
         icon="map-plus"
-        look="tinted"
+
         onPress={add}
       />
       <Text kind="small" tone="muted">

@@ -42,12 +42,6 @@ function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
             : classes
         }
       />
-      {total < observations.length && (
-        <Fact
-          label="Not found, and left out of the figures"
-          text={grouped(observations.length - total)}
-        />
-      )}
     </Card>
   );
 }
@@ -99,6 +93,12 @@ export function SummaryScreen({ route }) {
                 Unverified: grouped(total - verified),
               }}
             />
+            {total < observations.length && (
+              <Fact
+                label="Not found, and left out of the figures"
+                text={grouped(observations.length - total)}
+              />
+            )}
           </Card>
           {tally.earlierByType && (
             <ChangeCard surveyId={surveyId} observations={observations} />

@@ -87,7 +87,7 @@ export function SurveysScreen({ navigation }) {
         <BlankState
           icon="map-marker-path"
           title="No surveys yet"
-          text="A survey holds the points from one study area or outing."
+          text="Record brightness, trees and sidewalk facilities where you stand, and export them for GIS."
           buttons={[{ ...newSurvey, icon: "plus", look: "primary" }]}
         >
           {notice}

@@ -156,11 +156,7 @@ export function FieldEditorScreen({ navigation, route }) {
         />
       ) : (
         field && (
-          <Button
-            label="Remove field"
-            look="dangerOutline"
-            onPress={handBack}
-          />
+          <Button label="Remove field" look="tintedDanger" onPress={handBack} />
         )
       )}
       {toConfirm && (

@@ -125,7 +125,7 @@ export function RelabelDialog({
         .join("\n")}
       onDismiss={onDismiss}
       buttons={[
-        { label: "Rename", look: "dangerOutline", onPress: onRename },
+        { label: "Rename", look: "tintedDanger", onPress: onRename },
         { label: "Add as a new option", look: "primary", onPress: onAddNew },
       ]}
     />

@@ -163,7 +163,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       {stored && count === 0 && (
         <Button
           label="Delete type"
-          look="dangerOutline"
+          look="tintedDanger"
           onPress={() => setDeleting(true)}
         />
       )}
