@@ -1,16 +1,23 @@
+const { locales } = require("./lingui.config");
 const { version } = require("./package.json");
 
 const APP_ID = "org.groundnote.app";
 
 const FILE_TYPE = "org.groundnote.file";
 
-// The location and sensor libraries link CoreMotion, and App Store Connect rejects a build without this text.
-const MOTION =
-  "Groundnote does not read motion or fitness data, and never asks for it.";
+const permissionTextsIn = (locale) =>
+  Object.fromEntries(
+    Object.entries(require(`./src/language/locales/${locale}.js`).messages)
+      .filter(([id]) => id.endsWith("UsageDescription"))
+      .map(([id, text]) => [id, String(text)]),
+  );
 
-const CAMERA =
-  "Groundnote takes photos of what you observe. They stay on this device.";
-const LIBRARY = "Groundnote copies only the pictures that you choose.";
+const {
+  NSLocationWhenInUseUsageDescription: LOCATION,
+  NSCameraUsageDescription: CAMERA,
+  NSPhotoLibraryUsageDescription: LIBRARY,
+  NSMotionUsageDescription: MOTION,
+} = permissionTextsIn("en");
 
 module.exports = {
   name: "Groundnote",
@@ -20,6 +27,9 @@ module.exports = {
   orientation: "portrait",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
+  locales: Object.fromEntries(
+    locales.map((locale) => [locale, { ios: permissionTextsIn(locale) }]),
+  ),
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
@@ -95,8 +105,7 @@ module.exports = {
     [
       "expo-location",
       {
-        locationWhenInUsePermission:
-          "Groundnote records where each observation is made. Your location stays on this device.",
+        locationWhenInUsePermission: LOCATION,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
         motionUsagePermission: MOTION,
@@ -120,6 +129,7 @@ module.exports = {
         microphonePermission: false,
       },
     ],
+    ["expo-localization", { supportedLocales: locales }],
     ["expo-sensors", { motionPermission: MOTION }],
     [
       "expo-splash-screen",

@@ -1,10 +1,11 @@
 const expo = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const lingui = require("eslint-plugin-lingui");
 const globals = require("globals");
 const fs = require("node:fs");
 
 // Each folder may import only itself and the ones listed for it.
-const BASE = ["src/catalog", "src/utils"];
+const BASE = ["src/catalog", "src/language", "src/utils"];
 const LOGIC = [
   "src/location",
   "src/map",
@@ -38,9 +39,10 @@ const MAY_IMPORT = {
   "src/location": BASE,
   "src/map": BASE,
   "src/storage": BASE,
-  "src/catalog": ["src/utils"],
+  "src/catalog": ["src/language", "src/utils"],
+  "src/language": ["src/utils"],
   "src/utils": [],
-  "index.js": ["app", "src/services"],
+  "index.js": ["app", "src/language", "src/services"],
 };
 const zones = Object.entries(MAY_IMPORT).map(([target, allowed]) => ({
   target,
@@ -87,7 +89,16 @@ const BY_LOCALE = [
 }));
 
 module.exports = defineConfig([
-  { ignores: ["dist", "android", "ios", "**/.expo", "test-results"] },
+  {
+    ignores: [
+      "dist",
+      "android",
+      "ios",
+      "**/.expo",
+      "test-results",
+      "src/language/locales",
+    ],
+  },
   expo,
   {
     rules: {
@@ -109,6 +120,41 @@ module.exports = defineConfig([
     files: ["{app,components,src}/**"],
     ignores: ["src/services/**"],
     rules: { "no-restricted-imports": ["error", ...DEVICE_PACKAGES] },
+  },
+  {
+    files: ["{app,components}/**", "src/{features,hooks,context}/**"],
+    ignores: ["components/theme.js"],
+    plugins: { lingui },
+    rules: {
+      "lingui/no-unlocalized-strings": [
+        "error",
+        {
+          // Codes, SVG commands, units and the app's name.
+          ignore: [
+            "^[a-z_][\\w.-]*$",
+            "^[^a-z]*$",
+            "^[Mmh][\\d .a-]*$",
+            "^\\W*(k?m|h)\\W*$",
+            "^(Groundnote|https:.*|[0-9a-f]{2})$",
+          ],
+          ignoreNames: [
+            "testID",
+            "key",
+            "name",
+            "transform",
+            "fontFamily",
+            "d",
+          ],
+          ignoreFunctions: [
+            "navigate",
+            "navigation.*",
+            "goTo",
+            "stampedFileName",
+            "*.withTestId",
+          ],
+        },
+      ],
+    },
   },
   {
     files: [

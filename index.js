@@ -1,20 +1,27 @@
 import { registerRootComponent } from "expo";
 
-import { createApp } from "./app/createApp";
 import { createAttachments } from "./src/services/attachments";
 import { createCamera } from "./src/services/camera";
 import { createDevice } from "./src/services/device";
 import { createFiles } from "./src/services/files";
 import { createLightMeter } from "./src/services/lightMeter";
+import { activateLanguage } from "./src/language/languages";
+import { createLocale } from "./src/services/locale";
 import { createLocationSource } from "./src/services/location";
 import { createMapTiles } from "./src/services/mapTiles";
 import { snapshot } from "./src/services/snapshot";
 import { createSqlite } from "./src/services/sqlite";
 import { createStorage } from "./src/services/storage";
 
+const storage = createStorage();
+const locale = createLocale(storage);
+activateLanguage(locale.preferred());
+const { createApp } = require("./app/createApp");
+
 registerRootComponent(
   createApp({
-    storage: createStorage(),
+    storage,
+    locale,
     location: createLocationSource(),
     files: createFiles(),
     attachments: createAttachments(),

@@ -7,7 +7,10 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
-  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "<rootDir>/tests/english.js",
+  ],
   setupFilesAfterEnv: ["<rootDir>/tests/phone/support/setup.js"],
   transformIgnorePatterns,
 });
@@ -17,6 +20,7 @@ module.exports = {
   projects: [
     {
       displayName: "logic",
+      setupFiles: ["<rootDir>/tests/english.js"],
       testMatch: ["<rootDir>/tests/logic/**/*.test.js"],
       transformIgnorePatterns,
     },

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { ButtonRow } from "./Button";
 import { TaskStatus } from "./TaskStatus";
 
@@ -9,11 +11,11 @@ export function DeliveryButtons({ delivery, file }) {
       <ButtonRow
         buttons={[
           {
-            label: "Save to folder",
+            label: t`Save to folder`,
             onPress: () => delivery.saveToFolder(file),
           },
           {
-            label: "Share",
+            label: t`Share`,
             icon: "share-variant",
             look: "primary",
             onPress: () => delivery.share(file),

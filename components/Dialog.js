@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect } from "react";
 import {
   Keyboard,
@@ -44,7 +45,7 @@ export function Dialog({
       <Modal
         visible
         onDismiss={dismiss}
-        overlayAccessibilityLabel="Close dialog"
+        overlayAccessibilityLabel={t`Close dialog`}
         contentContainerStyle={[
           styles.frame,
           size,
@@ -65,7 +66,7 @@ export function Dialog({
           </ScrollView>
           {list}
           <ButtonRow
-            buttons={buttons ?? [{ label: "Cancel", onPress: onDismiss }]}
+            buttons={buttons ?? [{ label: t`Cancel`, onPress: onDismiss }]}
           />
         </View>
       </Modal>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 
 import { Button } from "./Button";
@@ -11,7 +12,7 @@ export function DraftNotice({ label, onPress }) {
 }
 
 export const RestoredNotice = () => (
-  <Notice text="What you had entered is back. It is not saved yet." />
+  <Notice text={t`What you had entered is back. It is not saved yet.`} />
 );
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,14 +18,14 @@ export function RemovableRow({ name, text, onRemove }) {
         </Text>
       </View>
       <IconButton
-        label={`Remove ${name}`}
+        label={t`Remove ${name}`}
         icon="delete-outline"
         tone="red"
         onPress={() => setAsking(true)}
       />
       {isAsking && (
         <DeleteDialog
-          title={`Delete ${name}?`}
+          title={t`Delete ${name}?`}
           onDismiss={() => setAsking(false)}
           onDelete={() => {
             setAsking(false);

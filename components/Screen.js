@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import {
   KeyboardAvoidingView,
@@ -51,7 +52,7 @@ export function Screen({
         <View style={[styles.bar, isTab && styles.tabBar]}>
           {!isTab && (
             <IconButton
-              label="Back"
+              label={t`Back`}
               icon="arrow-left"
               onPress={() => navigation.isFocused() && navigation.goBack()}
             />

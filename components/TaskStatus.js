@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useState, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
@@ -35,8 +36,8 @@ export function TaskStatus({ task: { progress, outcome, cancel } }) {
     <WhenSlow>
       <Dialog
         title={title}
-        text={`${Math.floor(done * 100)}% done`}
-        buttons={[{ label: "Cancel", onPress: cancel }]}
+        text={t`${Math.floor(done * 100)}% done`}
+        buttons={[{ label: t`Cancel`, onPress: cancel }]}
       >
         <Progress label={title} done={done} />
       </Dialog>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { LiveText } from "../LiveText";
@@ -27,11 +28,7 @@ export function FieldFrame({ label, optional, hint, error, below, children }) {
         <Text kind="label" tone={error ? "red" : "muted"}>
           {label}
         </Text>
-        {optional && (
-          <Text kind="small" tone="muted">
-            Optional
-          </Text>
-        )}
+        {optional && <Text kind="small" tone="muted">{t`Optional`}</Text>}
       </View>
       {children}
       {error ? (

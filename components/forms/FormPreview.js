@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useMemo } from "react";
 
@@ -20,9 +21,9 @@ export function FormPreview({ type }) {
   );
   return (
     <FormikProvider value={form}>
-      <Card title="Preview">
+      <Card title={t`Preview`}>
         <ObservationInputs inputs={formInputs(type, form.values)} />
-        <FieldFrame label="Export columns">
+        <FieldFrame label={t`Export columns`}>
           <Text kind="mono">
             {attributeColumns(type)
               .map(({ name }) => name)

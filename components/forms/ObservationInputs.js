@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { Choices } from "../Choices";
 import { ChosenEntry } from "./OptionPicker";
 import { TickedEntry } from "./TickedEntry";
@@ -45,7 +47,7 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
               key={name}
               {...shared}
               options={options}
-              blankLabel={blankLabel ?? "Choose…"}
+              blankLabel={blankLabel ?? t`Choose…`}
             />
           );
         return (
@@ -60,7 +62,7 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
           </TypedEntry>
         );
       })}
-      <TypedEntry name="note" label="Note" optional multiline />
+      <TypedEntry name="note" label={t`Note`} optional multiline />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Picker } from "@react-native-picker/picker";
 import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
@@ -80,7 +81,7 @@ export function OptionPicker({
           title={label}
           list={picker}
           onDismiss={close}
-          buttons={[{ label: "Done", look: "primary", onPress: close }]}
+          buttons={[{ label: t`Done`, look: "primary", onPress: close }]}
         />
       )}
     </FieldFrame>

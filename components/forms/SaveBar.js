@@ -1,8 +1,10 @@
+import { t } from "@lingui/core/macro";
+
 import { Button } from "../Button";
 import { Text } from "../Text";
 
 /** A form's main button, with the reason when it is off. */
-export function SaveBar({ label = "Save", reason, onPress }) {
+export function SaveBar({ label = t`Save`, reason, onPress }) {
   return (
     <>
       {reason && (

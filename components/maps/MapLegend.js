@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg from "react-native-svg";
@@ -9,7 +10,7 @@ import { PinPath } from "./PinPath";
 /** A colouring's `looks`, each with its label. */
 export const MapLegend = memo(function MapLegend({ title, looks }) {
   const hollow = {
-    label: "Hollow: unverified",
+    label: t`Hollow: unverified`,
     shape: "circle",
     colour: usePalette().muted,
     isHollow: true,

@@ -1,11 +1,12 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { grouped } from "../../src/language/shownNumbers";
 import { project } from "../../src/map/mercator";
 import { pointsAt } from "../../src/map/thinning";
 import { fileForView } from "../../src/map/tiles";
-import { grouped } from "../../src/utils/numbers";
 import { IconButton } from "../Button";
 import { useTapGuard } from "../TapGuard";
 import { Tappable } from "../Tappable";
@@ -106,8 +107,8 @@ export function MapSurface({
       <MapPlate corner="bottomLeft">
         <ScaleBar camera={camera} />
         {[
-          (file ?? server)?.credit ?? "No base map",
-          isFailing && "The base map is not loading",
+          (file ?? server)?.credit ?? t`No base map`,
+          isFailing && t`The base map is not loading`,
         ]
           .filter(Boolean)
           .map((text) => (
@@ -126,18 +127,18 @@ export function MapSurface({
         <MapPlate corner="topRight" style={isShort && styles.sideways}>
           <IconButton
             repeats
-            label="Zoom in"
+            label={t`Zoom in`}
             icon="plus"
             onPress={() => map.zoomBy(2)}
           />
           <IconButton
             repeats
-            label="Zoom out"
+            label={t`Zoom out`}
             icon="minus"
             onPress={() => map.zoomBy(0.5)}
           />
           <IconButton
-            label="Fit to points"
+            label={t`Fit to points`}
             icon="fit-to-screen-outline"
             onPress={() => setView({})}
           />
@@ -153,7 +154,7 @@ export function MapSurface({
             <Text
               kind="tag"
               tone="accent"
-            >{`Show ${grouped(map.outside)} far away`}</Text>
+            >{t`Show ${grouped(map.outside)} far away`}</Text>
           </Tappable>
         </MapPlate>
       )}

@@ -1,5 +1,7 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
+import { shownNumber } from "../../src/language/shownNumbers";
 import { metresPerPixel } from "../../src/map/mercator";
 import { rounded } from "../../src/utils/numbers";
 import { Text } from "../Text";
@@ -23,8 +25,8 @@ export function ScaleBar({ camera }) {
       />
       <Text kind="tag" maxFontSizeMultiplier={1.3}>
         {length < 1000
-          ? `${rounded(length, 3)} m`
-          : `${rounded(length / 1000, 0)} km`}
+          ? `${shownNumber(rounded(length, 3))} m`
+          : t`${rounded(length / 1000, 0)} km`}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -6,7 +7,7 @@ import { Tappable } from "../Tappable";
 import { RADIUS, usePalette } from "../theme";
 import { FullScreen } from "./FullScreen";
 
-export function CameraSheet({ Viewfinder, onTaken, onClose }) {
+export function CameraSheet({ title, Viewfinder, onTaken, onClose }) {
   const palette = usePalette();
   const viewfinder = useRef(null);
   const [stage, setStage] = useState("starting");
@@ -19,17 +20,14 @@ export function CameraSheet({ Viewfinder, onTaken, onClose }) {
 
   return (
     <FullScreen
-      title="Take photo"
+      title={title}
       onClose={onClose}
       controls={
         stage === "failed" ? (
-          <LiveText tone="inverse">
-            The camera could not take a photo. It may be in use, or the phone
-            may be full.
-          </LiveText>
+          <LiveText tone="inverse">{t`The camera could not take a photo. It may be in use, or the phone may be full.`}</LiveText>
         ) : (
           <Tappable
-            aria-label="Shutter"
+            aria-label={t`Shutter`}
             disabled={stage !== "ready"}
             onPress={take}
             style={[

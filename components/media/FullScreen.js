@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import { Keyboard, Modal, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -23,9 +25,10 @@ export function FullScreen({ title, controls, onClose, children }) {
           },
         ]}
       >
+        <StatusBar style="light" />
         <View style={styles.bar}>
           <IconButton
-            label="Close"
+            label={t`Close`}
             icon="close"
             tone="inverse"
             onPress={onClose}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -14,14 +15,12 @@ export function Photo({ uri, label = "", fit = "cover", style }) {
     return (
       <View
         role="img"
-        aria-label="Missing photo"
+        aria-label={t`Missing photo`}
         style={[style, styles.missing, { backgroundColor: palette.amberTint }]}
       >
         <Icon name="image-off-outline" tone="amber" />
         {Boolean(label) && (
-          <Text kind="small" tone="amber">
-            Missing photo
-          </Text>
+          <Text kind="small" tone="amber">{t`Missing photo`}</Text>
         )}
       </View>
     );

@@ -1,6 +1,8 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DeleteDialog } from "../DeleteDialog";
 import { Tappable } from "../Tappable";
 import { RADIUS } from "../theme";
 import { Photo } from "./Photo";
@@ -17,9 +19,11 @@ export function PhotoRibbon({
 }) {
   const [shown, setShown] = useState(null);
 
+  const [toRemove, setToRemove] = useState(null);
+
   function remove() {
+    setToRemove(ids[shown]);
     setShown(null);
-    onRemove(ids[shown]);
   }
 
   return (
@@ -27,7 +31,7 @@ export function PhotoRibbon({
       {ids.slice(0, most).map((id, index) => (
         <Tappable
           key={id}
-          aria-label={`Photo ${index + 1} of ${ids.length}`}
+          aria-label={t`Photo ${index + 1} of ${ids.length}`}
           onPress={() => setShown(index)}
         >
           <Photo
@@ -45,6 +49,13 @@ export function PhotoRibbon({
           onIndex={setShown}
           onRemove={onRemove && remove}
           onClose={() => setShown(null)}
+        />
+      )}
+      {ids.includes(toRemove) && (
+        <DeleteDialog
+          title={t`Delete this photo?`}
+          onDismiss={() => setToRemove(null)}
+          onDelete={() => onRemove(toRemove)}
         />
       )}
     </View>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
@@ -68,7 +69,7 @@ function ZoomablePhoto({ onSwipe, ...photo }) {
 
 /** One of the photos `ids`, to swipe through and pinch. */
 export function PhotoViewer({ ids, index, uriOf, onIndex, onRemove, onClose }) {
-  const title = `Photo ${index + 1} of ${ids.length}`;
+  const title = t`Photo ${index + 1} of ${ids.length}`;
   const step = (by) => ids[index + by] && onIndex(index + by);
   return (
     <FullScreen
@@ -78,18 +79,18 @@ export function PhotoViewer({ ids, index, uriOf, onIndex, onRemove, onClose }) {
         <>
           <IconButton
             repeats
-            label="Previous photo"
+            label={t`Previous photo`}
             icon="chevron-left"
             tone="inverse"
             disabled={index === 0}
             onPress={() => step(-1)}
           />
           {onRemove && (
-            <Button label="Remove photo" look="dark" onPress={onRemove} />
+            <Button label={t`Remove photo`} look="dark" onPress={onRemove} />
           )}
           <IconButton
             repeats
-            label="Next photo"
+            label={t`Next photo`}
             icon="chevron-right"
             tone="inverse"
             disabled={!ids[index + 1]}

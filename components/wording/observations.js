@@ -1,18 +1,25 @@
+import { t } from "@lingui/core/macro";
+
 import { showValue } from "../../src/catalog/fieldKinds";
 import { summaryOf } from "../../src/catalog/summary";
 import { labelHeading } from "../../src/catalog/survey";
-import { metres, rounded } from "../../src/utils/numbers";
+import { metres, shownNumber } from "../../src/language/shownNumbers";
+import { rounded } from "../../src/utils/numbers";
 
-export const GRADE_WORDS = { green: "Good", amber: "Fair", red: "Poor" };
+export const GRADE_WORDS = {
+  green: t({ message: "Good", context: "accuracy" }),
+  amber: t({ message: "Fair", context: "accuracy" }),
+  red: t({ message: "Poor", context: "accuracy" }),
+};
 
 export const STATUSES = [
-  { key: "all", label: "All" },
-  { key: "unverified", label: "Unverified" },
-  { key: "verified", label: "Verified" },
+  { key: "all", label: t`All` },
+  { key: "unverified", label: t`Unverified` },
+  { key: "verified", label: t`Verified` },
 ];
 
 export function accuracyText({ accuracyM }) {
-  if (accuracyM === undefined) return "Unknown";
+  if (accuracyM === undefined) return t`Unknown`;
   // Limits are whole metres, so 30.04 must not read as 30.
   const step = accuracyM < 100 ? 0.1 : 1;
   const over = accuracyM % 1;
@@ -38,7 +45,7 @@ export const attributeRows = (type, { attributes }) =>
     return {
       key,
       label,
-      text: field.kind === "boolean" ? "Not assessed" : "Not recorded",
+      text: field.kind === "boolean" ? t`Not assessed` : t`Not recorded`,
     };
   });
 
@@ -46,24 +53,24 @@ export const attributeRows = (type, { attributes }) =>
 export const titleOf = (type, observation, { headings }) =>
   [
     observation.cells?.[labelHeading(headings)],
-    observation.notFound && "Not found",
+    observation.notFound && t`Not found`,
     summaryOf(type, observation),
   ]
     .filter(Boolean)
     .join(" · ") || type.name;
 
 const CONCERNS = {
-  poorAccuracy: () => "Poor accuracy",
-  mocked: () => "Mock provider",
-  far: () => "Far from the rest",
-  odd: ({ field }) => `${field.label} is extreme`,
-  duplicate: () => "Likely duplicate",
-  missing: ({ field }) => `${field.label} missing`,
+  poorAccuracy: () => t`Poor accuracy`,
+  mocked: () => t`Mock provider`,
+  far: () => t`Far from the rest`,
+  odd: ({ field }) => t`${field.label} is extreme`,
+  duplicate: () => t`Likely duplicate`,
+  missing: ({ field }) => t`${field.label} missing`,
 };
 
 export const concernText = (concern) => CONCERNS[concern.code](concern);
 
 export const sizeText = (bytes) =>
   bytes < 1e9
-    ? `${rounded(Math.max(bytes / 1e6, bytes && 0.1), 1)} MB`
-    : `${rounded(bytes / 1e9, 2)} GB`;
+    ? `${shownNumber(rounded(Math.max(bytes / 1e6, bytes && 0.1), 1))} MB`
+    : `${shownNumber(rounded(bytes / 1e9, 2))} GB`;

@@ -1,17 +1,25 @@
-import { columnName, labelWithUnit, showValue } from "../catalog/fieldKinds";
+import { t } from "@lingui/core/macro";
+
+import {
+  columnName,
+  labelWithUnit,
+  readValue,
+  showValue,
+  valueText,
+} from "../catalog/fieldKinds";
 import { visitResult } from "../catalog/places";
 import { groupBy, sortedBy } from "../utils/collections";
 import { rounded } from "../utils/numbers";
 import { summariseValues } from "./statistics";
 
-const TEXT = { kind: "text" };
+const ARROW = " → ";
 
 const RESULT = {
   kind: "choice",
   options: [
-    { key: "found", label: "Found" },
-    { key: "new", label: "New" },
-    { key: "not_found", label: "Not found" },
+    { key: "found", label: t`Found` },
+    { key: "new", label: t`New` },
+    { key: "not_found", label: t`Not found` },
   ],
 };
 
@@ -22,12 +30,23 @@ function changeGrouping(type, field, places) {
     field.apartWhen && attributes[field.apartWhen.field] === field.apartWhen.is;
   return {
     key: `change ${columnName(type, field)}`,
-    label: `${type.name}: change in ${field.label}`,
+    label: t`${type.name}: change in ${field.label}`,
     type,
     isChange: true,
     field: {
-      ...(isNumber ? { kind: "number", unit: field.unit } : TEXT),
-      label: `Change in ${field.label}`,
+      ...(isNumber
+        ? { kind: "number", unit: field.unit }
+        : {
+            kind: "text",
+            showAs: (codes) =>
+              codes
+                .split(ARROW)
+                .map((code) =>
+                  showValue(field, readValue(field, code).value ?? code),
+                )
+                .join(ARROW),
+          }),
+      label: t`Change in ${field.label}`,
     },
     valueOf(visit) {
       const place =
@@ -46,7 +65,7 @@ function changeGrouping(type, field, places) {
         return undefined;
       return isNumber
         ? rounded(now - before, 8)
-        : `${showValue(field, before)} → ${showValue(field, now)}`;
+        : valueText(before) + ARROW + valueText(now);
     },
   };
 }
@@ -58,7 +77,7 @@ export const changeGroupings = (types, places) =>
     : [
         {
           key: "result",
-          label: "Result of the visit",
+          label: t`Result of the visit`,
           field: RESULT,
           valueOf: visitResult,
         },

@@ -1,6 +1,6 @@
 import { showValue } from "../catalog/fieldKinds";
+import { shownNumber } from "../language/shownNumbers";
 import { groupBy, sortedBy, sumOf } from "../utils/collections";
-import { plainNumber } from "../utils/numbers";
 import { fold } from "../utils/text";
 
 /** Up to five round numbers that cut the values' range evenly. */
@@ -20,10 +20,10 @@ function evenBreaks(values, isWhole) {
 function numberClasses(field, values) {
   const isWhole = !field.classes && values.every(Number.isInteger);
   const breaks = field.classes ?? evenBreaks(values, isWhole);
-  const limits = breaks.map(plainNumber);
+  const limits = breaks.map(shownNumber);
   function rangeAt(index) {
     const top = isWhole
-      ? plainNumber(breaks[index + 1] - 1)
+      ? shownNumber(breaks[index + 1] - 1)
       : limits[index + 1];
     return top === limits[index]
       ? top

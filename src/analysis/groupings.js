@@ -1,17 +1,16 @@
+import { t } from "@lingui/core/macro";
+
 import { columnName } from "../catalog/fieldKinds";
 import { isInOutline, outlineSize, outlinesOf } from "../catalog/outline";
 import { groupBy, sortedBy } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
 import { fold } from "../utils/text";
+import { wallTime } from "../utils/time";
 
 // A grouping is a way to sort a survey's observations, for the map's colours, Summary's groups and
 // the filter: `{ key, label, field, valueOf(observation) }`. One for a type's field also has that `type`.
 
 const TEXT = { kind: "text" };
-
-const localTime = ({ capturedAt, tzOffsetMin = 0 }) =>
-  capturedAt &&
-  new Date(Date.parse(capturedAt) + tzOffsetMin * 60_000).toISOString();
 
 const fieldGroupings = (type) =>
   type.fields
@@ -41,7 +40,7 @@ function outlineGrouping(survey) {
     ? [
         {
           key: "outline",
-          label: "Outline",
+          label: t`Outline`,
           field: TEXT,
           valueOf: (observation) => nameOf(observation) || undefined,
         },
@@ -55,30 +54,29 @@ export const groupingsOf = (survey, types) => [
   ...outlineGrouping(survey),
   {
     key: "observer",
-    label: "Observer",
+    label: t`Observer`,
     field: TEXT,
     valueOf: ({ observer }) => observer,
   },
   {
     key: "source",
-    label: "Source file",
+    label: t`Source file`,
     field: TEXT,
     valueOf: ({ sourceFile }) => sourceFile,
   },
   {
     key: "day",
-    label: "Day",
+    label: t`Day`,
     field: TEXT,
     isInOrder: true,
-    valueOf: (observation) => localTime(observation)?.slice(0, 10),
+    valueOf: (observation) => wallTime(observation)?.slice(0, 10),
   },
   {
     key: "hour",
-    label: "Hour",
+    label: t`Hour`,
     field: TEXT,
     isInOrder: true,
-    valueOf: (observation) =>
-      localTime(observation)?.slice(11, 14).concat("00"),
+    valueOf: (observation) => wallTime(observation)?.slice(11, 14).concat("00"),
   },
   ...survey.headings.map(({ name }, index) => ({
     key: `kept ${name}`,
@@ -123,7 +121,7 @@ export function daysSpanned(observations) {
     ? [
         ...new Set(
           [first, last].map((observation) =>
-            localTime(observation).slice(0, 10),
+            wallTime(observation).slice(0, 10),
           ),
         ),
       ]

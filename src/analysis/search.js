@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { summaryPart } from "../catalog/summary";
 import { mapValues } from "../utils/collections";
 import { readNumeral } from "../utils/numbers";
@@ -38,7 +40,7 @@ function wordFinder(type, word) {
     answers: new Map([[null, false]]),
   }));
 
-  const saysNotFound = holds("Not found");
+  const saysNotFound = holds(t`Not found`);
 
   return ({ id, attributes, note, observer, cells, notFound }) => {
     if (notFound && saysNotFound) return true;

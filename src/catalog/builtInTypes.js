@@ -1,14 +1,13 @@
-import { keyedBy } from "../utils/collections";
+import { t } from "@lingui/core/macro";
 
-/** Options whose key is their label in lower case. */
-const options = (...labels) =>
-  labels.map((label) => ({ key: label.toLowerCase(), label }));
+import { keyedBy } from "../utils/collections";
+import { optionsOf } from "./fieldKinds";
 
 // docs/architecture.md lists what a definition may hold.
 export const BUILT_IN_TYPES = [
   {
     key: "brightness",
-    name: "Brightness",
+    name: t`Brightness`,
     icon: "white-balance-sunny",
     colour: "orange",
     shape: "circle",
@@ -17,7 +16,7 @@ export const BUILT_IN_TYPES = [
     fields: [
       {
         key: "lux",
-        label: "Lux",
+        label: t`Lux`,
         kind: "number",
         required: true,
         min: 0,
@@ -37,28 +36,41 @@ export const BUILT_IN_TYPES = [
           "照度",
         ],
         lightSensorWhen: { field: "method", is: "phone" },
-        apartWhen: { field: "method", is: "visual", label: "visual estimates" },
+        apartWhen: {
+          field: "method",
+          is: "visual",
+          label: t`visual estimates`,
+        },
       },
       {
         key: "method",
-        label: "Method",
+        label: t`Method`,
         kind: "choice",
         required: true,
         carryOver: true,
-        options: options("Meter", "Phone", "Visual"),
+        options: optionsOf({
+          meter: t`Meter`,
+          phone: t`Phone`,
+          visual: t`Visual`,
+        }),
       },
       {
         key: "skyCondition",
-        label: "Sky condition",
+        label: t`Sky condition`,
         kind: "choice",
         required: true,
         carryOver: true,
         aliases: ["sky"],
-        options: options("Clear", "Cloudy", "Overcast", "Night"),
+        options: optionsOf({
+          clear: t`Clear`,
+          cloudy: t`Cloudy`,
+          overcast: t`Overcast`,
+          night: t`Night`,
+        }),
       },
       {
         key: "lightSource",
-        label: "Light source",
+        label: t`Light source`,
         kind: "text",
         maxLength: 60,
         suggest: true,
@@ -67,7 +79,7 @@ export const BUILT_IN_TYPES = [
   },
   {
     key: "tree",
-    name: "Tree",
+    name: t`Tree`,
     icon: "tree",
     colour: "green",
     shape: "triangle",
@@ -76,7 +88,7 @@ export const BUILT_IN_TYPES = [
     fields: [
       {
         key: "species",
-        label: "Species",
+        label: t`Species`,
         kind: "text",
         maxLength: 80,
         identifies: true,
@@ -98,15 +110,20 @@ export const BUILT_IN_TYPES = [
       },
       {
         key: "condition",
-        label: "Condition",
+        label: t`Condition`,
         kind: "choice",
         required: true,
         aliases: ["health"],
-        options: options("Good", "Fair", "Poor", "Dead"),
+        options: optionsOf({
+          good: t`Good`,
+          fair: t`Fair`,
+          poor: t`Poor`,
+          dead: t`Dead`,
+        }),
       },
       {
         key: "trunkDiameterCm",
-        label: "Trunk diameter",
+        label: t`Trunk diameter`,
         kind: "number",
         min: 1,
         max: 500,
@@ -128,7 +145,7 @@ export const BUILT_IN_TYPES = [
       },
       {
         key: "heightEstM",
-        label: "Estimated height",
+        label: t`Estimated height`,
         kind: "number",
         min: 0.5,
         max: 100,
@@ -148,7 +165,7 @@ export const BUILT_IN_TYPES = [
   },
   {
     key: "sidewalk",
-    name: "Sidewalk facility",
+    name: t`Sidewalk facility`,
     icon: "bench-back",
     colour: "purple",
     shape: "square",
@@ -157,25 +174,25 @@ export const BUILT_IN_TYPES = [
     fields: [
       {
         key: "facilityType",
-        label: "Facility type",
+        label: t`Facility type`,
         kind: "choice",
         required: true,
         identifies: true,
         aliases: ["facility", "type", "amenity", "highway"],
-        options: options(
-          "Bench",
-          "Bin",
-          "Lamp",
-          "Ramp",
-          "Crossing",
-          "Sign",
-          "Hydrant",
-          "Other",
-        ),
+        options: optionsOf({
+          bench: t`Bench`,
+          bin: t`Bin`,
+          lamp: t`Lamp`,
+          ramp: t`Ramp`,
+          crossing: t`Crossing`,
+          sign: t`Sign`,
+          hydrant: t`Hydrant`,
+          other: t`Other`,
+        }),
       },
       {
         key: "facilityOther",
-        label: "Other facility",
+        label: t`Other facility`,
         kind: "text",
         required: true,
         maxLength: 60,
@@ -183,14 +200,18 @@ export const BUILT_IN_TYPES = [
       },
       {
         key: "condition",
-        label: "Condition",
+        label: t`Condition`,
         kind: "choice",
         required: true,
-        options: options("Good", "Damaged", "Missing"),
+        options: optionsOf({
+          good: t`Good`,
+          damaged: t`Damaged`,
+          missing: t`Missing`,
+        }),
       },
       {
         key: "accessible",
-        label: "Accessible",
+        label: t`Accessible`,
         kind: "boolean",
         aliases: ["wheelchair"],
       },

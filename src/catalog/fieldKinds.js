@@ -1,3 +1,6 @@
+import { t } from "@lingui/core/macro";
+
+import { shownNumber } from "../language/shownNumbers";
 import {
   decimalsOf,
   mayBeThousands,
@@ -7,8 +10,9 @@ import {
 import { fold, isLongerThan } from "../utils/text";
 
 // Spreadsheets write TRUE and FALSE in their own language.
-const YES = /^(true|yes|y|t|1|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
-const NO = /^(false|no|n|f|0|falsch|faux|falso|onwaar)$/i;
+const YES =
+  /^(true|yes|y|t|1|ja|oui|s[ií]m?|wahr|vrai|verdadero|verdadeiro|vero|waar)$/i;
+const NO = /^(false|no|n|f|0|nein|non|n[aã]o|falsch|faux|falso|onwaar)$/i;
 
 const invalid = (code, values) => ({ problem: { code, ...values } });
 
@@ -92,29 +96,29 @@ export const appliesTo = ({ when }, attributes) =>
  */
 export const FIELD_KINDS = {
   text: {
-    name: "Text",
+    name: t`Text`,
     read: (text, { maxLength }) =>
       isLongerThan(text, maxLength)
         ? invalid("tooLong", { maxLength })
         : { value: text },
-    show: (value) => value,
+    show: (value, { showAs }) => showAs?.(value) ?? value,
     holds: (value) => typeof value === "string",
   },
   number: {
-    name: "Number",
+    name: t`Number`,
     read: readNumberField,
     show: (value, { unit }) =>
-      unit ? `${plainNumber(value)} ${unit}` : plainNumber(value),
+      unit ? `${shownNumber(value)} ${unit}` : shownNumber(value),
     holds: Number.isFinite,
   },
   choice: {
-    name: "Choice",
+    name: t`Choice`,
     read: readChoice,
     show: showChoice,
     holds: (value) => typeof value === "string",
   },
   choices: {
-    name: "Several choices",
+    name: t`Several choices`,
     read: readChoices,
     show: (keys, field) =>
       [keys]
@@ -127,12 +131,12 @@ export const FIELD_KINDS = {
       keys.every((key) => typeof key === "string"),
   },
   boolean: {
-    name: "Yes or no",
+    name: t`Yes or no`,
     read: (text) =>
       YES.test(text) || NO.test(text)
         ? { value: YES.test(text) }
         : invalid("notYesOrNo"),
-    show: (value) => (value ? "Yes" : "No"),
+    show: (value) => (value ? t`Yes` : t`No`),
     holds: (value) => typeof value === "boolean",
   },
 };
@@ -157,3 +161,7 @@ export const labelWithUnit = ({ label, unit }) =>
 
 /** What a type's field is called in files and forms. */
 export const columnName = (type, field) => `${type.key}_${field.key}`;
+
+/** A choice's options, from their labels by key. */
+export const optionsOf = (labels) =>
+  Object.entries(labels).map(([key, label]) => ({ key, label }));

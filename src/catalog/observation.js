@@ -1,10 +1,12 @@
+import { t } from "@lingui/core/macro";
+
 import { withoutNulls } from "../utils/collections";
 import { laterThan } from "../utils/time";
 
 export const NOTE = {
   key: "note",
   name: "note",
-  label: "Note",
+  label: t`Note`,
   kind: "text",
   part: "note",
   maxLength: 500,
@@ -16,6 +18,8 @@ export const NOTE = {
     "remark",
     "description",
     "observaciones",
+    "observações",
+    "remarques",
     "bemerkung",
   ],
 };
@@ -25,8 +29,8 @@ export const ALTITUDE_DATUM = {
   name: "altitude_datum",
   kind: "choice",
   options: [
-    { key: "ellipsoid", label: "above the WGS84 ellipsoid" },
-    { key: "sea_level", label: "above sea level" },
+    { key: "ellipsoid", label: t`above the WGS84 ellipsoid` },
+    { key: "sea_level", label: t`above sea level` },
   ],
 };
 
@@ -49,7 +53,7 @@ export const OBSERVATION_FIELDS = [
     ...place,
     key: "accuracyM",
     name: "accuracy_m",
-    label: "Accuracy",
+    label: t`Accuracy`,
     unit: "m",
     positive: true,
     aliases: ["horizontal accuracy", "gps accuracy", "hacc"],
@@ -58,7 +62,7 @@ export const OBSERVATION_FIELDS = [
     ...place,
     key: "altitude",
     name: "altitude",
-    label: "Altitude",
+    label: t`Altitude`,
     unit: "m",
     aliases: ["alt", "elevation", "ele", "geometry z", "altitud"],
   },
@@ -66,7 +70,7 @@ export const OBSERVATION_FIELDS = [
     ...place,
     key: "capturedAt",
     name: "captured_at_utc",
-    label: "Time of capture",
+    label: t`Time of capture`,
     kind: "time",
     aliases: [
       "time",
@@ -78,6 +82,12 @@ export const OBSERVATION_FIELDS = [
       "captured at",
       "observed at",
       "recorded at",
+      "fecha",
+      "fecha y hora",
+      "data",
+      "datum",
+      "zeitstempel",
+      "horodatage",
     ],
   },
   {

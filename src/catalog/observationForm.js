@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import cloneDeep from "lodash.clonedeep";
 import { object } from "yup";
 
@@ -19,8 +20,8 @@ import { identityOf, isIdentifying } from "./places";
 // types at once. `original` is the observation being edited, if there is one.
 
 const YES_OR_NO = [
-  { key: "true", label: "Yes" },
-  { key: "false", label: "No" },
+  { key: "true", label: t`Yes` },
+  { key: "false", label: t`No` },
 ];
 
 /** The value that says a field is being typed as a girth. */
@@ -37,7 +38,7 @@ const isMet = (condition, type, values) =>
 const applies = (type, field, values) =>
   !field.when || isMet(field.when, type, values);
 
-const GIRTH = "Girth";
+const GIRTH = t`Girth`;
 
 /** To a millimetre or so, or to what the field allows. */
 const roundedLength = (length, { unit, decimals = 6 }) =>
@@ -260,15 +261,15 @@ export function formInputs(type, values, original) {
               ),
         blankLabel:
           field.kind === "boolean" && !field.required
-            ? "Not assessed"
+            ? t`Not assessed`
             : undefined,
         typedAs: field.fromGirth && {
           name: typedAsName(name),
-          label: "Measured as",
+          label: t`Measured as`,
           diameter: original && valueText(converted),
           // `stored` is the observation's own value in that measure.
           options: [
-            { key: "", label: "Diameter", stored: valueText(stored(field)) },
+            { key: "", label: t`Diameter`, stored: valueText(stored(field)) },
             {
               key: "converted",
               label: GIRTH,

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { mapValues, withoutNulls } from "../utils/collections";
 import { isObject } from "../utils/text";
 import { isIso } from "../utils/time";
@@ -26,7 +28,7 @@ export const DEFAULT_SETTINGS = { ...PORTABLE_SETTINGS, ...PHONE_SETTINGS };
 export const settingsIn = (defaults, values) =>
   withoutNulls(mapValues(defaults, (_, key) => values[key]));
 
-export const OBSERVER = { label: "Observer", kind: "text", maxLength: 80 };
+export const OBSERVER = { label: t`Observer`, kind: "text", maxLength: 80 };
 
 export const ACCURACY_LIMIT = {
   kind: "number",
@@ -45,9 +47,9 @@ export const EXPORT_FORMATS = [
 ];
 
 export const THEMES = [
-  { key: "system", label: "System" },
-  { key: "light", label: "Light" },
-  { key: "dark", label: "Dark" },
+  { key: "system", label: t`System` },
+  { key: "light", label: t`Light` },
+  { key: "dark", label: t`Dark` },
 ];
 
 export function areValidSettings(changed) {

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { object } from "yup";
 
 import { isId } from "../utils/ids";
@@ -9,7 +10,7 @@ import { FIELD_KINDS } from "./fieldKinds";
 import { isValidOutline } from "./outline";
 
 export const SURVEY_NAME = {
-  label: "Name",
+  label: t`Name`,
   kind: "text",
   required: true,
   maxLength: 80,
@@ -74,7 +75,7 @@ export const newSurvey = (id, name, now) => ({
 
 /** Stands in for a survey whose own entry was lost. A backup brings the true name back. */
 export const recoveredSurvey = (id, width) => ({
-  ...newSurvey(id, "Recovered survey", utcNow()),
+  ...newSurvey(id, t`Recovered survey`, utcNow()),
   updatedAt: NEVER,
   headings: Array.from({ length: width }, (_, index) => ({
     name: `column_${index + 1}`,

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { isEqual, withoutNulls } from "../utils/collections";
 import { newId } from "../utils/ids";
 import { laterThan, NEVER } from "../utils/time";
@@ -171,7 +173,7 @@ export function rebuiltType(key, usage, listKeys) {
     fields:
       fields.length > 0
         ? fields
-        : [{ key: "value", label: "Value", kind: "text" }],
+        : [{ key: "value", label: t`Value`, kind: "text" }],
     updatedAt: NEVER,
   };
 }

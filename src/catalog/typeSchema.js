@@ -161,6 +161,7 @@ const typeSchema = object({
   retired: boolean(),
   needsPhoto: boolean(),
   isShared: boolean(),
+  isFromStarter: boolean(),
   isRebuilt: boolean(),
   isFromFormat1: boolean(),
   otherIds: array(string().required()),

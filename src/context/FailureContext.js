@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { createContext, useState } from "react";
 
 import { Dialog } from "../../components/Dialog";
@@ -20,13 +21,13 @@ export function FailureProvider({ children }) {
       {children}
       {failure && (
         <Dialog
-          title="Nothing was changed"
+          title={t`Nothing was changed`}
           text={errorText(failure.error)}
           onDismiss={close}
           buttons={[
-            { label: "Cancel", onPress: close },
+            { label: t`Cancel`, onPress: close },
             {
-              label: "Retry",
+              label: t`Retry`,
               icon: "refresh",
               look: "primary",
               onPress: retry,

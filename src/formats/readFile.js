@@ -78,7 +78,15 @@ export async function inspectFile(file) {
 export async function readFile(file, progress) {
   const opened = await inspectFile(file);
   const reader = READERS.find(({ fits }) => fits(opened));
-  if (!reader) throw new UserError("unknownFile", { name: file.name });
+  if (!reader)
+    throw new UserError(
+      [...(opened.entries?.keys() ?? [])].some((path) =>
+        path.startsWith("photos/"),
+      )
+        ? "photoExport"
+        : "unknownFile",
+      { name: file.name },
+    );
   const contents = await reader.read(opened, progress);
   // With a choice of sheet or header, the user can still find the rows.
   if (

@@ -1,22 +1,23 @@
+import { everyMonthName } from "../language/translations";
+import { fold } from "../utils/text";
 import { isIso } from "../utils/time";
 
-const MONTHS = [
-  "jan",
-  "feb",
-  "mar",
-  "apr",
-  "may",
-  "jun",
-  "jul",
-  "aug",
-  "sep",
-  "oct",
-  "nov",
-  "dec",
-];
+let monthNames;
+
+/** The month, from 1, whose name in any of the app's languages begins so. NaN if none does, or two. */
+function monthNamed(word) {
+  monthNames ??= everyMonthName();
+  const start = fold(word);
+  const fitting = new Set(
+    monthNames
+      .filter(([name]) => word.length > 2 && name.startsWith(start))
+      .map(([, index]) => index + 1),
+  );
+  return fitting.size === 1 ? [...fitting][0] : NaN;
+}
 const CLOCK =
   /(?:T|\s)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
-const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of)\b/gi;
+const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of|del?|um)\b/gi;
 const EPOCH = /^\d{10}(\d{3})?$/;
 // A spreadsheet's days since 30 December 1899, as it saves a date that has lost its format.
 const SERIAL = /^\d{5}[.,]\d+$/;
@@ -33,9 +34,9 @@ function readDate(text) {
   if (text.includes(":") && !/^\d{4}:/.test(text)) return null;
   const spaced = text
     .replace(FILLER, "")
-    .replace(/(\d)(st|nd|rd|th)\b/i, "$1")
+    .replace(/(\d)(st|nd|rd|th|er)\b/i, "$1")
     .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1 $2 $3");
-  const [a, b, c, ...rest] = spaced.match(/\d+|[a-z]+/gi) ?? [];
+  const [a, b, c, ...rest] = spaced.match(/\d+|\p{L}+/gu) ?? [];
   if (!c || rest.length > 0) return null;
   const readings = Object.entries({
     day: [c, b, a],
@@ -48,9 +49,7 @@ function readDate(text) {
       (order === "year" && y.length === 2 && /\D/.test(m))
     )
       return [];
-    const month = /\d/.test(m)
-      ? Number(m)
-      : MONTHS.indexOf(m.slice(0, 3).toLowerCase()) + 1;
+    const month = /\d/.test(m) ? Number(m) : monthNamed(m);
     const date = new Date(Date.UTC(fullYear(y), month - 1, d));
     return date.getUTCMonth() === month - 1 && date.getUTCDate() === Number(d)
       ? [[order, [fullYear(y), month, Number(d)]]]

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { STATUSES } from "../../components/wording/observations";
@@ -12,7 +13,7 @@ export function useActiveFilters() {
     type: typesByKey[type]?.name,
     status:
       status !== "all" && STATUSES.find(({ key }) => key === status).label,
-    needsLook: needsLook && "Needs a look",
+    needsLook: needsLook && t`Needs a look`,
     group: group?.name,
     search: search.trim() && `“${search.trim()}”`,
   };

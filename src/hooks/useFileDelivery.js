@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { Platform } from "react-native";
 
 import { useServices } from "../context/ServicesContext";
@@ -17,9 +18,13 @@ export function useFileDelivery() {
     task.start(async (step) => {
       const done = [];
       for (const contents of [
-        await makeFiles({ attachments, progress: step("Writing the file") }),
+        await makeFiles({ attachments, progress: step(t`Writing the file`) }),
       ].flat()) {
-        const file = await writeFile(files, contents, step("Writing the file"));
+        const file = await writeFile(
+          files,
+          contents,
+          step(t`Writing the file`),
+        );
         step(null);
         const outcome = await handOver(file, contents);
         if (outcome?.tone !== "green") return outcome;
@@ -32,10 +37,10 @@ export function useFileDelivery() {
     deliver(makeFiles, async (file, contents) => {
       // A cancelled share looks like a finished one, so nothing here says "shared".
       if (await files.share(file).catch(() => false))
-        return { tone: "green", text: `Wrote ${contents.name}` };
+        return { tone: "green", text: t`Wrote ${contents.name}` };
       return {
         tone: "amber",
-        text: `Sharing is unavailable. ${contents.name} stays saved in the app. Use Save to folder to reach it.`,
+        text: t`Sharing is unavailable. ${contents.name} stays saved in the app. Use Save to folder to reach it.`,
       };
     });
 
@@ -44,11 +49,11 @@ export function useFileDelivery() {
       const name = await files.saveToFolder(file).catch((cause) => {
         throw new UserError("exportFailed", { cause });
       });
-      if (name) return { tone: "green", text: `Saved ${name}` };
+      if (name) return { tone: "green", text: t`Saved ${name}` };
       return Platform.OS === "android"
         ? {
             tone: "amber",
-            text: "Not saved. Android lets no app choose Downloads itself, so pick Documents, or make a folder inside Downloads.",
+            text: t`Not saved. Android lets no app choose Downloads itself, so pick Documents, or make a folder inside Downloads.`,
           }
         : null;
     });

@@ -2,6 +2,27 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useLayoutEffect, useState } from "react";
 
 import { useServices } from "../context/ServicesContext";
+import { mapValues, withoutNulls } from "../utils/collections";
+import { isObject } from "../utils/text";
+
+/** What differs in a value. Of a map, such as the photos, that is each entry added, and a null for each removed. */
+const changesIn = (before, after) =>
+  isObject(before) || isObject(after)
+    ? Object.fromEntries(
+        Object.keys({ ...before, ...after })
+          .filter((key) => (before?.[key] ?? "") !== (after?.[key] ?? ""))
+          .map((key) => [key, changesIn(before?.[key], after?.[key])]),
+      )
+    : (after ?? null);
+
+function withChanges(value, changes) {
+  if (!isObject(changes)) return changes;
+  const changed = withoutNulls({
+    ...value,
+    ...mapValues(changes, (change, key) => withChanges(value?.[key], change)),
+  });
+  return Object.keys(changed).length > 0 ? changed : "";
+}
 
 /**
  * Keeps what has been changed in a form under `key`, and puts it back when the form is
@@ -14,7 +35,7 @@ export function useFormDraft(key, { values, initialValues, setValues }, id) {
   const [restored] = useState(() => drafts.get(key));
 
   useLayoutEffect(() => {
-    if (restored) setValues((current) => ({ ...current, ...restored.values }));
+    if (restored) setValues((current) => withChanges(current, restored.values));
     return () => {
       // A covered form is also unmounted while its survey is loaded again.
       if (!navigation.getState().routes.some((route) => route.key === routeKey))
@@ -23,11 +44,9 @@ export function useFormDraft(key, { values, initialValues, setValues }, id) {
   }, [drafts, key, navigation, routeKey, restored, setValues]);
 
   useEffect(() => {
-    const changed = Object.entries(values).filter(
-      ([name, value]) => value !== (initialValues[name] ?? ""),
-    );
-    if (changed.length > 0)
-      drafts.keep(key, { id, values: Object.fromEntries(changed) });
+    const changes = changesIn(initialValues, values);
+    if (Object.keys(changes).length > 0)
+      drafts.keep(key, { id, values: changes });
     else if (drafts.get(key)) drafts.drop(key);
   }, [drafts, key, id, values, initialValues]);
 

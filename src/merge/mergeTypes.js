@@ -80,6 +80,34 @@ const isRelabelling = ({ ours, theirs }) =>
   theirs &&
   fold(ours.label ?? ours.name) !== fold(theirs.label ?? theirs.name);
 
+/** Their copy of a starter, in our copy's language wherever neither has been changed. */
+function inOurWords(ours, theirs) {
+  if (
+    !ours.isFromStarter ||
+    !theirs.isFromStarter ||
+    ours.key !== theirs.key ||
+    ours.id === theirs.id
+  )
+    return theirs;
+  const reworded = (ourItems, theirItems) =>
+    theirItems?.map((their) => {
+      const our = ourItems?.find(({ key }) => key === their.key);
+      const words = our &&
+        !our.changedAt &&
+        !their.changedAt && { label: our.label, hint: our.hint };
+      return withoutNulls({
+        ...their,
+        ...words,
+        options: reworded(our?.options, their.options),
+      });
+    });
+  return {
+    ...theirs,
+    name: ours.name,
+    fields: reworded(ours.fields, theirs.fields),
+  };
+}
+
 function findMatch(types, theirs, isFormat1) {
   const firstKey = ({ key, sharedAs }) => sharedAs ?? key;
   const clashes = (ours) => withLocalKeys(ours, theirs).fieldKeys.size > 0;
@@ -89,7 +117,9 @@ function findMatch(types, theirs, isFormat1) {
     ) ??
     // Such as two untouched copies of one starter.
     types.find(
-      (ours) => !ours.builtIn && typeDifferences(ours, theirs).length === 0,
+      (ours) =>
+        !ours.builtIn &&
+        typeDifferences(ours, inOurWords(ours, theirs)).length === 0,
     ) ??
     types.find((ours) => ours.isRebuilt && ours.key === theirs.key) ??
     // Format 1 had no ids, and a type's id follows from what it was when it was migrated.
@@ -118,7 +148,10 @@ export function mergeType(types, incoming, { kind, isFormat1, decide }) {
   }
   if (ours.isRebuilt) return { type: incoming };
 
-  const { type: theirs, fieldKeys } = withLocalKeys(ours, incoming);
+  const { type: theirs, fieldKeys } = withLocalKeys(
+    ours,
+    inOurWords(ours, incoming),
+  );
   // The number that tells two like-named types apart on one phone is no change of name.
   if (
     [ours, theirs].some(({ sharedAs }) => sharedAs) &&

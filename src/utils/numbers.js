@@ -63,17 +63,6 @@ export const decimalsOf = (value) =>
 
 export const rounded = (value, decimals) => Number(value.toFixed(decimals));
 
-export const grouped = (count) =>
-  String(count).replace(/\B(?=(\d{3})+$)/g, ",");
-
-export const counted = (count, one, many = `${one}s`) =>
-  `${grouped(count)} ${count === 1 ? one : many}`;
-
-export const metres = (length) => `${rounded(length, length < 100 ? 1 : 0)} m`;
-
-export const metresOrKm = (length) =>
-  length < 1000 ? `${Math.round(length)} m` : `${rounded(length / 1000, 1)} km`;
-
 export const ascending = (values) => new Float64Array(values).sort();
 
 export const middleOf = (sorted) =>

@@ -27,12 +27,6 @@ export function deviceMoment() {
   };
 }
 
-export const dayText = (date) => format(date, "d MMM yyyy");
-
-export const monthText = (date) => format(date, "MMM yyyy");
-
-export const momentText = (date) => format(date, "d MMM yyyy, HH:mm");
-
 export const fileStamp = (date) => format(date, "yyyyMMdd-HHmm");
 
 export function zoneText(offsetMin) {
@@ -43,17 +37,7 @@ export function zoneText(offsetMin) {
   return `UTC${offsetMin < 0 ? "-" : "+"}${clock}`;
 }
 
-/** The time on the surveyor's clock at capture, wherever the phone is now. */
-export function capturedText(
-  { capturedAt, tzOffsetMin },
-  { exact = false } = {},
-) {
-  if (!capturedAt) return "Time unknown";
-  const wall = new Date(
-    Date.parse(capturedAt) + (tzOffsetMin ?? 0) * 60000,
-  ).toISOString();
-  const text = `${dayText(`${wall.slice(0, 10)}T12:00:00`)}, ${wall.slice(11, exact ? 19 : 16)}`;
-  return exact || tzOffsetMin === undefined
-    ? `${text} ${zoneText(tzOffsetMin)}`
-    : text;
-}
+/** What the surveyor's clock read at capture, spelled as an ISO time. */
+export const wallTime = ({ capturedAt, tzOffsetMin = 0 }) =>
+  capturedAt &&
+  new Date(Date.parse(capturedAt) + tzOffsetMin * 60_000).toISOString();

@@ -8,12 +8,12 @@ import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { DEFAULT_SETTINGS } from "../../src/catalog/settings";
 import { STARTERS } from "../../src/features/types/starters";
+import { capturedText } from "../../src/language/shownTimes";
 import { deleteObservations } from "../../src/redux/observationsSlice";
 import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
 import { readVocabulary } from "../../src/redux/vocabulary";
 import { METRES_PER_DEGREE } from "../../src/utils/geometry";
-import { capturedText } from "../../src/utils/time";
 import {
   BRIGHTNESS,
   idOf,

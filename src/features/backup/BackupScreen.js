@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useDispatch } from "react-redux";
 
@@ -22,37 +23,38 @@ export function BackupScreen() {
   const backUp = (tools) => dispatch(backupFile(tools));
 
   return (
-    <Screen title="Back up and restore">
+    <Screen title={t`Back up and restore`}>
       <TaskStatus task={task} />
       {damage.damage.length > 0 && <DamageNotice {...damage} />}
       <LinkCard
         icon="tray-arrow-up"
-        title="Back up everything"
-        text="Surveys, photos, your types and settings, in one file"
+        title={t`Back up everything`}
+        text={t`Surveys, photos, your types and settings, in one file`}
         onPress={() => setBackingUp(true)}
       />
       <LinkCard
         icon="backup-restore"
-        title="Restore"
-        text="Merge a backup into this phone"
+        title={t`Restore`}
+        text={t`Merge a backup into this phone`}
         onPress={restore}
       />
-      <Text kind="small" tone="muted">
-        Groundnote keeps no copy anywhere else. Keep your backup off this phone.
-      </Text>
+      <Text
+        kind="small"
+        tone="muted"
+      >{t`Groundnote keeps no copy anywhere else. Keep your backup off this phone.`}</Text>
 
       {isBackingUp && (
         <MenuDialog
-          title="Back up everything"
+          title={t`Back up everything`}
           onDismiss={() => setBackingUp(false)}
           items={[
             {
-              label: "Share",
+              label: t`Share`,
               icon: "export-variant",
               onPress: () => task.share(backUp),
             },
             {
-              label: "Save to folder",
+              label: t`Save to folder`,
               icon: "folder-open",
               onPress: () => task.saveToFolder(backUp),
             },

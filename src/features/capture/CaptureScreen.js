@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -17,13 +18,13 @@ import { summaryOf } from "../../catalog/summary";
 import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
+import { grouped } from "../../language/shownNumbers";
 import {
   selectLastAdded,
   selectPlaces,
 } from "../../redux/observationSelectors";
 import { captureObservation } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
-import { grouped } from "../../utils/numbers";
 import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";
 import { ObservationForm } from "./ObservationForm";
@@ -34,8 +35,8 @@ import { useCaptureForm } from "./useCaptureForm";
 import { useSaving } from "./useSaving";
 import { VisitCard } from "./VisitCard";
 
-const fromLastText = (distance) => `${distance} from the last point`;
-const fromPlaceText = (distance) => `${distance} from the place`;
+const fromLastText = (distance) => t`${distance} from the last point`;
+const fromPlaceText = (distance) => t`${distance} from the place`;
 
 export function CaptureScreen({ route }) {
   const { surveyId } = route.params;
@@ -125,9 +126,10 @@ export function CaptureScreen({ route }) {
 
   // People step back to frame a tree.
   function holdForPhoto() {
-    if (flow.get().held || pending) return null;
-    saving.hold();
-    return flow.release;
+    flow.cancel();
+    const { held, averaging } = flow.get();
+    if (!held) saving.hold();
+    return held || averaging ? null : flow.release;
   }
 
   // A wait would otherwise store values that are no longer on the screen.
@@ -137,19 +139,22 @@ export function CaptureScreen({ route }) {
       (!(pending || flow.get().isHolding) || question.visible) &&
       flow.cancel(),
   );
-  useEffect(() => void onEdit(), [form.values, type, question.visible]);
+  useEffect(
+    () => void onEdit(),
+    [form.values, form.status, type, question.visible],
+  );
 
   return (
     <Screen
-      title="Capture"
+      title={t`Capture`}
       subtitle={survey.name}
       scrollRef={scroller}
       footer={
         <SaveControls
           saving={saving}
-          label={pending ? "Save it here" : "Save"}
+          label={pending ? t`Save it here` : t`Save`}
           formError={pending || retriesNotFound ? undefined : form.firstError}
-          status={savedCount > 0 && `${grouped(savedCount)} saved`}
+          status={savedCount > 0 && t`${grouped(savedCount)} saved`}
           pending={
             pending &&
             (summaryOf(typesByKey[pending.typeKey], readEntered(pending)) ||
@@ -159,7 +164,7 @@ export function CaptureScreen({ route }) {
         >
           {pending ? (
             <Button
-              label="Discard it"
+              label={t`Discard it`}
               look="tintedDanger"
               onPress={() => {
                 entry.setPending(null);
@@ -169,7 +174,7 @@ export function CaptureScreen({ route }) {
           ) : (
             !visit && (
               <SwitchRow
-                label="Keep adding"
+                label={t`Keep adding`}
                 value={keepAdding}
                 onChange={entry.setKeepAdding}
               />
@@ -200,7 +205,7 @@ export function CaptureScreen({ route }) {
       <ObservationForm
         place={visited}
         entryId={entry.current.id}
-        onFirstPhoto={holdForPhoto}
+        hold={{ begin: holdForPhoto, stage, isTaken: pending }}
         form={form}
         type={type}
         onInputRef={(name, node) => (textBoxes.current[name] = node)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { formatDistanceToNowStrict } from "date-fns/formatDistanceToNowStrict";
 import { useSelector } from "react-redux";
 
@@ -12,10 +13,10 @@ import {
   withTypeShown,
 } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
+import { grouped, metresOrKm } from "../../language/shownNumbers";
 import { selectPlaces } from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
-import { grouped, metresOrKm } from "../../utils/numbers";
 
 /** `wanted` is the place that the user has just tapped, if any. */
 export function DraftDialog({
@@ -45,45 +46,48 @@ export function DraftDialog({
   );
   const near = draft.held ?? draft.near;
   const fix = useFixFeed("fix");
-  const unknown = near ? "Waiting for a fix" : "Not known";
+  const unknown = near ? t`Waiting for a fix` : t`Not known`;
   return (
     <Dialog
-      title="Unfinished observation"
+      title={t`Unfinished observation`}
       text={
         draft.held
-          ? "Its position was held, and stays held if you continue."
-          : "If you continue, it is saved where you stand when you press Save."
+          ? t`Its position was held, and stays held if you continue.`
+          : t`If you continue, it is saved where you stand when you press Save.`
       }
       onDismiss={onDismiss}
       buttons={[
-        { label: "Discard", look: "tintedDanger", onPress: onDiscard },
+        { label: t`Discard`, look: "tintedDanger", onPress: onDiscard },
         {
-          label: isElsewhere ? "Finish that first" : "Continue",
+          label: isElsewhere ? t`Finish that first` : t`Continue`,
           look: "primary",
           onPress: onContinue,
         },
       ]}
     >
       {isElsewhere && (
-        <Text tone="amber">It is not for the place that you just chose.</Text>
+        <Text tone="amber">{t`It is not for the place that you just chose.`}</Text>
       )}
-      {place && <Fact label="Place" text={titleOf(shown, place, survey)} />}
-      <Fact label="Type" text={typesByKey[draft.typeKey].name} />
+      {place && <Fact label={t`Place`} text={titleOf(shown, place, survey)} />}
+      <Fact label={t`Type`} text={typesByKey[draft.typeKey].name} />
       {rows.map((row, index) => (
         <Fact key={index} {...row} />
       ))}
       {photoIdsIn(draft.values).length > 0 && (
-        <Fact label="Photos" text={grouped(photoIdsIn(draft.values).length)} />
+        <Fact
+          label={t`Photos`}
+          text={grouped(photoIdsIn(draft.values).length)}
+        />
       )}
       <Fact
-        label="Begun"
+        label={t`Begun`}
         text={formatDistanceToNowStrict(draft.begunAt, { addSuffix: true })}
       />
       <Fact
-        label="Where"
+        label={t`Where`}
         text={
           fix && near
-            ? `${metresOrKm(metresBetween(fix, near))} from here`
+            ? t`${metresOrKm(metresBetween(fix, near))} from here`
             : unknown
         }
       />

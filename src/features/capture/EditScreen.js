@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
@@ -15,11 +16,11 @@ import {
 import { useChange } from "../../hooks/useChange";
 import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { capturedText } from "../../language/shownTimes";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectObservation } from "../../redux/observationSelectors";
 import { editObservation } from "../../redux/observationsSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
-import { capturedText } from "../../utils/time";
 import { ObservationForm } from "./ObservationForm";
 
 export function EditScreen({ route }) {
@@ -49,15 +50,16 @@ export function EditScreen({ route }) {
 
   return (
     <Screen
-      title={`Edit ${type.name}`}
+      title={t`Edit ${type.name}`}
       subtitle={capturedText(observation)}
       footer={<SaveBar reason={form.firstError} onPress={save} />}
     >
       {isRestored && <RestoredNotice />}
       <ObservationForm form={form} type={type} original={observation} />
-      <Text kind="small" tone="muted">
-        The captured location and time stay as they are.
-      </Text>
+      <Text
+        kind="small"
+        tone="muted"
+      >{t`The captured location and time stay as they are.`}</Text>
       <DiscardDialog {...question} />
     </Screen>
   );

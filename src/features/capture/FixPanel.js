@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { memo, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -13,18 +14,24 @@ import {
 } from "../../../components/wording/observations";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { useTicker } from "../../hooks/useTicker";
+import { metres, metresOrKm } from "../../language/shownNumbers";
 import { ageOf, gradeAccuracy, isFresh } from "../../location/fixes";
 import { selectSettings } from "../../redux/settingsSlice";
 import { metresBetween, positionText } from "../../utils/geometry";
-import { counted, metres, metresOrKm } from "../../utils/numbers";
 import { LocationNotice } from "./LocationNotice";
 
 const HELP_AFTER_MS = 30_000;
 
 function averagingText({ average }) {
-  if (!average) return "Stand still while fixes are gathered.";
-  const skipped = average.skipped > 0 ? ` · ${average.skipped} skipped` : "";
-  return `${counted(average.fixCount, "fix", "fixes")} · spread ${metres(average.spreadM)}${skipped}`;
+  if (!average) return t`Stand still while fixes are gathered.`;
+  const { fixCount, spreadM, skipped } = average;
+  return [
+    plural(fixCount, { one: "# fix", other: "# fixes" }),
+    t`spread ${metres(spreadM)}`,
+    skipped > 0 && t`${skipped} skipped`,
+  ]
+    .filter(Boolean)
+    .join(" · ");
 }
 
 function Panel({ tone, icon, title, place, age, remark, buttons, children }) {
@@ -59,7 +66,7 @@ function Panel({ tone, icon, title, place, age, remark, buttons, children }) {
           tone={tone}
           style={styles.position}
         >
-          {place ? positionText(place) : "Looking for your position…"}
+          {place ? positionText(place) : t`Looking for your position…`}
         </Text>
         {remark && (
           <Text kind="small" tone={tone}>
@@ -80,7 +87,7 @@ function ageText(milliseconds) {
   const seconds = Math.max(0, Math.floor(milliseconds / 1000));
   if (seconds < 120) return `${seconds} s`;
   return seconds < 7200
-    ? `${Math.floor(seconds / 60)} min`
+    ? t`${Math.floor(seconds / 60)} min`
     : `${Math.floor(seconds / 3600)} h`;
 }
 
@@ -104,17 +111,17 @@ export const FixPanel = memo(function FixPanel({ flow, from, distanceText }) {
       <Panel
         tone="accent"
         icon="lock"
-        title="Held"
+        title={t`Held`}
         place={held}
-        age={`Taken ${ageText(wallClock - Date.parse(held.capturedAt))} ago`}
-        remark={isLive && `${metresOrKm(metresBetween(held, fix))} from you`}
-        buttons={[{ label: "Release", onPress: flow.release }]}
+        age={t`Taken ${ageText(wallClock - Date.parse(held.capturedAt))} ago`}
+        remark={isLive && t`${metresOrKm(metresBetween(held, fix))} from you`}
+        buttons={[{ label: t`Release`, onPress: flow.release }]}
       >
         {held.isAccidental && (
           <LiveText
             kind="small"
             tone="accent"
-          >{`You may have moved, so averaging stopped at ${counted(held.fixCount, "fix", "fixes")}.`}</LiveText>
+          >{t`You may have moved, so averaging stopped at ${plural(held.fixCount, { one: "# fix", other: "# fixes" })}.`}</LiveText>
         )}
       </Panel>
     );
@@ -127,9 +134,9 @@ export const FixPanel = memo(function FixPanel({ flow, from, distanceText }) {
     <Panel
       tone={grade ?? "muted"}
       icon={grade ? "crosshairs-gps" : "crosshairs-question"}
-      title={GRADE_WORDS[grade] ?? (fix ? "Stale" : "No fix yet")}
+      title={GRADE_WORDS[grade] ?? (fix ? t`Stale` : t`No fix yet`)}
       place={place}
-      age={fix && `Fix age ${Math.floor(ageOf(fix, now) / 1000)} s`}
+      age={fix && t`Fix age ${Math.floor(ageOf(fix, now) / 1000)} s`}
       remark={
         averaging
           ? averagingText(averaging)
@@ -138,17 +145,17 @@ export const FixPanel = memo(function FixPanel({ flow, from, distanceText }) {
             distanceText(metresOrKm(metresBetween(from, place)))
       }
       buttons={[
-        { label: "Hold position", onPress: () => flow.hold({ limits }) },
+        { label: t`Hold position`, onPress: () => flow.hold({ limits }) },
         averaging
-          ? { label: "Stop averaging", onPress: flow.release }
-          : { label: "Average position", onPress: flow.startAveraging },
+          ? { label: t`Stop averaging`, onPress: flow.release }
+          : { label: t`Average position`, onPress: flow.startAveraging },
       ]}
     >
       {now - (fix?.takenAt ?? since ?? now) > HELP_AFTER_MS && (
-        <LiveText kind="small" tone="muted">
-          Move under open sky and turn off battery saving. On Android, location
-          also needs Google Play services.
-        </LiveText>
+        <LiveText
+          kind="small"
+          tone="muted"
+        >{t`Move under open sky and turn off battery saving. On Android, location also needs Google Play services.`}</LiveText>
       )}
     </Panel>
   );

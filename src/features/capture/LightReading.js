@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 
 import { Button } from "../../../components/Button";
@@ -28,7 +29,7 @@ export function LightReading({ name, decimals }) {
   return (
     <Button
       icon="brightness-6"
-      label={`Use ${text} lux (uncalibrated)`}
+      label={t`Use ${text} lux (uncalibrated)`}
       onPress={() => setValue(text)}
     />
   );

@@ -1,18 +1,20 @@
+import { t } from "@lingui/core/macro";
+
 import { Notice } from "../../../components/Notice";
 import { useServices } from "../../context/ServicesContext";
 
 const BLOCKERS = {
   denied: {
-    title: "Location permission is denied",
-    text: "Every observation is tied to a place on the ground, so Groundnote needs your location while it is open. It stays on this device.",
+    title: t`Location permission is denied`,
+    text: t`Every observation is tied to a place on the ground, so Groundnote needs your location while it is open. It stays on this device.`,
   },
   approximate: {
-    title: "Location is only approximate",
-    text: "An approximate location can be kilometres out. Turn on precise location for Groundnote.",
+    title: t`Location is only approximate`,
+    text: t`An approximate location can be kilometres out. Turn on precise location for Groundnote.`,
   },
   off: {
-    title: "Location services are off",
-    text: "Turn on location in your phone's settings. Capture carries on by itself when you do.",
+    title: t`Location services are off`,
+    text: t`Turn on location in your phone's settings. Capture carries on by itself when you do.`,
   },
 };
 
@@ -22,6 +24,12 @@ export function LocationNotice({ blocker }) {
   const buttons =
     blocker === "off"
       ? undefined
-      : [{ label: "Open settings", icon: "cog", onPress: device.openSettings }];
+      : [
+          {
+            label: t`Open settings`,
+            icon: "cog",
+            onPress: device.openSettings,
+          },
+        ];
   return <Notice tone="red" {...BLOCKERS[blocker]} buttons={buttons} />;
 }

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 
 import { Card } from "../../../components/Card";
@@ -5,7 +6,7 @@ import { ObservationInputs } from "../../../components/forms/ObservationInputs";
 import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
 import { formInputs, photosName } from "../../catalog/observationForm";
 import { isIdentifying } from "../../catalog/places";
-import { monthText } from "../../utils/time";
+import { monthText } from "../../language/shownTimes";
 import { LightReading } from "./LightReading";
 import { PhotoEntry } from "./PhotoEntry";
 import { Suggestions } from "./Suggestions";
@@ -18,8 +19,8 @@ function withEarlierValue(input, type, { history }) {
   if (isIdentifying(type, field) || !attributes) return input;
   const value = showValue(field, attributes[field.key]);
   const was = capturedAt
-    ? `was ${value}, ${monthText(capturedAt)}`
-    : `was ${value}`;
+    ? t`was ${value}, ${monthText(capturedAt)}`
+    : t`was ${value}`;
   return {
     ...input,
     hint: [
@@ -39,7 +40,7 @@ export function ObservationForm({
   original,
   place,
   entryId,
-  onFirstPhoto,
+  hold,
   onInputRef,
 }) {
   const inputs = original?.notFound
@@ -72,7 +73,7 @@ export function ObservationForm({
           key={`${entryId} ${type.key}`}
           form={form}
           name={photosName(type)}
-          onFirst={onFirstPhoto}
+          hold={hold}
         />
       </Card>
     </FormikProvider>

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../../components/Button";
@@ -7,15 +8,15 @@ import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
 import { accuracyText } from "../../../components/wording/observations";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { capturedText } from "../../language/shownTimes";
 import { selectObservation } from "../../redux/observationSelectors";
 import { recaptureObservation } from "../../redux/observationsSlice";
 import { positionText } from "../../utils/geometry";
-import { capturedText } from "../../utils/time";
 import { FixPanel } from "./FixPanel";
 import { SaveControls } from "./SaveControls";
 import { useSaving } from "./useSaving";
 
-const distanceText = (distance) => `${distance} from the stored point`;
+const distanceText = (distance) => t`${distance} from the stored point`;
 
 export function RecaptureScreen({ route }) {
   const { surveyId, id } = route.params;
@@ -33,10 +34,10 @@ export function RecaptureScreen({ route }) {
 
   return (
     <Screen
-      title="Re-capture location"
+      title={t`Re-capture location`}
       footer={
-        <SaveControls saving={saving} label="Replace location" onSave={save}>
-          <Button label="Cancel" onPress={leave} />
+        <SaveControls saving={saving} label={t`Replace location`} onSave={save}>
+          <Button label={t`Cancel`} onPress={leave} />
         </SaveControls>
       }
     >
@@ -45,14 +46,11 @@ export function RecaptureScreen({ route }) {
         from={observation}
         distanceText={distanceText}
       />
-      <Card title="Replace the stored location?">
-        <Text tone="muted">
-          The position, accuracy and time below will be replaced by those above,
-          and the observation goes back to unverified.
-        </Text>
-        <Fact label="Position" text={positionText(observation)} mono />
-        <Fact label="Accuracy" text={accuracyText(observation)} />
-        <Fact label="Captured" text={capturedText(observation)} />
+      <Card title={t`Replace the stored location?`}>
+        <Text tone="muted">{t`The position, accuracy and time below will be replaced by those above, and the observation goes back to unverified.`}</Text>
+        <Fact label={t`Position`} text={positionText(observation)} mono />
+        <Fact label={t`Accuracy`} text={accuracyText(observation)} />
+        <Fact label={t`Captured`} text={capturedText(observation)} />
       </Card>
     </Screen>
   );

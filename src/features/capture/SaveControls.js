@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
@@ -7,10 +8,10 @@ import { errorText } from "../../../components/wording/errors";
 import { PlaceQuestion } from "./PlaceQuestion";
 
 const UNSAVED = {
-  cancelled: "This one is not saved yet.",
-  noFix: "Not saved: no fresh fix came in 30 seconds.",
-  notHeld: "The position was not held: no fresh fix came.",
-  interrupted: "Not saved: the wait for a fix was interrupted.",
+  cancelled: t`This one is not saved yet.`,
+  noFix: t`Not saved: no fresh fix came in 30 seconds.`,
+  notHeld: t`The position was not held: no fresh fix came.`,
+  interrupted: t`Not saved: the wait for a fix was interrupted.`,
 };
 
 /**
@@ -19,7 +20,7 @@ const UNSAVED = {
  */
 export function SaveControls({
   saving,
-  label = "Save",
+  label = t`Save`,
   formError,
   status,
   pending,
@@ -31,29 +32,32 @@ export function SaveControls({
     return (
       <View style={styles.row}>
         {/* Not where Save was, since on a transect that spot is tapped without looking. */}
-        <Button label="Cancel" onPress={flow.cancel} />
+        <Button label={t`Cancel`} onPress={flow.cancel} />
         <View style={styles.words}>
-          <LiveText kind="strong" tone="amber">
-            Waiting for a fresh fix
-          </LiveText>
-          <Text kind="small" tone="amber">
-            Stay where you are
-          </Text>
+          <LiveText
+            kind="strong"
+            tone="amber"
+          >{t`Waiting for a fresh fix`}</LiveText>
+          <Text kind="small" tone="amber">{t`Stay where you are`}</Text>
           {pending && (
-            <Text kind="small" tone="muted">{`To save: ${pending}`}</Text>
+            <Text kind="small" tone="muted">{t`To save: ${pending}`}</Text>
           )}
         </View>
       </View>
     );
   }
 
-  const reason = isBlocked && !held ? "Saving needs your location" : formError;
+  const reason = isBlocked && !held ? t`Saving needs your location` : formError;
   const warning =
     (error &&
-      `${pending ? `Not saved yet: ${pending}.` : "Not saved."} ${errorText(error)} Your entries are kept, and the position is held.`) ||
-    (pending && `Not saved yet: ${pending}`) ||
+      [
+        pending ? t`Not saved yet: ${pending}.` : t`Not saved.`,
+        errorText(error),
+        t`Your entries are kept, and the position is held.`,
+      ].join(" ")) ||
+    (pending && t`Not saved yet: ${pending}`) ||
     UNSAVED[unsaved];
-  const note = warning ?? (held ? "Position held" : status);
+  const note = warning ?? (held ? t`Position held` : status);
   return (
     <>
       {(note || reason) && (
@@ -77,7 +81,7 @@ export function SaveControls({
       <View style={styles.row}>
         {children}
         <Button
-          label={error ? "Retry" : label}
+          label={error ? t`Retry` : label}
           icon={error && "refresh"}
           look="primary"
           disabled={Boolean(reason)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
@@ -9,10 +10,10 @@ import {
   titleOf,
 } from "../../../components/wording/observations";
 import { summaryOf } from "../../catalog/summary";
+import { metresOrKm } from "../../language/shownNumbers";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectUnvisited } from "../../redux/viewSelectors";
 import { METRES_PER_DEGREE, metresBetween } from "../../utils/geometry";
-import { metresOrKm } from "../../utils/numbers";
 
 function nearestOf(places, point) {
   let [nearest, least] = [undefined, Infinity];
@@ -40,20 +41,20 @@ export function SavedDialog({
   const type = typesByKey[saved.type];
   return (
     <Dialog
-      title={saved.notFound ? "Saved as not found" : `${type.name} saved`}
+      title={saved.notFound ? t`Saved as not found` : t`${type.name} saved`}
       text={[summaryOf(type, saved), `±${accuracyText(saved)}`]
         .filter(Boolean)
         .join(" · ")}
       onDismiss={onAnother}
       buttons={[
-        { label: "Done", onPress: onDone },
+        { label: t`Done`, onPress: onDone },
         {
-          label: "Add another",
+          label: t`Add another`,
           look: next ? "tinted" : "primary",
           onPress: onAnother,
         },
         next && {
-          label: "Next place",
+          label: t`Next place`,
           look: "primary",
           onPress: () => onVisit(next),
         },
@@ -61,7 +62,7 @@ export function SavedDialog({
     >
       {next && (
         <Fact
-          label={`Next, ${metresOrKm(metresBetween(saved, next))} away`}
+          label={t`Next, ${metresOrKm(metresBetween(saved, next))} away`}
           text={titleOf(typesByKey[next.type], next, survey)}
         />
       )}
@@ -69,7 +70,7 @@ export function SavedDialog({
         <Text
           key={key}
           tone="amber"
-        >{`What you entered under ${name} is kept, but not saved yet.`}</Text>
+        >{t`What you entered under ${name} is kept, but not saved yet.`}</Text>
       ))}
     </Dialog>
   );

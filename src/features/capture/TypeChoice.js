@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 
 import { Choices } from "../../../components/Choices";
@@ -11,7 +12,7 @@ export const TypeChoice = memo(function TypeChoice({ types, value, onChange }) {
   const Control = types.length > MOST_BUTTONS ? OptionPicker : Choices;
   return (
     <Control
-      label="Observation type"
+      label={t`Observation type`}
       options={typeOptions(types)}
       value={value}
       onChange={onChange}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "../../../components/Button";
@@ -28,9 +29,10 @@ export function VisitCard({ survey, type, place, onNotFound }) {
           {place ? titleOf(type, place, survey) : type.name}
         </Text>
         {place?.history.at(-1).notFound && (
-          <Text kind="small" tone="amber">
-            Not found at the last visit
-          </Text>
+          <Text
+            kind="small"
+            tone="amber"
+          >{t`Not found at the last visit`}</Text>
         )}
         {Boolean(place?.note) && (
           <Text kind="small" tone="muted" numberOfLines={2}>
@@ -39,7 +41,7 @@ export function VisitCard({ survey, type, place, onNotFound }) {
         )}
       </View>
       <Button
-        label="Not found"
+        label={t`Not found`}
         look="tintedDanger"
         disabled={!onNotFound}
         onPress={onNotFound}

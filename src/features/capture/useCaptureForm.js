@@ -8,6 +8,7 @@ import {
   measureValues,
   observationSchema,
   otherTypesValues,
+  photosName,
   visitValues,
   withTypeShown,
 } from "../../catalog/observationForm";
@@ -127,6 +128,18 @@ export function useCaptureForm(
     setPending,
     offered,
     switchType(key) {
+      if (form.status) return;
+      // A photo that was taken before its type was chosen goes along, with its hold.
+      const [from, to] = [type, typesByKey[key]].map(photosName);
+      const moved = { ...values, [from]: "", [to]: values[from] };
+      if (
+        values[from] &&
+        !values[to] &&
+        filledTypes([type], type, moved, initialValues).length === 0
+      ) {
+        form.setValues(withTypeShown(moved, type, typesByKey[key]));
+        return setTypeKey(key);
+      }
       // A hold stays with the entries that it was made for. Another type's may use it, after a question.
       const isLeftBehind =
         held && !held.isUnconfirmed && !pending && filled.includes(type);

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
@@ -25,6 +26,7 @@ import { stampedFileName } from "../../formats/fileNames";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
 import { useChange } from "../../hooks/useChange";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { grouped } from "../../language/shownNumbers";
 import {
   selectObservations,
   selectPlaces,
@@ -39,7 +41,6 @@ import {
 } from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
 import { sumOf } from "../../utils/collections";
-import { counted, grouped } from "../../utils/numbers";
 import { usePhotoFiles } from "./usePhotoFiles";
 
 export function ExportScreen({ route }) {
@@ -101,21 +102,25 @@ export function ExportScreen({ route }) {
 
   return (
     <Screen
-      title="Export"
+      title={t`Export`}
       subtitle={survey.name}
       footer={
         <>
           <TaskStatus task={delivery} />
-          <LiveText kind="tag">{`${counted(observations.length, "observation")} to export${leftOut > 0 ? `, ${grouped(leftOut)} left out` : ""}`}</LiveText>
+          <LiveText kind="tag">
+            {leftOut > 0
+              ? t`${plural(observations.length, { one: "# observation", other: "# observations" })} to export, ${grouped(leftOut)} left out`
+              : t`${plural(observations.length, { one: "# observation", other: "# observations" })} to export`}
+          </LiveText>
           <ButtonRow
             buttons={[
               {
-                label: "Save to folder",
+                label: t`Save to folder`,
                 disabled,
                 onPress: () => delivery.saveToFolder(makeFiles),
               },
               {
-                label: "Export",
+                label: t`Export`,
                 icon: "export-variant",
                 look: "primary",
                 disabled,
@@ -126,64 +131,67 @@ export function ExportScreen({ route }) {
         </>
       }
     >
-      <Card title="Observations">
+      <Card title={t`Observations`}>
         <OptionPicker
-          label="Type"
-          blankLabel="All types"
+          label={t`Type`}
+          blankLabel={t`All types`}
           options={typeOptions(types)}
           value={type}
           onChange={setType}
         />
         <LabelledChoices
-          label="Status"
+          label={t`Status`}
           options={STATUSES}
           value={status}
           onChange={setStatus}
         />
         <SwitchRow
-          label="Include unverified"
+          label={t`Include unverified`}
           value={status !== "verified"}
           onChange={(isOn) => setStatus(isOn ? "all" : "verified")}
         />
         {unvisited.length > 0 && (
           <SwitchRow
-            label="Include places not visited"
-            hint={withUnvisited && counted(extraRows.length, "place")}
+            label={t`Include places not visited`}
+            hint={
+              withUnvisited &&
+              plural(extraRows.length, { one: "# place", other: "# places" })
+            }
             value={withUnvisited}
             onChange={setWithUnvisited}
           />
         )}
         {listFilters.length > 0 && (
           <SwitchRow
-            label="Only what the list shows"
+            label={t`Only what the list shows`}
             hint={listFilters.map(({ label }) => label).join(" · ")}
             value={followsList}
             onChange={setFollowsList}
           />
         )}
       </Card>
-      <Card title="File">
+      <Card title={t`File`}>
         <LabelledChoices
-          label="Format"
+          label={t`Format`}
           options={EXPORT_FORMATS}
           value={formatKey}
           onChange={setFormatKey}
         />
         <SwitchRow
-          label="Include capture details"
-          hint="More columns: time offset, altitude datum, averaging, source and observer"
+          label={t`Include capture details`}
+          hint={t`More columns: time offset, altitude datum, averaging, source and observer`}
           value={withDetails}
           onChange={(isOn) => change(settingsChanged({ withDetails: isOn }))}
         />
         {photos?.length > 0 && (
           <SwitchRow
-            label="Include photos"
-            hint={`A ZIP with ${counted(photos.length, "photo")}, ${sizeText(sumOf(photos, ({ size }) => size))}`}
+            label={t`Include photos`}
+            hint={t`A ZIP with ${plural(photos.length, { one: "# photo", other: "# photos" })}, ${sizeText(sumOf(photos, ({ size }) => size))}`}
             value={withPhotos}
             onChange={setWithPhotos}
           />
         )}
-        <FieldFrame label="File name">
+        <FieldFrame label={t`File name`}>
           <Text kind="mono">
             {stampedFileName(
               survey.name,

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -11,11 +12,11 @@ import { Text } from "../../../components/Text";
 import { storedByType } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { grouped } from "../../language/shownNumbers";
 import { selectTally } from "../../redux/observationSelectors";
 import { surveyFile } from "../../redux/ownFiles";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectOwnTypes } from "../../redux/typesSlice";
-import { grouped } from "../../utils/numbers";
 
 export function ShareSurveyScreen({ route }) {
   const { surveyId } = route.params;
@@ -38,29 +39,26 @@ export function ShareSurveyScreen({ route }) {
 
   return (
     <Screen
-      title="Share survey"
+      title={t`Share survey`}
       subtitle={survey.name}
       footer={<DeliveryButtons delivery={delivery} file={file} />}
     >
       {damage.damage.length > 0 && <DamageNotice {...damage} />}
-      <Card title="One file for another phone">
-        <Text tone="muted">
-          Whoever opens it in Groundnote gets a copy to work on. When they share
-          it back, their changes merge with yours.
-        </Text>
-        <Fact label="Observations" text={grouped(total)} />
+      <Card title={t`One file for another phone`}>
+        <Text tone="muted">{t`Whoever opens it in Groundnote gets a copy to work on. When they share it back, their changes merge with yours.`}</Text>
+        <Fact label={t`Observations`} text={grouped(total)} />
         {tally.photos > 0 && (
-          <Fact label="Photos" text={grouped(tally.photos)} />
+          <Fact label={t`Photos`} text={grouped(tally.photos)} />
         )}
         {used.length > 0 && (
           <Fact
-            label="Your types"
+            label={t`Your types`}
             text={used.map(({ name }) => name).join(", ")}
           />
         )}
       </Card>
       {unused.length > 0 && (
-        <Card title="Also send these types">
+        <Card title={t`Also send these types`}>
           {unused.map(({ key, name }) => (
             <SwitchRow
               key={key}

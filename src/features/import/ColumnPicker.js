@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { samplesOf } from "../../formats/mapping/samples";
 
@@ -12,14 +14,14 @@ export function ColumnPicker({ table, label, value, remark, onChange }) {
   return (
     <OptionPicker
       label={label}
-      blankLabel="No column"
+      blankLabel={t`No column`}
       options={table.headers.map((header, index) => ({
         key: String(index),
         label: header,
       }))}
       hint={
         samples.length > 0 &&
-        [`Such as: ${samples.join(" · ")}`, remark].filter(Boolean).join("\n")
+        [t`Such as: ${samples.join(" · ")}`, remark].filter(Boolean).join("\n")
       }
       value={String(value ?? "")}
       onChange={(key) => onChange(key === "" ? undefined : Number(key))}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useStore } from "react-redux";
 
 import { Card } from "../../../components/Card";
@@ -9,8 +10,8 @@ import { Notice } from "../../../components/Notice";
 import { Text } from "../../../components/Text";
 import { labelWithUnit } from "../../catalog/fieldKinds";
 import { isAlwaysAsked } from "../../catalog/typeSchema";
+import { grouped } from "../../language/shownNumbers";
 import { typeDifferences } from "../../merge/typeDifferences";
-import { grouped } from "../../utils/numbers";
 import { typeDifferenceTexts } from "./differenceText";
 
 /** A type that the import brings, and how it differs from one of the same name. */
@@ -26,16 +27,16 @@ export function NewTypeCard({ type, sameNamed, withPreview }) {
         icon={type.icon}
         colour={type.colour}
         title={type.name}
-        text={`New type: ${type.fields.filter(isAlwaysAsked).map(labelWithUnit).join(", ")}`}
+        text={t`New type: ${type.fields.filter(isAlwaysAsked).map(labelWithUnit).join(", ")}`}
       />
       {sameNamed && (
         <Notice
           tone="amber"
-          title={`It is not your type "${sameNamed.name}"`}
+          title={t`It is not your type "${sameNamed.name}"`}
           text={[
-            `Both are kept, each with columns of its own.`,
-            texts.ours && `Yours:\n${texts.ours}`,
-            texts.theirs && `The file's:\n${texts.theirs}`,
+            t`Both are kept, each with columns of its own.`,
+            texts.ours && t`Yours:\n${texts.ours}`,
+            texts.theirs && t`The file's:\n${texts.theirs}`,
           ]
             .filter(Boolean)
             .join("\n\n")}
@@ -48,14 +49,14 @@ export function NewTypeCard({ type, sameNamed, withPreview }) {
 
 const OFFERS = {
   observer: ({ observer }) => ({
-    label: `Use the name "${observer}"`,
-    hint: "It would be stamped on the points you capture",
+    label: t`Use the name "${observer}"`,
+    hint: t`It would be stamped on the points you capture`,
   }),
   baseMap: ({ showBaseMap, tileTemplate }) => ({
-    label: "Use its base map setting",
+    label: t`Use its base map setting`,
     hint: showBaseMap
-      ? `Tiles would be fetched from ${tileTemplate}`
-      : "The base map would be off",
+      ? t`Tiles would be fetched from ${tileTemplate}`
+      : t`The base map would be off`,
   }),
 };
 
@@ -68,12 +69,12 @@ export function BackupCard({ plan }) {
     .filter(({ id, name }) => surveys[id]?.name !== name)
     .map(({ id, name }) =>
       surveys[id] && surveys[id].name !== name
-        ? `${name} (now "${surveys[id].name}")`
+        ? t`${name} (now "${surveys[id].name}")`
         : name,
     );
   return (
-    <Card title="From the backup">
-      <Fact label="New or renamed surveys" text={grouped(names.length)} />
+    <Card title={t`From the backup`}>
+      <Fact label={t`New or renamed surveys`} text={grouped(names.length)} />
       {names.length > 0 && (
         <Text kind="small" tone="muted">
           {names.slice(0, MOST_NAMED).join(", ") +
@@ -81,8 +82,8 @@ export function BackupCard({ plan }) {
         </Text>
       )}
       <Fact
-        label="Settings"
-        text={plan.settings === settings ? "Unchanged" : "The later of each"}
+        label={t`Settings`}
+        text={plan.settings === settings ? t`Unchanged` : t`The later of each`}
       />
       {Object.entries(plan.phoneOffers).map(([key, offer]) => (
         <SwitchedEntry

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
@@ -10,52 +11,52 @@ import { radioIcon } from "../../../components/MenuDialog";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
+import { grouped } from "../../language/shownNumbers";
 import { choiceFor } from "../../merge/differences";
-import { grouped } from "../../utils/numbers";
 import { differenceText } from "./differenceText";
 
-const KEEP_OR_TAKE = { ours: "Keep this phone's", theirs: "Use the file's" };
+const KEEP_OR_TAKE = { ours: t`Keep this phone's`, theirs: t`Use the file's` };
 
 /** In the order shown. For those with a `question`, nothing is chosen until the user chooses. */
 export const DIFFERENCE_GROUPS = {
   deletedThere: {
-    title: "Deleted in the file",
-    ours: "Keep them",
-    theirs: "Delete them here",
-    question: "Choose whether to delete",
+    title: t`Deleted in the file`,
+    ours: t`Keep them`,
+    theirs: t`Delete them here`,
+    question: t`Choose whether to delete`,
   },
   deletedHere: {
-    title: "Deleted on this phone",
-    ours: "Leave deleted",
-    theirs: "Bring them back",
-    question: "Choose whether to bring back what you deleted",
+    title: t`Deleted on this phone`,
+    ours: t`Leave deleted`,
+    theirs: t`Bring them back`,
+    question: t`Choose whether to bring back what you deleted`,
   },
   relabels: {
     ...KEEP_OR_TAKE,
-    title: "Types that were reworded",
-    text: "With the file's words, all that you have recorded with this type would read differently, in every survey. Take them only if they mean the same.",
-    question: "Choose which words to keep",
+    title: t`Types that were reworded`,
+    text: t`With the file's words, all that you have recorded with this type would read differently, in every survey. Take them only if they mean the same.`,
+    question: t`Choose which words to keep`,
   },
   unsure: {
     ...KEEP_OR_TAKE,
-    title: "Different, with no telling which is later",
-    question: "Choose which values to keep",
+    title: t`Different, with no telling which is later`,
+    question: t`Choose which values to keep`,
   },
   both: {
     ...KEEP_OR_TAKE,
-    title: "Changed in both",
-    text: "The later change is proposed.",
+    title: t`Changed in both`,
+    text: t`The later change is proposed.`,
   },
   types: {
     ...KEEP_OR_TAKE,
-    title: "Types that differ",
-    text: "Either way, every value keeps its unit and option.",
+    title: t`Types that differ`,
+    text: t`Either way, every value keeps its unit and option.`,
   },
-  newer: { ...KEEP_OR_TAKE, title: "Changed in the file" },
+  newer: { ...KEEP_OR_TAKE, title: t`Changed in the file` },
   older: {
     ...KEEP_OR_TAKE,
-    title: "Already changed here",
-    text: "The file can't say whether its value is from before that change or after. The change stays unless you choose the file's.",
+    title: t`Already changed here`,
+    text: t`The file can't say whether its value is from before that change or after. The change stays unless you choose the file's.`,
   },
 };
 
@@ -110,7 +111,7 @@ export function DifferencesCard({
     wording.ours === KEEP_OR_TAKE.ours &&
     differences.every(({ options }) => options[0].file);
   const labels = isAllFromFiles
-    ? { ...wording, ours: "Keep the first" }
+    ? { ...wording, ours: t`Keep the first` }
     : wording;
 
   return (
@@ -149,7 +150,7 @@ export function DifferencesCard({
             {difference.options.map(({ id, file }, index) => (
               <Side
                 key={id}
-                source={file ?? "This phone"}
+                source={file ?? t`This phone`}
                 text={texts[index]}
                 isChosen={chosen(difference) === id}
                 onPress={() => onChange({ ...choices, [difference.key]: id })}
@@ -160,7 +161,7 @@ export function DifferencesCard({
       })}
       {differences.length > shownCount && (
         <Button
-          label={`Show more (${grouped(differences.length - shownCount)} left)`}
+          label={t`Show more (${grouped(differences.length - shownCount)} left)`}
           onPress={() => setShownCount(shownCount + MORE_SHOWN)}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { Fragment, useEffect, useEffectEvent, useState } from "react";
 import { useSelector } from "react-redux";
@@ -59,17 +60,17 @@ export function FieldsCard({ table, mapping, questions, onChange, onAnswer }) {
         : key.endsWith(` ${matches[name]}`);
 
   return (
-    <Card title="Fields">
+    <Card title={t`Fields`}>
       <OptionPicker
-        label="Observation type"
-        blankLabel="Choose…"
+        label={t`Observation type`}
+        blankLabel={t`Choose…`}
         options={typeOptions(types)}
         value={typeKey}
         onChange={(key) => chooseType(types.find((each) => each.key === key))}
       />
       {!madeKey && (
         <Button
-          label="Make a type from this file"
+          label={t`Make a type from this file`}
           icon="shape-plus"
           onPress={() =>
             navigation.push("TypeEditor", {
@@ -89,7 +90,7 @@ export function FieldsCard({ table, mapping, questions, onChange, onAnswer }) {
           {target.key === "species" && target.name in matches && (
             <ColumnPicker
               table={table}
-              label="Genus, if apart"
+              label={t`Genus, if apart`}
               value={mapping.genus}
               onChange={set("genus")}
             />
@@ -97,7 +98,7 @@ export function FieldsCard({ table, mapping, questions, onChange, onAnswer }) {
           {target.name === TIME_COLUMN && target.name in matches && (
             <ColumnPicker
               table={table}
-              label="Time of day, if apart"
+              label={t`Time of day, if apart`}
               value={mapping.clock}
               onChange={set("clock")}
             />
@@ -114,16 +115,16 @@ export function FieldsCard({ table, mapping, questions, onChange, onAnswer }) {
       {type && (
         <ColumnPicker
           table={table}
-          label="ID column"
-          remark="Lets a later edition of this file update its observations."
+          label={t`ID column`}
+          remark={t`Lets a later edition of this file update its observations.`}
           value={mapping.idColumn}
           onChange={set("idColumn")}
         />
       )}
-      <Text kind="small" tone="muted">
-        Other columns, and values that a field converts or can’t take, stay with
-        each observation as they are.
-      </Text>
+      <Text
+        kind="small"
+        tone="muted"
+      >{t`Other columns, and values that a field converts or can’t take, stay with each observation as they are.`}</Text>
     </Card>
   );
 }

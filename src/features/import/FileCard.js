@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Button } from "../../../components/Button";
@@ -5,47 +6,45 @@ import { Card } from "../../../components/Card";
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { Text } from "../../../components/Text";
 import { errorText } from "../../../components/wording/errors";
-import { counted } from "../../utils/numbers";
+import { optionsOf } from "../../catalog/fieldKinds";
+import { grouped } from "../../language/shownNumbers";
 
 const ENCODINGS = {
   "utf-8": "UTF-8",
-  "windows-1252": "Western European (Windows-1252, Latin-1)",
-  "windows-1250": "Central European (Windows-1250)",
-  "iso-8859-2": "Central European (ISO 8859-2)",
-  "windows-1251": "Cyrillic (Windows-1251)",
-  "windows-1253": "Greek (Windows-1253)",
-  "windows-1254": "Turkish (Windows-1254)",
-  "windows-1255": "Hebrew (Windows-1255)",
-  "windows-1256": "Arabic (Windows-1256)",
-  "windows-1257": "Baltic (Windows-1257)",
-  "windows-874": "Thai (Windows-874)",
-  shift_jis: "Japanese (Shift JIS)",
-  gb18030: "Chinese, simplified (GB 18030)",
-  big5: "Chinese, traditional (Big5)",
-  "euc-kr": "Korean (EUC-KR)",
-  macintosh: "Mac Roman",
-  "utf-16le": "UTF-16 (Excel's Unicode text)",
-  "utf-16be": "UTF-16, big-endian",
+  "windows-1252": t`Western European (Windows-1252, Latin-1)`,
+  "windows-1250": t`Central European (Windows-1250)`,
+  "iso-8859-2": t`Central European (ISO 8859-2)`,
+  "windows-1251": t`Cyrillic (Windows-1251)`,
+  "windows-1253": t`Greek (Windows-1253)`,
+  "windows-1254": t`Turkish (Windows-1254)`,
+  "windows-1255": t`Hebrew (Windows-1255)`,
+  "windows-1256": t`Arabic (Windows-1256)`,
+  "windows-1257": t`Baltic (Windows-1257)`,
+  "windows-874": t`Thai (Windows-874)`,
+  shift_jis: t`Japanese (Shift JIS)`,
+  gb18030: t`Chinese, simplified (GB 18030)`,
+  big5: t`Chinese, traditional (Big5)`,
+  "euc-kr": t`Korean (EUC-KR)`,
+  macintosh: t`Western European (Mac Roman)`,
+  "utf-16le": t`UTF-16 (Excel's Unicode text)`,
+  "utf-16be": t`UTF-16, big-endian`,
 };
 
 const DELIMITERS = {
-  ",": "Comma",
-  ";": "Semicolon",
-  "\t": "Tab",
-  "|": "Bar",
-  " ": "Space",
+  ",": t`Comma`,
+  ";": t`Semicolon`,
+  "\t": t`Tab`,
+  "|": t`Bar`,
+  " ": t`Space`,
 };
 
-const optionsOf = (labels) =>
-  Object.entries(labels).map(([key, label]) => ({ key, label }));
-
 const headerOptions = ({ opening }) => [
-  { key: "0", label: "No header" },
+  { key: "0", label: t`No header` },
   ...opening.flatMap((row, index) =>
     row.some(Boolean)
       ? {
           key: String(index + 1),
-          label: `Row ${index + 1}: ${row.filter(Boolean).join(", ").slice(0, 40)}`,
+          label: t`Row ${index + 1}: ${row.filter(Boolean).join(", ").slice(0, 40)}`,
         }
       : [],
   ),
@@ -65,18 +64,20 @@ export function FileCard({ source: { file, table, error }, onChange }) {
     isSampled,
   } = table ?? {};
   const facts = table && [
-    `${isSampled && opening ? "About " : ""}${counted(rowCount, "row")}`,
+    isSampled && opening
+      ? t`About ${grouped(rowCount)} rows`
+      : plural(rowCount, { one: "# row", other: "# rows" }),
     headerRow > 1 &&
-      `${counted(headerRow - 1, "row")} above the header skipped`,
-    headerRow === 0 && "no header",
+      t`${plural(headerRow - 1, { one: "# row", other: "# rows" })} above the header skipped`,
+    headerRow === 0 && t`no header`,
   ];
   const hasChoices = opening || !hasOwnEncoding;
   return (
-    <Card title="File">
+    <Card title={t`File`}>
       {facts && <Text tone="muted">{facts.filter(Boolean).join(" · ")}</Text>}
       {layers?.length > 1 && (
         <OptionPicker
-          label="Sheet or layer"
+          label={t`Sheet or layer`}
           options={layers.map((name) => ({ key: name, label: name }))}
           value={layer}
           onChange={(key) => onChange({ layer: key, headerRow: undefined })}
@@ -84,7 +85,7 @@ export function FileCard({ source: { file, table, error }, onChange }) {
       )}
       {(isOpen || error) && !hasOwnEncoding && (
         <OptionPicker
-          label="Encoding"
+          label={t`Encoding`}
           options={optionsOf(ENCODINGS)}
           value={file.encoding ?? "utf-8"}
           error={error && errorText(error)}
@@ -96,7 +97,7 @@ export function FileCard({ source: { file, table, error }, onChange }) {
       )}
       {isOpen && delimiter && (
         <OptionPicker
-          label="Separator"
+          label={t`Separator`}
           options={optionsOf(DELIMITERS)}
           value={delimiter}
           onChange={(key) => onChange({ delimiter: key })}
@@ -104,14 +105,17 @@ export function FileCard({ source: { file, table, error }, onChange }) {
       )}
       {isOpen && opening && (
         <OptionPicker
-          label="Header row"
+          label={t`Header row`}
           options={headerOptions(table)}
           value={String(headerRow)}
           onChange={(key) => onChange({ headerRow: Number(key) })}
         />
       )}
       {!isOpen && !error && hasChoices && (
-        <Button label="Change how it is read" onPress={() => setOpen(true)} />
+        <Button
+          label={t`Change how it is read`}
+          onPress={() => setOpen(true)}
+        />
       )}
     </Card>
   );

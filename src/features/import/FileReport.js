@@ -1,10 +1,11 @@
+import { plural, t } from "@lingui/core/macro";
 import { View } from "react-native";
 
 import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
 import { problemText } from "../../../components/wording/problems";
-import { grouped } from "../../utils/numbers";
+import { grouped } from "../../language/shownNumbers";
 import { LeftOutRows } from "./LeftOutRows";
 
 const MOST_RUNS = 30;
@@ -21,24 +22,25 @@ function rowsText(numbers) {
     index++;
   }
   const rest = numbers.length - index;
-  return `${numbers.length === 1 ? "Row" : "Rows"} ${runs.join(", ")}${rest > 0 ? ` and ${grouped(rest)} more` : ""}`;
+  const rows = runs.join(", ");
+  if (rest > 0) return t`Rows ${rows} and ${grouped(rest)} more`;
+  return plural(numbers.length, { one: `Row ${rows}`, other: `Rows ${rows}` });
 }
 
 const LEFT_OUT = {
-  blank: "Position is blank",
-  notPoint: "Position is not a point",
-  notNumber: "Position is not a number",
-  outOfRange: "Position is out of range",
-  zero: "Position is a 0,0 placeholder",
-  noType: "Type is blank",
-  tooLong: "More cells than the header",
-  tooShort: "Fewer cells than the other rows",
-  otherDatum: "On another datum than the other rows",
-  dittoMarks:
-    'Ditto marks (") joined it to the next line, so both are left out',
-  deleted: "Marked as deleted in the file",
-  notVisited: "A place that was not visited",
-  notKept: "Outside the part that you chose",
+  blank: t`Position is blank`,
+  notPoint: t`Position is not a point`,
+  notNumber: t`Position is not a number`,
+  outOfRange: t`Position is out of range`,
+  zero: t`Position is a 0,0 placeholder`,
+  noType: t`Type is blank`,
+  tooLong: t`More cells than the header`,
+  tooShort: t`Fewer cells than the other rows`,
+  otherDatum: t`On another datum than the other rows`,
+  dittoMarks: t`Ditto marks (") joined it to the next line, so both are left out`,
+  deleted: t`Marked as deleted in the file`,
+  notVisited: t`A place that was not visited`,
+  notKept: t`Outside the part that you chose`,
 };
 
 export function FileReport({
@@ -47,28 +49,30 @@ export function FileReport({
 }) {
   const causes = [...refused.values()];
   const lines = [
-    ["Far from the rest, but imported", far],
+    [t`Far from the rest, but imported`, far],
     ...[...leftOut].map(([why, rows]) => [LEFT_OUT[why], rows]),
     ...causes
       .slice(0, MOST_CAUSES)
       .map(({ header, problem, rows }) => [
-        "Kept as text",
+        t`Kept as text`,
         rows,
-        `${header}: ${problemText(problem)}. `,
+        `${header}: ${problemText(problem)}.`,
       ]),
     [
-      "Kept as text",
+      t`Kept as text`,
       causes.slice(MOST_CAUSES).flatMap(({ rows }) => rows),
-      "Other causes. ",
+      t`Other causes.`,
     ],
   ];
   return (
     <Card title={name}>
-      <Fact label="New" text={grouped(added)} />
-      {updated > 0 && <Fact label="With changes" text={grouped(updated)} />}
-      {present > 0 && <Fact label="With nothing new" text={grouped(present)} />}
+      <Fact label={t`New`} text={grouped(added)} />
+      {updated > 0 && <Fact label={t`With changes`} text={grouped(updated)} />}
+      {present > 0 && (
+        <Fact label={t`With nothing new`} text={grouped(present)} />
+      )}
       {damaged > 0 && (
-        <Fact label="Damaged, and left out" text={grouped(damaged)} />
+        <Fact label={t`Damaged, and left out`} text={grouped(damaged)} />
       )}
       {lines.map(
         ([label, rows, cause = ""]) =>
@@ -76,7 +80,7 @@ export function FileReport({
             <View key={label + cause}>
               <Fact label={label} text={grouped(rows.length)} />
               <Text kind="small" tone="muted">
-                {cause + rowsText(rows)}
+                {[cause, rowsText(rows)].join(" ").trim()}
               </Text>
             </View>
           ),

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { BlankState } from "../../../components/BlankState";
@@ -8,25 +9,25 @@ import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { LIMITS } from "../../catalog/limits";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { grouped } from "../../language/shownNumbers";
 import { selectSurvey } from "../../redux/surveysSlice";
-import { grouped } from "../../utils/numbers";
 import { MappingStep } from "./MappingStep";
 import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
-const FORMS = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
+const FORMS = [t`Capture`, t`Edit`, t`SurveyForm`, t`TypeEditor`];
 
 function ChooseStep({ task, onChoose }) {
   return (
     <Screen
       fixed
-      title="Import"
+      title={t`Import`}
       footer={
         <>
           <TaskStatus task={task} />
           <Button
-            label="Choose files"
+            label={t`Choose files`}
             icon="folder-open"
             look="primary"
             onPress={onChoose}
@@ -36,8 +37,8 @@ function ChooseStep({ task, onChoose }) {
     >
       <BlankState
         icon="tray-arrow-down"
-        title="Bring points in"
-        text={`Choose Groundnote files, or points in CSV, XLSX, GeoJSON, GeoPackage, GPX, KML or a zipped Shapefile. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
+        title={t`Bring points in`}
+        text={t`Choose Groundnote files, or points in CSV, XLSX, GeoJSON, GeoPackage, GPX, KML or a zipped Shapefile. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
       />
     </Screen>
   );
@@ -60,7 +61,7 @@ export function ImportScreen({ navigation, route }) {
     if (others.some(({ name }) => FORMS.includes(name)))
       return navigation.replace("Survey", { surveyId });
     navigation.reset({
-      routes: [home, { name: "Survey", params: { surveyId } }],
+      routes: [home, { name: t`Survey`, params: { surveyId } }],
     });
   }
 
@@ -81,12 +82,12 @@ export function ImportScreen({ navigation, route }) {
       )}
       {result && (
         <Dialog
-          title="Import finished"
+          title={t`Import finished`}
           text={survey?.name}
           onDismiss={close}
           buttons={[
             {
-              label: survey ? "Open survey" : "Done",
+              label: survey ? t`Open survey` : t`Done`,
               look: "primary",
               onPress: close,
             },

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { View } from "react-native";
 
@@ -8,7 +9,6 @@ import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { forEachLeftOut, leftOutFile } from "../../formats/leftOutRows";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
-import { counted } from "../../utils/numbers";
 
 const LIST_PX = 360;
 
@@ -27,7 +27,7 @@ export function LeftOutRows({ table, report, reasonText }) {
           reason,
           text: cells.filter(Boolean).join(" · ").slice(0, 200),
         });
-      await forEachLeftOut(table, report, visit, step("Finding the rows"));
+      await forEachLeftOut(table, report, visit, step(t`Finding the rows`));
       setRows(found);
     });
 
@@ -38,11 +38,11 @@ export function LeftOutRows({ table, report, reasonText }) {
 
   return (
     <>
-      <Button label="See the rows left out" onPress={show} />
+      <Button label={t`See the rows left out`} onPress={show} />
       <TaskStatus task={task} />
       {rows && (
         <Dialog
-          title={`${counted(rows.length, "row")} left out`}
+          title={t`${plural(rows.length, { one: "# row", other: "# rows" })} left out`}
           onDismiss={close}
           list={
             <View
@@ -56,7 +56,7 @@ export function LeftOutRows({ table, report, reasonText }) {
                 items={rows}
                 renderCard={({ id, reason, text }) => (
                   <View accessible tabIndex={0}>
-                    <Text kind="tag">{`Row ${id}: ${reasonText(reason)}`}</Text>
+                    <Text kind="tag">{t`Row ${id}: ${reasonText(reason)}`}</Text>
                     <Text kind="small" tone="muted" numberOfLines={2}>
                       {text}
                     </Text>
@@ -67,11 +67,11 @@ export function LeftOutRows({ table, report, reasonText }) {
           }
           buttons={[
             {
-              label: "Save to folder",
+              label: t`Save to folder`,
               onPress: () => deliver(task.saveToFolder),
             },
-            { label: "Share", onPress: () => deliver(task.share) },
-            { label: "Close", look: "primary", onPress: close },
+            { label: t`Share`, onPress: () => deliver(task.share) },
+            { label: t`Close`, look: "primary", onPress: close },
           ]}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useCallback, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
 
@@ -35,14 +36,14 @@ function Frame({ source, task, reason, onContinue, onReread, children }) {
     <Screen
       // Back to the top, where the cause is.
       key={source.error ? "error" : "table"}
-      title="Match columns"
+      title={t`Match columns`}
       subtitle={source.name}
       footer={
         <>
           <TaskStatus task={task} />
           <SaveBar
-            label="Continue"
-            reason={source.error ? "Choose the file's encoding" : reason}
+            label={t`Continue`}
+            reason={source.error ? t`Choose the file's encoding` : reason}
             onPress={onContinue}
           />
         </>
@@ -89,18 +90,19 @@ export function MappingStep({ source, task, onSettle, onReread }) {
   const hasColumns =
     table.geometries || (position.lat >= 0 && position.lon >= 0);
   const reason =
-    (!hasColumns && "Choose the columns of the position") ||
-    (position.isOrderOpen && "Say whether latitude or longitude comes first") ||
-    (!found.system && "Choose the coordinate system") ||
+    (!hasColumns && t`Choose the columns of the position`) ||
+    (position.isOrderOpen &&
+      t`Say whether latitude or longitude comes first`) ||
+    (!found.system && t`Choose the coordinate system`) ||
     (found.points.length === 0 &&
       !table.isSampled &&
-      "No row has a usable position") ||
-    (!isOwn && !typeKey && "Choose an observation type") ||
-    (open && `Still to choose: ${questionLabel(open, types)}`) ||
+      t`No row has a usable position`) ||
+    (!isOwn && !typeKey && t`Choose an observation type`) ||
+    (open && t`Still to choose: ${questionLabel(open, types)}`) ||
     (keep &&
       !keep.area &&
       !(keep.column >= 0 && keep.value.trim()) &&
-      "Choose the column and value to keep") ||
+      t`Choose the column and value to keep`) ||
     undefined;
 
   return (
@@ -109,7 +111,7 @@ export function MappingStep({ source, task, onSettle, onReread }) {
       onContinue={() => onSettle(mapping)}
     >
       {isOwn ? (
-        <Card title="What the file leaves open">
+        <Card title={t`What the file leaves open`}>
           {questions.map(
             (question) =>
               !question.stated && (

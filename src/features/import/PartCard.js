@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useCallback, useMemo, useState } from "react";
 
 import { Button } from "../../../components/Button";
@@ -13,14 +14,13 @@ import { samplesOf } from "../../formats/mapping/samples";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { areaInView } from "../../map/camera";
 import { isInArea } from "../../utils/geometry";
-import { counted } from "../../utils/numbers";
 import { fold } from "../../utils/text";
 import { ColumnPicker } from "./ColumnPicker";
 
 const PARTS = [
-  { key: "all", label: "All" },
-  { key: "area", label: "In an area" },
-  { key: "value", label: "With a value" },
+  { key: "all", label: t`All` },
+  { key: "area", label: t`In an area` },
+  { key: "value", label: t`With a value` },
 ];
 
 const MOST_MAPPED = 30_000;
@@ -50,7 +50,7 @@ function AreaChoice({ overview: { points, stride }, area, onChange }) {
     <>
       <MapInset
         height={320}
-        label="Map of the area to import"
+        label={t`Map of the area to import`}
         points={points}
 
         baseMap={useBaseMap()}
@@ -60,7 +60,7 @@ function AreaChoice({ overview: { points, stride }, area, onChange }) {
       <LiveText
         kind="small"
         tone="muted"
-      >{`Move the map until it shows your area. It now holds ${stride > 1 ? "about " : ""}${counted(inside * stride, "row")}.`}</LiveText>
+      >{t`Move the map until it shows your area. It now holds about ${plural(inside * stride, { one: "# row", other: "# rows" })}.`}</LiveText>
     </>
   );
 }
@@ -75,12 +75,12 @@ function ValueChoice({ table, keep, onChange }) {
     <>
       <ColumnPicker
         table={table}
-        label="Column"
+        label={t`Column`}
         value={keep.column}
         onChange={(column) => onChange({ column, value: "" })}
       />
-      <FieldFrame label="Value">
-        <TextBox label="Value" value={keep.value} onChange={setValue} />
+      <FieldFrame label={t`Value`}>
+        <TextBox label={t`Value`} value={keep.value} onChange={setValue} />
         <Strip>
           {offered.slice(0, MOST_OFFERED).map((value) => (
             <Button
@@ -111,7 +111,7 @@ export function PartCard({ table, mapping, task, onChange }) {
     if (key === "area")
       return task.start(async (step) =>
         setOverview(
-          await overviewOf(table, mapping, step("Mapping the whole file")),
+          await overviewOf(table, mapping, step(t`Mapping the whole file`)),
         ),
       );
     setOverview(null);
@@ -121,7 +121,7 @@ export function PartCard({ table, mapping, task, onChange }) {
   return (
     <Card>
       <LabelledChoices
-        label="Rows to import"
+        label={t`Rows to import`}
         options={PARTS}
         value={part}
         onChange={choose}

@@ -1,6 +1,8 @@
+import { t } from "@lingui/core/macro";
+
 import { Fact } from "../../../components/Fact";
+import { grouped } from "../../language/shownNumbers";
 import { sumOf } from "../../utils/collections";
-import { grouped } from "../../utils/numbers";
 
 /** What an import would do in all, or has done. */
 export function PlanCounts({
@@ -10,22 +12,22 @@ export function PlanCounts({
   const total = (key) => sumOf(reports, (report) => report[key]);
   const hasRows = reports.some(({ kind }) => kind !== "type");
   const counts = [
-    [isDone ? "Added" : "To add", total("added"), hasRows],
-    [isDone ? "Updated" : "To update", updated, hasRows && isDone],
-    ["Deleted", isDone && total("deleted")],
-    ["Earlier visits to places", total("earlier")],
-    ["Already here", total("present")],
+    [isDone ? t`Added` : t`To add`, total("added"), hasRows],
+    [isDone ? t`Updated` : t`To update`, updated, hasRows && isDone],
+    [t`Deleted`, isDone && total("deleted")],
+    [t`Earlier visits to places`, total("earlier")],
+    [t`Already here`, total("present")],
     [
-      "Left out",
+      t`Left out`,
       total("damaged") +
         sumOf(
           reports.flatMap(({ leftOut }) => [...leftOut.values()]),
           ({ length }) => length,
         ),
     ],
-    ["Photos", newPhotos],
-    ["New types", newTypes.length],
-    ["Updated types", types.length - newTypes.length],
+    [t`Photos`, newPhotos],
+    [t`New types`, newTypes.length],
+    [t`Updated types`, types.length - newTypes.length],
   ];
   return counts.map(([label, count, isAlwaysShown]) =>
     count > 0 || isAlwaysShown ? (

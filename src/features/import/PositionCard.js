@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Button } from "../../../components/Button";
@@ -9,24 +10,25 @@ import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
 import { samplePairs } from "../../formats/mapping/proposePosition";
 import { useBaseMap } from "../../hooks/useBaseMap";
+import { grouped } from "../../language/shownNumbers";
 import { isOnEarth, positionText } from "../../utils/geometry";
-import { counted, grouped, plainNumber } from "../../utils/numbers";
+import { plainNumber } from "../../utils/numbers";
 import { ColumnPicker } from "./ColumnPicker";
 import { SystemPicker } from "./SystemPicker";
 
 const HEMISPHERES = {
   lat: {
-    label: "Latitudes are",
+    label: t`Latitudes are`,
     options: [
-      { key: "N", label: "All north" },
-      { key: "S", label: "All south" },
+      { key: "N", label: t`All north` },
+      { key: "S", label: t`All south` },
     ],
   },
   lon: {
-    label: "Longitudes are",
+    label: t`Longitudes are`,
     options: [
-      { key: "E", label: "All east" },
-      { key: "W", label: "All west" },
+      { key: "E", label: t`All east` },
+      { key: "W", label: t`All west` },
     ],
   },
 };
@@ -36,8 +38,8 @@ function systemHint(table, position) {
   if (y === undefined) return undefined;
   const example = `${plainNumber(x)}, ${plainNumber(y)}`;
   return isOnEarth(y, x)
-    ? `The file does not say whether ${example} is in degrees or on a grid.`
-    : `${example} is not in degrees. It is on a grid, or its decimal points were lost in a spreadsheet.`;
+    ? t`The file does not say whether ${example} is in degrees or on a grid.`
+    : t`${example} is not in degrees. It is on a grid, or its decimal points were lost in a spreadsheet.`;
 }
 
 function HemispherePicker({ table, axis, position: { signs }, onChange }) {
@@ -45,12 +47,12 @@ function HemispherePicker({ table, axis, position: { signs }, onChange }) {
   const { label, options } = HEMISPHERES[axis];
   const fromColumn =
     typeof sign === "number"
-      ? [{ key: "column", label: `As in ${table.headers[sign]}` }]
+      ? [{ key: "column", label: t`As in ${table.headers[sign]}` }]
       : [];
   return (
     <OptionPicker
       label={label}
-      blankLabel="As their signs say"
+      blankLabel={t`As their signs say`}
       options={[...fromColumn, ...options]}
       value={fromColumn[0]?.key ?? sign}
       onChange={(key) =>
@@ -74,10 +76,10 @@ export function PositionCard({
   const setColumn = (key) => (index) =>
     onChange({ ...position, [key]: index, others: [] });
   return (
-    <Card title="Position">
+    <Card title={t`Position`}>
       {points.length > 0 && (
         <MapInset
-          label="Map of the file's points"
+          label={t`Map of the file's points`}
           points={points}
 
           baseMap={baseMap}
@@ -86,16 +88,16 @@ export function PositionCard({
       {system && (
         <Text kind="small" tone="muted">
           {points.length > 0
-            ? `Found in ${grouped(points.length)} of ${table.isSampled ? "the first " : ""}${counted(table.rows.length, "row")}. The first is at ${positionText(points[0])}.`
-            : "No row has a usable position. If one column holds both parts, choose it twice."}
+            ? t`Found in ${grouped(points.length)} of ${plural(table.rows.length, { one: "# row", other: "# rows" })} read so far. The first is at ${positionText(points[0])}.`
+            : t`No row has a usable position. If one column holds both parts, choose it twice.`}
         </Text>
       )}
       {position.isOrderOpen && (
         <LabelledChoices
-          label={`Which comes first in ${table.headers[position.lat]}?`}
+          label={t`Which comes first in ${table.headers[position.lat]}?`}
           options={[
-            { key: false, label: "Latitude" },
-            { key: true, label: "Longitude" },
+            { key: false, label: t`Latitude` },
+            { key: true, label: t`Longitude` },
           ]}
           onChange={(isSwapped) =>
             onChange({ ...position, isSwapped, isOrderOpen: false })
@@ -106,13 +108,13 @@ export function PositionCard({
         <>
           <ColumnPicker
             table={table}
-            label="Latitude or northing"
+            label={t`Latitude or northing`}
             value={position.lat}
             onChange={setColumn("lat")}
           />
           <ColumnPicker
             table={table}
-            label="Longitude or easting"
+            label={t`Longitude or easting`}
             value={position.lon}
             onChange={setColumn("lon")}
           />
@@ -130,7 +132,7 @@ export function PositionCard({
       {isOpen ? (
         <>
           <SwitchRow
-            label="Swap latitude and longitude"
+            label={t`Swap latitude and longitude`}
             value={position.isSwapped}
             onChange={set("isSwapped")}
           />
@@ -143,7 +145,7 @@ export function PositionCard({
           ))}
         </>
       ) : (
-        <Button label="Change the position" onPress={() => setOpen(true)} />
+        <Button label={t`Change the position`} onPress={() => setOpen(true)} />
       )}
     </Card>
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -9,11 +10,11 @@ import {
 } from "../../../components/wording/observations";
 import { createPositionReader } from "../../formats/mapping/positionReader";
 import { createRowReader } from "../../formats/mapping/rowReader";
+import { metres } from "../../language/shownNumbers";
+import { capturedText } from "../../language/shownTimes";
 import { selectTypes } from "../../redux/typesSlice";
 import { sortedBy } from "../../utils/collections";
 import { positionText } from "../../utils/geometry";
-import { metres } from "../../utils/numbers";
-import { capturedText } from "../../utils/time";
 
 const LOOKED_AT = 60;
 
@@ -55,7 +56,7 @@ export function PreviewCard({ table, mapping }) {
   const type = types.find(({ key }) => key === mapping.typeKey);
   const observations = firstObservations(table, mapping, types);
   return (
-    <Card title="As they would be stored">
+    <Card title={t`As they would be stored`}>
       {observations.map((observation) => {
         const { rowNumber, attributes, accuracyM, altitude, capturedAt, note } =
           observation;
@@ -64,16 +65,16 @@ export function PreviewCard({ table, mapping }) {
           .map(({ label, text }) => `${label}: ${text}`);
         const place = [
           accuracyM && `±${accuracyText(observation)}`,
-          altitude !== undefined && `altitude ${metres(altitude)}`,
+          altitude !== undefined && t`altitude ${metres(altitude)}`,
           capturedAt && capturedText(observation, { exact: true }),
         ];
         return (
           <View key={rowNumber} testID="preview-row">
             <Text kind="mono">{`${rowNumber}: ${positionText(observation)}`}</Text>
             <Text kind="small" numberOfLines={5}>
-              {[...values, note && `Note: ${note}`, ...place]
+              {[...values, note && t`Note: ${note}`, ...place]
                 .filter(Boolean)
-                .join(" · ") || "No values"}
+                .join(" · ") || t`No values`}
             </Text>
           </View>
         );

@@ -1,7 +1,9 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { typeOptions } from "../../../components/wording/observations";
+import { optionsOf } from "../../catalog/fieldKinds";
 import { unitsLike } from "../../formats/units";
 import { selectTypes } from "../../redux/typesSlice";
 import { sortedBy } from "../../utils/collections";
@@ -9,15 +11,15 @@ import { plainNumber } from "../../utils/numbers";
 import { zoneText } from "../../utils/time";
 
 const UNIT_NAMES = {
-  mm: "Millimetres",
-  cm: "Centimetres",
-  dm: "Decimetres",
-  m: "Metres",
-  in: "Inches",
-  ft: "Feet",
-  lux: "Lux",
-  klx: "Kilolux",
-  fc: "Foot-candles",
+  mm: t`Millimetres`,
+  cm: t`Centimetres`,
+  dm: t`Decimetres`,
+  m: t`Metres`,
+  in: t`Inches`,
+  ft: t`Feet`,
+  lux: t`Lux`,
+  klx: t`Kilolux`,
+  fc: t`Foot-candles`,
 };
 
 // In minutes: every whole hour, and the places that keep a part of one.
@@ -41,50 +43,47 @@ const OFFSETS = sortedBy(
   Number,
 );
 
-const optionsOf = (labels) =>
-  Object.entries(labels).map(([key, label]) => ({ key, label }));
-
 const QUESTIONS = {
   type: ({ fileKey }, types) => ({
-    label: `Type of the "${fileKey}" rows`,
-    hint: "More than one of your types goes by this name in files",
+    label: t`Type of the "${fileKey}" rows`,
+    hint: t`More than one of your types goes by this name in files`,
     options: typeOptions(
       types.filter(({ key, sharedAs }) => [key, sharedAs].includes(fileKey)),
     ),
   }),
   unit: ({ header, column, stated }) => ({
-    label: `Unit of ${header}`,
-    hint: !stated && "The file does not say",
+    label: t`Unit of ${header}`,
+    hint: !stated && t`The file does not say`,
     options: unitsLike(column.unit).map((key) => ({
       key,
       label: UNIT_NAMES[key] ?? key,
     })),
   }),
   girth: ({ header }) => ({
-    label: `${header} is a`,
-    options: optionsOf({ diameter: "Diameter", girth: "Girth" }),
+    label: t`${header} is a`,
+    options: optionsOf({ diameter: t`Diameter`, girth: t`Girth` }),
   }),
   mark: ({ header, example }) => ({
-    label: `${example} in ${header} means`,
+    label: t`${example} in ${header} means`,
     options: optionsOf({
       thousands: example.replace(/[.,]/, ""),
       decimal: plainNumber(Number(example.replace(",", "."))),
     }),
   }),
   order: ({ example }) => ({
-    label: "Date order",
-    hint: `${example} could be more than one date`,
+    label: t`Date order`,
+    hint: t`${example} could be more than one date`,
     options: optionsOf({
-      day: "Day first",
-      month: "Month first",
-      year: "Year first",
+      day: t`Day first`,
+      month: t`Month first`,
+      year: t`Year first`,
     }),
   }),
   zone: ({ example }) => ({
-    label: "Time zone",
-    hint: `${example} names no zone`,
+    label: t`Time zone`,
+    hint: t`${example} names no zone`,
     options: [
-      { key: "phone", label: "This phone's time zone" },
+      { key: "phone", label: t`This phone's time zone` },
       ...OFFSETS.map((offset) => ({
         key: String(offset),
         label: zoneText(offset),
@@ -99,7 +98,7 @@ export function Question({ question, onAnswer }) {
   return (
     <OptionPicker
       {...QUESTIONS[question.code](question, types)}
-      blankLabel={question.stated ? undefined : "Choose…"}
+      blankLabel={question.stated ? undefined : t`Choose…`}
       value={question.value}
       onChange={(value) => onAnswer(question.key, value)}
     />

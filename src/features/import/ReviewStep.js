@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useMemo, useState } from "react";
 import { useSelector } from "react-redux";
@@ -17,11 +18,11 @@ import { Text } from "../../../components/Text";
 import { fieldRule } from "../../catalog/entryRules";
 import { OBSERVER } from "../../catalog/settings";
 import { SURVEY_NAME } from "../../catalog/survey";
+import { grouped } from "../../language/shownNumbers";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectSurveys } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { groupBy, keyedBy, sumOf } from "../../utils/collections";
-import { counted, grouped } from "../../utils/numbers";
 import { BackupCard, NewTypeCard } from "./ContentsCards";
 import {
   DIFFERENCE_GROUPS,
@@ -88,25 +89,27 @@ export function ReviewStep({ flow }) {
   const reason =
     form.firstError ??
     (sameIdCount > 0 && !flow.sameIds
-      ? "Say what the rows with known IDs are"
+      ? t`Say what the rows with known IDs are`
       : undefined) ??
     (unanswered
       ? DIFFERENCE_GROUPS[unanswered.group].question
       : changesSomething
         ? undefined
-        : "There is nothing new to import");
+        : t`There is nothing new to import`);
 
   return (
     <Screen
-      title="Review import"
+      title={t`Review import`}
       subtitle={
-        sources.length === 1 ? sources[0].name : counted(sources.length, "file")
+        sources.length === 1
+          ? sources[0].name
+          : plural(sources.length, { one: "# file", other: "# files" })
       }
       footer={
         <>
           <TaskStatus task={flow.task} />
           <SaveBar
-            label={has("backup") ? "Restore" : "Import"}
+            label={has("backup") ? t`Restore` : t`Import`}
             reason={reason}
             onPress={() => flow.commit({ name: name.trim(), phone, choices })}
           />
@@ -118,9 +121,9 @@ export function ReviewStep({ flow }) {
           <Card>
             {hasDestination && (
               <OptionPicker
-                label="Import into"
+                label={t`Import into`}
                 options={[
-                  { key: newSurveyId, label: "A new survey" },
+                  { key: newSurveyId, label: t`A new survey` },
                   ...surveys.map((survey) => ({
                     key: survey.id,
                     label: survey.name,
@@ -133,45 +136,44 @@ export function ReviewStep({ flow }) {
                 }}
               />
             )}
-            {isNew && <TypedEntry name="name" label="Name" />}
+            {isNew && <TypedEntry name="name" label={t`Name`} />}
             {asksName && (
               <TypedEntry
                 name="observer"
-                label="Your name"
+                label={t`Your name`}
                 optional
-                hint="Stamped on the points you capture, so that others can tell whose they are"
+                hint={t`Stamped on the points you capture, so that others can tell whose they are`}
                 autoCapitalize="words"
               />
             )}
             {sources.some(({ isHome }) => isHome) && (
-              <Text kind="small" tone="muted">
-                Copies of your own surveys merge into those.
-              </Text>
+              <Text
+                kind="small"
+                tone="muted"
+              >{t`Copies of your own surveys merge into those.`}</Text>
             )}
             <PlanCounts plan={plan} />
             {isOverruled(plan, choices) && (
-              <Text kind="small" tone="muted">
-                These counts are from before your choices below.
-              </Text>
+              <Text
+                kind="small"
+                tone="muted"
+              >{t`These counts are from before your choices below.`}</Text>
             )}
             {sources.some(({ mapping }) => mapping && !mapping.isOwn) && (
-              <Button label="Change the columns" onPress={flow.reopen} />
+              <Button label={t`Change the columns`} onPress={flow.reopen} />
             )}
           </Card>
         )}
         {has("backup") && <BackupCard plan={plan} />}
       </FormikProvider>
       {sameIdCount > 0 && (
-        <Card title={`Changed rows with known IDs: ${grouped(sameIdCount)}`}>
-          <Text tone="muted">
-            A new edition updates the observations that have those IDs. Another
-            person’s numbering, or another visit, adds to them.
-          </Text>
+        <Card title={t`Changed rows with known IDs: ${grouped(sameIdCount)}`}>
+          <Text tone="muted">{t`A new edition updates the observations that have those IDs. Another person’s numbering, or another visit, adds to them.`}</Text>
           <Choices
-            label="Rows with known IDs"
+            label={t`Rows with known IDs`}
             options={[
-              { key: "update", label: "Update them" },
-              { key: "add", label: "Add as new" },
+              { key: "update", label: t`Update them` },
+              { key: "add", label: t`Add as new` },
             ]}
             value={flow.sameIds}
             onChange={flow.setSameIds}
@@ -179,7 +181,7 @@ export function ReviewStep({ flow }) {
         </Card>
       )}
       {has("type") && !plan.hasChanges && !groups.has("types") && (
-        <Notice tone="green" text="You already have this type." />
+        <Notice tone="green" text={t`You already have this type.`} />
       )}
       {Object.keys(DIFFERENCE_GROUPS).map(
         (group) =>

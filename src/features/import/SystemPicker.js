@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,17 +18,17 @@ export function SystemPicker({ value, system, error, hint, onChange }) {
   if (system) {
     return (
       <FieldFrame
-        label="Coordinate system"
+        label={t`Coordinate system`}
         hint={
           system.accuracyM > 0 &&
-          `Shifted to WGS84 to within about ${system.accuracyM} m`
+          t`Shifted to WGS84 to within about ${system.accuracyM} m`
         }
       >
         <View style={styles.row}>
           <Text style={styles.name}>{system.name}</Text>
           <Button
-            label="Change"
-            aria-label="Change the coordinate system"
+            label={t`Change`}
+            aria-label={t`Change the coordinate system`}
 
             onPress={() => onChange("")}
           />
@@ -50,14 +51,14 @@ export function SystemPicker({ value, system, error, hint, onChange }) {
   });
   return (
     <FieldFrame
-      label="Coordinate system"
+      label={t`Coordinate system`}
       error={value && error && errorText(error)}
       hint={hint}
       below={
         <>
           {isDefinition && (
             <Button
-              label="Use this definition"
+              label={t`Use this definition`}
 
               onPress={() => onChange(query)}
             />
@@ -71,17 +72,17 @@ export function SystemPicker({ value, system, error, hint, onChange }) {
             />
           ))}
           {offered.length === 0 && !isDefinition && (
-            <Text kind="small" tone="muted">
-              Groundnote does not know that one. Paste its WKT or PROJ
-              definition.
-            </Text>
+            <Text
+              kind="small"
+              tone="muted"
+            >{t`Groundnote does not know that one. Paste its WKT or PROJ definition.`}</Text>
           )}
         </>
       }
     >
       <TextBox
-        label="Coordinate system"
-        placeholder="Name, EPSG code or definition"
+        label={t`Coordinate system`}
+        placeholder={t`Name, EPSG code or definition`}
         autoCapitalize="none"
         value={query}
         onChange={setQuery}

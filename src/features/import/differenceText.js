@@ -1,23 +1,25 @@
+import { plural, t } from "@lingui/core/macro";
+
 import {
   FIELD_KINDS,
   labelWithUnit,
   showValue,
 } from "../../catalog/fieldKinds";
 import { summaryOf } from "../../catalog/summary";
+import { metres, shownNumber } from "../../language/shownNumbers";
+import { capturedText, momentText } from "../../language/shownTimes";
 import { typeDifferences } from "../../merge/typeDifferences";
 import { mapValues } from "../../utils/collections";
 import { positionText } from "../../utils/geometry";
-import { counted, metres, plainNumber } from "../../utils/numbers";
-import { capturedText, momentText } from "../../utils/time";
 
-const BLANK = "Blank";
+const BLANK = t`Blank`;
 
 const placeText = (observation) =>
   [
     positionText(observation),
     observation.accuracyM && `±${metres(observation.accuracyM)}`,
     observation.altitude !== undefined &&
-      `altitude ${metres(observation.altitude)}`,
+      t`altitude ${metres(observation.altitude)}`,
     observation.capturedAt && capturedText(observation, { exact: true }),
   ]
     .filter(Boolean)
@@ -27,9 +29,9 @@ const placeText = (observation) =>
 function partWording({ part, survey }, ours, typesByKey) {
   if (!part)
     return [
-      "Whole observation",
+      t`Whole observation`,
       ({ deletedAt }) =>
-        deletedAt ? `Deleted ${momentText(deletedAt)}` : "Not deleted",
+        deletedAt ? t`Deleted ${momentText(deletedAt)}` : t`Not deleted`,
     ];
   const [collection, key] = part.split(".");
   if (collection === "attributes") {
@@ -43,17 +45,17 @@ function partWording({ part, survey }, ours, typesByKey) {
     ];
   }
   return {
-    place: ["Location", placeText],
+    place: [t`Location`, placeText],
     status: [
-      "Status",
-      ({ verified }) => (verified ? "Verified" : "Unverified"),
+      t`Status`,
+      ({ verified }) => (verified ? t`Verified` : t`Unverified`),
     ],
-    note: ["Note", ({ note }) => note ?? BLANK],
-    type: ["Type", ({ type }) => typesByKey[type].name],
+    note: [t`Note`, ({ note }) => note ?? BLANK],
+    type: [t`Type`, ({ type }) => typesByKey[type].name],
     cells: [survey.headings[key]?.name, ({ cells }) => cells?.[key] || BLANK],
     photos: [
-      "Photo",
-      ({ photos }) => (photos?.[key] ? "Has it" : "Does not have it"),
+      t`Photo`,
+      ({ photos }) => (photos?.[key] ? t`Has it` : t`Does not have it`),
     ],
   }[collection];
 }
@@ -62,16 +64,17 @@ function fieldText(field) {
   const { kind, min, max, decimals, required, retired, hint } = field;
   return [
     labelWithUnit(field),
-    FIELD_KINDS[kind].name.toLowerCase(),
-    min !== undefined && `from ${plainNumber(min)}`,
-    max !== undefined && `up to ${plainNumber(max)}`,
-    decimals !== undefined && counted(decimals, "decimal"),
-    required && "required",
-    field.carryOver && "carries over",
-    field.identifies && "identifies",
-    field.suggest && "suggests",
-    field.fromGirth && "offers girth",
-    retired && "retired",
+    FIELD_KINDS[kind].name,
+    min !== undefined && t`from ${shownNumber(min)}`,
+    max !== undefined && t`up to ${shownNumber(max)}`,
+    decimals !== undefined &&
+      plural(decimals, { one: "# decimal", other: "# decimals" }),
+    required && t`required`,
+    field.carryOver && t`carries over`,
+    field.identifies && t`identifies`,
+    field.suggest && t`suggests`,
+    field.fromGirth && t`offers girth`,
+    retired && t`retired`,
     hint && `“${hint}”`,
   ]
     .filter(Boolean)
@@ -79,11 +82,15 @@ function fieldText(field) {
 }
 
 const TYPE_DIFFERENCES = {
-  name: (type) => `Named ${type.name}`,
+  name: (type) => t`Named ${type.name}`,
   field: (field, other) =>
-    field ? fieldText(field) : `No ${labelWithUnit(other)}`,
+    field ? fieldText(field) : t`No ${labelWithUnit(other)}`,
   option: (option, other, field) =>
-    `${field.label}: ${option ? option.label + (option.retired ? ", retired" : "") : `no new option ${other.label}`}`,
+    option
+      ? [`${field.label}: ${option.label}`, option.retired && t`retired`]
+          .filter(Boolean)
+          .join(", ")
+      : t`${field.label}: no new option ${other.label}`,
 };
 
 /** `{ ours, theirs }`: a line for each way in which two types differ. */
@@ -107,8 +114,8 @@ export function differenceText(difference, typesByKey) {
     const lines = new Set(pairs.flatMap((pair) => pair.ours.split("\n")));
     return {
       title: ours.name,
-      detail: "Observation type",
-      label: "Definition",
+      detail: t`Observation type`,
+      label: t`Definition`,
       texts: [[...lines].join("\n"), ...pairs.map(({ theirs }) => theirs)],
     };
   }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { TYPE_LIMITS } from "../../catalog/typeSchema";
 import { proposeMatches } from "../../formats/mapping/proposeMatches";
 import { isNoValue, samplesOf } from "../../formats/mapping/samples";
@@ -69,7 +71,7 @@ export function typeFromTable(table, position) {
       (unit && words.replace(new RegExp(`[ (\\[]+${unit}[)\\]]?$`, "i"), "")) ||
       words;
     return {
-      label: claimName(cut(label) || "Value", labels, " "),
+      label: claimName(cut(label) || t`Value`, labels, " "),
       unit,
       ...rules,
     };

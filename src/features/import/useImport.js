@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useStore } from "react-redux";
 
@@ -19,7 +20,7 @@ import { isEqual, spliced } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
 
-const NOT_IMPORTED = "Nothing was imported";
+const NOT_IMPORTED = t`Nothing was imported`;
 
 const replaced = (items, old, next) => spliced(items, items.indexOf(old), next);
 
@@ -67,7 +68,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
       setState({
         ...next,
         plan: isSettled
-          ? await stage(next, {}, step("Checking the rows"))
+          ? await stage(next, {}, step(t`Checking the rows`))
           : null,
         result: null,
       });
@@ -130,7 +131,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
       // Two students can export the same survey name in the same minute.
       const names = new Set();
       for (const each of picked) {
-        const progress = step(`Reading ${each.name}`);
+        const progress = step(t`Reading ${each.name}`);
         const file = await files.open(each);
         sources.push(
           await readSource(
@@ -152,7 +153,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
         sharedId ??
         (ownTable &&
           (await store.dispatch(
-            findSurveyHolding(ownTable, step("Looking for its survey")),
+            findSurveyHolding(ownTable, step(t`Looking for its survey`)),
           )));
       await advance(step, {
         sources,
@@ -176,7 +177,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
       const plan =
         !isOverruled(state.plan, choices) && staged.current === state.plan
           ? state.plan
-          : await stage(state, choices, step("Saving"));
+          : await stage(state, choices, step(t`Saving`));
       // A choice can bring up a difference that the proposals did not. None is settled unseen.
       const shown = new Set(state.plan.differences.map(({ key }) => key));
       const unseen = plan.differences.filter(({ key }) => !shown.has(key));
@@ -190,10 +191,10 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
         });
         return {
           tone: "amber",
-          text: "Your choices bring up more differences. Look them over, and press again.",
+          text: t`Your choices bring up more differences. Look them over, and press again.`,
         };
       }
-      await commitWithPhotos(services, plan, answers, step("Saving"));
+      await commitWithPhotos(services, plan, answers, step(t`Saving`));
       setState({ ...state, result: plan });
     }, NOT_IMPORTED);
 
@@ -219,7 +220,7 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
       task.start(async (step) => {
         const source = await readSource(
           { ...unsettled.file, ...options },
-          step(`Reading ${unsettled.name}`),
+          step(t`Reading ${unsettled.name}`),
           unsettled,
         );
         await advance(step, {

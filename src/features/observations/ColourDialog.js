@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useDispatch, useSelector } from "react-redux";
 
 import { MenuDialog, radioIcon } from "../../../components/MenuDialog";
@@ -16,9 +17,9 @@ export function ColourDialog({ surveyId, onDismiss }) {
   );
   return (
     <MenuDialog
-      title="Colour pins by"
+      title={t`Colour pins by`}
       onDismiss={onDismiss}
-      items={[{ key: null, label: "Type" }, ...groupings].map(
+      items={[{ key: null, label: t`Type` }, ...groupings].map(
         ({ key, label, type }) => ({
           label,
           icon: radioIcon(key === colourBy),

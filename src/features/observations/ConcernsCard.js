@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
@@ -38,8 +39,8 @@ export function ConcernsCard({ surveyId, observation, onOpen }) {
         title={concerns.map(concernText).join(", ")}
         text={
           twin
-            ? "It repeats the observation below. Delete it, or verify it if both are right."
-            : "Correct it, or verify it if it is right."
+            ? t`It repeats the observation below. Delete it, or verify it if both are right.`
+            : t`Correct it, or verify it if it is right.`
         }
       />
       {twin && (

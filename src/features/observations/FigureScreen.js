@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -18,7 +19,6 @@ import { useFileDelivery } from "../../hooks/useFileDelivery";
 import { areaInView } from "../../map/camera";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { isInArea } from "../../utils/geometry";
-import { counted } from "../../utils/numbers";
 import { useSurveyMarks } from "./useSurveyMarks";
 
 /** The map as it was shown, with what a report needs around it, to share as a PNG. */
@@ -46,7 +46,7 @@ export function FigureScreen({ route }) {
   return (
     <Screen
       fixed
-      title="Figure"
+      title={t`Figure`}
       footer={<DeliveryButtons delivery={delivery} file={file} />}
     >
       <ScrollView tabIndex={0}>
@@ -59,7 +59,10 @@ export function FigureScreen({ route }) {
             <Text kind="title">{name}</Text>
             <Text kind="small" tone="muted">
               {[
-                counted(inView.length, "observation"),
+                plural(inView.length, {
+                  one: "# observation",
+                  other: "# observations",
+                }),
                 ...filters.map(({ label }) => label),
                 daysSpanned(inView).join(" – "),
               ]
@@ -71,7 +74,7 @@ export function FigureScreen({ route }) {
             <PinMap {...marks} view={{ camera }}>
               <MapPlate corner="topRight" style={styles.north}>
                 <Icon name="navigation" size={18} />
-                <Text kind="tag">N</Text>
+                <Text kind="tag">{t`N`}</Text>
               </MapPlate>
             </PinMap>
           </View>

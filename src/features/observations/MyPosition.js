@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
 
@@ -38,10 +39,15 @@ export function MyPositionNotice() {
   return (
     <MapPlate corner="topLeft">
       {blocker && blocker !== "off" ? (
-        <Button label="Allow precise location" onPress={device.openSettings} />
+        <Button
+          label={t`Allow precise location`}
+          onPress={device.openSettings}
+        />
       ) : (
         <LiveText kind="small" style={styles.words}>
-          {blocker ? "Location services are off" : "Looking for your position…"}
+          {blocker
+            ? t`Location services are off`
+            : t`Looking for your position…`}
         </LiveText>
       )}
     </MapPlate>

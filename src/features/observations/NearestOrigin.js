@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -48,7 +49,7 @@ export function NearestOrigin() {
         <Button
           icon="crosshairs"
 
-          label="Show the nearest first"
+          label={t`Show the nearest first`}
           onPress={() => setMayAsk(true)}
         />
       </View>
@@ -56,9 +57,11 @@ export function NearestOrigin() {
   return (
     !isLive && (
       <WhenSlow>
-        <LiveText kind="small" tone="amber" style={styles.notice}>
-          No fix, so the list may not be nearest first
-        </LiveText>
+        <LiveText
+          kind="small"
+          tone="amber"
+          style={styles.notice}
+        >{t`No fix, so the list may not be nearest first`}</LiveText>
       </WhenSlow>
     )
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
@@ -13,11 +14,11 @@ import { RADIUS } from "../../../components/theme";
 import { titleOf } from "../../../components/wording/observations";
 import { photoIdsOf } from "../../catalog/photos";
 import { useServices } from "../../context/ServicesContext";
+import { metresOrKm } from "../../language/shownNumbers";
+import { capturedText } from "../../language/shownTimes";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
-import { metresOrKm } from "../../utils/numbers";
-import { capturedText } from "../../utils/time";
 import { AccuracyPill, VerifiedPill } from "./ObservationPills";
 
 /** `isSelected` is undefined unless the list is in selection mode. */
@@ -59,14 +60,14 @@ export const ObservationCard = memo(function ObservationCard({
             <AccuracyPill accuracyM={accuracyM} />
           )}
           {isEarlier ? (
-            <Pill label="To visit" />
+            <Pill label={t`To visit`} />
           ) : (
             <VerifiedPill verified={observation.verified} />
           )}
           {origin && (
             <Pill
               tone="accent"
-              label={`${metresOrKm(metresBetween(origin, observation))} away`}
+              label={t`${metresOrKm(metresBetween(origin, observation))} away`}
             />
           )}
           {concerns && <Pill tone="amber" icon="alert" label={concerns} />}

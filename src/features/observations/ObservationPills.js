@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { Pill } from "../../../components/Pill";
@@ -7,9 +8,9 @@ import { selectSettings } from "../../redux/settingsSlice";
 
 export function VerifiedPill({ verified }) {
   return verified ? (
-    <Pill tone="green" icon="check-decagram" label="Verified" />
+    <Pill tone="green" icon="check-decagram" label={t`Verified`} />
   ) : (
-    <Pill label="Unverified" />
+    <Pill label={t`Unverified`} />
   );
 }
 

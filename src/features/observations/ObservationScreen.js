@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSelector, useStore } from "react-redux";
@@ -15,13 +16,13 @@ import { createdAtOf, updatedAtOf } from "../../catalog/observation";
 import { photoIdsOf } from "../../catalog/photos";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
+import { grouped } from "../../language/shownNumbers";
+import { momentText } from "../../language/shownTimes";
 import { selectObservation } from "../../redux/observationSelectors";
 import { deleteObservations, setVerified } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectListed } from "../../redux/viewSelectors";
-import { grouped } from "../../utils/numbers";
-import { momentText } from "../../utils/time";
 import { ConcernsCard } from "./ConcernsCard";
 import { VerifiedPill } from "./ObservationPills";
 import { PlaceCard } from "./PlaceCard";
@@ -29,20 +30,21 @@ import { VisitsCard } from "./VisitsCard";
 
 function HistoryCard({ observation, survey }) {
   const facts = {
-    Observer: observation.observer,
-    "Verified on": observation.verifiedAt && momentText(observation.verifiedAt),
-    Created: momentText(createdAtOf(observation)),
-    "Last changed": momentText(updatedAtOf(observation)),
-    "From file": observation.sourceFile,
-    "From survey":
+    [t`Observer`]: observation.observer,
+    [t`Verified on`]:
+      observation.verifiedAt && momentText(observation.verifiedAt),
+    [t`Created`]: momentText(createdAtOf(observation)),
+    [t`Last changed`]: momentText(updatedAtOf(observation)),
+    [t`From file`]: observation.sourceFile,
+    [t`From survey`]:
       observation.sourceSurvey !== survey.name && observation.sourceSurvey,
   };
   return (
-    <Card title="Record">
+    <Card title={t`Record`}>
       {Object.entries(facts).map(([label, text]) =>
         text ? <Fact key={label} label={label} text={text} /> : null,
       )}
-      <Fact label="ID" text={observation.id} mono />
+      <Fact label={t`ID`} text={observation.id} mono />
     </Card>
   );
 }
@@ -79,11 +81,11 @@ export function ObservationScreen({ navigation, route }) {
     <Screen
       title={type.name}
       subtitle={
-        index >= 0 && `${grouped(index + 1)} of ${grouped(listed.length)}`
+        index >= 0 && t`${grouped(index + 1)} of ${grouped(listed.length)}`
       }
       actions={
         <IconButton
-          label="Delete"
+          label={t`Delete`}
           icon="delete-outline"
           tone="red"
           onPress={() => setDeleting(true)}
@@ -92,14 +94,14 @@ export function ObservationScreen({ navigation, route }) {
       footer={
         <View style={styles.steps}>
           <IconButton
-            label="Previous"
+            label={t`Previous`}
             icon="chevron-left"
             {...stepTo(listed[index - 1])}
           />
           <Button
             {...(observation.verified
-              ? { label: "Unverify" }
-              : { label: "Verify", icon: "check-decagram", look: "primary" })}
+              ? { label: t`Unverify` }
+              : { label: t`Verify`, icon: "check-decagram", look: "primary" })}
             onPress={() =>
               change(
                 setVerified({ ...target, verified: !observation.verified }),
@@ -108,7 +110,7 @@ export function ObservationScreen({ navigation, route }) {
             style={styles.main}
           />
           <IconButton
-            label="Next"
+            label={t`Next`}
             icon="chevron-right"
             {...stepTo(listed[index + 1])}
           />
@@ -127,14 +129,14 @@ export function ObservationScreen({ navigation, route }) {
           <IconDisc icon={type.icon} colour={type.colour} />
           <VerifiedPill verified={observation.verified} />
           <Button
-            label="Edit"
+            label={t`Edit`}
             icon="pencil"
 
             onPress={goTo("Edit")}
             style={styles.edit}
           />
         </View>
-        {observation.notFound && <Text kind="strong">Not found</Text>}
+        {observation.notFound && <Text kind="strong">{t`Not found`}</Text>}
         {!observation.notFound &&
           attributeRows(type, observation).map(({ key, label, text }) => (
             <Fact key={key} label={label} text={text} />
@@ -149,7 +151,7 @@ export function ObservationScreen({ navigation, route }) {
         )}
         {Boolean(observation.note) && (
           <View>
-            <Text tone="muted">Note</Text>
+            <Text tone="muted">{t`Note`}</Text>
             <Text selectable>{observation.note}</Text>
           </View>
         )}
@@ -163,7 +165,7 @@ export function ObservationScreen({ navigation, route }) {
         onRecapture={goTo("Recapture")}
       />
       {observation.cells && (
-        <Card title="Kept from the file">
+        <Card title={t`Kept from the file`}>
           {observation.cells.map((text, index) =>
             text ? (
               <Fact
@@ -178,7 +180,7 @@ export function ObservationScreen({ navigation, route }) {
       <HistoryCard observation={observation} survey={survey} />
       {isDeleting && (
         <DeleteDialog
-          title="Delete this observation?"
+          title={t`Delete this observation?`}
           onDismiss={() => setDeleting(false)}
           onDelete={() =>
             change(deleteObservations(target), () =>

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useDispatch, useSelector } from "react-redux";
 
 import { BlankState } from "../../../components/BlankState";
@@ -18,7 +19,6 @@ import { useChange } from "../../hooks/useChange";
 import { useTask } from "../../hooks/useTask";
 import { outlinesChanged, selectSurvey } from "../../redux/surveysSlice";
 import { groupBy } from "../../utils/collections";
-import { counted } from "../../utils/numbers";
 
 export function OutlinesScreen({ route }) {
   const { surveyId } = route.params;
@@ -34,7 +34,7 @@ export function OutlinesScreen({ route }) {
       const [picked] = await files.pick({ multiple: false });
       if (!picked) return;
       checkSize(picked);
-      const progress = step(`Reading ${picked.name}`);
+      const progress = step(t`Reading ${picked.name}`);
       const outlines = await readOutlines(
         await files.open(picked),
         MAX_OUTLINE_CORNERS - cornersIn(outlinesOf(survey)),
@@ -45,14 +45,14 @@ export function OutlinesScreen({ route }) {
 
   return (
     <Screen
-      title="Outlines"
+      title={t`Outlines`}
       subtitle={survey.name}
       fixed={byFile.length === 0}
       footer={
         <>
           <TaskStatus task={task} />
           <Button
-            label="Add outlines"
+            label={t`Add outlines`}
             icon="plus"
             look="primary"
             onPress={add}
@@ -63,8 +63,8 @@ export function OutlinesScreen({ route }) {
       {byFile.length === 0 ? (
         <BlankState
           icon="vector-polygon"
-          title="No outlines yet"
-          text="Show your study area, transects or streets on the map, from a GeoJSON or KML file."
+          title={t`No outlines yet`}
+          text={t`Show your study area, transects or streets on the map, from a GeoJSON or KML file.`}
         />
       ) : (
         <Card>
@@ -72,7 +72,7 @@ export function OutlinesScreen({ route }) {
             <RemovableRow
               key={name}
               name={name}
-              text={`${counted(outlines.length, "outline")} · ${outlines
+              text={`${plural(outlines.length, { one: "# outline", other: "# outlines" })} · ${outlines
                 .slice(0, 5)
                 .map((outline) => outline.name)
                 .join(", ")}`}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,12 +12,12 @@ import { accuracyText } from "../../../components/wording/observations";
 import { showValue } from "../../catalog/fieldKinds";
 import { ALTITUDE_DATUM } from "../../catalog/observation";
 import { useBaseMap } from "../../hooks/useBaseMap";
+import { metres } from "../../language/shownNumbers";
+import { capturedText } from "../../language/shownTimes";
 import { positionText } from "../../utils/geometry";
-import { counted, metres } from "../../utils/numbers";
-import { capturedText } from "../../utils/time";
 
 function altitudeText({ altitude, altitudeAccuracyM, altitudeDatum }) {
-  if (altitude === undefined) return "Unknown";
+  if (altitude === undefined) return t`Unknown`;
   const parts = [
     metres(altitude),
     altitudeAccuracyM && `±${metres(altitudeAccuracyM)}`,
@@ -31,9 +32,9 @@ export function PlaceCard({ observation, type, onRecapture }) {
   const points = useMemo(() => [observation], [observation]);
 
   return (
-    <Card title="Location">
+    <Card title={t`Location`}>
       <MapInset
-        label="Map of the point and its accuracy circle"
+        label={t`Map of the point and its accuracy circle`}
         points={points}
         shape={type.shape}
         colour={type.colour}
@@ -52,23 +53,29 @@ export function PlaceCard({ observation, type, onRecapture }) {
           </Text>
         </View>
       </MapInset>
-      <Fact label="Accuracy" text={accuracyText(observation)} />
+      <Fact label={t`Accuracy`} text={accuracyText(observation)} />
       <Fact
-        label="Captured"
+        label={t`Captured`}
         text={capturedText(observation, { exact: true })}
       />
-      <Fact label="Altitude" text={altitudeText(observation)} />
+      <Fact label={t`Altitude`} text={altitudeText(observation)} />
       {observation.fixCount !== undefined && (
         <Fact
-          label="Averaged from"
-          text={counted(observation.fixCount, "fix", "fixes")}
+          label={t`Averaged from`}
+          text={plural(observation.fixCount, {
+            one: "# fix",
+            other: "# fixes",
+          })}
         />
       )}
       {observation.mocked && (
-        <Fact label="Provider" text="Mock provider or external receiver" />
+        <Fact
+          label={t`Provider`}
+          text={t`Mock provider or external receiver`}
+        />
       )}
       <Button
-        label="Re-capture location"
+        label={t`Re-capture location`}
         icon="crosshairs-gps"
         onPress={onRecapture}
       />

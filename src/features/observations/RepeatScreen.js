@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useMemo, useState } from "react";
 import { useStore } from "react-redux";
@@ -12,6 +13,8 @@ import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { surveySchema } from "../../catalog/survey";
 import { useTask } from "../../hooks/useTask";
+import { grouped } from "../../language/shownNumbers";
+import { dayText } from "../../language/shownTimes";
 import { selectObservations } from "../../redux/observationSelectors";
 import { repeatSurvey } from "../../redux/repeating";
 import { openSurvey } from "../../redux/surveyLoading";
@@ -20,8 +23,6 @@ import { selectShown, selectUnvisited } from "../../redux/viewSelectors";
 import { viewReset } from "../../redux/viewSlice";
 import { isInArea } from "../../utils/geometry";
 import { newId } from "../../utils/ids";
-import { grouped } from "../../utils/numbers";
-import { dayText } from "../../utils/time";
 
 /** Names a repeat of a survey, and chooses its places. `area` is what the map was showing, if it was. */
 export function RepeatScreen({ navigation, route }) {
@@ -41,10 +42,10 @@ export function RepeatScreen({ navigation, route }) {
     return {
       survey: selectSurvey(state, surveyId),
       scopes: [
-        { label: "All", chosen: all },
-        shown.length < all.length && { label: "The filter", chosen: shown },
+        { label: t`All`, chosen: all },
+        shown.length < all.length && { label: t`The filter`, chosen: shown },
         inArea.length < shown.length && {
-          label: "The map’s area",
+          label: t`The map’s area`,
           chosen: inArea,
         },
       ].filter(Boolean),
@@ -76,7 +77,7 @@ export function RepeatScreen({ navigation, route }) {
       await store.dispatch(
         repeatSurvey(
           { surveyId, id, name: form.values.name.trim(), chosen },
-          step("Making the survey"),
+          step(t`Making the survey`),
         ),
       );
       store.dispatch(viewReset());
@@ -90,16 +91,16 @@ export function RepeatScreen({ navigation, route }) {
 
   return (
     <Screen
-      title="Repeat this survey"
+      title={t`Repeat this survey`}
       subtitle={survey.name}
       footer={
         <>
           <TaskStatus task={task} />
           <SaveBar
-            label="Start"
+            label={t`Start`}
             reason={
               form.firstError ??
-              (chosen.length === 0 ? "There is no place to visit" : undefined)
+              (chosen.length === 0 ? t`There is no place to visit` : undefined)
             }
             onPress={start}
           />
@@ -108,13 +109,10 @@ export function RepeatScreen({ navigation, route }) {
     >
       <FormikProvider value={form}>
         <Card>
-          <Text tone="muted">
-            A new survey lists these places to visit again, and shows what has
-            changed. This one stays as it is.
-          </Text>
-          <TypedEntry name="name" label="Name" />
+          <Text tone="muted">{t`A new survey lists these places to visit again, and shows what has changed. This one stays as it is.`}</Text>
+          <TypedEntry name="name" label={t`Name`} />
           <LabelledChoices
-            label="Places to visit"
+            label={t`Places to visit`}
             options={options}
             value={scope}
             onChange={setScope}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -6,8 +7,8 @@ import { DeleteDialog } from "../../../components/DeleteDialog";
 import { LiveText } from "../../../components/LiveText";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
+import { grouped } from "../../language/shownNumbers";
 import { deleteObservations, setVerified } from "../../redux/observationsSlice";
-import { counted, grouped } from "../../utils/numbers";
 
 export function SelectionBar({ surveyId, selection, listedCount }) {
   const change = useChange();
@@ -23,38 +24,39 @@ export function SelectionBar({ surveyId, selection, listedCount }) {
     <>
       <View style={styles.row}>
         <IconButton
-          label="Stop selecting"
+          label={t`Stop selecting`}
           icon="close"
           onPress={selection.stop}
         />
-        <LiveText
-          kind="strong"
-          style={styles.count}
-        >{`${grouped(ids.length)} selected${hidden > 0 ? `, ${grouped(hidden)} not shown` : ""}`}</LiveText>
+        <LiveText kind="strong" style={styles.count}>
+          {hidden > 0
+            ? t`${grouped(ids.length)} selected, ${grouped(hidden)} not shown`
+            : t`${grouped(ids.length)} selected`}
+        </LiveText>
         {selection.shown.length < listedCount ? (
-          <Button label="Select all" onPress={selection.selectAll} />
+          <Button label={t`Select all`} onPress={selection.selectAll} />
         ) : (
-          <Button label="Select none" onPress={selection.selectNone} />
+          <Button label={t`Select none`} onPress={selection.selectNone} />
         )}
       </View>
       <ButtonRow
         buttons={[
           {
-            label: "Delete",
+            label: t`Delete`,
             look: "tintedDanger",
             disabled,
             onPress: () => setConfirming(true),
           },
-          { label: "Unverify", disabled, onPress: mark(false) },
-          { label: "Verify", look: "primary", disabled, onPress: mark(true) },
+          { label: t`Unverify`, disabled, onPress: mark(false) },
+          { label: t`Verify`, look: "primary", disabled, onPress: mark(true) },
         ]}
       />
       {isConfirming && (
         <DeleteDialog
-          title={`Delete ${counted(ids.length, "observation")}?`}
+          title={t`Delete ${plural(ids.length, { one: "# observation", other: "# observations" })}?`}
           text={
             hidden > 0 &&
-            `That includes ${grouped(hidden)} that the filters now hide.`
+            t`That includes ${grouped(hidden)} that the filters now hide.`
           }
           onDismiss={() => setConfirming(false)}
           onDelete={() =>

@@ -1,13 +1,14 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useState } from "react";
 
 import { MenuDialog, radioIcon } from "../../../components/MenuDialog";
 import { useServices } from "../../context/ServicesContext";
 
 const SORTS = {
-  newest: "Newest first",
-  oldest: "Oldest first",
-  accuracy: "Worst accuracy first",
-  nearest: "Nearest first",
+  newest: t`Newest first`,
+  oldest: t`Oldest first`,
+  accuracy: t`Worst accuracy first`,
+  nearest: t`Nearest first`,
 };
 
 export function SortDialog({ sort, onChange, onDismiss }) {
@@ -24,11 +25,11 @@ export function SortDialog({ sort, onChange, onDismiss }) {
   if (isLocated === null) return null;
   return (
     <MenuDialog
-      title="Sort"
+      title={t`Sort`}
       text={
         isLocated
           ? undefined
-          : "Sorting by nearest appears once location is on and allowed."
+          : t`Sorting by nearest appears once location is on and allowed.`
       }
       onDismiss={onDismiss}
       items={Object.entries(SORTS).map(

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 
 import { DraftNotice } from "../../../components/DraftNotice";
@@ -14,13 +15,13 @@ export function SurveyDrafts({ surveyId }) {
     <>
       {unfinished && (
         <DraftNotice
-          label="Review an unfinished observation"
+          label={t`Review an unfinished observation`}
           onPress={() => navigate("Capture", { surveyId })}
         />
       )}
       {id && (
         <DraftNotice
-          label="Review an unfinished edit"
+          label={t`Review an unfinished edit`}
           onPress={() => navigate("Edit", { surveyId, id })}
         />
       )}

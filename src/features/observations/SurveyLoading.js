@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { BlankState } from "../../../components/BlankState";
@@ -19,10 +20,10 @@ export function SurveyLoading({ surveyId, error, retry }) {
     return (
       <BlankState
         icon="database-alert"
-        title="This survey could not be read"
-        text="Nothing has been changed or removed. Retry, or restart the phone."
+        title={t`This survey could not be read`}
+        text={t`Nothing has been changed or removed. Retry, or restart the phone.`}
         buttons={[
-          { label: "Retry", icon: "refresh", look: "primary", onPress: retry },
+          { label: t`Retry`, icon: "refresh", look: "primary", onPress: retry },
         ]}
       />
     );
@@ -31,10 +32,10 @@ export function SurveyLoading({ surveyId, error, retry }) {
     <WhenSlow>
       <BlankState
         icon="map-marker-multiple"
-        title="Opening the survey"
-        text={`${Math.floor(done * 100)}% done`}
+        title={t`Opening the survey`}
+        text={t`${Math.floor(done * 100)}% done`}
       >
-        <Progress label="Opening the survey" done={done} />
+        <Progress label={t`Opening the survey`} done={done} />
       </BlankState>
     </WhenSlow>
   );
@@ -55,8 +56,8 @@ export const withLoadedSurvey = (Content) =>
         {loading.isLoaded ? (
           <BlankState
             icon="delete-outline"
-            title="Deleted"
-            text="This observation is no longer in the survey."
+            title={t`Deleted`}
+            text={t`This observation is no longer in the survey.`}
           />
         ) : (
           <SurveyLoading surveyId={surveyId} {...loading} />

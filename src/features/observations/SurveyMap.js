@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useState, useSyncExternalStore } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -8,7 +9,6 @@ import { Dialog } from "../../../components/Dialog";
 import { MapLegend } from "../../../components/maps/MapLegend";
 import { PinMap } from "../../../components/maps/PinMap";
 import { usePalette } from "../../../components/theme";
-import { counted } from "../../utils/numbers";
 import { ColourDialog } from "./ColourDialog";
 import { MyPosition, MyPositionNotice } from "./MyPosition";
 import { ObservationCard } from "./ObservationCard";
@@ -56,7 +56,7 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
         }
         button={
           <IconButton
-            label={isFollowing ? "Hide my position" : "My position"}
+            label={isFollowing ? t`Hide my position` : t`My position`}
             icon={isFollowing ? "crosshairs-gps" : "crosshairs"}
             tone={showsMe ? "accent" : "text"}
             onPress={pressMyPosition}
@@ -76,13 +76,13 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
           <MapLegend {...marks.colouring} />
         </ScrollView>
         <IconButton
-          label="Colour pins by"
+          label={t`Colour pins by`}
           icon="palette"
           tone="accent"
           onPress={() => setColouring(true)}
         />
         <IconButton
-          label="Share figure"
+          label={t`Share figure`}
           icon="image-outline"
           tone="accent"
           onPress={() =>
@@ -98,7 +98,7 @@ export function SurveyMap({ surveyId, map, ticked, onOpen, children }) {
       )}
       {underTap && (
         <Dialog
-          title={`${counted(underTap.length, "point")} here`}
+          title={t`${plural(underTap.length, { one: "# point", other: "# points" })} here`}
           onDismiss={() => setUnderTap(null)}
           list={
             <View

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -12,15 +13,15 @@ export function SurveyMenu({ survey, isEmpty, goTo, onSelect, onRepeat }) {
   const [shown, setShown] = useState(null);
   const close = () => setShown(null);
   const reviewing = [
-    { label: "Summary", icon: "chart-box-outline", onPress: goTo("Summary") },
+    { label: t`Summary`, icon: "chart-box-outline", onPress: goTo("Summary") },
     {
-      label: "Needs a look",
+      label: t`Needs a look`,
       icon: "alert-outline",
       onPress: () => dispatch(viewChanged({ needsLook: true })),
     },
-    { label: "Sort", icon: "sort", onPress: () => setShown("sort") },
+    { label: t`Sort`, icon: "sort", onPress: () => setShown("sort") },
     {
-      label: "Select",
+      label: t`Select`,
       icon: "checkbox-multiple-marked-outline",
       onPress: onSelect,
     },
@@ -28,7 +29,7 @@ export function SurveyMenu({ survey, isEmpty, goTo, onSelect, onRepeat }) {
   return (
     <>
       <IconButton
-        label="Survey menu"
+        label={t`Survey menu`}
         icon="dots-vertical"
         onPress={() => setShown("menu")}
       />
@@ -40,26 +41,26 @@ export function SurveyMenu({ survey, isEmpty, goTo, onSelect, onRepeat }) {
           items={[
             ...(isEmpty ? [] : reviewing),
             onRepeat && {
-              label: "Repeat this survey",
+              label: t`Repeat this survey`,
               icon: "repeat",
               onPress: onRepeat,
             },
             {
-              label: "Share survey",
+              label: t`Share survey`,
               icon: "share-variant",
               onPress: goTo("ShareSurvey"),
             },
             {
-              label: "Import",
+              label: t`Import`,
               icon: "tray-arrow-down",
               onPress: goTo("Import"),
             },
             {
-              label: "Outlines",
+              label: t`Outlines`,
               icon: "vector-polygon",
               onPress: goTo("Outlines"),
             },
-            { label: "Rename", icon: "pencil", onPress: goTo("SurveyForm") },
+            { label: t`Rename`, icon: "pencil", onPress: goTo("SurveyForm") },
           ]}
         />
       )}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useCallback, useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -12,6 +13,7 @@ import { storedCount } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
+import { grouped } from "../../language/shownNumbers";
 import { areaInView } from "../../map/camera";
 import { selectPlaces, selectTally } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
@@ -28,7 +30,6 @@ import {
   viewChanged,
   viewReset,
 } from "../../redux/viewSlice";
-import { counted, grouped } from "../../utils/numbers";
 import { NearestOrigin } from "./NearestOrigin";
 import { ObservationCard } from "./ObservationCard";
 import { SelectionBar } from "./SelectionBar";
@@ -79,7 +80,7 @@ export function SurveyScreen({ navigation, route }) {
     [navigation, surveyId],
   );
   const addButton = !selection.ids && (
-    <AddButton label="Add" onPress={goTo("Capture")} />
+    <AddButton label={t`Add`} onPress={goTo("Capture")} />
   );
 
   function startSelecting() {
@@ -98,10 +99,10 @@ export function SurveyScreen({ navigation, route }) {
 
   function subtitle() {
     if (listed?.length < tally.total)
-      return `${grouped(listed.length)} of ${grouped(tally.total)} shown`;
+      return t`${grouped(listed.length)} of ${grouped(tally.total)} shown`;
     return placeCount > 0
-      ? `${grouped(placeCount - toVisit)} of ${grouped(placeCount)} visited`
-      : counted(tally.total, "observation");
+      ? t`${grouped(placeCount - toVisit)} of ${grouped(placeCount)} visited`
+      : plural(tally.total, { one: "# observation", other: "# observations" });
   }
 
   function renderBody() {
@@ -112,8 +113,8 @@ export function SurveyScreen({ navigation, route }) {
       return (
         <BlankState
           icon="map-marker-plus"
-          title="No observations yet"
-          text="Stand at your first point and press Add."
+          title={t`No observations yet`}
+          text={t`Stand at your first point and press Add.`}
         >
           {notice}
         </BlankState>
@@ -122,14 +123,14 @@ export function SurveyScreen({ navigation, route }) {
     if (!listed) return <SurveyLoading surveyId={surveyId} {...loading} />;
     if (rows.length === 0) {
       const clear = {
-        label: "Clear filters",
+        label: t`Clear filters`,
         onPress: () => dispatch(viewChanged(NO_FILTERS)),
       };
       return (
         <BlankState
           icon="filter-off"
-          title="No matches"
-          text="No observation passes these filters."
+          title={t`No matches`}
+          text={t`No observation passes these filters.`}
           buttons={[clear]}
         />
       );
@@ -172,7 +173,7 @@ export function SurveyScreen({ navigation, route }) {
       actions={
         <>
           <BarButton
-            label="Export"
+            label={t`Export`}
             icon="export-variant"
             onPress={goTo("Export")}
           />

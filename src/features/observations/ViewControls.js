@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
@@ -10,13 +11,13 @@ import {
   typeOptions,
 } from "../../../components/wording/observations";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
+import { grouped } from "../../language/shownNumbers";
 import { selectTypes } from "../../redux/typesSlice";
 import { NO_FILTERS, selectView, viewChanged } from "../../redux/viewSlice";
-import { grouped } from "../../utils/numbers";
 
 const MODES = [
-  { key: "list", label: "List" },
-  { key: "map", label: "Map" },
+  { key: "list", label: t`List` },
+  { key: "map", label: t`Map` },
 ];
 
 function SearchBox({ value, onChange, onClose }) {
@@ -24,14 +25,14 @@ function SearchBox({ value, onChange, onClose }) {
     <View style={styles.row}>
       <TextBox
         autoFocus
-        label="Search this survey"
-        placeholder="Search this survey"
+        label={t`Search this survey`}
+        placeholder={t`Search this survey`}
         returnKeyType="search"
         value={value}
         onChange={onChange}
         style={styles.search}
       />
-      <IconButton label="Close search" icon="close" onPress={onClose} />
+      <IconButton label={t`Close search`} icon="close" onPress={onClose} />
     </View>
   );
 }
@@ -60,11 +61,11 @@ const TypeStrip = memo(function TypeStrip({
   );
   const options = [
     ...(toVisit > 0
-      ? [{ key: PLACES, label: "To visit", count: grouped(toVisit) }]
+      ? [{ key: PLACES, label: t`To visit`, count: grouped(toVisit) }]
       : []),
     {
       key: null,
-      label: toVisit > 0 ? "Recorded" : "Total",
+      label: toVisit > 0 ? t`Recorded` : t`Total`,
       count: grouped(total),
     },
     ...typeOptions(types).map((option) => ({
@@ -75,7 +76,7 @@ const TypeStrip = memo(function TypeStrip({
   return (
     <Strip>
       <Choices
-        label="Type"
+        label={t`Type`}
         options={options}
         value={listsPlaces ? PLACES : chosen.value}
         onChange={(key) =>
@@ -141,7 +142,7 @@ export const ViewControls = memo(function ViewControls({
         <View style={styles.choices}>
           <Strip>
             <Choices
-              label="View"
+              label={t`View`}
               options={MODES}
               value={mode}
               onChange={onMode}
@@ -149,7 +150,7 @@ export const ViewControls = memo(function ViewControls({
             />
             <View style={styles.gap} />
             <Choices
-              label="Status"
+              label={t`Status`}
               options={STATUSES}
               {...useViewPart("status")}
               oneLine
@@ -158,7 +159,7 @@ export const ViewControls = memo(function ViewControls({
         </View>
         {!isSearching && (
           <IconButton
-            label="Search"
+            label={t`Search`}
             icon="magnify"
             onPress={() => setSearching(true)}
           />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
@@ -8,12 +9,12 @@ import { usePalette } from "../../../components/theme";
 import { attributeRows } from "../../../components/wording/observations";
 import { photoIdsOf } from "../../catalog/photos";
 import { useServices } from "../../context/ServicesContext";
+import { capturedText } from "../../language/shownTimes";
 import {
   selectObservations,
   selectPlaces,
 } from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
-import { capturedText } from "../../utils/time";
 
 /** Every visit to an observation's place, the latest first. */
 export function VisitsCard({ survey, observation }) {
@@ -32,7 +33,7 @@ export function VisitsCard({ survey, observation }) {
     ...observations.filter((other) => other.placeId === placeId),
   ].reverse();
   return (
-    <Card title="Visits to this place">
+    <Card title={t`Visits to this place`}>
       {visits.map((visit) => (
         <View
           key={visit.id}
@@ -56,7 +57,7 @@ export function VisitsCard({ survey, observation }) {
           </Text>
           <Text>
             {visit.notFound
-              ? "Not found"
+              ? t`Not found`
               : attributeRows(typesByKey[visit.type], visit)
                   .filter(({ key }) => key in visit.attributes)
                   .map(({ text }) => text)

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { classesOf } from "../../analysis/classes";
 import { filterObservations } from "../../analysis/filters";
 import { labelWithUnit } from "../../catalog/fieldKinds";
@@ -52,7 +54,7 @@ export function colourByGrouping(
         colour: colourAt(index),
       })),
       {
-        label: "No value",
+        label: t`No value`,
         shape,
         colour: palette.unknown,
         isBlank: true,
@@ -72,8 +74,8 @@ export const withPlaces = ({ looks, classOf, ...rest }, palette) => ({
   ...rest,
   looks: [
     ...looks,
-    { label: "To visit", shape: "circle", colour: palette.border },
-    { label: "Not found", shape: "hourglass", colour: palette.pins.red },
+    { label: t`To visit`, shape: "circle", colour: palette.border },
+    { label: t`Not found`, shape: "hourglass", colour: palette.pins.red },
   ],
   classOf: (point) =>
     point.isEarlier

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
@@ -16,7 +17,6 @@ import {
   selectSurveyTypes,
 } from "../../redux/viewSelectors";
 import { selectView } from "../../redux/viewSlice";
-import { counted } from "../../utils/numbers";
 import { colourByGrouping, colourByType, withPlaces } from "./pinColouring";
 
 /** What a survey's map draws, as PinMap's props. */
@@ -49,7 +49,7 @@ export function useSurveyMarks(surveyId) {
     [isRepeat, plain, palette],
   );
   return {
-    label: `Map of ${counted(points?.length ?? 0, "point")}`,
+    label: t`Map of ${plural(points?.length ?? 0, { one: "# point", other: "# points" })}`,
     points: points ?? [],
     colouring,
     outlines: outlinesOf(survey),

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -8,20 +9,20 @@ import { useRawData } from "../../hooks/useRawData";
 
 const NEWER = {
   icon: "update",
-  title: "Your data is from a newer version",
-  text: "Update Groundnote to open it. Nothing has been changed or removed.",
+  title: t`Your data is from a newer version`,
+  text: t`Update Groundnote to open it. Nothing has been changed or removed.`,
 };
 
 const NO_ROOM = {
   icon: "harddisk-remove",
-  title: "Your data needs more space",
-  text: "This version stores surveys in a new way, and needs room to copy them once. Nothing has been changed or removed. Free some space on the phone and retry.",
+  title: t`Your data needs more space`,
+  text: t`This version stores surveys in a new way, and needs room to copy them once. Nothing has been changed or removed. Free some space on the phone and retry.`,
 };
 
 const UNREADABLE = {
   icon: "database-alert",
-  title: "Your data could not be read",
-  text: "Nothing has been changed or removed. Retry, or restart the phone. If that fails, save the raw data to a file before you reinstall the app.",
+  title: t`Your data could not be read`,
+  text: t`Nothing has been changed or removed. Retry, or restart the phone. If that fails, save the raw data to a file before you reinstall the app.`,
 };
 
 function ErrorView(props) {
@@ -42,10 +43,10 @@ export function RecoveryScreen({ error, onRetry }) {
         UNREADABLE)}
       buttons={[
         {
-          label: "Save raw data",
+          label: t`Save raw data`,
           onPress: rawData.save,
         },
-        { label: "Retry", icon: "refresh", look: "primary", onPress: onRetry },
+        { label: t`Retry`, icon: "refresh", look: "primary", onPress: onRetry },
       ]}
     >
       <TaskStatus task={rawData} />
@@ -57,10 +58,10 @@ export function UpdatingScreen({ done }) {
   return (
     <ErrorView
       icon="update"
-      title="Updating your data"
-      text="This happens once. It is safe to leave the app."
+      title={t`Updating your data`}
+      text={t`This happens once. It is safe to leave the app.`}
     >
-      <Progress label="Updating your data" done={done} />
+      <Progress label={t`Updating your data`} done={done} />
     </ErrorView>
   );
 }
@@ -69,11 +70,11 @@ export function CrashScreen({ onBack, onRetry }) {
   return (
     <ErrorView
       icon="alert-circle"
-      title="Something went wrong"
-      text="This screen could not be shown. Your saved observations are safe."
+      title={t`Something went wrong`}
+      text={t`This screen could not be shown. Your saved observations are safe.`}
       buttons={[
-        onBack && { label: "Go back", onPress: onBack },
-        { label: "Try again", look: "primary", onPress: onRetry },
+        onBack && { label: t`Go back`, onPress: onBack },
+        { label: t`Try again`, look: "primary", onPress: onRetry },
       ]}
     />
   );

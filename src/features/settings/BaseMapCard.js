@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { object } from "yup";
 
 import { Card } from "../../../components/Card";
@@ -9,8 +10,8 @@ import { MapFiles } from "./MapFiles";
 import { SettingsForm } from "./SettingsForm";
 
 const FIELDS = {
-  tileTemplate: { label: "Tile URL template", kind: "text" },
-  tileCredit: { label: "Credit", kind: "text", maxLength: 120 },
+  tileTemplate: { label: t`Tile URL template`, kind: "text" },
+  tileCredit: { label: t`Credit`, kind: "text", maxLength: 120 },
 };
 
 function templateProblem(template) {
@@ -36,12 +37,12 @@ const schema = object({
 export function BaseMapCard({ isShown, onShow }) {
   const { server, files } = useBaseMap();
   const none = isShown
-    ? "None is set, so pins draw on a plain background"
-    : "Pins draw on a plain background";
+    ? t`None is set, so pins draw on a plain background`
+    : t`Pins draw on a plain background`;
   return (
-    <Card title="Base map">
+    <Card title={t`Base map`}>
       <SwitchRow
-        label="Show base map"
+        label={t`Show base map`}
         hint={(server ?? files.at(-1))?.credit ?? none}
         value={isShown}
         onChange={onShow}
@@ -59,8 +60,8 @@ export function BaseMapCard({ isShown, onShow }) {
           />
           <TypedEntry
             name="tileCredit"
-            label="Credit"
-            hint="Shown on the map, as the provider asks"
+            label={t`Credit`}
+            hint={t`Shown on the map, as the provider asks`}
           />
         </SettingsForm>
       )}

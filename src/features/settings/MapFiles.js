@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useDispatch, useSelector } from "react-redux";
 
 import { Button } from "../../../components/Button";
@@ -29,7 +30,7 @@ export function MapFiles() {
       if (!picked) return;
       try {
         checkSize(picked, MAX_MAP_BYTES);
-        const progress = step(`Reading ${picked.name}`);
+        const progress = step(t`Reading ${picked.name}`);
         const file = await files.open(picked);
         await progress(1);
         const entry = await mapLibrary.add(file);
@@ -58,14 +59,15 @@ export function MapFiles() {
       ))}
       <TaskStatus task={task} />
       <Button
-        label="Add a map file"
+        label={t`Add a map file`}
         icon="map-plus"
 
         onPress={add}
       />
-      <Text kind="small" tone="muted">
-        A PMTiles or MBTiles file gives you a map with no signal.
-      </Text>
+      <Text
+        kind="small"
+        tone="muted"
+      >{t`A PMTiles or MBTiles file gives you a map with no signal.`}</Text>
     </>
   );
 }

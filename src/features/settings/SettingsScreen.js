@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 import { object } from "yup";
 
@@ -13,6 +14,7 @@ import { useChange } from "../../hooks/useChange";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
 import { AboutCard } from "./AboutCard";
 import { BaseMapCard } from "./BaseMapCard";
+import { LanguagePicker } from "./LanguagePicker";
 import { SettingsForm } from "./SettingsForm";
 import { SpaceCard } from "./SpaceCard";
 import { ThresholdsCard } from "./ThresholdsCard";
@@ -25,42 +27,43 @@ export function SettingsScreen({ navigation }) {
   const set = (key) => (value) => change(settingsChanged({ [key]: value }));
 
   return (
-    <Screen isTab title="Settings">
+    <Screen isTab title={t`Settings`}>
       <ThresholdsCard />
-      <Card title="Preferences">
+      <Card title={t`Preferences`}>
         <LabelledChoices
-          label="Default export format"
+          label={t`Default export format`}
           options={EXPORT_FORMATS}
           value={settings.defaultFormat}
           onChange={set("defaultFormat")}
         />
         <LabelledChoices
-          label="Theme"
+          label={t`Theme`}
           options={THEMES}
           value={settings.theme}
           onChange={set("theme")}
         />
+        <LanguagePicker />
         <SettingsForm fields={{ observer: OBSERVER }} schema={observerSchema}>
           <TypedEntry
             name="observer"
-            label="Observer"
+            label={t`Observer`}
             optional
-            hint="Your name, stamped on the points you capture"
+            hint={t`Your name, stamped on the points you capture`}
             autoCapitalize="words"
           />
         </SettingsForm>
-        <Fact label="Units" text="Metres and lux" />
+        <Fact label={t`Units`} text={t`Metres and lux`} />
       </Card>
       <LinkCard
         icon="shape-plus"
-        title="Observation types"
-        text="Make your own, or open a shared one"
+        title={t`Observation types`}
+        text={t`Make your own, or open a shared one`}
         onPress={() => navigation.navigate("Types")}
       />
       <LinkCard
         icon="backup-restore"
-        title="Back up and restore"
-        text="Everything in one file"
+        title={t`Back up and restore`}
+        text={t`Everything in one file`}
         onPress={() => navigation.navigate("Backup")}
       />
       <BaseMapCard isShown={settings.showBaseMap} onShow={set("showBaseMap")} />

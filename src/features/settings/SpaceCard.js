@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useSelector } from "react-redux";
@@ -45,9 +46,9 @@ export function SpaceCard() {
   );
   return (
     photoBytes + mapBytes > 0 && (
-      <Card title="Space used">
-        <Fact label="Photos" text={sizeText(photoBytes)} />
-        <Fact label="Map files" text={sizeText(mapBytes)} />
+      <Card title={t`Space used`}>
+        <Fact label={t`Photos`} text={sizeText(photoBytes)} />
+        <Fact label={t`Map files`} text={sizeText(mapBytes)} />
       </Card>
     )
   );

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { object } from "yup";
 
 import { Card } from "../../../components/Card";
@@ -7,8 +8,8 @@ import { ACCURACY_LIMIT } from "../../catalog/settings";
 import { SettingsForm } from "./SettingsForm";
 
 const FIELDS = {
-  greenM: { ...ACCURACY_LIMIT, label: "Green limit" },
-  amberM: { ...ACCURACY_LIMIT, label: "Amber limit" },
+  greenM: { ...ACCURACY_LIMIT, label: t`Green limit` },
+  amberM: { ...ACCURACY_LIMIT, label: t`Amber limit` },
 };
 
 const schema = object({
@@ -26,18 +27,18 @@ const schema = object({
 
 export function ThresholdsCard() {
   return (
-    <Card title="Accuracy thresholds">
+    <Card title={t`Accuracy thresholds`}>
       <SettingsForm fields={FIELDS} schema={schema}>
         <TypedEntry
           name="greenM"
-          label="Green limit (m)"
-          hint="A fix this accurate or better is Good"
+          label={t`Green limit (m)`}
+          hint={t`A fix this accurate or better is Good`}
           numeric
         />
         <TypedEntry
           name="amberM"
-          label="Amber limit (m)"
-          hint="Above this a fix is Poor, and Save asks first"
+          label={t`Amber limit (m)`}
+          hint={t`Above this a fix is Poor, and Save asks first`}
           numeric
         />
       </SettingsForm>

@@ -1,15 +1,16 @@
+import { t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
 import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { summariseChange } from "../../analysis/change";
+import { grouped } from "../../language/shownNumbers";
 import { selectPlaces } from "../../redux/observationSelectors";
 import {
   selectMatchingPlaces,
   selectSurveyTypes,
 } from "../../redux/viewSelectors";
-import { grouped } from "../../utils/numbers";
 import { FieldSummary } from "./FieldSummary";
 
 export function ChangeCard({ surveyId, observations }) {
@@ -23,11 +24,11 @@ export function ChangeCard({ surveyId, observations }) {
     [observations, types, places],
   );
   return (
-    <Card title="Change">
-      <Fact label="Visited and found" text={grouped(counts.found)} />
-      <Fact label="Not found" text={grouped(counts.not_found)} />
-      <Fact label="New" text={grouped(counts.new)} />
-      <Fact label="Still to do" text={grouped(toDo)} />
+    <Card title={t`Change`}>
+      <Fact label={t`Visited and found`} text={grouped(counts.found)} />
+      <Fact label={t`Not found`} text={grouped(counts.not_found)} />
+      <Fact label={t`New`} text={grouped(counts.new)} />
+      <Fact label={t`Still to do`} text={grouped(toDo)} />
       {sections.map((section, index) => (
         <FieldSummary key={index} section={section} />
       ))}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Fact } from "../../../components/Fact";
 import { usePalette } from "../../../components/theme";
-import { grouped } from "../../utils/numbers";
+import { grouped } from "../../language/shownNumbers";
 
 /** `{ label, count, tone }` rows, each with a bar for its share. */
 export function CountBars({ classes }) {

@@ -1,9 +1,10 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
-import { grouped } from "../../utils/numbers";
+import { grouped } from "../../language/shownNumbers";
 import { CountBars } from "./CountBars";
 import { Figures, figureText, spreadFigures } from "./Figures";
 import { Histogram } from "./Histogram";
@@ -20,14 +21,14 @@ export function FieldSummary({
         </Text>
         <Text kind="small" tone="muted">
           {blank > 0
-            ? `${grouped(count)} recorded, ${grouped(blank)} blank`
-            : `${grouped(count)} recorded`}
+            ? t`${grouped(count)} recorded, ${grouped(blank)} blank`
+            : t`${grouped(count)} recorded`}
         </Text>
       </View>
       {spread && <Figures figures={spreadFigures(spread, decimals)} />}
       {uniformity !== null && (
         <Fact
-          label="Uniformity (minimum ÷ mean)"
+          label={t`Uniformity (minimum ÷ mean)`}
           text={figureText(uniformity)}
         />
       )}

@@ -1,13 +1,15 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
+import { shownNumber } from "../../language/shownNumbers";
 import { mapValues } from "../../utils/collections";
-import { plainNumber, rounded } from "../../utils/numbers";
+import { rounded } from "../../utils/numbers";
 
 /** To so many decimals, or to three digits if that is more exact. */
 export const figureText = (value, decimals = 2) =>
-  plainNumber(
+  shownNumber(
     Math.abs(value) < 10 ** (2 - decimals)
       ? Number(value.toPrecision(3))
       : rounded(value, decimals),
@@ -15,7 +17,12 @@ export const figureText = (value, decimals = 2) =>
 
 export const spreadFigures = ({ min, median, mean, max }, decimals) =>
   mapValues(
-    { Minimum: min, Median: median, Mean: mean, Maximum: max },
+    {
+      [t`Minimum`]: min,
+      [t`Median`]: median,
+      [t`Mean`]: mean,
+      [t`Maximum`]: max,
+    },
     (value) => figureText(value, decimals),
   );
 

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
@@ -13,23 +14,23 @@ import { numberSections } from "../../analysis/statistics";
 import { showValue } from "../../catalog/fieldKinds";
 import { groupsFile } from "../../formats/writers/groupsFile";
 import { useFileDelivery } from "../../hooks/useFileDelivery";
+import { grouped } from "../../language/shownNumbers";
 import { selectGroupings, selectSurveyTypes } from "../../redux/viewSelectors";
 import { viewChanged } from "../../redux/viewSlice";
-import { grouped } from "../../utils/numbers";
 import { figureText } from "./Figures";
 
 const MOST_SHOWN = 30;
 
 const groupName = ({ field }, { value }) =>
-  value === undefined ? "No value" : showValue(field, value);
+  value === undefined ? t`No value` : showValue(field, value);
 
 function sectionText({ title, spread, decimals, uniformity }) {
   const [median, mean] = [spread.median, spread.mean].map((value) =>
     figureText(value, decimals),
   );
   return uniformity === null
-    ? `${title}: median ${median}, mean ${mean}`
-    : `${title}: median ${median}, mean ${mean}, uniformity ${figureText(uniformity)}`;
+    ? t`${title}: median ${median}, mean ${mean}`
+    : t`${title}: median ${median}, mean ${mean}, uniformity ${figureText(uniformity)}`;
 }
 
 export function GroupsCard({ survey, observations }) {
@@ -57,8 +58,8 @@ export function GroupsCard({ survey, observations }) {
   return (
     <Card>
       <OptionPicker
-        label="Group by"
-        blankLabel="No groups"
+        label={t`Group by`}
+        blankLabel={t`No groups`}
         options={groupings.filter(({ field }) => field.kind !== "number")}
         value={by}
         onChange={setBy}
@@ -81,7 +82,7 @@ export function GroupsCard({ survey, observations }) {
         <Text
           kind="small"
           tone="muted"
-        >{`The file has all ${grouped(groups.length)} groups.`}</Text>
+        >{t`The file has all ${grouped(groups.length)} groups.`}</Text>
       )}
       {groups.length > 0 && (
         <DeliveryButtons

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
 import { usePalette } from "../../../components/theme";
-import { grouped } from "../../utils/numbers";
+import { grouped } from "../../language/shownNumbers";
 
 const BARS_PX = 80;
 

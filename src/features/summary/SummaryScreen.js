@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
@@ -9,12 +10,12 @@ import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
 import { summarise, withoutNotFound } from "../../analysis/statistics";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
+import { grouped } from "../../language/shownNumbers";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypes } from "../../redux/typesSlice";
 import { selectMatching } from "../../redux/viewSelectors";
-import { grouped } from "../../utils/numbers";
 import { ChangeCard } from "./ChangeCard";
 import { CountBars } from "./CountBars";
 import { FieldSummary } from "./FieldSummary";
@@ -23,9 +24,9 @@ import { GroupsCard } from "./GroupsCard";
 
 function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
   const ranges = {
-    green: `up to ${limits.greenM} m`,
-    amber: `up to ${limits.amberM} m`,
-    red: `above ${limits.amberM} m`,
+    green: t`up to ${limits.greenM} m`,
+    amber: t`up to ${limits.amberM} m`,
+    red: t`above ${limits.amberM} m`,
   };
   const classes = Object.entries(grades).map(([tone, count]) => ({
     label: `${GRADE_WORDS[tone]}, ${ranges[tone]}`,
@@ -33,12 +34,12 @@ function AccuracyCard({ accuracy: { spread, grades, unknown }, limits }) {
     tone,
   }));
   return (
-    <Card title="Accuracy (m)">
+    <Card title={t`Accuracy (m)`}>
       {spread && <Figures figures={spreadFigures(spread)} />}
       <CountBars
         classes={
           unknown > 0
-            ? [...classes, { label: "Unknown", count: unknown, tone: "muted" }]
+            ? [...classes, { label: t`Unknown`, count: unknown, tone: "muted" }]
             : classes
         }
       />
@@ -62,23 +63,23 @@ export function SummaryScreen({ route }) {
 
   return (
     <Screen
-      title="Summary"
+      title={t`Summary`}
       subtitle={survey.name}
       fixed={observations.length === 0}
     >
       {observations.length === 0 ? (
         <BlankState
           icon="chart-box-outline"
-          title="Nothing to summarise"
-          text="Add observations, or clear the survey's filters."
+          title={t`Nothing to summarise`}
+          text={t`Add observations, or clear the survey's filters.`}
         />
       ) : (
         <>
           <Card
             title={
               observations.length < tally.total
-                ? `Filtered: ${grouped(observations.length)} of ${grouped(tally.total)}`
-                : "Whole survey"
+                ? t`Filtered: ${grouped(observations.length)} of ${grouped(tally.total)}`
+                : t`Whole survey`
             }
           >
             {filters.length > 0 && (
@@ -88,14 +89,14 @@ export function SummaryScreen({ route }) {
             )}
             <Figures
               figures={{
-                Observations: grouped(total),
-                Verified: grouped(verified),
-                Unverified: grouped(total - verified),
+                [t`Observations`]: grouped(total),
+                [t`Verified`]: grouped(verified),
+                [t`Unverified`]: grouped(total - verified),
               }}
             />
             {total < observations.length && (
               <Fact
-                label="Not found, and left out of the figures"
+                label={t`Not found, and left out of the figures`}
                 text={grouped(observations.length - total)}
               />
             )}

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -8,9 +9,9 @@ import { Pill, PillRow } from "../../../components/Pill";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
+import { grouped } from "../../language/shownNumbers";
+import { dayText } from "../../language/shownTimes";
 import { selectTally } from "../../redux/observationSelectors";
-import { counted, grouped } from "../../utils/numbers";
-import { dayText } from "../../utils/time";
 
 export const SurveyCard = memo(function SurveyCard({ survey, onOpen, onMenu }) {
   const { total, verified, earlierByType } = useFocusedSelector((state) =>
@@ -40,18 +41,21 @@ export const SurveyCard = memo(function SurveyCard({ survey, onOpen, onMenu }) {
             <Pill
               tone="accent"
               icon="map-marker"
-              label={counted(total, "observation")}
+              label={plural(total, {
+                one: "# observation",
+                other: "# observations",
+              })}
             />
             <Pill
               tone={verified > 0 ? "green" : "muted"}
               icon="check-decagram"
-              label={`${grouped(verified)} verified`}
+              label={t`${grouped(verified)} verified`}
             />
-            {earlierByType && <Pill icon="repeat" label="Repeat" />}
+            {earlierByType && <Pill icon="repeat" label={t`Repeat`} />}
           </PillRow>
         </Tappable>
         <IconButton
-          label={`Menu for ${survey.name}`}
+          label={t`Menu for ${survey.name}`}
           icon="dots-vertical"
           tone="muted"
           onPress={() => onMenu(survey)}

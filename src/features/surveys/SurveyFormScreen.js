@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useState } from "react";
 import { useSelector } from "react-redux";
@@ -46,7 +47,7 @@ export function SurveyFormScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={isNew ? "New survey" : "Rename survey"}
+      title={isNew ? t`New survey` : t`Rename survey`}
       footer={<SaveBar reason={form.firstError} onPress={save} />}
     >
       {isRestored && <RestoredNotice />}
@@ -54,13 +55,13 @@ export function SurveyFormScreen({ navigation, route }) {
         <Card>
           <TypedEntry
             name="name"
-            label="Name"
-            hint="The study area or outing"
+            label={t`Name`}
+            hint={t`The study area or outing`}
             autoFocus
             returnKeyType="done"
             onSubmitEditing={save}
           />
-          <TypedEntry name="notes" label="Notes" optional multiline />
+          <TypedEntry name="notes" label={t`Notes`} optional multiline />
         </Card>
       </FormikProvider>
       <DiscardDialog {...question} />

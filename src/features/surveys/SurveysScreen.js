@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
@@ -19,7 +20,6 @@ import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectTally } from "../../redux/observationSelectors";
 import { deleteSurvey, readPhotoIds } from "../../redux/photoStore";
 import { selectSurveys } from "../../redux/surveysSlice";
-import { counted } from "../../utils/numbers";
 import { createProgress } from "../../utils/progress";
 import { SurveyCard } from "./SurveyCard";
 
@@ -29,7 +29,7 @@ function SurveyDraft() {
   return (
     surveyId !== undefined && (
       <DraftNotice
-        label="Review an unfinished survey"
+        label={t`Review an unfinished survey`}
         onPress={() => navigate("SurveyForm", surveyId ? { surveyId } : {})}
       />
     )
@@ -64,7 +64,7 @@ export function SurveysScreen({ navigation }) {
   }
 
   const newSurvey = {
-    label: "New survey",
+    label: t`New survey`,
     onPress: () => navigation.navigate("SurveyForm"),
   };
   const notice = damage.damage.length > 0 && <DamageNotice {...damage} />;
@@ -76,7 +76,7 @@ export function SurveysScreen({ navigation }) {
       title="Groundnote"
       actions={
         <BarButton
-          label="Import"
+          label={t`Import`}
           icon="tray-arrow-down"
           onPress={() => navigation.navigate("Import")}
         />
@@ -86,8 +86,8 @@ export function SurveysScreen({ navigation }) {
       {surveys.length === 0 ? (
         <BlankState
           icon="map-marker-path"
-          title="No surveys yet"
-          text="Record brightness, trees and sidewalk facilities where you stand, and export them for GIS."
+          title={t`No surveys yet`}
+          text={t`Record brightness, trees and sidewalk facilities where you stand, and export them for GIS.`}
           buttons={[{ ...newSurvey, icon: "plus", look: "primary" }]}
         >
           {notice}
@@ -111,19 +111,19 @@ export function SurveysScreen({ navigation }) {
           onDismiss={() => setMenuFor(null)}
           items={[
             {
-              label: "Rename",
+              label: t`Rename`,
               icon: "pencil",
               onPress: () =>
                 navigation.navigate("SurveyForm", { surveyId: menuFor.id }),
             },
             {
-              label: "Import",
+              label: t`Import`,
               icon: "tray-arrow-down",
               onPress: () =>
                 navigation.navigate("Import", { surveyId: menuFor.id }),
             },
             {
-              label: "Delete",
+              label: t`Delete`,
               icon: "delete",
               tone: "red",
               onPress: () => setToDelete(menuFor),
@@ -133,8 +133,8 @@ export function SurveysScreen({ navigation }) {
       )}
       {toDelete && (
         <DeleteDialog
-          title="Delete this survey?"
-          text={`"${toDelete.name}" and its ${counted(countToDelete, "observation")} will be deleted.`}
+          title={t`Delete this survey?`}
+          text={t`"${toDelete.name}" and its ${plural(countToDelete, { one: "# observation", other: "# observations" })} will be deleted.`}
           onDismiss={() => setToDelete(null)}
           onDelete={() => remove(toDelete)}
         />

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useState } from "react";
 
@@ -70,28 +71,28 @@ export function FieldEditorScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={field ? "Edit field" : "New field"}
+      title={field ? t`Edit field` : t`New field`}
       footer={
-        <SaveBar label="Done" reason={form.firstError} onPress={finish} />
+        <SaveBar label={t`Done`} reason={form.firstError} onPress={finish} />
       }
     >
       <FormikProvider value={form}>
         <Card>
-          <TypedEntry name="label" label="Label" autoFocus={!field} />
+          <TypedEntry name="label" label={t`Label`} autoFocus={!field} />
           <FieldFrame
-            label="Kind"
+            label={t`Kind`}
             hint={
               isUsed &&
               (isShared
-                ? "This type is shared, so the field's kind can't change"
-                : "This field holds values, so its kind can't change")
+                ? t`This type is shared, so the field's kind can't change`
+                : t`This field holds values, so its kind can't change`)
             }
           >
             {isUsed ? (
               <Text kind="strong">{FIELD_KINDS[kind].name}</Text>
             ) : (
               <Choices
-                label="Kind"
+                label={t`Kind`}
                 options={KINDS}
                 value={kind}
                 onChange={(key) => form.setFieldValue("kind", key)}
@@ -111,9 +112,9 @@ export function FieldEditorScreen({ navigation, route }) {
             ))}
           <TypedEntry
             name="hint"
-            label="Hint"
+            label={t`Hint`}
             optional
-            hint="Shown under the field, such as “Measure at 1.3 m”"
+            hint={t`Shown under the field, such as “Measure at 1.3 m”`}
           />
         </Card>
         {hasOptions(form.values) && (
@@ -124,39 +125,43 @@ export function FieldEditorScreen({ navigation, route }) {
           />
         )}
         <Card>
-          <SwitchedEntry name="required" label="Required" />
+          <SwitchedEntry name="required" label={t`Required`} />
           <SwitchedEntry
             name="carryOver"
-            label="Carry over"
-            hint="Keep the value for the next point"
+            label={t`Carry over`}
+            hint={t`Keep the value for the next point`}
           />
           <SwitchedEntry
             name="identifies"
-            label="Identifies the thing"
-            hint="Filled in when a survey is repeated"
+            label={t`Identifies the thing`}
+            hint={t`Filled in when a survey is repeated`}
           />
           {kind === "number" &&
             /^([cm]?m|in)$/.test(form.values.unit.trim()) && (
               <SwitchedEntry
                 name="fromGirth"
-                label="Offer “Girth”"
-                hint="For a diameter that may be measured with a tape"
+                label={t`Offer “Girth”`}
+                hint={t`For a diameter that may be measured with a tape`}
               />
             )}
           {kind === "text" && (
-            <SwitchedEntry name="suggest" label="Suggest earlier entries" />
+            <SwitchedEntry name="suggest" label={t`Suggest earlier entries`} />
           )}
         </Card>
       </FormikProvider>
       {field?.retired || isUsed ? (
         <Button
-          label={field.retired ? "Bring field back" : "Retire field"}
+          label={field.retired ? t`Bring field back` : t`Retire field`}
           disabled={!form.isValid}
           onPress={() => finish({ retired: field.retired ? undefined : true })}
         />
       ) : (
         field && (
-          <Button label="Remove field" look="tintedDanger" onPress={handBack} />
+          <Button
+            label={t`Remove field`}
+            look="tintedDanger"
+            onPress={handBack}
+          />
         )
       )}
       {toConfirm && (

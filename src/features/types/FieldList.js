@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "../../../components/Button";
@@ -11,8 +12,8 @@ const traitsOf = ({ kind, retired, required, carryOver }) =>
   [
     FIELD_KINDS[kind].name,
     ...(retired
-      ? ["retired"]
-      : [required && "required", carryOver && "carries over"]),
+      ? [t`retired`]
+      : [required && t`required`, carryOver && t`carries over`]),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -32,7 +33,7 @@ export function FieldList({ fields, onOpen, onReorder }) {
       ]}
     >
       <Tappable
-        aria-label={`Edit ${field.label}`}
+        aria-label={t`Edit ${field.label}`}
         onPress={() => onOpen(index)}
         style={styles.main}
       >
@@ -44,12 +45,12 @@ export function FieldList({ fields, onOpen, onReorder }) {
         </Text>
       </Tappable>
       <IconButton
-        label={`Move ${field.label} up`}
+        label={t`Move ${field.label} up`}
         icon="arrow-up"
         {...swap(index, index - 1)}
       />
       <IconButton
-        label={`Move ${field.label} down`}
+        label={t`Move ${field.label} down`}
         icon="arrow-down"
         {...swap(index, index + 1)}
       />

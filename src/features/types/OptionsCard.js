@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { useState } from "react";
 
 import { Button, IconButton } from "../../../components/Button";
@@ -7,11 +8,13 @@ import { SwitchedEntry } from "../../../components/forms/SwitchedEntry";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { MenuDialog } from "../../../components/MenuDialog";
 import { spliced, swapped } from "../../utils/collections";
-import { counted } from "../../utils/numbers";
 
 function hintFor(option, used) {
-  if (option.retired) return "Retired: kept for the observations that have it";
-  return used?.count > 0 && `In ${counted(used.count, "observation")}`;
+  if (option.retired) return t`Retired: kept for the observations that have it`;
+  return (
+    used?.count > 0 &&
+    t`In ${plural(used.count, { one: "# observation", other: "# observations" })}`
+  );
 }
 
 /** A choice field's options. `usedOptions` are those that observations may have, each with its `count` here. */
@@ -28,33 +31,33 @@ export function OptionsCard({ options, usedOptions, onChange }) {
     const moveTo = (other) => () => onChange(swapped(options, index, other));
     return [
       index > 0 && {
-        label: "Move up",
+        label: t`Move up`,
         icon: "arrow-up",
         onPress: moveTo(index - 1),
       },
       index < options.length - 1 && {
-        label: "Move down",
+        label: t`Move down`,
         icon: "arrow-down",
         onPress: moveTo(index + 1),
       },
       {
-        label: "Insert above",
+        label: t`Insert above`,
         icon: "plus",
         onPress: set({ label: "" }, option),
       },
       option.retired && {
-        label: "Bring back",
+        label: t`Bring back`,
         icon: "restore",
         onPress: set({ ...option, retired: undefined }),
       },
       !option.retired &&
         usedAs(option) && {
-          label: "Retire",
+          label: t`Retire`,
           icon: "archive-arrow-down",
           onPress: set({ ...option, retired: true }),
         },
       !usedAs(option) && {
-        label: "Remove",
+        label: t`Remove`,
         icon: "close",
         tone: "red",
         onPress: set(),
@@ -63,16 +66,16 @@ export function OptionsCard({ options, usedOptions, onChange }) {
   }
 
   return (
-    <Card title="Options">
+    <Card title={t`Options`}>
       {options.map((option, index) => (
         <TypedEntry
           key={index}
           name={`options[${index}].label`}
-          label={`Option ${index + 1}`}
+          label={t`Option ${index + 1}`}
           hint={hintFor(option, usedAs(option))}
           beside={
             <IconButton
-              label={`Menu for option ${index + 1}`}
+              label={t`Menu for option ${index + 1}`}
               icon="dots-vertical"
               tone="muted"
               onPress={() => setMenuAt(index)}
@@ -81,18 +84,18 @@ export function OptionsCard({ options, usedOptions, onChange }) {
         />
       ))}
       <Button
-        label="Add option"
+        label={t`Add option`}
         icon="plus"
         onPress={() => onChange([...options, { label: "" }])}
       />
       <SwitchedEntry
         name="other"
-        label="Offer “Other”"
-        hint="Choosing it asks for a few words"
+        label={t`Offer “Other”`}
+        hint={t`Choosing it asks for a few words`}
       />
       {menuAt !== null && (
         <MenuDialog
-          title={options[menuAt].label || `Option ${menuAt + 1}`}
+          title={options[menuAt].label || t`Option ${menuAt + 1}`}
           items={menuItems(menuAt)}
           onDismiss={() => setMenuAt(null)}
         />
@@ -111,22 +114,22 @@ export function RelabelDialog({
 }) {
   const lines = changes.map(
     ({ from, to, count }) =>
-      `${counted(count, "observation")} recorded as “${from}” would read “${to}”.`,
+      t`${plural(count, { one: "# observation", other: "# observations" })} recorded as “${from}” would read “${to}”.`,
   );
   return (
     <Dialog
-      title="Change what was recorded?"
+      title={t`Change what was recorded?`}
       text={[
         ...lines,
-        isShared && "So would any on phones that share this type.",
-        "Rename only if the meaning is the same.",
+        isShared && t`So would any on phones that share this type.`,
+        t`Rename only if the meaning is the same.`,
       ]
         .filter(Boolean)
         .join("\n")}
       onDismiss={onDismiss}
       buttons={[
-        { label: "Rename", look: "tintedDanger", onPress: onRename },
-        { label: "Add as a new option", look: "primary", onPress: onAddNew },
+        { label: t`Rename`, look: "tintedDanger", onPress: onRename },
+        { label: t`Add as a new option`, look: "primary", onPress: onAddNew },
       ]}
     />
   );

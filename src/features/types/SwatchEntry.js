@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { StyleSheet, View } from "react-native";
 
 import { FieldFrame } from "../../../components/forms/FieldFrame";
@@ -5,6 +6,35 @@ import { useEntry } from "../../../components/forms/useEntry";
 import { IconDisc } from "../../../components/IconDisc";
 import { Tappable } from "../../../components/Tappable";
 import { RADIUS, usePalette } from "../../../components/theme";
+
+const SPOKEN = {
+  blue: t`Blue`,
+  teal: t`Teal`,
+  green: t`Green`,
+  olive: t`Olive`,
+  orange: t`Orange`,
+  red: t`Red`,
+  pink: t`Pink`,
+  purple: t`Purple`,
+  "map-marker": t`Pin`,
+  "volume-high": t`Sound`,
+  "slope-uphill": t`Ramp`,
+  "wheelchair-accessibility": t`Wheelchair`,
+  leaf: t`Leaf`,
+  flower: t`Flower`,
+  bird: t`Bird`,
+  "lightbulb-on": t`Lamp`,
+  water: t`Water`,
+  thermometer: t`Thermometer`,
+  "weather-windy": t`Wind`,
+  bicycle: t`Bicycle`,
+  car: t`Vehicle`,
+  walk: t`Pedestrian`,
+  "home-city": t`Building`,
+  store: t`Shop`,
+  "trash-can": t`Bin`,
+  terrain: t`Terrain`,
+};
 
 /** A choice among discs. `discOf(key)` gives each one's icon and colour. */
 export function SwatchEntry({ name, label, keys, discOf }) {
@@ -17,7 +47,7 @@ export function SwatchEntry({ name, label, keys, discOf }) {
           <Tappable
             key={key}
             role="radio"
-            aria-label={key.replace(/-/g, " ")}
+            aria-label={SPOKEN[key]}
             aria-checked={key === value}
             onPress={() => setValue(key)}
             style={[

@@ -1,3 +1,4 @@
+import { plural, t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useLayoutEffect, useMemo, useState } from "react";
 import { useSelector } from "react-redux";
@@ -28,7 +29,6 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectSurveys } from "../../redux/surveysSlice";
 import { typeDeleted, typeSaved } from "../../redux/typesSlice";
-import { counted } from "../../utils/numbers";
 import { typeFromEditable } from "./editableType";
 import { FieldList } from "./FieldList";
 import { labelRule } from "./labelRule";
@@ -40,7 +40,7 @@ export function TypeEditorScreen(props) {
   const { task, ...found } = useTypeUsage(props.route.params.editable.key);
   if (found.usage) return <TypeEditor {...props} {...found} />;
   return (
-    <Screen title="Edit type">
+    <Screen title={t`Edit type`}>
       <TaskStatus task={{ ...task, cancel: props.navigation.goBack }} />
     </Screen>
   );
@@ -61,7 +61,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
     () =>
       object({
         name: labelRule(
-          "Name",
+          t`Name`,
           types.filter((type) => type !== stored).map(({ name }) => name),
         ),
       }),
@@ -92,9 +92,9 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
   const activeCount = fields.filter((field) => !field.retired).length;
   const reason =
     form.firstError ??
-    ((activeCount === 0 && "Add at least one field") ||
+    ((activeCount === 0 && t`Add at least one field`) ||
       (activeCount > TYPE_LIMITS.fields &&
-        `Use at most ${TYPE_LIMITS.fields} fields`) ||
+        t`Use at most ${TYPE_LIMITS.fields} fields`) ||
       undefined);
 
   function openField(index) {
@@ -113,7 +113,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
 
   return (
     <Screen
-      title={stored ? "Edit type" : "New type"}
+      title={stored ? t`Edit type` : t`New type`}
       footer={
         <SaveBar
           reason={reason}
@@ -126,33 +126,33 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
         <Card>
           <TypedEntry
             name="name"
-            label="Name"
+            label={t`Name`}
             autoFocus={editable.name === ""}
           />
         </Card>
-        <Card title="Fields">
+        <Card title={t`Fields`}>
           <FieldList
             fields={fields}
             onOpen={openField}
             onReorder={(reordered) => setFieldValue("fields", reordered)}
           />
           <Button
-            label="Add field"
+            label={t`Add field`}
             icon="plus"
             onPress={() => openField(fields.length)}
           />
-          <SwitchedEntry name="needsPhoto" label="Require a photo" />
+          <SwitchedEntry name="needsPhoto" label={t`Require a photo`} />
         </Card>
-        <Card title="Look">
+        <Card title={t`Look`}>
           <SwatchEntry
             name="icon"
-            label="Icon"
+            label={t`Icon`}
             keys={TYPE_ICONS}
             discOf={(key) => ({ icon: key, colour })}
           />
           <SwatchEntry
             name="colour"
-            label="Colour"
+            label={t`Colour`}
             keys={TYPE_COLOURS}
             discOf={(key) => ({ icon: "circle", colour: key })}
           />
@@ -162,16 +162,16 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
 
       {stored && count === 0 && (
         <Button
-          label="Delete type"
+          label={t`Delete type`}
           look="tintedDanger"
           onPress={() => setDeleting(true)}
         />
       )}
       {count > 0 && (
         <Card>
-          <Text tone="muted">{`Used by ${counted(count, "observation")}. A retired type leaves Capture, and its observations still show and export.`}</Text>
+          <Text tone="muted">{t`Used by ${plural(count, { one: "# observation", other: "# observations" })}. A retired type leaves Capture, and its observations still show and export.`}</Text>
           <Button
-            label={stored.retired ? "Bring type back" : "Retire type"}
+            label={stored.retired ? t`Bring type back` : t`Retire type`}
             disabled={Boolean(reason)}
             onPress={() =>
               change(typeSaved({ ...type, retired: !stored.retired }), leave)
@@ -181,12 +181,12 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       )}
       {isDeleting && (
         <DeleteDialog
-          title="Delete this type?"
+          title={t`Delete this type?`}
           text={[
-            "No saved observation uses it.",
+            t`No saved observation uses it.`,
             ...unfinishedIn.map(
               (survey) =>
-                `An unfinished one in "${survey.name}" will be discarded.`,
+                t`An unfinished one in "${survey.name}" will be discarded.`,
             ),
           ].join(" ")}
           onDismiss={() => setDeleting(false)}

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
@@ -52,15 +53,15 @@ export function TypesScreen({ navigation }) {
 
   return (
     <Screen
-      title="Observation types"
+      title={t`Observation types`}
       footer={
         <>
           <TaskStatus task={task} />
           <ButtonRow
             buttons={[
-              { label: "Open a type file", onPress: openFile },
+              { label: t`Open a type file`, onPress: openFile },
               {
-                label: "New type",
+                label: t`New type`,
                 icon: "plus",
                 look: "primary",
                 onPress: () => edit(BLANK_TYPE),
@@ -71,22 +72,22 @@ export function TypesScreen({ navigation }) {
       }
     >
       <TypeGroup
-        title="Your types"
+        title={t`Your types`}
         types={types.filter((type) => !type.builtIn && !type.retired)}
         onPress={setMenuFor}
       />
       <TypeGroup
-        title="Retired"
+        title={t`Retired`}
         types={types.filter((type) => type.retired)}
         onPress={setMenuFor}
       />
       <TypeGroup
-        title="Starting points to copy"
+        title={t`Starting points to copy`}
         types={STARTERS}
         onPress={edit}
       />
       <TypeGroup
-        title="Built in"
+        title={t`Built in`}
         types={types.filter((type) => type.builtIn)}
       />
       {menuFor && (
@@ -95,17 +96,17 @@ export function TypesScreen({ navigation }) {
           onDismiss={() => setMenuFor(null)}
           items={[
             {
-              label: "Edit",
+              label: t`Edit`,
               icon: "pencil",
               onPress: () => edit(editableOf(menuFor)),
             },
             {
-              label: "Share",
+              label: t`Share`,
               icon: "export-variant",
               onPress: () => task.share(() => dispatch(typeFile(menuFor))),
             },
             {
-              label: "Save to folder",
+              label: t`Save to folder`,
               icon: "folder-open",
               onPress: () =>
                 task.saveToFolder(() => dispatch(typeFile(menuFor))),

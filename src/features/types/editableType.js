@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { PIN_SHAPES } from "../../catalog/pinShapes";
 import { fieldKey, freeTypeKey } from "../../catalog/typeKeys";
 import { reviseType } from "../../catalog/typeRevision";
@@ -9,11 +11,12 @@ import {
 import { isEqual } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 import { claimName } from "../../utils/text";
+import { starterWordInEnglish } from "./starters";
 
 // An editable is a type as the editor holds it. What is new in it has no key yet,
 // and a choice's "other" is a flag, not an option with a text field of its own.
 
-const OTHER = { key: "other", label: "Other" };
+const OTHER = { key: "other", label: t`Other` };
 
 const companionOf = (type, key) =>
   type?.fields.find((field) => field.when?.field === key);
@@ -41,8 +44,8 @@ export const editableOf = (type) => ({
     }),
 });
 
-/** A used option keeps its key. Any other's follows its label. */
-function keyedOptions({ kind, options }, used = new Map()) {
+/** A used option keeps its key. Any other's follows its label, as `keyWordOf` gives it. */
+function keyedOptions({ kind, options }, keyWordOf, used = new Map()) {
   const taken = new Set([...used.keys()].map((key) => key.toLowerCase()));
   const keyOf = ({ label }) =>
     (kind === "choices"
@@ -53,11 +56,11 @@ function keyedOptions({ kind, options }, used = new Map()) {
     ...option,
     key: used.has(option.key)
       ? option.key
-      : claimName(keyOf(option), taken, "_"),
+      : claimName(keyOf({ label: keyWordOf(option.label) }), taken, "_"),
   }));
 }
 
-function keyedFields(editableFields, previous, usage) {
+function keyedFields(editableFields, keyWordOf, previous, usage) {
   const taken = keysOf(editableFields, previous?.fields);
   return editableFields.flatMap(({ other, ...editable }) => {
     // A key stands for one kind and unit for good, in every file that was ever exported with it.
@@ -65,7 +68,12 @@ function keyedFields(editableFields, previous, usage) {
     const keepsKey =
       usage?.has(editable.key) ||
       (old?.kind === editable.kind && old.unit === editable.unit);
-    const key = keepsKey ? editable.key : claimName(fieldKey(editable), taken);
+    const key = keepsKey
+      ? editable.key
+      : claimName(
+          fieldKey({ ...editable, label: keyWordOf(editable.label) }),
+          taken,
+        );
     const field = {
       ...editable,
       key,
@@ -73,7 +81,14 @@ function keyedFields(editableFields, previous, usage) {
       ...(editable.kind === "text" && { maxLength: TYPE_LIMITS.textLength }),
     };
     if (!hasOptions(field)) return field;
-    const options = keyedOptions(field, usage?.get(key));
+    const options = keyedOptions(
+      field,
+      (label) =>
+        (old?.kind === field.kind &&
+          old.options.find((option) => option.label === label)?.key) ||
+        keyWordOf(label),
+      usage?.get(key),
+    );
     if (!other) return { ...field, options };
     return [
       {
@@ -89,7 +104,7 @@ function keyedFields(editableFields, previous, usage) {
       {
         sharedAs: companionOf(previous, key)?.sharedAs,
         key: companionOf(previous, key)?.key ?? claimName(`${key}Other`, taken),
-        label: `${field.label} (other)`,
+        label: t`${field.label} (other)`,
         kind: "text",
         required: true,
         maxLength: 60,
@@ -110,8 +125,10 @@ function leastUsedShape(types) {
 
 /** The definition that an editable makes. When it revises a type, give that as `previous`, with its `usage`. */
 export function typeFromEditable(editable, { types, previous, usage }) {
+  const keyWordOf = editable.isFromStarter ? starterWordInEnglish : String;
   const next = {
-    key: previous?.key ?? freeTypeKey(editable.name, types),
+    key: previous?.key ?? freeTypeKey(keyWordOf(editable.name), types),
+    isFromStarter: editable.isFromStarter,
     name: editable.name,
     icon: editable.icon,
     colour: editable.colour,
@@ -120,7 +137,7 @@ export function typeFromEditable(editable, { types, previous, usage }) {
     retired: previous?.retired,
     sharedAs: previous?.sharedAs,
     isShared: previous?.isShared,
-    fields: keyedFields(editable.fields, previous, usage),
+    fields: keyedFields(editable.fields, keyWordOf, previous, usage),
   };
   const type = previous ? reviseType(previous, next, usage) : next;
   const leading = type.fields.filter(isAlwaysAsked).slice(0, 3);

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { array, object } from "yup";
 
 import { fieldRule, readEntry, ruleFrom } from "../../catalog/entryRules";
@@ -10,11 +11,11 @@ import { labelProblem, labelRule } from "./labelRule";
 // The form in which one field of a type is edited.
 
 export const NUMBER_RULES = {
-  unit: { label: "Unit", kind: "text", maxLength: TYPE_LIMITS.unit },
-  min: { label: "Minimum", kind: "number" },
-  max: { label: "Maximum", kind: "number" },
+  unit: { label: t`Unit`, kind: "text", maxLength: TYPE_LIMITS.unit },
+  min: { label: t`Minimum`, kind: "number" },
+  max: { label: t`Maximum`, kind: "number" },
   decimals: {
-    label: "Most decimals",
+    label: t`Most decimals`,
     kind: "number",
     min: 0,
     max: TYPE_LIMITS.decimals,
@@ -73,13 +74,13 @@ function optionsProblem(options) {
   );
 }
 
-const HINT = { label: "Hint", kind: "text", maxLength: TYPE_LIMITS.hint };
+const HINT = { label: t`Hint`, kind: "text", maxLength: TYPE_LIMITS.hint };
 
 /** `used` is the field as it is stored, if it may hold values. */
 export const fieldFormSchema = (otherLabels, used) =>
   object({
     hint: fieldRule(HINT),
-    label: labelRule("Label", otherLabels),
+    label: labelRule(t`Label`, otherLabels),
     ...mapRules((rule) =>
       ruleFrom(
         (entry, values) =>
@@ -98,12 +99,12 @@ export const fieldFormSchema = (otherLabels, used) =>
           used &&
           !option.retired &&
           (option.key ?? "other") !== "other"
-            ? ["Other"]
+            ? [t`Other`]
             : []),
         ];
         const label = ruleFrom(
           (entry, option) =>
-            isMeant(option) && labelProblem("Option", entry, earlier(option)),
+            isMeant(option) && labelProblem(t`Option`, entry, earlier(option)),
         );
         return hasOptions({ kind }) ? list.of(object({ label })) : list;
       },

@@ -1,19 +1,32 @@
-const choice = (label, labels, rules) => ({
-  label,
-  kind: "choice",
-  options: labels.map((text) => ({ label: text })),
+import { i18n } from "@lingui/core";
+import { msg, t } from "@lingui/core/macro";
+
+import { englishOf } from "../../language/translations";
+
+const messageIds = new Map();
+
+/** A word that a column's name or an option's code is made from. */
+function keyWord(message) {
+  messageIds.set(i18n._(message), message.id);
+  return i18n._(message);
+}
+
+/** A starter's word in English, so that its columns are the same in every language. Any other text stays as it is. */
+export const starterWordInEnglish = (text) =>
+  messageIds.has(text) ? englishOf(messageIds.get(text)) : text;
+
+const field = (kind, label, rules) => ({
+  label: keyWord(label),
+  kind,
   ...rules,
 });
-const number = (label, unit, min, max, decimals, rules) => ({
-  label,
-  kind: "number",
-  unit,
-  min,
-  max,
-  decimals,
-  ...rules,
-});
-const text = (label, rules) => ({ label, kind: "text", ...rules });
+const choice = (label, labels, rules) =>
+  field("choice", label, {
+    options: labels.map((text) => ({ label: keyWord(text) })),
+    ...rules,
+  });
+const number = (label, unit, min, max, decimals, rules) =>
+  field("number", label, { unit, min, max, decimals, ...rules });
 const required = { required: true };
 
 export const BLANK_TYPE = {
@@ -26,73 +39,99 @@ export const BLANK_TYPE = {
 /** Types that users copy and change. */
 export const STARTERS = [
   {
-    name: "Kerb ramp",
+    name: keyWord(msg`Kerb ramp`),
     icon: "slope-uphill",
     colour: "teal",
     fields: [
-      choice("Kerb type", ["Flush", "Lowered", "Rolled", "Raised"], {
-        ...required,
-        other: true,
-      }),
-      number("Lip height", "mm", 0, 500, 0, {
-        hint: "From the gutter to the ramp's lowest edge",
-      }),
-      number("Running slope", "%", 0, 100, 1),
-      number("Cross slope", "%", 0, 100, 1),
-      number("Width", "cm", 10, 2000, 0),
-      { label: "Tactile paving", kind: "boolean" },
       choice(
-        "Defects",
-        ["Cracked", "Too steep", "Ponding", "Blocked", "No landing"],
-        { kind: "choices", hint: "Tick all that apply" },
+        msg`Kerb type`,
+        [msg`Flush`, msg`Lowered`, msg`Rolled`, msg`Raised`],
+        { ...required, other: true },
       ),
-      choice("Severity", ["No barrier", "Minor", "Major", "Impassable"]),
+      number(msg`Lip height`, "mm", 0, 500, 0, {
+        hint: t`From the gutter to the ramp's lowest edge`,
+      }),
+      number(msg`Running slope`, "%", 0, 100, 1),
+      number(msg`Cross slope`, "%", 0, 100, 1),
+      number(msg`Width`, "cm", 10, 2000, 0),
+      field("boolean", msg`Tactile paving`),
+      choice(
+        msg`Defects`,
+        [
+          msg`Cracked`,
+          msg`Too steep`,
+          msg`Ponding`,
+          msg`Blocked`,
+          msg`No landing`,
+        ],
+        { kind: "choices", hint: t`Tick all that apply` },
+      ),
+      choice(msg`Severity`, [
+        msg`No barrier`,
+        msg`Minor`,
+        msg`Major`,
+        msg`Impassable`,
+      ]),
     ],
   },
   {
-    name: "Tree monitoring",
+    name: keyWord(msg`Tree monitoring`),
     icon: "leaf",
     colour: "olive",
     fields: [
-      text("Tag", { identifies: true }),
-      text("Species", { suggest: true, identifies: true }),
+      field("text", msg`Tag`, { identifies: true }),
+      field("text", msg`Species`, { suggest: true, identifies: true }),
       choice(
-        "Status",
-        ["Alive", "Standing dead", "Stump", "Vacant site"],
+        msg`Status`,
+        [msg`Alive`, msg`Standing dead`, msg`Stump`, msg`Vacant site`],
         required,
       ),
-      number("Diameter", "cm", 0.1, 1000, 1, {
+      number(msg`Diameter`, "cm", 0.1, 1000, 1, {
         fromGirth: true,
-        hint: "Measure at 1.3 m",
+        hint: t`Measure at 1.3 m`,
       }),
-      number("Height measured at", "m", 0, 3, 2),
-      number("Stems", undefined, 1, 100, 0),
+      number(msg`Height measured at`, "m", 0, 3, 2),
+      number(msg`Stems`, undefined, 1, 100, 0),
       choice(
-        "Damage",
-        ["Dead branches", "Cavity", "Bark wound", "Fungus", "Leaning"],
+        msg`Damage`,
+        [
+          msg`Dead branches`,
+          msg`Cavity`,
+          msg`Bark wound`,
+          msg`Fungus`,
+          msg`Leaning`,
+        ],
         { kind: "choices" },
       ),
     ],
   },
   {
-    name: "Illuminance station",
+    name: keyWord(msg`Illuminance station`),
     icon: "lightbulb-on",
     colour: "pink",
     fields: [
-      text("Label", { identifies: true }),
-      number("Lux", "lux", 0, undefined, 4, {
+      field("text", msg`Label`, { identifies: true }),
+      number(msg`Lux`, "lux", 0, undefined, 4, {
         ...required,
-        hint: "Keep your shadow off the sensor",
+        hint: t`Keep your shadow off the sensor`,
       }),
-      choice("Plane", ["Horizontal", "Vertical"], {
+      choice(msg`Plane`, [msg`Horizontal`, msg`Vertical`], {
         ...required,
         carryOver: true,
       }),
-      number("Sensor height", "m", 0, 30, 2, { carryOver: true }),
-      choice("Lit by", ["Street lamp", "Shop", "Sign", "Vehicle", "Moon"], {
-        kind: "choices",
-      }),
-      text("Meter", { carryOver: true, suggest: true }),
+      number(msg`Sensor height`, "m", 0, 30, 2, { carryOver: true }),
+      choice(
+        msg`Lit by`,
+        [
+          msg`Street lamp`,
+          msg`Shop`,
+          msg({ message: "Sign", context: "illuminated" }),
+          msg`Vehicle`,
+          msg`Moon`,
+        ],
+        { kind: "choices" },
+      ),
+      field("text", msg`Meter`, { carryOver: true, suggest: true }),
     ],
   },
-];
+].map((starter) => ({ ...starter, isFromStarter: true }));

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
@@ -35,7 +36,7 @@ export function useTypeUsage(key) {
 
   const read = useEffectEvent(() =>
     task.start(async (step) => {
-      const progress = step("Looking at what is recorded");
+      const progress = step(t`Looking at what is recorded`);
       const all = usageElsewhere(found.stored);
       const visit = ({ entries }) =>
         usageIn(

@@ -8,6 +8,7 @@ import { STAMPS_COLUMN } from "../columns";
 import { RESULT_COLUMN } from "../repeatColumns";
 import { readTime, withClock } from "../times";
 import { conversionFactor, splitCell } from "../units";
+import { readForeignValue } from "./foreignValue";
 import { questionsOf } from "./questions";
 import { isNoValue } from "./samples";
 
@@ -105,7 +106,7 @@ export function createCellReaders(table, mapping, types) {
     const read = (text) =>
       !isOwn && kind === "text" && isNoValue(text)
         ? refused("noValue")
-        : readValue(column, text);
+        : readForeignValue(column, text);
     const withGenus = (text, row) =>
       !row[genus] || isNoValue(text) || fold(text).startsWith(fold(row[genus]))
         ? text

@@ -1,9 +1,10 @@
-import { readValue } from "../../catalog/fieldKinds";
 import { namesId } from "../../catalog/survey";
+import { inEveryLanguage } from "../../language/translations";
 import { fold, headerWords, squash } from "../../utils/text";
 import { attributeColumns, CORE_COLUMNS } from "../columns";
 import { hasTimeOfDay, isClock, isDate } from "../times";
 import { splitHeader, unitRunOn, unitsLike } from "../units";
+import { readForeignValue } from "./foreignValue";
 import { knownApp } from "./knownApps";
 import { isNoValue, mostly, samplesOf } from "./samples";
 
@@ -38,6 +39,7 @@ const namesOf = (column) =>
     column.name,
     column.key,
     column.label,
+    ...inEveryLanguage(column.label),
     ...(column.aliases ?? []),
     ...(column.fromGirth ? GIRTH_NAMES : []),
   ]
@@ -52,7 +54,7 @@ function suits(column, samples, { isSampled }) {
   return samples.some((text) =>
     column.kind === "number"
       ? /^[-+.,]?\d/.test(text)
-      : !isNoValue(text) && !readValue(column, text).problem,
+      : !isNoValue(text) && !readForeignValue(column, text).problem,
   );
 }
 

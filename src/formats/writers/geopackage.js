@@ -92,7 +92,7 @@ async function writeLayer(database, { type, observations, columns }, progress) {
   ).bounds;
   await database.run(
     "INSERT INTO gpkg_contents (table_name, data_type, identifier, description, min_x, min_y, max_x, max_y, srs_id) VALUES (?, 'features', ?, ?, ?, ?, ?, ?, 4326)",
-    [table, table, type.name, west, south, east, north],
+    [table, table, type.builtIn ? "" : type.name, west, south, east, north],
   );
   await database.run(
     "INSERT INTO gpkg_geometry_columns VALUES (?, ?, 'POINT', 4326, 0, 0)",

@@ -1,5 +1,5 @@
 import { valueText } from "../../catalog/fieldKinds";
-import { summaryOf } from "../../catalog/summary";
+import { summaryFields } from "../../catalog/summary";
 import { realNumber } from "../../utils/numbers";
 import { stepOf } from "../../utils/progress";
 import { layersByType } from "./layers";
@@ -28,6 +28,10 @@ const escaped = (text) =>
 
 function placemark(observation, type, columns) {
   const { lat, lon, capturedAt } = observation;
+  // Codes, not labels, so that the file is the same in every language.
+  const leading = summaryFields(type).map(({ key }) =>
+    valueText(observation.attributes[key]),
+  );
   let [data, lines] = ["", ""];
   for (const { name, get } of columns) {
     const value = get(observation);
@@ -37,7 +41,7 @@ function placemark(observation, type, columns) {
   }
   // The balloon shows the description, which is HTML, so that users' text is escaped for both.
   return (
-    `<Placemark><name>${escaped((summaryOf(type, observation) || type.name).replace(/</g, "‹"))}</name><description><![CDATA[${lines}]]></description>` +
+    `<Placemark><name>${escaped((leading.filter(Boolean).join(" · ") || type.key).replace(/</g, "‹"))}</name><description><![CDATA[${lines}]]></description>` +
     (capturedAt ? `<TimeStamp><when>${capturedAt}</when></TimeStamp>` : "") +
     `<styleUrl>#${type.key}</styleUrl><ExtendedData>${data}</ExtendedData>` +
     `<Point><coordinates>${realNumber(lon)},${realNumber(lat)}</coordinates></Point></Placemark>\n`
@@ -59,7 +63,7 @@ export async function writeKml(contents, append, progress) {
       name: escaped(name),
       get,
     }));
-    append(`<Folder><name>${escaped(type.name)}</name>\n`);
+    append(`<Folder><name>${type.key}</name>\n`);
     await writeRows(
       observations,
       (observation) => placemark(observation, type, named),

@@ -1,0 +1,3 @@
+import { activateLanguage } from "../src/language/languages";
+
+activateLanguage(["en"]);
