@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
@@ -34,7 +35,8 @@ import { TypesScreen } from "../src/features/types/TypesScreen";
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
 
-const withIcon = (name) => ({
+const tabOptions = (title, name) => ({
+  title,
   tabBarIcon: ({ color }) => <Icon name={name} size={24} colour={color} />,
 });
 
@@ -72,12 +74,12 @@ function Home({ navigation }) {
       <Tabs.Screen
         name="Sessions"
         component={SurveysScreen}
-        options={withIcon("map-marker-multiple")}
+        options={tabOptions(t`Sessions`, "map-marker-multiple")}
       />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
-        options={withIcon("cog")}
+        options={tabOptions(t`Settings`, "cog")}
       />
     </Tabs.Navigator>
   );

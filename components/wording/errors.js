@@ -3,7 +3,7 @@ import { t } from "@lingui/core/macro";
 import { grouped } from "../../src/language/shownNumbers";
 import { UserError } from "../../src/utils/UserError";
 
-const megabytes = (bytes) => `${grouped(Math.round(bytes / 1e6))} MB`;
+const megabytes = (bytes) => t`${grouped(Math.round(bytes / 1e6))} MB`;
 
 const OVER_LIMIT = {
   surveyObservations: (limit) =>

@@ -72,5 +72,5 @@ export const concernText = (concern) => CONCERNS[concern.code](concern);
 
 export const sizeText = (bytes) =>
   bytes < 1e9
-    ? `${shownNumber(rounded(Math.max(bytes / 1e6, bytes && 0.1), 1))} MB`
-    : `${shownNumber(rounded(bytes / 1e9, 2))} GB`;
+    ? t`${shownNumber(rounded(Math.max(bytes / 1e6, bytes && 0.1), 1))} MB`
+    : t`${shownNumber(rounded(bytes / 1e9, 2))} GB`;

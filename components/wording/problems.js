@@ -46,7 +46,7 @@ const PROBLEMS = {
   notBelowAmber: () => t`Must be less than the amber limit`,
   notHttps: () => t`Must start with https:// and have no spaces`,
   notTileTemplate: () =>
-    t`Must hold {z}, {x} and {y}, and no other part in braces`,
+    t`Must hold ${{ parts: "{z}, {x}, {y}" }}, and no other part in braces`,
 };
 
 /** Words what is wrong with a value, from its `{ code, ...values }`. */

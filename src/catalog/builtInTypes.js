@@ -114,6 +114,12 @@ export const BUILT_IN_TYPES = [
         kind: "choice",
         required: true,
         aliases: ["health"],
+        optionAliases: {
+          good: ["bom", "bonne"],
+          fair: ["moyenne", "mittel"],
+          poor: ["mau"],
+          dead: ["tot"],
+        },
         options: optionsOf({
           good: t`Good`,
           fair: t`Fair`,

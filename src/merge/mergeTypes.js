@@ -86,7 +86,8 @@ function inOurWords(ours, theirs) {
     !ours.isFromStarter ||
     !theirs.isFromStarter ||
     ours.key !== theirs.key ||
-    ours.id === theirs.id
+    ours.id === theirs.id ||
+    ours.name === theirs.name
   )
     return theirs;
   const reworded = (ourItems, theirItems) =>

@@ -41,7 +41,11 @@ export function SavedDialog({
   const type = typesByKey[saved.type];
   return (
     <Dialog
-      title={saved.notFound ? t`Saved as not found` : t`${type.name} saved`}
+      title={
+        saved.notFound
+          ? t`Saved as not found`
+          : t`${{ typeName: type.name }} saved`
+      }
       text={[summaryOf(type, saved), `±${accuracyText(saved)}`]
         .filter(Boolean)
         .join(" · ")}

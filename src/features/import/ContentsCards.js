@@ -35,8 +35,8 @@ export function NewTypeCard({ type, sameNamed, withPreview }) {
           title={t`It is not your type "${sameNamed.name}"`}
           text={[
             t`Both are kept, each with columns of its own.`,
-            texts.ours && t`Yours:\n${texts.ours}`,
-            texts.theirs && t`The file's:\n${texts.theirs}`,
+            texts.ours && t`Yours: ${texts.ours}`,
+            texts.theirs && t`The file's: ${texts.theirs}`,
           ]
             .filter(Boolean)
             .join("\n\n")}

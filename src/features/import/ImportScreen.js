@@ -16,7 +16,7 @@ import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
-const FORMS = [t`Capture`, t`Edit`, t`SurveyForm`, t`TypeEditor`];
+const FORMS = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
 
 function ChooseStep({ task, onChoose }) {
   return (
@@ -38,7 +38,7 @@ function ChooseStep({ task, onChoose }) {
       <BlankState
         icon="tray-arrow-down"
         title={t`Bring points in`}
-        text={t`Choose Groundnote files, or points in CSV, XLSX, GeoJSON, GeoPackage, GPX, KML or a zipped Shapefile. You see what would change before anything is saved.\n\nA survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
+        text={t`Choose Groundnote files, or points in CSV, XLSX, GeoJSON, GeoPackage, GPX, KML or a zipped Shapefile. You see what would change before anything is saved. A survey holds up to ${grouped(LIMITS.surveyObservations)} observations.`}
       />
     </Screen>
   );
@@ -61,7 +61,7 @@ export function ImportScreen({ navigation, route }) {
     if (others.some(({ name }) => FORMS.includes(name)))
       return navigation.replace("Survey", { surveyId });
     navigation.reset({
-      routes: [home, { name: t`Survey`, params: { surveyId } }],
+      routes: [home, { name: "Survey", params: { surveyId } }],
     });
   }
 

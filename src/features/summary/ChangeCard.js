@@ -24,7 +24,7 @@ export function ChangeCard({ surveyId, observations }) {
     [observations, types, places],
   );
   return (
-    <Card title={t`Change`}>
+    <Card title={t({ message: "Change", context: "noun" })}>
       <Fact label={t`Visited and found`} text={grouped(counts.found)} />
       <Fact label={t`Not found`} text={grouped(counts.not_found)} />
       <Fact label={t`New`} text={grouped(counts.new)} />

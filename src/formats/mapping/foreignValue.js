@@ -9,8 +9,10 @@ const stemOf = (word) => fold(word).replace(/[aeo]$/, "");
 export function readForeignValue(field, text) {
   const read = readValue(field, text);
   if (!read.problem || field.kind !== "choice") return read;
-  const fitting = field.options.filter(({ label }) =>
-    inEveryLanguage(label).some((word) => stemOf(word) === stemOf(text)),
+  const fitting = field.options.filter(({ key, label }) =>
+    [...inEveryLanguage(label), ...(field.optionAliases?.[key] ?? [])].some(
+      (word) => stemOf(word) === stemOf(text),
+    ),
   );
   return fitting.length === 1 ? { value: fitting[0].key } : read;
 }
