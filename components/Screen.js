@@ -70,7 +70,7 @@ export function Screen({
               <Text
                 kind="small"
                 tone="muted"
-                numberOfLines={1}
+                numberOfLines={2}
                 maxFontSizeMultiplier={1.4}
               >
                 {subtitle}

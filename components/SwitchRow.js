@@ -16,9 +16,7 @@ export function SwitchRow({ label, hint, value, onChange, style }) {
       style={[styles.row, style]}
     >
       <View style={styles.words}>
-        <Text kind="strong" style={styles.label}>
-          {label}
-        </Text>
+        <Text style={styles.label}>{label}</Text>
         {hint && (
           <Text kind="small" tone="muted">
             {hint}

@@ -32,7 +32,7 @@ function MeasureChoice({ name, label, options, diameter, entryName }) {
  * Any type's form, from the catalog's `formInputs`. `helperFor(input)` gives what
  * goes under a typed field, and `onInputRef(name, node)` hands out its text box.
  */
-export function ObservationInputs({ inputs, helperFor, onInputRef }) {
+export function ObservationInputs({ inputs, helperFor, onInputRef, children }) {
   return (
     <>
       {inputs.map((input) => {
@@ -62,6 +62,7 @@ export function ObservationInputs({ inputs, helperFor, onInputRef }) {
           </TypedEntry>
         );
       })}
+      {children}
       <TypedEntry name="note" label={t`Note`} optional multiline />
     </>
   );

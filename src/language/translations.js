@@ -16,6 +16,15 @@ export const inEveryLanguage = (text) =>
     Object.values(LANGUAGES).map(({ messages }) => plainText(messages()[id])),
   );
 
+/** Whether two different texts are one of the app's own words in two languages. */
+export function areTranslations(a, b) {
+  const idsOfText = (text) =>
+    Object.values(LANGUAGES).flatMap(
+      ({ messages }) => idsByText(messages()).get(text) ?? [],
+    );
+  return a !== b && idsOfText(a).some((id) => idsOfText(b).includes(id));
+}
+
 export const englishOf = (id) => plainText(LANGUAGES.en.messages()[id]);
 
 /** The months in every language, as `[folded name, index from 0]`. */

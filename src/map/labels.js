@@ -5,8 +5,8 @@ const STREET_NAMES_FROM_ZOOM = 15.3;
 const MOST_LABELS = 24;
 const [LETTER_PX, LINE_PX] = [6.4, 15];
 
-/** The label for the part of a stretch that is in view, if its name fits there. */
-function streetLabel({ name, from, to }, { x, y, unit }, { width, height }) {
+/** Where a name fits on the part of a stretch that is in view: in its middle or, failing that, to either side. */
+function streetLabels({ name, from, to }, { x, y, unit }, { width, height }) {
   const [startX, startY] = [x + from.x * unit, y + from.y * unit];
   const [dx, dy] = [(to.x - from.x) * unit, (to.y - from.y) * unit];
   const [across, down] = [
@@ -16,16 +16,19 @@ function streetLabel({ name, from, to }, { x, y, unit }, { width, height }) {
   const enters = Math.max(0, Math.min(...across), Math.min(...down));
   const leaves = Math.min(1, Math.max(...across), Math.max(...down));
   const room = (leaves - enters) * Math.hypot(dx, dy);
-  const middle = (enters + leaves) / 2;
-  return room > 0.85 * LETTER_PX * name.length
-    ? {
-        name,
-        room,
-        x: startX + middle * dx,
-        y: startY + middle * dy,
-        angle: Math.atan(dy / dx),
-      }
-    : [];
+  const shares = [0.5, 0.25, 0.75].filter(
+    (share) =>
+      2 * Math.min(share, 1 - share) * room > 0.85 * LETTER_PX * name.length,
+  );
+  return shares
+    .map((share) => enters + share * (leaves - enters))
+    .map((along) => ({
+      name,
+      room,
+      x: startX + along * dx,
+      y: startY + along * dy,
+      angle: Math.atan(dy / dx),
+    }));
 }
 
 function placeLabel(place, { x, y, unit }, { width, height }) {
@@ -47,7 +50,7 @@ export function labelsInView(tiles, camera, size) {
   const candidates = tiles.flatMap((tile) => {
     const placing = tilePlacing(tile, camera, size);
     return isClose
-      ? tile.streets.flatMap((street) => streetLabel(street, placing, size))
+      ? tile.streets.flatMap((street) => streetLabels(street, placing, size))
       : tile.places.flatMap((place) => placeLabel(place, placing, size));
   });
 

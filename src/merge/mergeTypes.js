@@ -6,6 +6,7 @@ import {
   withChangeStamps,
   withLimitsOf,
 } from "../catalog/typeRevision";
+import { areTranslations } from "../language/translations";
 import { isEqual, withoutNulls } from "../utils/collections";
 import { claimName, fold } from "../utils/text";
 import { NEVER, utcNow } from "../utils/time";
@@ -85,9 +86,7 @@ function inOurWords(ours, theirs) {
   if (
     !ours.isFromStarter ||
     !theirs.isFromStarter ||
-    ours.key !== theirs.key ||
-    ours.id === theirs.id ||
-    ours.name === theirs.name
+    !areTranslations(ours.name, theirs.name)
   )
     return theirs;
   const reworded = (ourItems, theirItems) =>

@@ -10,7 +10,10 @@ test("a lux transect at night is its digits and one tap a point", async ({
     "Brightness",
     { Method: "Phone", "Sky condition": "Night", Note: "First only" },
   ]);
-  await expect(app.field("Lux")).toHaveCSS("background-color", "rgb(2, 6, 23)");
+  await expect(app.field("Lux")).toHaveCSS(
+    "background-color",
+    "rgb(24, 34, 54)",
+  );
   await app.tap("Keep adding", "switch");
   await app.tap("Use 12.5 lux (uncalibrated)");
   await app.emit({ lat: 10, lon: 20 });

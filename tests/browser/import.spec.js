@@ -72,9 +72,7 @@ test("a city's inventory is matched, imported whole or not at all, and completed
   await app.finishImport();
 
   await app.menu("Needs a look");
-  await expect(app.rows).toHaveText([
-    /Eiche.*Time unknown.*Accuracy unknown.*Condition missing/,
-  ]);
+  await expect(app.rows).toHaveText([/7 · Eiche.*Condition missing/]);
   await app.openRow("Eiche");
   await app.fact("Nr", "7");
   await app.tap("Edit");

@@ -123,7 +123,7 @@ test("neither the shown time nor the exported bytes change with the zone or the 
   const original = await exports(app);
 
   const storageState = await app.page.context().storageState();
-  for (const locale of ["de-DE", "ar-EG", "fa-IR"]) {
+  for (const locale of ["nl-NL", "ar-EG", "fa-IR"]) {
     const abroad = await install({
       locale,
       storageState,

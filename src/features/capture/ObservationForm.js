@@ -68,13 +68,14 @@ export function ObservationForm({
           }
           helperFor={helperFor}
           onInputRef={onInputRef}
-        />
-        <PhotoEntry
-          key={`${entryId} ${type.key}`}
-          form={form}
-          name={photosName(type)}
-          hold={hold}
-        />
+        >
+          <PhotoEntry
+            key={`${entryId} ${type.key}`}
+            form={form}
+            name={photosName(type)}
+            hold={hold}
+          />
+        </ObservationInputs>
       </Card>
     </FormikProvider>
   );

@@ -136,35 +136,33 @@ export const ViewControls = memo(function ViewControls({
       {isSearching ? (
         <SearchBox {...search} onClose={closeSearch} />
       ) : (
-        <TypeStrip {...counts} />
-      )}
-      <View style={styles.row}>
-        <View style={styles.choices}>
-          <Strip>
-            <Choices
-              label={t`View`}
-              options={MODES}
-              value={mode}
-              onChange={onMode}
-              oneLine
-            />
-            <View style={styles.gap} />
-            <Choices
-              label={t`Status`}
-              options={STATUSES}
-              {...useViewPart("status")}
-              oneLine
-            />
-          </Strip>
-        </View>
-        {!isSearching && (
+        <View style={styles.row}>
+          <View style={styles.choices}>
+            <TypeStrip {...counts} />
+          </View>
           <IconButton
             label={t`Search`}
             icon="magnify"
             onPress={() => setSearching(true)}
           />
-        )}
-      </View>
+        </View>
+      )}
+      <Strip>
+        <Choices
+          label={t`View`}
+          options={MODES}
+          value={mode}
+          onChange={onMode}
+          oneLine
+        />
+        <View style={styles.gap} />
+        <Choices
+          label={t`Status`}
+          options={STATUSES}
+          {...useViewPart("status")}
+          oneLine
+        />
+      </Strip>
       <FilterChips
         hidden={[
           "status",

@@ -35,10 +35,7 @@ export function Figures({ figures }) {
         <View
           key={label}
           accessible
-          style={[
-            styles.tile,
-            { backgroundColor: palette.ground, borderColor: palette.hairline },
-          ]}
+          style={[styles.tile, { backgroundColor: palette.well }]}
         >
           <Text kind="small" tone="muted">
             {label}
@@ -58,7 +55,7 @@ const styles = StyleSheet.create({
     maxWidth: "100%",
     paddingVertical: 8,
     paddingHorizontal: 4,
-    borderWidth: 1,
+
     borderRadius: RADIUS.button,
   },
 });
