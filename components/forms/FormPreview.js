@@ -2,10 +2,8 @@ import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useMemo } from "react";
 
-import {
-  formInputs,
-  observationSchema,
-} from "../../src/catalog/observationForm";
+import { formInputs } from "../../src/catalog/formInputs";
+import { observationSchema } from "../../src/catalog/observationForm";
 import { attributeColumns } from "../../src/formats/columns";
 import { Card } from "../Card";
 import { Text } from "../Text";

@@ -68,16 +68,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: "hidden",
   },
-  plate: { position: "absolute", borderWidth: 1, borderRadius: RADIUS.field },
-  corner: {
-    left: 8,
-    bottom: 8,
-    maxWidth: "58%",
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-    pointerEvents: "none",
-  },
-  credit: { fontSize: 12, lineHeight: 15 },
-  buttons: { top: 8, right: 8, borderRadius: RADIUS.button },
-  sideways: { flexDirection: "row" },
 });

@@ -167,7 +167,7 @@ function unlessEmpty(map) {
 }
 
 /** Blank cells are "", and those at the end are left off. */
-export function trimCells(cells) {
+function trimCells(cells) {
   let length = cells?.length ?? 0;
   while (length > 0 && !cells[length - 1]) length--;
   return length > 0

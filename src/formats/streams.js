@@ -3,7 +3,7 @@ import { UserError } from "../utils/UserError";
 // A file to read is `{ name, size, read(offset, length) }`. One to write is
 // `{ name, write(append, progress) }`. Neither is ever held whole.
 
-export const MAX_FILE_BYTES = 4e9;
+const MAX_FILE_BYTES = 4e9;
 // Small enough that a phone deals with one in a few frames.
 export const CHUNK_BYTES = 32_768;
 

@@ -1,6 +1,6 @@
 import { newId } from "../utils/ids";
 
-export const MAPS_FOLDER = "maps";
+const MAPS_FOLDER = "maps";
 const MOST_CACHED = { vector: 24, raster: 96 };
 
 const parentOf = ({ z, x, y, left, top, side }) => {

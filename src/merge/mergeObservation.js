@@ -24,7 +24,7 @@ export const partText = (observation, part) =>
 const WHOLE = "whole";
 
 /** The verdict between two exact copies, by their stamps. */
-export function compareStamps(part, ours, theirs) {
+function compareStamps(part, ours, theirs) {
   const [our, their] = [stampOf(ours, part), stampOf(theirs, part)];
   if (our !== their)
     return {

@@ -145,7 +145,7 @@ export const selectListed = createLatest(
     observations && ORDERS[sort](observations, origin),
 );
 
-export const selectNearestPlaces = createLatest(
+const selectNearestPlaces = createLatest(
   [selectMatchingPlaces, (state) => state.view.origin],
   (places, origin) => (origin ? ORDERS.nearest(places, origin) : places),
 );

@@ -9,7 +9,7 @@ const KEY = /^([^@]+)@((\d+)\.\w+)$/;
 const DELETED = "null";
 
 /** The two storage files behind a ledger. MMKV can discard one if killed while compacting it. */
-export const copyNames = (name) => [`${name}-1`, `${name}-2`];
+const copyNames = (name) => [`${name}-1`, `${name}-2`];
 
 export const openCopies = (storage, name) => copyNames(name).map(storage.open);
 

@@ -2,6 +2,7 @@ const { execSync } = require("node:child_process");
 const fs = require("node:fs");
 
 const { expect, test, TREE } = require("./support/fixtures");
+const { needsGdal } = require("./support/gdal");
 
 const HERE = { lat: 43.7712, lon: 11.2534 };
 const corners = [
@@ -68,6 +69,7 @@ for (const [kind, { colour, command }] of Object.entries(MAPS)) {
   test(`after a reload, a pin and an outline sit within 1 px of their mark on a ${kind} map file`, async ({
     survey: app,
   }, testInfo) => {
+    needsGdal();
     fs.writeFileSync(testInfo.outputPath("square.geojson"), SQUARE);
     execSync(command, { cwd: testInfo.outputPath(), stdio: "pipe" });
     const bytes = fs.readFileSync(testInfo.outputPath("map.mbtiles"));

@@ -2,6 +2,7 @@ const { execFileSync } = require("node:child_process");
 const fs = require("node:fs");
 
 const { expect, test } = require("./support/fixtures");
+const { needsGdal } = require("./support/gdal");
 
 const INVENTORY = `tree_id,block,species,condition,dbh_cm,time,lat,lon
 101,North,Elm,good,31,2025-05-10T10:00:00Z,10.0000,20
@@ -20,6 +21,7 @@ test("one block of an inventory is repeated on two phones, merged, and joined to
   app,
   install,
 }, testInfo) => {
+  needsGdal();
   await app.open();
   await standAt(app, 10);
   await app.startImport({ name: "trees.csv", text: INVENTORY });

@@ -2,10 +2,10 @@ import * as fc from "fast-check";
 
 import { problemText } from "../../components/wording/problems";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { carriedValues } from "../../src/catalog/captureValues";
 import { readEntry } from "../../src/catalog/entryRules";
+import { formInputs } from "../../src/catalog/formInputs";
 import {
-  carriedValues,
-  formInputs,
   observationSchema,
   readObservationForm,
 } from "../../src/catalog/observationForm";

@@ -6,8 +6,8 @@ import { searchObservations } from "../../src/analysis/search";
 import { summarise } from "../../src/analysis/statistics";
 import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { readValue } from "../../src/catalog/fieldKinds";
+import { formInputs } from "../../src/catalog/formInputs";
 import {
-  formInputs,
   formValuesOf,
   observationSchema,
   readObservationForm,

@@ -7,12 +7,9 @@ import { Button } from "../../../components/Button";
 import { DiscardDialog } from "../../../components/DiscardDialog";
 import { Screen } from "../../../components/Screen";
 import { SwitchRow } from "../../../components/SwitchRow";
-import {
-  formInputs,
-  hasMeasurements,
-  readObservationForm,
-  visitIn,
-} from "../../catalog/observationForm";
+import { hasMeasurements, visitIn } from "../../catalog/captureValues";
+import { formInputs } from "../../catalog/formInputs";
+import { readObservationForm } from "../../catalog/observationForm";
 import { identityOf } from "../../catalog/places";
 import { summaryOf } from "../../catalog/summary";
 import { useServices } from "../../context/ServicesContext";

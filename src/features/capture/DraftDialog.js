@@ -6,12 +6,9 @@ import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
 import { titleOf } from "../../../components/wording/observations";
-import {
-  enteredRows,
-  photoIdsIn,
-  visitIn,
-  withTypeShown,
-} from "../../catalog/observationForm";
+import { visitIn, withTypeShown } from "../../catalog/captureValues";
+import { enteredRows } from "../../catalog/formInputs";
+import { photoIdsIn } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { grouped, metresOrKm } from "../../language/shownNumbers";
 import { selectPlaces } from "../../redux/observationSelectors";

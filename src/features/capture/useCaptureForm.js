@@ -6,12 +6,11 @@ import {
   carriedValues,
   filledTypes,
   measureValues,
-  observationSchema,
   otherTypesValues,
-  photosName,
   visitValues,
   withTypeShown,
-} from "../../catalog/observationForm";
+} from "../../catalog/captureValues";
+import { observationSchema, photosName } from "../../catalog/observationForm";
 import { useServices } from "../../context/ServicesContext";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectEntry } from "../../redux/observationSelectors";

@@ -7,7 +7,7 @@ import { UserError } from "../../utils/UserError";
 // its first rows in that form, as a sample. It may give its columns' `kinds`, its coordinate
 // `system`, its `layers`, and the `layer`, `delimiter` and `headerRow` that were used.
 
-export const MAX_COLUMNS = 5000;
+const MAX_COLUMNS = 5000;
 
 const SAMPLE_ROWS = 2000;
 const SAMPLE_CELLS = 100_000;
