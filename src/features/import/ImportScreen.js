@@ -16,7 +16,7 @@ import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
-const FORMS = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
+const FORM_ROUTES = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
 
 function ChooseStep({ task, onChoose }) {
   return (
@@ -58,7 +58,7 @@ export function ImportScreen({ navigation, route }) {
     if (!survey) return navigation.goBack();
     const [home, ...others] = navigation.getState().routes;
     // A file may have been opened over a form that is half filled.
-    if (others.some(({ name }) => FORMS.includes(name)))
+    if (others.some(({ name }) => FORM_ROUTES.includes(name)))
       return navigation.replace("Survey", { surveyId });
     navigation.reset({
       routes: [home, { name: "Survey", params: { surveyId } }],
