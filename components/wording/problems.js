@@ -15,7 +15,7 @@ const PROBLEMS = {
   tooLong: ({ maxLength }) => t`Use at most ${maxLength} characters`,
   notNumber: () => t`Enter a number, such as 12.5`,
   ambiguousNumber: ({ text, digits }) =>
-    t`${text} could mean ${digits} or ${digits / 1000}. Type one of those`,
+    t`${text} could mean ${digits} or ${shownNumber(digits / 1000)}. Type one of those`,
   outOfRange: rangeText,
   notPositive: () => t`Must be more than 0`,
   tooManyDecimals: ({ decimals }) =>

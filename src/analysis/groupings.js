@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { columnName } from "../catalog/fieldKinds";
 import { isInOutline, outlineSize, outlinesOf } from "../catalog/outline";
+import { labelled } from "../language/punctuation";
 import { groupBy, sortedBy } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
 import { fold } from "../utils/text";
@@ -17,7 +18,7 @@ const fieldGroupings = (type) =>
     .filter(({ kind }) => kind !== "choices")
     .map((field) => ({
       key: columnName(type, field),
-      label: `${type.name}: ${field.label}`,
+      label: labelled(type.name, field.label),
       type,
       field,
       valueOf: (observation) =>

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 
 import { summaryPart } from "../catalog/summary";
+import { inEnglishMarks } from "../language/shownNumbers";
 import { mapValues } from "../utils/collections";
 import { readNumeral } from "../utils/numbers";
 import { fold } from "../utils/text";
@@ -29,7 +30,7 @@ function wordFinder(type, word) {
     textTest(word, { isCode: /^\d+$/.test(word) }),
   ];
   if (holds(type.name)) return () => true;
-  const number = readNumeral(word);
+  const number = readNumeral(inEnglishMarks(word));
   const isMatch = (field, value) =>
     field.kind === "number" && NUMBER.test(word)
       ? value === number
@@ -72,7 +73,7 @@ export function searchObservations(observations, typesByKey, query) {
             ({ unit }) => unit && fold(unit) === words[index + 1],
           )
         : [];
-      const number = readNumeral(word);
+      const number = readNumeral(inEnglishMarks(word));
       return measures.length > 0
         ? ({ attributes }) =>
             measures.some(({ key }) => attributes[key] === number)

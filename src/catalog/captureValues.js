@@ -1,4 +1,5 @@
-import { columnName, valueText } from "./fieldKinds";
+import { entryText } from "./entryRules";
+import { columnName } from "./fieldKinds";
 import { typedAsName } from "./girth";
 import { photosName } from "./observationForm";
 import { identityOf, isIdentifying } from "./places";
@@ -12,7 +13,7 @@ export const visitValues = (type, place) => ({
   ...Object.fromEntries(
     Object.entries(identityOf(type, place)).map(([key, value]) => [
       columnName(type, { key }),
-      valueText(value),
+      entryText(value),
     ]),
   ),
   [visitName(type)]: { placeId: place.placeId, cells: place.cells },

@@ -1,13 +1,8 @@
 import { t } from "@lingui/core/macro";
 
-import { readEntry } from "./entryRules";
-import {
-  columnName,
-  hasOption,
-  labelWithUnit,
-  showValue,
-  valueText,
-} from "./fieldKinds";
+import { labelled } from "../language/punctuation";
+import { entryText, readEntry } from "./entryRules";
+import { columnName, hasOption, labelWithUnit, showValue } from "./fieldKinds";
 import { GIRTH, girthText, readGirth, typedAsName } from "./girth";
 import { NOTE } from "./observation";
 import { appliesInForm, isMet } from "./observationForm";
@@ -54,7 +49,7 @@ export function formInputs(type, values, original) {
         hint:
           converted === null
             ? field.hint
-            : `${field.label}: ${showValue(field, converted)}`,
+            : labelled(field.label, showValue(field, converted)),
         options:
           field.kind === "boolean"
             ? YES_OR_NO
@@ -69,10 +64,10 @@ export function formInputs(type, values, original) {
         typedAs: field.fromGirth && {
           name: typedAsName(name),
           label: t`Measured as`,
-          diameter: original && valueText(converted),
+          diameter: original && entryText(converted),
           // `stored` is the observation's own value in that measure.
           options: [
-            { key: "", label: t`Diameter`, stored: valueText(stored(field)) },
+            { key: "", label: t`Diameter`, stored: entryText(stored(field)) },
             {
               key: "converted",
               label: GIRTH,

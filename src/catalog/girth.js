@@ -1,8 +1,8 @@
 import { t } from "@lingui/core/macro";
 
 import { plainNumber, rounded } from "../utils/numbers";
-import { readEntry } from "./entryRules";
-import { readValue, valueText } from "./fieldKinds";
+import { entryText, readEntry } from "./entryRules";
+import { readValue } from "./fieldKinds";
 
 /** The value that says a field is being typed as a girth. */
 export const typedAsName = (name) => `${name}__typedAs`;
@@ -31,4 +31,4 @@ export function readGirth(field, entry) {
 }
 
 export const girthText = (diameter, field) =>
-  valueText(diameter && roundedLength(diameter * Math.PI, field));
+  entryText(diameter && roundedLength(diameter * Math.PI, field));

@@ -1,13 +1,8 @@
 import cloneDeep from "lodash.clonedeep";
 import { object } from "yup";
 
-import { fieldRule, readEntry, ruleFrom } from "./entryRules";
-import {
-  CHOICES_SEPARATOR,
-  columnName,
-  hasOption,
-  valueText,
-} from "./fieldKinds";
+import { entryText, fieldRule, readEntry, ruleFrom } from "./entryRules";
+import { CHOICES_SEPARATOR, columnName, hasOption } from "./fieldKinds";
 import { girthText, readGirth, typedAsName } from "./girth";
 import { NOTE } from "./observation";
 
@@ -36,7 +31,7 @@ function readField(type, field, values, original) {
   // What the user has not touched stands, even if the rules have since been tightened.
   const isUntouched = (key) =>
     (values[columnName(type, { key })] ?? "") ===
-    valueText(original.attributes[key]);
+    entryText(original.attributes[key]);
   if (
     original &&
     isUntouched(field.key) &&
@@ -95,7 +90,7 @@ export const formValuesOf = (type, observation) => ({
   ...Object.fromEntries(
     type.fields.map((field) => [
       columnName(type, field),
-      valueText(observation.attributes[field.key]),
+      entryText(observation.attributes[field.key]),
     ]),
   ),
   note: observation.note ?? "",

@@ -16,8 +16,9 @@ function monthNamed(word) {
   return fitting.size === 1 ? [...fitting][0] : NaN;
 }
 const CLOCK =
-  /(?:T|\s)(\d{1,2}):(\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
-const FILLER = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of|del?|um)\b/gi;
+  /(?:T|\s)(\d{1,2})[:h](\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?\s?m\.?|Uhr)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+const FILLER =
+  /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of|del?|um|a las)\b|\sàs?$/gi;
 const EPOCH = /^\d{10}(\d{3})?$/;
 // A spreadsheet's days since 30 December 1899, as it saves a date that has lost its format.
 const SERIAL = /^\d{5}[.,]\d+$/;

@@ -2,6 +2,7 @@ import { t } from "@lingui/core/macro";
 import { useSelector } from "react-redux";
 
 import { STATUSES } from "../../components/wording/observations";
+import { inQuotes } from "../language/punctuation";
 import { selectTypesByKey } from "../redux/typesSlice";
 import { selectView } from "../redux/viewSlice";
 
@@ -15,7 +16,7 @@ export function useActiveFilters() {
       status !== "all" && STATUSES.find(({ key }) => key === status).label,
     needsLook: needsLook && t`Needs a look`,
     group: group?.name,
-    search: search.trim() && `“${search.trim()}”`,
+    search: search.trim() && inQuotes(search.trim()),
   };
   return Object.entries(labels).flatMap(([key, label]) =>
     label ? { key, label } : [],

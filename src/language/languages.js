@@ -7,31 +7,26 @@ import { setDefaultOptions } from "date-fns/setDefaultOptions";
 export const LANGUAGES = {
   en: {
     name: "English",
-    decimalMark: ".",
     messages: () => require("./locales/en.js").messages,
     dates: () => require("date-fns/locale/en-US").enUS,
   },
   de: {
     name: "Deutsch",
-    decimalMark: ",",
     messages: () => require("./locales/de.js").messages,
     dates: () => require("date-fns/locale/de").de,
   },
   es: {
     name: "Español",
-    decimalMark: ",",
     messages: () => require("./locales/es.js").messages,
     dates: () => require("date-fns/locale/es").es,
   },
   fr: {
     name: "Français",
-    decimalMark: ",",
     messages: () => require("./locales/fr.js").messages,
     dates: () => require("date-fns/locale/fr").fr,
   },
   pt: {
     name: "Português",
-    decimalMark: ",",
     messages: () => require("./locales/pt.js").messages,
     dates: () => require("date-fns/locale/pt-BR").ptBR,
   },
@@ -41,6 +36,14 @@ export const LANGUAGES = {
 export function activateLanguage(tags) {
   const locale =
     tags.map((tag) => tag?.split("-")[0]).find((key) => LANGUAGES[key]) ?? "en";
-  i18n.loadAndActivate({ locale, messages: LANGUAGES[locale].messages() });
+  // Numbers follow the region too: Mexico writes 12.5, and Spain 12,5.
+  const region = tags
+    .map((tag) => new RegExp(`^${locale}-([A-Z]{2}|\\d{3})\\b`).exec(tag)?.[0])
+    .find(Boolean);
+  i18n.loadAndActivate({
+    locale,
+    locales: [region ?? locale],
+    messages: LANGUAGES[locale].messages(),
+  });
   setDefaultOptions({ locale: LANGUAGES[locale].dates() });
 }

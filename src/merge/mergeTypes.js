@@ -81,29 +81,26 @@ const isRelabelling = ({ ours, theirs }) =>
   theirs &&
   fold(ours.label ?? ours.name) !== fold(theirs.label ?? theirs.name);
 
-/** Their copy of a starter, in our copy's language wherever neither has been changed. */
+/** Their copy of a starter, with its own words in our copy's language. */
 function inOurWords(ours, theirs) {
-  if (
-    !ours.isFromStarter ||
-    !theirs.isFromStarter ||
-    !areTranslations(ours.name, theirs.name)
-  )
-    return theirs;
+  if (!ours.isFromStarter || !theirs.isFromStarter) return theirs;
+  const wordOf = (our, their) => (areTranslations(our, their) ? our : their);
   const reworded = (ourItems, theirItems) =>
     theirItems?.map((their) => {
       const our = ourItems?.find(({ key }) => key === their.key);
-      const words = our &&
-        !our.changedAt &&
-        !their.changedAt && { label: our.label, hint: our.hint };
+      // The text that goes with "Other" is named after its choice.
+      const label =
+        their.when && our ? our.label : wordOf(our?.label, their.label);
       return withoutNulls({
         ...their,
-        ...words,
+        label,
+        hint: wordOf(our?.hint, their.hint),
         options: reworded(our?.options, their.options),
       });
     });
   return {
     ...theirs,
-    name: ours.name,
+    name: wordOf(ours.name, theirs.name),
     fields: reworded(ours.fields, theirs.fields),
   };
 }

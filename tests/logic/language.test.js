@@ -81,6 +81,31 @@ test("a survey of every built-in type and starter exports the same bytes in each
     expect([files, codes]).toEqual([results[0].files, results[0].codes]);
 });
 
+test.each([
+  ["es-ES", "1,125", "12.500"],
+  ["es-MX", "1.125", "12,500"],
+])(
+  "in %s, %s is a decimal and comes back so, and %s is asked about",
+  (locale, decimal, doubtful) =>
+    inLanguage(locale, () => {
+      const rules = require("../../src/catalog/entryRules");
+      expect([
+        rules.readEntry({ kind: "number" }, decimal).value,
+        rules.entryText(1.125),
+      ]).toEqual([1.125, decimal]);
+      expect(
+        rules.readEntry({ kind: "number" }, doubtful).problem,
+      ).toMatchObject({ code: "ambiguousNumber", text: doubtful });
+    }),
+);
+
+test("a German tree's Höhe is its height, and a Brazilian's CAP its girth", async () => {
+  expect(
+    (await importText("Höhe (m);CAP_cm;lat;lon\n12,5;157;48,2;16,4"))
+      .observations[0].attributes,
+  ).toEqual({ heightEstM: 12.5, trunkDiameterCm: 50 });
+});
+
 test("copies of one starter in two languages merge as one type, with no question", async () => {
   const handIn = await inLanguage("es", async (app) => {
     const type = app.ownType(app.STARTERS[0]);

@@ -4,7 +4,8 @@ import { useEffect, useState } from "react";
 import { Button } from "../../../components/Button";
 import { useEntry } from "../../../components/forms/useEntry";
 import { useServices } from "../../context/ServicesContext";
-import { plainNumber, rounded } from "../../utils/numbers";
+import { shownNumber } from "../../language/shownNumbers";
+import { rounded } from "../../utils/numbers";
 
 /** The light sensor's live value as a button. A phone without one shows nothing. */
 export function LightReading({ name, decimals }) {
@@ -25,7 +26,7 @@ export function LightReading({ name, decimals }) {
   }, [lightMeter]);
 
   if (lux === null) return null;
-  const text = plainNumber(rounded(lux, decimals));
+  const text = shownNumber(rounded(lux, decimals));
   return (
     <Button
       icon="brightness-6"

@@ -7,6 +7,7 @@ import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
 import { formInputs } from "../../catalog/formInputs";
 import { photosName } from "../../catalog/observationForm";
 import { isIdentifying } from "../../catalog/places";
+import { labelled } from "../../language/punctuation";
 import { monthText } from "../../language/shownTimes";
 import { LightReading } from "./LightReading";
 import { PhotoEntry } from "./PhotoEntry";
@@ -28,7 +29,7 @@ function withEarlierValue(input, type, { history }) {
       hint,
       input.label === labelWithUnit(field) || hint
         ? was
-        : `${field.label}: ${was}`,
+        : labelled(field.label, was),
     ]
       .filter(Boolean)
       .join(" · "),

@@ -11,6 +11,7 @@ import { radioIcon } from "../../../components/MenuDialog";
 import { Tappable } from "../../../components/Tappable";
 import { Text } from "../../../components/Text";
 import { RADIUS, usePalette } from "../../../components/theme";
+import { labelled } from "../../language/punctuation";
 import { grouped } from "../../language/shownNumbers";
 import { choiceFor } from "../../merge/differences";
 import { differenceText } from "./differenceText";
@@ -72,7 +73,7 @@ function Side({ source, text, isChosen, onPress }) {
     <Tappable
       role="radio"
       aria-checked={isChosen}
-      aria-label={`${source}: ${text}`}
+      aria-label={labelled(source, text)}
       onPress={onPress}
       style={[styles.side, isChosen && { backgroundColor: palette.accentTint }]}
     >
@@ -115,7 +116,7 @@ export function DifferencesCard({
     : wording;
 
   return (
-    <Card title={`${wording.title}: ${grouped(differences.length)}`}>
+    <Card title={labelled(wording.title, grouped(differences.length))}>
       {wording.text && <Text tone="muted">{wording.text}</Text>}
       <Choices
         label={wording.title}
@@ -138,7 +139,7 @@ export function DifferencesCard({
             key={difference.key}
             testID="difference"
             role="radiogroup"
-            aria-label={`${title}: ${label}`}
+            aria-label={labelled(title, label)}
             style={styles.difference}
           >
             <Divider style={styles.divider} />

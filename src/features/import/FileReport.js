@@ -5,6 +5,7 @@ import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
 import { problemText } from "../../../components/wording/problems";
+import { labelled } from "../../language/punctuation";
 import { grouped } from "../../language/shownNumbers";
 import { LeftOutRows } from "./LeftOutRows";
 
@@ -56,7 +57,7 @@ export function FileReport({
       .map(({ header, problem, rows }) => [
         t`Kept as text`,
         rows,
-        `${header}: ${problemText(problem)}.`,
+        `${labelled(header, problemText(problem))}.`,
       ]),
     [
       t`Kept as text`,

@@ -10,6 +10,7 @@ import {
 } from "../../../components/wording/observations";
 import { createPositionReader } from "../../formats/mapping/positionReader";
 import { createRowReader } from "../../formats/mapping/rowReader";
+import { labelled } from "../../language/punctuation";
 import { metres } from "../../language/shownNumbers";
 import { capturedText } from "../../language/shownTimes";
 import { selectTypes } from "../../redux/typesSlice";
@@ -62,7 +63,7 @@ export function PreviewCard({ table, mapping }) {
           observation;
         const values = attributeRows(type, observation)
           .filter(({ key }) => key in attributes)
-          .map(({ label, text }) => `${label}: ${text}`);
+          .map(({ label, text }) => labelled(label, text));
         const place = [
           accuracyM && `±${accuracyText(observation)}`,
           altitude !== undefined && t`altitude ${metres(altitude)}`,
@@ -70,7 +71,9 @@ export function PreviewCard({ table, mapping }) {
         ];
         return (
           <View key={rowNumber} testID="preview-row">
-            <Text kind="mono">{`${rowNumber}: ${positionText(observation)}`}</Text>
+            <Text kind="mono">
+              {labelled(rowNumber, positionText(observation))}
+            </Text>
             <Text kind="small" numberOfLines={5}>
               {[...values, note && t`Note: ${note}`, ...place]
                 .filter(Boolean)

@@ -5,9 +5,9 @@ import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { typeOptions } from "../../../components/wording/observations";
 import { optionsOf } from "../../catalog/fieldKinds";
 import { unitsLike } from "../../formats/units";
+import { shownNumber } from "../../language/shownNumbers";
 import { selectTypes } from "../../redux/typesSlice";
 import { sortedBy } from "../../utils/collections";
-import { plainNumber } from "../../utils/numbers";
 import { zoneText } from "../../utils/time";
 
 const UNIT_NAMES = {
@@ -67,7 +67,7 @@ const QUESTIONS = {
     label: t`${example} in ${header} means`,
     options: optionsOf({
       thousands: example.replace(/[.,]/, ""),
-      decimal: plainNumber(Number(example.replace(",", "."))),
+      decimal: shownNumber(Number(example.replace(",", "."))),
     }),
   }),
   order: ({ example }) => ({

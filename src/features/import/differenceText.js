@@ -6,6 +6,7 @@ import {
   showValue,
 } from "../../catalog/fieldKinds";
 import { summaryOf } from "../../catalog/summary";
+import { inQuotes, labelled } from "../../language/punctuation";
 import { metres, shownNumber } from "../../language/shownNumbers";
 import { capturedText, momentText } from "../../language/shownTimes";
 import { typeDifferences } from "../../merge/typeDifferences";
@@ -75,7 +76,7 @@ function fieldText(field) {
     field.suggest && t`suggests`,
     field.fromGirth && t`offers girth`,
     retired && t`retired`,
-    hint && `“${hint}”`,
+    hint && inQuotes(hint),
   ]
     .filter(Boolean)
     .join(", ");
@@ -87,7 +88,7 @@ const TYPE_DIFFERENCES = {
     field ? fieldText(field) : t`No ${labelWithUnit(other)}`,
   option: (option, other, field) =>
     option
-      ? [`${field.label}: ${option.label}`, option.retired && t`retired`]
+      ? [labelled(field.label, option.label), option.retired && t`retired`]
           .filter(Boolean)
           .join(", ")
       : t`${field.label}: no new option ${other.label}`,

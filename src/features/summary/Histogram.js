@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "../../../components/Text";
 import { usePalette } from "../../../components/theme";
+import { labelled } from "../../language/punctuation";
 import { grouped } from "../../language/shownNumbers";
 
 const BARS_PX = 80;
@@ -10,7 +11,7 @@ export function Histogram({ title, classes }) {
   const palette = usePalette();
   const most = Math.max(...classes.map(({ count }) => count));
   const spoken = classes
-    .map(({ label, count }) => `${label}: ${count}`)
+    .map(({ label, count }) => labelled(label, count))
     .join(", ");
   return (
     <View

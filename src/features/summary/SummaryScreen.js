@@ -10,6 +10,7 @@ import { Text } from "../../../components/Text";
 import { GRADE_WORDS } from "../../../components/wording/observations";
 import { summarise, withoutNotFound } from "../../analysis/statistics";
 import { useActiveFilters } from "../../hooks/useActiveFilters";
+import { labelled } from "../../language/punctuation";
 import { grouped } from "../../language/shownNumbers";
 import { selectTally } from "../../redux/observationSelectors";
 import { selectSettings } from "../../redux/settingsSlice";
@@ -107,7 +108,7 @@ export function SummaryScreen({ route }) {
           <GroupsCard survey={survey} observations={observations} />
           <AccuracyCard accuracy={summary.accuracy} limits={limits} />
           {summary.types.map(({ type, count, sections }) => (
-            <Card key={type.key} title={`${type.name}: ${grouped(count)}`}>
+            <Card key={type.key} title={labelled(type.name, grouped(count))}>
               {sections.map((section, index) => (
                 <FieldSummary key={index} section={section} />
               ))}

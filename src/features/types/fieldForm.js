@@ -1,8 +1,12 @@
 import { t } from "@lingui/core/macro";
 import { array, object } from "yup";
 
-import { fieldRule, readEntry, ruleFrom } from "../../catalog/entryRules";
-import { valueText } from "../../catalog/fieldKinds";
+import {
+  entryText,
+  fieldRule,
+  readEntry,
+  ruleFrom,
+} from "../../catalog/entryRules";
 import { hasOptions, TYPE_LIMITS } from "../../catalog/typeSchema";
 import { rounded } from "../../utils/numbers";
 import { fold } from "../../utils/text";
@@ -40,7 +44,7 @@ export const fieldFormValues = (field = {}) => ({
   options: [{ label: "" }, { label: "" }],
   ...field,
   hint: field.hint ?? "",
-  ...mapRules((_, key) => valueText(field[key])),
+  ...mapRules((_, key) => entryText(field[key])),
 });
 
 function numberProblem(rule, entry, values, used) {

@@ -10,11 +10,13 @@ import { isNoValue, mostly, samplesOf } from "./samples";
 
 export const TIME_COLUMN = "captured_at_utc";
 
-const GIRTH = /girth|circ|umfang|perimetr|omtrek|[gc]bh|^cap$|幹周|胸围/;
+const GIRTH =
+  /girth|circ|umfang|perimetr|omtrek|[gc]bh|^cap(cm)?(?![a-z])|幹周|胸围/;
 const GIRTH_NAMES = [
   "girth",
   "gbh",
   "cbh",
+  "cap",
   "circumference",
   "trunk girth",
   "circonference",
