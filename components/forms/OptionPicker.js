@@ -39,7 +39,7 @@ export function OptionPicker({
       style={
         isWheel
           ? undefined
-          : [text, styles.inline, { backgroundColor: palette.ground }]
+          : [text, styles.inline, { backgroundColor: palette.well }]
       }
     >
       {items.map((item) => (
@@ -50,7 +50,7 @@ export function OptionPicker({
           label={item.label}
           color={palette.text}
           style={{
-            backgroundColor: isWheel ? undefined : palette.ground,
+            backgroundColor: isWheel ? undefined : palette.well,
             color: palette.text,
           }}
         />

@@ -23,7 +23,7 @@ const MOST_OFFERED = 6;
 const SHORT_PX = 290;
 // Fitted points keep clear of the scale, Add and the buttons: either beside those or below them.
 const PADDINGS = {
-  picture: [{ top: 32, right: 32, bottom: 32, left: 32 }],
+  picture: [{ top: 24, right: 32, bottom: 60, left: 32 }],
   short: [{ top: 70, right: 20, bottom: 84, left: 20 }],
   tall: [
     { top: 72, right: 72, bottom: 88, left: 20 },

@@ -9,7 +9,7 @@ import { findSpots } from "./thinning";
 const RARE_SHARE = 0.05;
 const LEAST_RARE_DOTS = 200;
 const ROOM_PX = 11;
-const [FEW_SPOTS, MOST_PINS] = [80, 700];
+const [FEW_SPOTS, MOST_PINS] = [150, 700];
 
 export const oneLook = (shape, colour) => ({
   looks: [{ shape, colour }],

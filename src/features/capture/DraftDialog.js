@@ -6,7 +6,12 @@ import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
 import { Text } from "../../../components/Text";
 import { titleOf } from "../../../components/wording/observations";
-import { visitIn, withTypeShown } from "../../catalog/captureValues";
+import {
+  carriedValues,
+  filledTypes,
+  visitIn,
+  withTypeShown,
+} from "../../catalog/captureValues";
 import { enteredRows } from "../../catalog/formInputs";
 import { photoIdsIn } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
@@ -30,7 +35,13 @@ export function DraftDialog({
     selectPlaces(state, survey.id).get(visitIn(shown, draft.values)?.placeId),
   );
   const isElsewhere = wanted && wanted !== place;
-  const others = Object.values(typesByKey)
+  const types = Object.values(typesByKey);
+  const others = filledTypes(
+    types,
+    shown,
+    draft.values,
+    carriedValues(types, draft.values),
+  )
     .filter((type) => type !== shown)
     .map((type) => ({
       typeKey: type.key,
