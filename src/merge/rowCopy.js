@@ -100,7 +100,7 @@ export function copyFromRow(
   for (const { index, key, isAttribute, read } of sortedBy(columns, (column) =>
     Number(Boolean(column.read)),
   )) {
-    if (row[index] === undefined) continue;
+    if (typeof row[index] !== "string") continue;
     const heading = findHeading(index);
     let kept = observation.cells?.[heading] ?? "";
     let value =

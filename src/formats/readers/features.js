@@ -8,6 +8,8 @@ import { checkWidth, distinctHeaders, withSample } from "./table";
 /** Starts a text that stands for a number whose digits must be kept as they are. */
 export const NUMBER_MARK = "\u0001";
 
+const MOST_KEPT_CHARACTERS = 35e6;
+
 function cellText(value) {
   if (typeof value === "string")
     return value[0] === NUMBER_MARK
@@ -30,9 +32,9 @@ function kindOf(value) {
       : "integer";
 }
 
-/** A point's coordinates, undefined if there is no geometry, or null if it is not a point. */
+/** A point's coordinates: none if there is no geometry, or null if it is not a point. */
 function coordinatesOf(geometry) {
-  if (!geometry) return undefined;
+  if (!geometry) return [];
   // GIS tools often write a lone point as a MultiPoint.
   const isLone =
     geometry.type === "MultiPoint" && geometry.coordinates?.length === 1;
@@ -75,35 +77,26 @@ function forEachValue(feature, visit) {
       );
 }
 
-/** A table from `runs(progress)`, which yields lists of GeoJSON features. It is run through once here, for the columns. */
+/** A table from `runs(progress)`, which yields lists of GeoJSON features. It is run through here for the columns, and again only if it is too large to keep. */
 export async function featureTable({ name }, runs, progress) {
   const columns = new Map();
   const kinds = [];
   let rowCount = 0;
 
-  function noteColumn(key, value) {
-    let index = columns.get(key);
-    if (index === undefined)
-      checkWidth(columns.set(key, (index = columns.size)).size, name);
-    if (value !== null && value !== "" && kinds[index] !== "text")
-      kinds[index] = widerKind(kinds[index], kindOf(value));
-  }
-  for await (const features of runs(progress)) {
-    features.forEach((feature) => forEachValue(feature, noteColumn));
-    rowCount += features.length;
-  }
-
   function rowOf(feature) {
     const row = [];
-    forEachValue(
-      feature,
-      (key, value) =>
-        (row[columns.get(key)] = value === null ? "" : cellText(value)),
-    );
+    forEachValue(feature, (key, value) => {
+      let index = columns.get(key);
+      if (index === undefined)
+        checkWidth(columns.set(key, (index = columns.size)).size, name);
+      if (value !== null && value !== "" && kinds[index] !== "text")
+        kinds[index] = widerKind(kinds[index], kindOf(value));
+      row[index] = value === null ? "" : cellText(value);
+    });
     return row;
   }
 
-  async function* batches(batchProgress) {
+  async function* readBatches(batchProgress) {
     let before = 0;
     for await (const features of runs(batchProgress)) {
       yield {
@@ -115,6 +108,23 @@ export async function featureTable({ name }, runs, progress) {
     }
   }
 
+  // As JSON, which is several times smaller than the rows themselves.
+  let [kept, keptLength] = [[], 0];
+  for await (const batch of readBatches(progress)) {
+    rowCount += batch.rows.length;
+    kept?.push(JSON.stringify(batch));
+    if (kept && (keptLength += kept.at(-1).length) > MOST_KEPT_CHARACTERS)
+      kept = null;
+  }
+
+  async function* keptBatches(batchProgress) {
+    for (const [index, text] of kept.entries()) {
+      await batchProgress(index / kept.length);
+      yield JSON.parse(text);
+    }
+  }
+
+  const batches = kept ? keptBatches : readBatches;
   const headers = distinctHeaders([...columns.keys()]);
   return withSample(
     {

@@ -153,8 +153,15 @@ export async function readShapefile(file, progress) {
         const length = 2 * viewOf(shp.take(8)).getUint32(4);
         if (!shp.has(length)) await shp.need(length);
         const point = pointOf(viewOf(shp.take(length)));
-        const row = fields.map((field) =>
-          cellOf(textOf(bytes, field.start, field.end), field.type),
+        // Where each byte is a letter, the row can be cut as text, which is much quicker.
+        const text = decodeText(bytes);
+        const row = fields.map(({ start, end, type }) =>
+          cellOf(
+            text.length === rowLength && !text.includes("\0")
+              ? text.slice(start, end).trim()
+              : textOf(bytes, start, end),
+            type,
+          ),
         );
         if (hasHeights) row.push(point?.[2] ? plainNumber(point[2]) : "");
         if (bytes[0] === DELETED)

@@ -3,7 +3,7 @@ import { UserError } from "../../utils/UserError";
 
 // A table is `{ kind: "table", name, headers, batches(progress) }`. A batch is `{ rows, rowNumbers }`,
 // with `geometries` if the format has them, and `faults`, a Map from a row's index to why it can't
-// be trusted. Cells are trimmed texts, or undefined where a row has none. The table also holds
+// be trusted. Cells are trimmed texts, or nullish where a row has none. The table also holds
 // its first rows in that form, as a sample. It may give its columns' `kinds`, its coordinate
 // `system`, its `layers`, and the `layer`, `delimiter` and `headerRow` that were used.
 
