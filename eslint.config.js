@@ -138,7 +138,6 @@ module.exports = defineConfig([
             "^(Groundnote|https:.*|[0-9a-f]{2})$",
           ],
           ignoreNames: [
-            "FORM_ROUTES",
             "testID",
             "key",
             "name",

@@ -16,6 +16,7 @@ import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
 
+// eslint-disable-next-line lingui/no-unlocalized-strings -- Names of routes.
 const FORM_ROUTES = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
 
 function ChooseStep({ task, onChoose }) {
