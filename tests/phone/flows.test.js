@@ -20,7 +20,7 @@ import {
 
 import { createApp } from "../../app/createApp";
 import { createStandIns } from "../../dev/standIns";
-import * as observationForm from "../../src/catalog/observationForm";
+import * as formInputs from "../../src/catalog/formInputs";
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const control = (name, role = "button") =>
@@ -184,7 +184,7 @@ test("a denied permission turns Save off and links to settings", async () => {
 
 test("a new fix redraws the panel and not the form", async () => {
   const { services } = await fillTree();
-  const drawForm = jest.spyOn(observationForm, "formInputs");
+  const drawForm = jest.spyOn(formInputs, "formInputs");
   act(() => services.location.emit({ accuracyM: 20 }));
   sees("±20 m");
   expect(drawForm).not.toHaveBeenCalled();
