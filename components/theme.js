@@ -1,9 +1,4 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  useTheme,
-} from "react-native-paper";
+import { configureFonts, DefaultTheme, useTheme } from "react-native-paper";
 
 export const FONT_FILES = {
   "Inter-Medium": require("../assets/fonts/Inter-Medium.ttf"),
@@ -145,8 +140,10 @@ const DARK = {
   },
 };
 
-const paperTheme = (base, palette) => ({
-  ...base,
+// Paper's Babel plugin can't place MD3DarkTheme, and would bundle all of Paper for it.
+const paperTheme = (palette) => ({
+  ...DefaultTheme,
+  dark: palette === DARK,
   fonts: {
     ...configureFonts({
       config: { fontFamily: FONT.body, fontWeight: "normal" },
@@ -154,7 +151,7 @@ const paperTheme = (base, palette) => ({
     labelLarge: { fontFamily: FONT.heavy, fontSize: 15, lineHeight: 21 },
   },
   colors: {
-    ...base.colors,
+    ...DefaultTheme.colors,
     ...palette,
     primary: palette.accent,
     background: palette.ground,
@@ -166,8 +163,8 @@ const paperTheme = (base, palette) => ({
 });
 
 export const PAPER_THEMES = {
-  light: paperTheme(MD3LightTheme, LIGHT),
-  dark: paperTheme(MD3DarkTheme, DARK),
+  light: paperTheme(LIGHT),
+  dark: paperTheme(DARK),
 };
 
 export const usePalette = () => useTheme().colors;

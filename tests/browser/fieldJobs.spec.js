@@ -52,7 +52,7 @@ test("a lux transect at night is its digits and one tap a point", async ({
   await app.tap("Brightness: Lux");
   await app.sees("15–50");
   await expect(
-    app.page.getByTestId("pins").locator('path[stroke="#22a884"]'),
+    app.page.getByTestId("pins").locator('path[stroke="#2cc79c"]'),
   ).toHaveCount(1);
 });
 

@@ -1,7 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 
 import { addSurvey, sampleSurvey } from "../../dev/sampleData";
-import { deleteObservations } from "../../src/redux/observationsSlice";
+import { deleteObservations } from "../../src/redux/observationChanges";
 import { settingsChanged } from "../../src/redux/settingsSlice";
 import { isEqual, mapValues } from "../../src/utils/collections";
 import {

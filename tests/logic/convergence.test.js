@@ -13,7 +13,7 @@ import {
   editObservation,
   recaptureObservation,
   setVerified,
-} from "../../src/redux/observationsSlice";
+} from "../../src/redux/observationChanges";
 import { selectOwnTypes, typeSaved } from "../../src/redux/typesSlice";
 import { keyedBy, mapValues } from "../../src/utils/collections";
 import { deviceMoment } from "../../src/utils/time";

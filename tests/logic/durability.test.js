@@ -2,15 +2,15 @@ import * as fc from "fast-check";
 
 import { selectDamage } from "../../src/redux/damageSlice";
 import {
-  selectIsLoaded,
-  selectTally,
-} from "../../src/redux/observationSelectors";
-import {
   captureObservation,
   deleteObservations,
   editObservation,
   setVerified,
-} from "../../src/redux/observationsSlice";
+} from "../../src/redux/observationChanges";
+import {
+  selectIsLoaded,
+  selectTally,
+} from "../../src/redux/observationSelectors";
 import { settingsChanged } from "../../src/redux/settingsSlice";
 import { closeSurvey, openSurvey } from "../../src/redux/surveyLoading";
 import { surveyDeleted, surveySaved } from "../../src/redux/surveysSlice";

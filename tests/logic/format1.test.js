@@ -9,7 +9,7 @@ import { DEFAULT_SETTINGS, settingsIn } from "../../src/catalog/settings";
 import { RESERVED_TYPE_KEYS } from "../../src/catalog/typeSchema";
 import { OBSERVATION_COLUMNS } from "../../src/formats/columns";
 import { selectDamage } from "../../src/redux/damageSlice";
-import { editObservation } from "../../src/redux/observationsSlice";
+import { editObservation } from "../../src/redux/observationChanges";
 import { selectSettings } from "../../src/redux/settingsSlice";
 import { selectOwnTypes } from "../../src/redux/typesSlice";
 import { keyedBy, mapValues, withoutNulls } from "../../src/utils/collections";

@@ -11,7 +11,7 @@ import {
   editObservation,
   recaptureObservation,
   setVerified,
-} from "../../src/redux/observationsSlice";
+} from "../../src/redux/observationChanges";
 import { selectSettings, settingsChanged } from "../../src/redux/settingsSlice";
 import { withoutNulls } from "../../src/utils/collections";
 import { deviceMoment } from "../../src/utils/time";

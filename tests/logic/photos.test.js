@@ -13,12 +13,12 @@ import {
 } from "../../src/catalog/photos";
 import { PART_LIMITS } from "../../src/formats/photoArchive";
 import { commitWithPhotos } from "../../src/redux/importing";
-import { selectObservations } from "../../src/redux/observationSelectors";
 import {
   captureObservation,
   deleteObservations,
   editObservation,
-} from "../../src/redux/observationsSlice";
+} from "../../src/redux/observationChanges";
+import { selectObservations } from "../../src/redux/observationSelectors";
 import { backupFile } from "../../src/redux/ownFiles";
 import { deleteSurvey, readPhotoIds } from "../../src/redux/photoStore";
 import { repeatSurvey } from "../../src/redux/repeating";

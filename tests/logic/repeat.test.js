@@ -2,11 +2,11 @@ import { summariseChange } from "../../src/analysis/change";
 import { groupingsOf, groupsOf } from "../../src/analysis/groupings";
 import { searchObservations } from "../../src/analysis/search";
 import { numberSections } from "../../src/analysis/statistics";
+import { captureObservation } from "../../src/redux/observationChanges";
 import {
   selectPlaces,
   selectTally,
 } from "../../src/redux/observationSelectors";
-import { captureObservation } from "../../src/redux/observationsSlice";
 import { surveyFile } from "../../src/redux/ownFiles";
 import { repeatSurvey } from "../../src/redux/repeating";
 import { surveyDeleted } from "../../src/redux/surveysSlice";

@@ -9,7 +9,7 @@ import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
 import { DEFAULT_SETTINGS } from "../../src/catalog/settings";
 import { STARTERS } from "../../src/features/types/starters";
 import { capturedText } from "../../src/language/shownTimes";
-import { deleteObservations } from "../../src/redux/observationsSlice";
+import { deleteObservations } from "../../src/redux/observationChanges";
 import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
 import { readVocabulary } from "../../src/redux/vocabulary";

@@ -6,17 +6,17 @@ import {
 } from "../../dev/standIns/memoryStorage";
 import { selectDamage } from "../../src/redux/damageSlice";
 import {
-  selectIsLoaded,
-  selectObservations,
-  selectTally,
-} from "../../src/redux/observationSelectors";
-import {
   captureObservation,
   deleteObservations,
   editObservation,
   recaptureObservation,
   setVerified,
-} from "../../src/redux/observationsSlice";
+} from "../../src/redux/observationChanges";
+import {
+  selectIsLoaded,
+  selectObservations,
+  selectTally,
+} from "../../src/redux/observationSelectors";
 import { openSurvey } from "../../src/redux/surveyLoading";
 import { surveyDeleted } from "../../src/redux/surveysSlice";
 import { writeRawData } from "../../src/storage/rawData";

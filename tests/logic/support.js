@@ -15,14 +15,14 @@ import { readFile } from "../../src/formats/readFile";
 import { choiceFor } from "../../src/merge/differences";
 import { stageImport } from "../../src/redux/importing";
 import {
+  deleteObservations,
+  setVerified,
+} from "../../src/redux/observationChanges";
+import {
   selectIsLoaded,
   selectObservation,
   selectObservations,
 } from "../../src/redux/observationSelectors";
-import {
-  deleteObservations,
-  setVerified,
-} from "../../src/redux/observationsSlice";
 import { backupFile, surveyFile } from "../../src/redux/ownFiles";
 import { openStore } from "../../src/redux/store";
 import {

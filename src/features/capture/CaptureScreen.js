@@ -16,11 +16,11 @@ import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { grouped } from "../../language/shownNumbers";
+import { captureObservation } from "../../redux/observationChanges";
 import {
   selectLastAdded,
   selectPlaces,
 } from "../../redux/observationSelectors";
-import { captureObservation } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";

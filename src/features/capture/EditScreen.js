@@ -18,8 +18,8 @@ import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { capturedText } from "../../language/shownTimes";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
+import { editObservation } from "../../redux/observationChanges";
 import { selectObservation } from "../../redux/observationSelectors";
-import { editObservation } from "../../redux/observationsSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { ObservationForm } from "./ObservationForm";
 

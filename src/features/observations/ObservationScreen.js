@@ -18,8 +18,11 @@ import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { grouped } from "../../language/shownNumbers";
 import { momentText } from "../../language/shownTimes";
+import {
+  deleteObservations,
+  setVerified,
+} from "../../redux/observationChanges";
 import { selectObservation } from "../../redux/observationSelectors";
-import { deleteObservations, setVerified } from "../../redux/observationsSlice";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectListed } from "../../redux/viewSelectors";

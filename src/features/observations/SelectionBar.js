@@ -8,7 +8,10 @@ import { LiveText } from "../../../components/LiveText";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { grouped } from "../../language/shownNumbers";
-import { deleteObservations, setVerified } from "../../redux/observationsSlice";
+import {
+  deleteObservations,
+  setVerified,
+} from "../../redux/observationChanges";
 
 export function SelectionBar({ surveyId, selection, listedCount }) {
   const change = useChange();
