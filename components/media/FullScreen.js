@@ -14,7 +14,7 @@ export function FullScreen({ title, controls, onClose, children }) {
   const insets = useSafeAreaInsets();
   useEffect(() => void Keyboard.dismiss(), []);
   return (
-    <Modal statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal aria-label={title} onRequestClose={onClose}>
       <GestureHandlerRootView
         style={[
           styles.fill,
