@@ -39,7 +39,7 @@ function headingNames(table, { isOwn }, target, types) {
 /** Merges a table's rows into `target`, and accounts for each in `report`. */
 export async function mergeTable(
   { table, mapping },
-  { target, types, decide, report, count, now, sameIds },
+  { target, types, decide, report, count, now, sameIds, isOnlySource },
   progress,
 ) {
   const { isOwn } = mapping;
@@ -60,7 +60,9 @@ export async function mergeTable(
   });
   const idOf = createRowIds(target, table, mapping);
   const findByIdColumn =
-    mapping.idColumn >= 0 && idColumnFinder(target, table, mapping.idColumn);
+    mapping.idColumn >= 0 &&
+    !isOnlySource &&
+    idColumnFinder(target, table, mapping.idColumn);
   const positionAt = createPositionReader(mapping);
   const points = [];
   const names = [];
@@ -166,6 +168,7 @@ export async function mergeTable(
     }
     target.flush();
   }
+  await progress(1);
   report.far = points
     .filter(farPointTest(points))
     .map(({ rowNumber }) => rowNumber);

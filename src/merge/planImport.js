@@ -167,6 +167,7 @@ export async function planImport(
         types,
         now,
         sameIds,
+        isOnlySource: !ours && parts.length === 1,
         photos: plan.photos,
         report: part.report,
         decide: deciderFor(part.report.name, result, target),

@@ -1,4 +1,4 @@
-const WORK_MS = 40;
+const WORK_MS = 30;
 
 export class Cancelled extends Error {}
 

@@ -1,3 +1,5 @@
+import { weakMemo } from "../../utils/memo";
+
 /**
  * The standard columns of other field apps. A file is an app's if a header fits its `mark`.
  * Their accuracies and altitudes are in metres, and `utc` columns are in UTC without saying so.
@@ -66,7 +68,9 @@ const KNOWN_APPS = [
   },
 ];
 
-export const knownApp = ({ headers }) =>
-  KNOWN_APPS.find(({ mark }) =>
-    headers.some((header) => mark.test(header)),
-  ) ?? { columns: {} };
+export const knownApp = weakMemo(
+  ({ headers }) =>
+    KNOWN_APPS.find(({ mark }) =>
+      headers.some((header) => mark.test(header)),
+    ) ?? { columns: {} },
+);
