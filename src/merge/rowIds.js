@@ -99,7 +99,9 @@ export function createRowIds(target, table, mapping) {
     repeats.set(first, repeat + 1);
     const old =
       fromFormat1.size > 0 &&
-      (fromFormat1.get(format1Fingerprint(row, observation, position)) ??
+      (fromFormat1.get(
+        format1Fingerprint(row, observation, mapping.position),
+      ) ??
         fromFormat1.get(
           format1Fingerprint(row, { lat: y, lon: x }, position),
         ))?.[repeat];

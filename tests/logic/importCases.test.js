@@ -4,7 +4,17 @@ import Papa from "papaparse";
 import { leftOutFile } from "../../src/formats/leftOutRows";
 import { sortedBy } from "../../src/utils/collections";
 import { metresBetween } from "../../src/utils/geometry";
-import { importText, messageOf, Phone, pickedFile, written } from "./support";
+import { hashOf } from "../../src/utils/text";
+import {
+  idOf,
+  importText,
+  messageOf,
+  observation,
+  Phone,
+  pickedFile,
+  TREE,
+  written,
+} from "./support";
 
 // Small files of the kinds that people really hand in, each with its right result.
 
@@ -423,6 +433,26 @@ describe("times and columns", () => {
       position: { lat: 2, lon: 3 },
     });
     expect(await phone.observations()).toMatchObject([{ lat: 1.6, lon: 2.6 }]);
+  });
+
+  test("a row that format 1 imported from other position columns than are proposed is known again", async () => {
+    const existing = [
+      observation(
+        1,
+        TREE,
+        {},
+        {
+          lat: 1.6,
+          lon: 2.6,
+          sourceRow: `1600000 2600000 ${hashOf("1.5\n2.5")}`,
+        },
+      ),
+    ];
+    const { observations } = await importText(
+      lines("lat,lon,tree_lat,tree_lon", "1.5,2.5,1.6,2.6"),
+      { existing, position: { lat: 2, lon: 3 } },
+    );
+    expect(observations.map(({ id }) => id)).toEqual([idOf(1)]);
   });
 
   test("kept columns come back out in their order, with their kinds and digits", async () => {
