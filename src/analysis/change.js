@@ -7,7 +7,7 @@ import {
   showValue,
   valueText,
 } from "../catalog/fieldKinds";
-import { visitResult } from "../catalog/places";
+import { placeIdOf, visitResult } from "../catalog/places";
 import { groupBy, sortedBy } from "../utils/collections";
 import { rounded } from "../utils/numbers";
 import { summariseValues } from "./statistics";
@@ -93,7 +93,7 @@ export function summariseChange(observations, types, places) {
   const latest = [
     ...new Map(
       sortedBy(observations, ({ notFound }) => Number(!notFound)).map(
-        (visit) => [visit.placeId ?? visit.id, visit],
+        (visit) => [placeIdOf(visit), visit],
       ),
     ).values(),
   ];

@@ -8,12 +8,14 @@ import { weakMemo } from "../utils/memo";
 export const earlierVisitId = (id) =>
   id.slice(0, 14) + (parseInt(id[14], 16) ^ 15).toString(16) + id.slice(15);
 
+/** A place is known by the id of its first observation. */
+export const placeIdOf = ({ id, placeId }) => placeId ?? id;
+
 export function asEarlierVisit(observation, surveyName) {
-  const { id, placeId = id } = observation;
   return {
     ...observation,
-    id: earlierVisitId(id),
-    placeId,
+    id: earlierVisitId(observation.id),
+    placeId: placeIdOf(observation),
     isEarlier: true,
     sourceSurvey: surveyName,
   };

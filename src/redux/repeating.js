@@ -1,4 +1,4 @@
-import { asEarlierVisit } from "../catalog/places";
+import { asEarlierVisit, placeIdOf } from "../catalog/places";
 import { newSurvey } from "../catalog/survey";
 import { withoutNulls } from "../utils/collections";
 import { utcNow } from "../utils/time";
@@ -19,7 +19,7 @@ export const repeatSurvey =
       outlines,
       name: earlierName,
     } = selectSurvey(state, surveyId);
-    const placeIdOf = (observation) => observation.placeId ?? observation.id;
+
     const placeIds = new Set(chosen.map(placeIdOf));
     const visits = [...selectPlaces(state, surveyId).values()]
       .flatMap(({ history }) => history)

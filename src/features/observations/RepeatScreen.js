@@ -11,6 +11,7 @@ import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { placeIdOf } from "../../catalog/places";
 import { surveySchema } from "../../catalog/survey";
 import { useTask } from "../../hooks/useTask";
 import { grouped } from "../../language/shownNumbers";
@@ -58,9 +59,7 @@ export function RepeatScreen({ navigation, route }) {
       scopes.map((each, key) => ({
         key,
         label: each.label,
-        count: grouped(
-          new Set(each.chosen.map(({ id, placeId = id }) => placeId)).size,
-        ),
+        count: grouped(new Set(each.chosen.map(placeIdOf)).size),
       })),
     [scopes],
   );
