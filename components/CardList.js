@@ -21,7 +21,14 @@ function FreezeWhenCovered({ children }) {
 }
 
 /** A recycling list of cards for items that have an `id`. It goes back to its top when `order` changes. */
-export function CardList({ items, renderCard, header, order, inDialog }) {
+export function CardList({
+  items,
+  renderCard,
+  header,
+  footer,
+  order,
+  inDialog,
+}) {
   const list = useRef(null);
   useLayoutEffect(() => void list.current?.scrollToTop(), [order]);
   // FlashList lays out every item that it is given, so it is given more only as they are neared.
@@ -53,6 +60,7 @@ export function CardList({ items, renderCard, header, order, inDialog }) {
           ListHeaderComponent={
             header ? <View style={styles.row}>{header}</View> : null
           }
+          ListFooterComponent={footer || null}
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={inDialog ? undefined : styles.content}

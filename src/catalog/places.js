@@ -1,8 +1,8 @@
-import { groupBy, sortedBy, withoutNulls } from "../utils/collections";
+import { addToGroup, sortedBy, withoutNulls } from "../utils/collections";
 import { weakMemo } from "../utils/memo";
 
 // A repeat survey holds a copy of each earlier visit, marked `isEarlier`. Those with one `placeId` make
-// a place: the last visit that found it, with each field's last known value, and all of them, oldest first, as its `history`.
+// a place: the last visit that found it, with each field's last known value.
 
 /** An observation's id as an earlier visit's, and back. It is the same on every phone. */
 export const earlierVisitId = (id) =>
@@ -21,26 +21,36 @@ export function asEarlierVisit(observation, surveyName) {
   };
 }
 
-/** A Map from each place's id to the place. */
+/** A place's earlier visits, oldest first. */
+export const historyOf = (place) => place.history ?? [place];
+
+function placeOfSeveral(visits) {
+  const history = sortedBy(
+    visits,
+    ({ capturedAt }) => Date.parse(capturedAt) || 0,
+  );
+  return {
+    ...(history.findLast(({ notFound }) => !notFound) ?? history[0]),
+    attributes: Object.assign(
+      {},
+      ...history.map(({ attributes }) => attributes),
+    ),
+    photos: history.findLast(({ photos }) => photos)?.photos,
+    history,
+  };
+}
+
+/** A Map from each place's id to the place. One that has had one visit is that visit. */
 export const placesFrom = weakMemo((earlierVisits) => {
-  const places = groupBy(earlierVisits, ({ placeId }) => placeId);
-  places.forEach((visits, placeId) => {
-    const history =
-      visits.length > 1
-        ? sortedBy(visits, ({ capturedAt }) => Date.parse(capturedAt) || 0)
-        : visits;
-    places.set(placeId, {
-      ...(history.findLast(({ notFound }) => !notFound) ?? history[0]),
-      attributes:
-        history.length > 1
-          ? Object.assign({}, ...history.map(({ attributes }) => attributes))
-          : history[0].attributes,
-      photos: history.findLast(({ photos }) => photos)?.photos,
-      // So that its pin is not hollow.
-      verified: true,
-      history,
-    });
+  const places = new Map();
+  const later = new Map();
+  earlierVisits.forEach((visit) => {
+    if (places.has(visit.placeId)) addToGroup(later, visit.placeId, visit);
+    else places.set(visit.placeId, visit);
   });
+  later.forEach((visits, placeId) =>
+    places.set(placeId, placeOfSeveral([places.get(placeId), ...visits])),
+  );
   return places;
 });
 

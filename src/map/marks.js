@@ -77,7 +77,9 @@ export function marksInView(points, colouring, camera, size) {
     if (spot < 0) continue;
     counts[spot * width + classes[index]]++;
     totals[classes[index]]++;
-    if (hasPins && !points[index].verified) hasUnverified[spot] = 1;
+    // A place to visit has no status.
+    if (hasPins && !points[index].verified && !points[index].isEarlier)
+      hasUnverified[spot] = 1;
   }
 
   const moveTo = (spot) =>

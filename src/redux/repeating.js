@@ -1,4 +1,4 @@
-import { asEarlierVisit, placeIdOf } from "../catalog/places";
+import { asEarlierVisit, historyOf, placeIdOf } from "../catalog/places";
 import { newSurvey } from "../catalog/survey";
 import { withoutNulls } from "../utils/collections";
 import { utcNow } from "../utils/time";
@@ -22,7 +22,7 @@ export const repeatSurvey =
 
     const placeIds = new Set(chosen.map(placeIdOf));
     const visits = [...selectPlaces(state, surveyId).values()]
-      .flatMap(({ history }) => history)
+      .flatMap(historyOf)
       .concat(selectObservations(state, surveyId))
       .filter((visit) => placeIds.has(placeIdOf(visit)));
 

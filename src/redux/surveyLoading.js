@@ -1,9 +1,11 @@
 import { storedCount } from "../catalog/tally";
+import { readNewestPages } from "../storage/newestPages";
 import {
   joinPages,
   lastPageOnly,
   loadPages,
   withoutMarkers,
+  withPagesShown,
 } from "../storage/pages";
 import { isEqual } from "../utils/collections";
 import { Cancelled, createProgress } from "../utils/progress";
@@ -18,19 +20,34 @@ import { forgetLists } from "./viewSelectors";
 const finishLoading =
   (surveyId, loadId, count, loadPage, expected) =>
   async (dispatch, getState, archive) => {
-    const progress = createProgress({
-      signal: {
-        get aborted() {
-          return selectOpenSurvey(getState(), surveyId)?.loadId !== loadId;
-        },
+    const current = () => selectOpenSurvey(getState(), surveyId);
+    const read = [];
+    const readOnce = (number) => (read[number] ??= loadPage(number));
+
+    // Only a load that is long enough to report progress is worth showing in part.
+    function firstPages() {
+      const { newest } = archive.contentsOf(surveyId);
+      if (!newest || current().newest) return {};
+      const found = readNewestPages(newest, readOnce);
+      return { newest, pages: withPagesShown(current().pages, found) };
+    }
+
+    const signal = {
+      get aborted() {
+        return current()?.loadId !== loadId;
       },
-      onProgress: (done) => dispatch(loadUpdated({ progress: done })),
+    };
+    const progress = createProgress({
+      signal,
+      onProgress: (done) =>
+        signal.aborted ||
+        dispatch(loadUpdated({ progress: done, ...firstPages() })),
     });
     try {
-      const loaded = await loadPages(count, loadPage, progress);
+      const loaded = await loadPages(count, readOnce, progress);
       await archive.repair(surveyId, progress);
       await progress(1);
-      const open = selectOpenSurvey(getState(), surveyId);
+      const open = current();
       const { pages, tally } = joinPages(loaded, open.pages);
       const lost = expected - storedCount(loaded.tally);
       if (lost > 0) dispatch(observationsLost({ surveyId, count: lost }));
@@ -98,7 +115,7 @@ export const closeSurvey = () => (dispatch, getState) => {
   forgetLists(getState());
 };
 
-/** Hands each stored page of a survey to `visit({ entries, bytes }, number)`, and holds none. */
+/** Hands each stored page of a survey to `visit({ entries, isDamaged }, number)`, and holds none. */
 export const readSurvey =
   (surveyId, visit, progress, lastPages = Infinity) =>
   async (dispatch, getState, archive) => {

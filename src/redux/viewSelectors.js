@@ -6,16 +6,19 @@ import { filterObservations } from "../analysis/filters";
 import { groupingsOf, groupKeyOf } from "../analysis/groupings";
 import { searchObservations } from "../analysis/search";
 import { storedByType } from "../catalog/tally";
+import { firstRowsIn } from "../storage/newestPages";
 import { sortedBy } from "../utils/collections";
 import { metresBetween } from "../utils/geometry";
 import {
   selectObservations,
+  selectOpenSurvey,
   selectPlaces,
   selectTally,
 } from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
 import { selectSurvey } from "./surveysSlice";
 import { selectTypes, selectTypesByKey } from "./typesSlice";
+import { NO_FILTERS } from "./viewSlice";
 
 // Results here can be large, so only the latest is kept.
 const createLatest = createSelectorCreator({
@@ -97,9 +100,8 @@ export const selectFound = selectFoundAmong(selectConcerned);
 export const selectUnvisited = createLatest(
   [selectPlaces, selectObservations],
   (places, observations) => {
-    const visited = new Set(
-      places.size > 0 ? observations.map(({ placeId }) => placeId) : [],
-    );
+    if (places.size === 0) return [];
+    const visited = new Set(observations.map(({ placeId }) => placeId));
     return [...places.values()].filter(({ placeId }) => !visited.has(placeId));
   },
 );
@@ -183,8 +185,28 @@ export const selectRows = createLatest(
     (query ? places.concat(observations) : places || observations),
 );
 
+const selectNewestAtHand = createLatest(
+  [(open) => open?.pages, (open) => open?.newest],
+  (pages, newest) => {
+    const rows = newest ? firstRowsIn(pages, newest) : [];
+    return rows.length > 0 ? rows : null;
+  },
+);
+
+/** The rows that the list will begin with, while its survey loads. Null where they are not known. */
+export function selectFirstRows(state, surveyId) {
+  const { view } = state;
+  const open = selectOpenSurvey(state, surveyId);
+  const isNewestFirst =
+    view.sort === "newest" &&
+    !(view.listsPlaces && open?.tally.earlierByType) &&
+    Object.keys(NO_FILTERS).every((key) => view[key] === NO_FILTERS[key]);
+  const isLoading = open && !open.isLoaded && !open.error;
+  return selectNewestAtHand(isLoading && isNewestFirst ? open : null);
+}
+
 /** Lets go of the lists above, which would keep a closed survey in memory. */
 export const forgetLists = (state) =>
-  [selectRows, selectShown, selectNearestPlaces].forEach((select) =>
-    select(state, null),
+  [selectRows, selectFirstRows, selectShown, selectNearestPlaces].forEach(
+    (select) => select(state, null),
   );

@@ -64,8 +64,8 @@ export async function openArchive(device, progress) {
   let listedTrash = found.trash;
   let trash = listedTrash.filter((name) => !volumes.clear(name));
   let ahead = null;
-  // The pages in memory that are as they are in storage, with their sizes there.
-  const storedBytes = new WeakMap();
+  // The pages in memory that are as they are in storage.
+  const storedPages = new WeakSet();
 
   function changedDocuments(next, staging) {
     const documents = new Map(broken.map((name) => [name, undefined]));
@@ -110,16 +110,9 @@ export async function openArchive(device, progress) {
     const written = [];
     if (open?.pages === before) return written;
     open?.pages.forEach((page, number) => {
-      if (page === before[number] || !page || storedBytes.has(page)) return;
-      written.push([
-        page,
-        staging.writePage(
-          open.surveyId,
-          number,
-          Object.values(page),
-          storedBytes.get(before[number]),
-        ),
-      ]);
+      if (page === before[number] || !page || storedPages.has(page)) return;
+      staging.writePage(open.surveyId, number, Object.values(page));
+      written.push(page);
     });
     return written;
   }
@@ -154,7 +147,7 @@ export async function openArchive(device, progress) {
         for (const [id, value] of nextContents)
           if (value) contents.set(id, value);
           else contents.delete(id);
-        for (const [page, bytes] of written) storedBytes.set(page, bytes);
+        for (const page of written) storedPages.add(page);
         broken = [];
         listedTrash = nextTrash;
         trash = nextTrash.filter((name) => !volumes.clear(name));
@@ -187,13 +180,13 @@ export async function openArchive(device, progress) {
     readPage: volumes.readPage,
     /** A page for the open survey. One that was salvaged counts as changed, and so is written again. */
     loadPage(surveyId, number, typesByKey) {
-      const { entries, bytes, isDamaged } = volumes.readPage(
+      const { entries, isDamaged } = volumes.readPage(
         surveyId,
         number,
         typesByKey,
       );
       const page = pageOf(entries);
-      if (!isDamaged) storedBytes.set(page, bytes);
+      if (!isDamaged) storedPages.add(page);
       return { page, entries };
     },
     /** Brings a survey's two copies level. */

@@ -156,7 +156,11 @@ export function openLedger(copies, confirmedId) {
         written.set(name, text !== DELETED);
         for (const copy of copies) copy.set(`${name}@${id}`, text);
       },
-      get: (name) => copies[0].get(`${name}@${id}`),
+      /** The text under a name as this change leaves it so far, if any. */
+      get(name) {
+        const key = written.has(name) ? `${name}@${id}` : live.keys.get(name);
+        return key && copies[0].get(key);
+      },
       /** Makes the change count. Throws if it does not. */
       commit() {
         setHead(copies[0], live.number + 1);

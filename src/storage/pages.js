@@ -17,7 +17,7 @@ export function pageOf(entries) {
 export const withoutMarkers = (entries) =>
   entries.filter((entry) => !entry.deletedAt);
 
-const isObservation = (entry) => !entry.deletedAt && !entry.isEarlier;
+export const isObservation = (entry) => !entry.deletedAt && !entry.isEarlier;
 
 const observationsIn = (page) =>
   Object.values(page ?? {}).filter(isObservation);
@@ -42,7 +42,7 @@ const newIndex = () => ({
 });
 
 // Observations with no time count as the oldest.
-const timeOf = (observation) => observation.capturedAt ?? "";
+export const timeOf = (observation) => observation.capturedAt ?? "";
 
 /** Pages of which only the last is at hand. That is enough to add to them. */
 export function lastPageOnly(count, last) {
@@ -50,6 +50,13 @@ export function lastPageOnly(count, last) {
   if (count > 0) pages[count - 1] = last;
   return withIndex(pages, newIndex(), Math.max(count - 1, 0));
 }
+
+/** The pages at hand, and for show those of `others`, a sparse list, that are not. */
+export const withPagesShown = (pages, others) =>
+  withIndex(
+    pages.map((page, number) => page ?? others[number]),
+    indexes.get(pages),
+  );
 
 /** Reads, indexes, counts and orders the first `count` pages. */
 export async function loadPages(count, readPage, progress) {
@@ -59,12 +66,13 @@ export async function loadPages(count, readPage, progress) {
   for (let number = 0; number < count; number++) {
     const { page, entries } = readPage(number);
     index.listed.push(page);
-    entries.forEach(({ id }) => index.numbers.set(id, number));
-    const found = withoutMarkers(entries);
-    found.forEach((entry) =>
-      (entry.isEarlier ? index.earlier : observations).push(entry),
-    );
-    tally = tallyWith(tally, found);
+    entries.forEach((entry) => {
+      // An earlier visit is only ever found through its place.
+      if (entry.isEarlier) return index.earlier.push(entry);
+      index.numbers.set(entry.id, number);
+      if (!entry.deletedAt) observations.push(entry);
+    });
+    tally = tallyWith(tally, withoutMarkers(entries));
     await progress((0.9 * number) / count);
   }
   index.list = await sortInSteps(observations, timeOf, stepOf(progress, 9, 10));

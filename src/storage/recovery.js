@@ -4,8 +4,9 @@ import { storedByType, tallyWith } from "../catalog/tally";
 import { rebuiltType, usageIn } from "../catalog/typeRevision";
 import { newId } from "../utils/ids";
 import { hasCopies, openCopies } from "./ledger";
+import { marksWith } from "./newestPages";
 import { withoutMarkers } from "./pages";
-import { NO_CONTENTS, volumeName } from "./volumes";
+import { bytesIn, NO_CONTENTS, volumeName } from "./volumes";
 
 // What launch does about damage to the index. With none, it opens no survey's volume.
 
@@ -34,8 +35,8 @@ function findUnclaimed({ storage, volumes, contents, trash }, searchAll) {
 async function forEachPage({ volumes, contents }, surveyId, visit, progress) {
   const { pageCount } = contents.get(surveyId);
   for (let number = 0; number < pageCount; number++) {
-    const { entries, bytes } = volumes.readPage(surveyId, number);
-    visit(withoutMarkers(entries), bytes);
+    const { entries, text } = volumes.readPage(surveyId, number);
+    visit(withoutMarkers(entries), text, number);
     await progress(number / pageCount);
   }
 }
@@ -51,14 +52,21 @@ async function adopt(archive, volume, progress) {
       (most, name) => Math.max(most, Number(name.split("/")[1] ?? -1) + 1),
       0,
     );
-  const contents = { ...NO_CONTENTS, volume, commit: "0.0", pageCount };
+  const contents = {
+    ...NO_CONTENTS,
+    volume,
+    commit: "0.0",
+    pageCount,
+    newest: [],
+  };
   archive.contents.set(surveyId, contents);
   await forEachPage(
     archive,
     surveyId,
-    (observations, bytes) => {
+    (observations, text, number) => {
       contents.tally = tallyWith(contents.tally, observations);
-      contents.bytes += bytes;
+      contents.bytes += bytesIn(text);
+      contents.newest = marksWith(contents.newest, number, observations);
     },
     progress,
   );

@@ -48,8 +48,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   }
 
   function write(number) {
-    const page = pages[number];
-    page.bytes = staging.writePage(survey.id, number, page.entries, page.bytes);
+    staging.writePage(survey.id, number, pages[number].entries);
     changed.delete(number);
   }
 
@@ -76,17 +75,19 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
 
     /** The entries before the import. */
     entries: () => stored,
-    addStoredPage(page) {
-      page.entries.forEach(({ id }, at) =>
+    addStoredPage({ entries, isDamaged }) {
+      entries.forEach(({ id }, at) =>
         slots.set(id, pages.length * PAGE_SIZE + at),
       );
-      storedEnd = pages.length * PAGE_SIZE + page.entries.length;
+      storedEnd = pages.length * PAGE_SIZE + entries.length;
       flushed = pages.length;
-      if (page.isDamaged) changed.add(pages.length);
-      pages.push(page);
-      stored.push(...page.entries);
-      page.length = sumOf(page.entries, (entry) => countCells(entry, 1));
-      tally = tallyWith(tally, withoutMarkers(page.entries));
+      if (isDamaged) changed.add(pages.length);
+      pages.push({
+        entries,
+        length: sumOf(entries, (entry) => countCells(entry, 1)),
+      });
+      stored.push(...entries);
+      tally = tallyWith(tally, withoutMarkers(entries));
     },
     findHeading: (name) => headingIndexes.get(name) ?? -1,
     addHeading(name, kind) {
@@ -128,7 +129,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
           last.entries.length >= PAGE_SIZE ||
           last.length > LONG_PAGE
         )
-          pages.push({ entries: [], bytes: 0, length: 0 });
+          pages.push({ entries: [], length: 0 });
         slot =
           (pages.length - 1) * PAGE_SIZE +
           pages[pages.length - 1].entries.length;

@@ -3,11 +3,12 @@ import { EMPTY_TALLY } from "../catalog/tally";
 import { isObject, parseJson } from "../utils/text";
 import { NEVER } from "../utils/time";
 import { openCopies, openLedger } from "./ledger";
+import { areValidMarks, marksWith } from "./newestPages";
 import { pageText, parsePage, salvagePage } from "./pageText";
 
 // Each survey's pages are in a ledger of their own, its volume. MMKV reads and checks
 // a whole file when it opens one, so launch must not open these. A survey's `contents`,
-// `{ volume, commit, pageCount, bytes, tally }`, is kept in the index and vouches for them.
+// `{ volume, commit, pageCount, bytes, tally, newest }`, is kept in the index and vouches for them.
 
 export const volumeName = (number) => `survey${number}`;
 
@@ -16,12 +17,15 @@ export const isValidContents = (contents) =>
   Number.isInteger(contents.bytes) &&
   Number.isInteger(contents.tally?.total) &&
   isObject(contents.tally.byType) &&
+  areValidMarks(contents.newest ?? [], contents.pageCount) &&
   (contents.pageCount === 0 ||
     (/^survey\d+$/.test(contents.volume) && /^\d+\./.test(contents.commit)));
 
 export const NO_CONTENTS = { pageCount: 0, bytes: 0, tally: EMPTY_TALLY };
 
 const encoder = new TextEncoder();
+
+export const bytesIn = (text = "") => encoder.encode(text).length;
 
 const clearCopies = (storage, name) =>
   openCopies(storage, name).forEach((copy) => copy.clear());
@@ -62,7 +66,7 @@ export function createVolumes(storage, contents) {
     }
   }
 
-  /** `{ entries, bytes, isDamaged }` for one page. */
+  /** `{ entries, text, isDamaged }` for one page. */
   function readPage(surveyId, number, typesByKey) {
     const { value, text = "" } = ledgerOf(contents.get(surveyId)).read(
       `page/${number}`,
@@ -70,7 +74,7 @@ export function createVolumes(storage, contents) {
     );
     return {
       entries: value ?? salvagePage(text, typesByKey),
-      bytes: encoder.encode(text).length,
+      text,
       isDamaged: !value,
     };
   }
@@ -91,7 +95,9 @@ export function createVolumes(storage, contents) {
     function begin(surveyId) {
       const old = contents.get(surveyId) ?? NO_CONTENTS;
       const change = {
-        contents: { ...old, volume: old.volume ?? reserve() },
+        contents: old.volume
+          ? { ...old }
+          : { ...old, volume: reserve(), newest: [] },
         isNew: !old.volume,
       };
       staged.set(surveyId, change);
@@ -103,18 +109,14 @@ export function createVolumes(storage, contents) {
     }
 
     return {
-      /** `oldBytes` is the size of the page that this one replaces. Gives its own. */
-      writePage(surveyId, number, entries, oldBytes = 0) {
-        const change = staged.get(surveyId) ?? begin(surveyId);
-        const text = pageText(entries);
-        change.transaction.set(`page/${number}`, text);
-        change.contents.pageCount = Math.max(
-          change.contents.pageCount,
-          number + 1,
-        );
-        const bytes = encoder.encode(text).length;
-        change.contents.bytes += bytes - oldBytes;
-        return bytes;
+      writePage(surveyId, number, entries) {
+        const { transaction, contents: next } =
+          staged.get(surveyId) ?? begin(surveyId);
+        const [name, text] = [`page/${number}`, pageText(entries)];
+        next.bytes += bytesIn(text) - bytesIn(transaction.get(name));
+        next.pageCount = Math.max(next.pageCount, number + 1);
+        next.newest &&= marksWith(next.newest, number, entries);
+        transaction.set(name, text);
       },
       readPage: (surveyId, number) =>
         JSON.parse(staged.get(surveyId).transaction.get(`page/${number}`)),

@@ -2,6 +2,7 @@ import { summariseChange } from "../../src/analysis/change";
 import { groupingsOf, groupsOf } from "../../src/analysis/groupings";
 import { searchObservations } from "../../src/analysis/search";
 import { numberSections } from "../../src/analysis/statistics";
+import { historyOf } from "../../src/catalog/places";
 import { captureObservation } from "../../src/redux/observationChanges";
 import {
   selectPlaces,
@@ -94,13 +95,11 @@ test("a repeat can be repeated, stands alone, and never counts its places as obs
     selectTally(phone.state, third).total,
   ]).toEqual([[], 0]);
   expect(
-    [...selectPlaces(phone.state, third)].map(
-      ([id, { attributes, history }]) => [
-        id,
-        attributes.trunkDiameterCm,
-        history.length,
-      ],
-    ),
+    [...selectPlaces(phone.state, third)].map(([id, place]) => [
+      id,
+      place.attributes.trunkDiameterCm,
+      historyOf(place).length,
+    ]),
   ).toEqual([
     [idOf(1), 32, 2],
     [idOf(2), 40, 2],

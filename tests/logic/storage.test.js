@@ -93,16 +93,16 @@ test("launch knows a survey's counts and bounds without opening its files, and n
 
 test("opening writes nothing, a save writes the same however much is stored, and saving twice makes one", async () => {
   const sizes = [];
-  for (const count of [10, 6410]) {
+  for (const count of [1290, 12_810]) {
     const storage = watched(
       (await Phone.with({ observations: trees(count) })).storage,
     );
     const phone = await Phone.open(storage);
     await phone.observations();
     expect(storage.seen.written).toBe(0);
-    phone.dispatch(capture(9000));
+    phone.dispatch(capture(20_000));
     sizes.push(storage.seen.written);
-    phone.dispatch(capture(9000));
+    phone.dispatch(capture(20_000));
     expect(await phone.observations()).toHaveLength(count + 1);
   }
   expect(sizes[1] / sizes[0]).toBeCloseTo(1, 1);

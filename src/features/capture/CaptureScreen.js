@@ -39,7 +39,7 @@ export function CaptureScreen({ route }) {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const { device } = useServices();
-  useOpenSurvey(surveyId);
+  const { isLoaded } = useOpenSurvey(surveyId);
   const survey = useSelector((state) => selectSurvey(state, surveyId));
   const last = useSelector((state) => selectLastAdded(state, surveyId));
   const saving = useSaving();
@@ -54,10 +54,13 @@ export function CaptureScreen({ route }) {
   const { type, typesByKey, form, filled, pending } = entry;
   const visit = visitIn(type, form.values);
   const visited = places.get(visit?.placeId);
+  // Without its place, a visit could not be checked against it.
+  const awaitsPlace = visit && !isLoaded;
   const keepAdding = entry.keepAdding && !visit;
   const [notFoundWith, setNotFoundWith] = useState(null);
   const retriesNotFound = notFoundWith === form.values && stage === "failed";
   const mayBeNotFound =
+    !awaitsPlace &&
     !hasMeasurements(type, form.values) &&
     !form.errors.note &&
     !form.status &&
@@ -150,7 +153,13 @@ export function CaptureScreen({ route }) {
         <SaveControls
           saving={saving}
           label={pending ? t`Save it here` : t`Save`}
-          formError={pending || retriesNotFound ? undefined : form.firstError}
+          formError={
+            pending || retriesNotFound
+              ? undefined
+              : awaitsPlace
+                ? t`Opening the survey`
+                : form.firstError
+          }
           status={savedCount > 0 && t`${grouped(savedCount)} saved`}
           pending={
             pending &&

@@ -6,7 +6,7 @@ import { ObservationInputs } from "../../../components/forms/ObservationInputs";
 import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
 import { formInputs } from "../../catalog/formInputs";
 import { photosName } from "../../catalog/observationForm";
-import { isIdentifying } from "../../catalog/places";
+import { historyOf, isIdentifying } from "../../catalog/places";
 import { labelled } from "../../language/punctuation";
 import { monthText } from "../../language/shownTimes";
 import { LightReading } from "./LightReading";
@@ -14,10 +14,10 @@ import { PhotoEntry } from "./PhotoEntry";
 import { Suggestions } from "./Suggestions";
 
 /** An input with what the last visit measured as its hint. */
-function withEarlierValue(input, type, { history }) {
+function withEarlierValue(input, type, place) {
   const { field, hint } = input;
   const { attributes, capturedAt } =
-    history.findLast((visit) => field.key in visit.attributes) ?? {};
+    historyOf(place).findLast((visit) => field.key in visit.attributes) ?? {};
   if (isIdentifying(type, field) || !attributes) return input;
   const value = showValue(field, attributes[field.key]);
   const was = capturedAt

@@ -7,6 +7,7 @@ import { PhotoRibbon } from "../../../components/media/PhotoRibbon";
 import { Text } from "../../../components/Text";
 import { titleOf } from "../../../components/wording/observations";
 import { photoIdsOf } from "../../catalog/photos";
+import { historyOf } from "../../catalog/places";
 import { useServices } from "../../context/ServicesContext";
 
 /** The place that is being visited, in the stead of the choice of type. */
@@ -28,7 +29,7 @@ export function VisitCard({ survey, type, place, onNotFound }) {
         <Text kind="strong" numberOfLines={2}>
           {place ? titleOf(type, place, survey) : type.name}
         </Text>
-        {place?.history.at(-1).notFound && (
+        {place && historyOf(place).at(-1).notFound && (
           <Text
             kind="small"
             tone="amber"

@@ -3,14 +3,8 @@ import { useCallback, useEffect, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 
 import { AddButton } from "../../../components/AddButton";
-import { BlankState } from "../../../components/BlankState";
 import { BarButton } from "../../../components/Button";
-import { CardList } from "../../../components/CardList";
-import { DamageNotice } from "../../../components/DamageNotice";
 import { Screen } from "../../../components/Screen";
-import { concernText } from "../../../components/wording/observations";
-import { storedCount } from "../../catalog/tally";
-import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { grouped } from "../../language/shownNumbers";
@@ -18,23 +12,15 @@ import { areaInView } from "../../map/camera";
 import { selectPlaces, selectTally } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 import {
-  selectConcernsOf,
   selectListed,
   selectListsPlaces,
-  selectRows,
   selectUnvisited,
 } from "../../redux/viewSelectors";
-import {
-  NO_FILTERS,
-  selectView,
-  viewChanged,
-  viewReset,
-} from "../../redux/viewSlice";
+import { selectView, viewChanged, viewReset } from "../../redux/viewSlice";
 import { NearestOrigin } from "./NearestOrigin";
-import { ObservationCard } from "./ObservationCard";
 import { SelectionBar } from "./SelectionBar";
 import { SurveyDrafts } from "./SurveyDrafts";
-import { SurveyLoading } from "./SurveyLoading";
+import { SurveyList } from "./SurveyList";
 import { SurveyMap } from "./SurveyMap";
 import { SurveyMenu } from "./SurveyMenu";
 import { useMapState } from "./useMapState";
@@ -45,14 +31,13 @@ export function SurveyScreen({ navigation, route }) {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const loading = useOpenSurvey(surveyId);
-  const damage = useDamageNotice(surveyId);
-  const notice = damage.damage.length > 0 && <DamageNotice {...damage} />;
+
   const view = useSelector(selectView);
   const survey = useSelector((state) => selectSurvey(state, surveyId));
   const tally = useFocusedSelector((state) => selectTally(state, surveyId));
 
   const listed = useFocusedSelector((state) => selectListed(state, surveyId));
-  const rows = useFocusedSelector((state) => selectRows(state, surveyId));
+
   const listsPlaces = useFocusedSelector((state) =>
     selectListsPlaces(state, surveyId),
   );
@@ -62,9 +47,7 @@ export function SurveyScreen({ navigation, route }) {
   const toVisit = useFocusedSelector(
     (state) => selectUnvisited(state, surveyId).length,
   );
-  const concernsOf = useFocusedSelector((state) =>
-    selectConcernsOf(state, surveyId),
-  );
+
   const selection = useSelection(listed);
   const [mode, setMode] = useState("list");
   const map = useMapState();
@@ -103,66 +86,6 @@ export function SurveyScreen({ navigation, route }) {
     return placeCount > 0
       ? t`${grouped(placeCount - toVisit)} of ${grouped(placeCount)} visited`
       : plural(tally.total, { one: "# observation", other: "# observations" });
-  }
-
-  function renderBody() {
-    if (
-      storedCount(tally) === 0 ||
-      (tally.total === 0 && rows?.length === 0 && !view.search)
-    ) {
-      return (
-        <BlankState
-          icon="map-marker-plus"
-          title={t`No observations yet`}
-          text={t`Stand at your first point and press Add.`}
-        >
-          {notice}
-        </BlankState>
-      );
-    }
-    if (!listed) return <SurveyLoading surveyId={surveyId} {...loading} />;
-    if (rows.length === 0) {
-      const clear = {
-        label: t`Clear filters`,
-        onPress: () => dispatch(viewChanged(NO_FILTERS)),
-      };
-      return (
-        <BlankState
-          icon="filter-off"
-          title={t`No matches`}
-          text={t`No observation passes these filters.`}
-          buttons={[clear]}
-        />
-      );
-    }
-    return (
-      <CardList
-        items={rows}
-        header={notice}
-        order={[
-          view.type,
-          view.status,
-          view.needsLook,
-          view.search,
-          view.sort,
-          view.group?.key,
-          listsPlaces,
-        ].join()}
-        renderCard={(observation) => (
-          <ObservationCard
-            surveyId={surveyId}
-            observation={observation}
-            origin={view.isOriginLive && view.origin}
-            concerns={
-              concernsOf?.(observation).map(concernText).join(", ") || undefined
-            }
-            isSelected={selection.ids?.has(observation.id)}
-            onPress={selection.ids ? selection.toggle : open}
-            onHold={selection.toggle}
-          />
-        )}
-      />
-    );
   }
 
   return (
@@ -219,7 +142,10 @@ export function SurveyScreen({ navigation, route }) {
         </SurveyMap>
       ) : (
         <>
-          {renderBody()}
+          <SurveyList
+            {...{ surveyId, tally, listsPlaces, loading, selection }}
+            onOpen={open}
+          />
           {addButton}
         </>
       )}

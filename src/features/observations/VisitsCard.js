@@ -8,6 +8,7 @@ import { Text } from "../../../components/Text";
 import { usePalette } from "../../../components/theme";
 import { attributeRows } from "../../../components/wording/observations";
 import { photoIdsOf } from "../../catalog/photos";
+import { historyOf } from "../../catalog/places";
 import { useServices } from "../../context/ServicesContext";
 import { capturedText } from "../../language/shownTimes";
 import {
@@ -29,7 +30,7 @@ export function VisitsCard({ survey, observation }) {
     selectObservations(state, survey.id),
   );
   const visits = [
-    ...(place?.history ?? []),
+    ...(place ? historyOf(place) : []),
     ...observations.filter((other) => other.placeId === placeId),
   ].reverse();
   return (

@@ -35,6 +35,24 @@ class Driver {
     );
   }
 
+  /** Makes each read of a survey's file take this long. */
+  slowReads = (milliseconds) =>
+    this.page.evaluate((delay) => {
+      const { storage } = window.groundnote.services;
+      const { open } = storage;
+      const isFirst = window.readDelay === undefined;
+      window.readDelay = delay;
+      if (!isFirst) return;
+      storage.open = (name) => ({
+        ...open(name),
+        get(key) {
+          const end = performance.now() + window.readDelay;
+          while (performance.now() < end);
+          return open(name).get(key);
+        },
+      });
+    }, milliseconds);
+
   log = () =>
     this.page.evaluate(() => {
       const { log, services } = window.groundnote;
