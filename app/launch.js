@@ -1,8 +1,8 @@
 import { createFixFeed } from "../src/location/fixFeed";
 import { createMapLibrary } from "../src/map/mapLibrary";
 import { isDraftWanted } from "../src/redux/draftKeys";
+import { recoverMapFiles } from "../src/redux/mapFiles";
 import { createPhotoStore } from "../src/redux/photoStore";
-import { selectMapFiles } from "../src/redux/settingsSlice";
 import { openStore } from "../src/redux/store";
 import { openDrafts } from "../src/storage/drafts";
 
@@ -15,8 +15,8 @@ export async function launch(services, progress) {
   store.subscribe(drafts.flush);
   services.files.clearCache();
   const mapLibrary = createMapLibrary(services);
-  // A kill may have come between keeping a file and listing it. The next launch tries again.
-  mapLibrary.keepOnly(selectMapFiles(store.getState())).catch(() => {});
+  // If this fails, the next launch tries again.
+  store.dispatch(recoverMapFiles(mapLibrary)).catch(() => {});
   const photoStore = createPhotoStore({ ...services, store, drafts });
   photoStore.sweep();
   return {

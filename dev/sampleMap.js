@@ -3,7 +3,8 @@ import { fromGeojsonVt } from "vt-pbf";
 
 import { createMapLibrary } from "../src/map/mapLibrary";
 import { tilesInView } from "../src/map/tiles";
-import { mapFilesChanged, selectMapFiles } from "../src/redux/settingsSlice";
+import { addMapFile } from "../src/redux/mapFiles";
+import { selectMapFiles } from "../src/redux/settingsSlice";
 import { openStore } from "../src/redux/store";
 import { mapValues, withoutNulls } from "../src/utils/collections";
 import { seededRandom } from "./sampleData";
@@ -138,11 +139,10 @@ export function sampleMapFile(sqlite) {
 export async function storeSampleMap(services) {
   const store = await openStore(services.storage);
   if (selectMapFiles(store.getState()).length === 0)
-    store.dispatch(
-      mapFilesChanged([
-        await createMapLibrary(services).add(
-          await sampleMapFile(services.sqlite),
-        ),
-      ]),
+    await store.dispatch(
+      addMapFile(
+        createMapLibrary(services),
+        await sampleMapFile(services.sqlite),
+      ),
     );
 }

@@ -1,3 +1,5 @@
+import { t } from "@lingui/core/macro";
+
 import { newId } from "../utils/ids";
 
 const MAPS_FOLDER = "maps";
@@ -47,29 +49,40 @@ export function createMapLibrary({ attachments, sqlite }) {
     return tile.z > entry.minZoom ? tileOf(entry, parentOf(tile)) : null;
   }
 
+  async function describe(id, file) {
+    const { facts, close } = await open(file);
+    await close();
+    return { id, name: file.name, size: file.size, ...facts };
+  }
+
   return {
     tileOf,
 
     /** Checks a picked file and keeps it. Gives its entry. */
     async add(file) {
-      const { facts, close } = await open(file);
-      await close();
-      const id = newId();
-      await attachments.adopt(pathOf(id), file);
-      return { id, name: file.name, size: file.size, ...facts };
+      const entry = await describe(newId(), file);
+      await attachments.adopt(pathOf(entry.id), file);
+      return entry;
     },
 
-    /** Deletes every file but these entries'. */
-    async keepOnly(entries) {
-      for (const { name } of await attachments.list(MAPS_FOLDER)) {
-        if (entries.some(({ id }) => id === name)) continue;
-        await opened.get(name)?.then(
-          (file) => file.close(),
-          () => {},
-        );
-        opened.delete(name);
-        await attachments.remove(pathOf(name));
+    /** An entry for each kept file that `entries` lack, as after damage to the list or a kill while adding. */
+    async findUnlisted(entries) {
+      const found = [];
+      for (const { name: id } of await attachments.list(MAPS_FOLDER)) {
+        if (entries.some((entry) => entry.id === id)) continue;
+        const file = await attachments.open(pathOf(id));
+        found.push(await describe(id, { ...file, name: t`Recovered map` }));
       }
+      return found;
+    },
+
+    async remove({ id }) {
+      await opened.get(id)?.then(
+        (file) => file.close(),
+        () => {},
+      );
+      opened.delete(id);
+      await attachments.remove(pathOf(id));
     },
   };
 }

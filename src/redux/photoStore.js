@@ -53,9 +53,10 @@ export function createPhotoStore({ attachments, store, drafts }) {
       .join();
 
   async function sweep(writesBefore) {
+    if (loose.all().length === 0 || writers > 0) return;
     const drafted = inDrafts();
     const candidates = loose.all().filter((id) => !drafted.has(id));
-    if (candidates.length === 0 || writers > 0) return;
+    if (candidates.length === 0) return;
     const before = store.getState();
     const progress = createProgress();
     const used = await store.dispatch(

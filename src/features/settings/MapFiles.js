@@ -9,7 +9,8 @@ import { sizeText } from "../../../components/wording/observations";
 import { useServices } from "../../context/ServicesContext";
 import { checkSize } from "../../formats/streams";
 import { useTask } from "../../hooks/useTask";
-import { mapFilesChanged, selectMapFiles } from "../../redux/settingsSlice";
+import { addMapFile, removeMapFile } from "../../redux/mapFiles";
+import { selectMapFiles } from "../../redux/settingsSlice";
 
 const MAX_MAP_BYTES = 8e9;
 
@@ -18,11 +19,6 @@ export function MapFiles() {
   const dispatch = useDispatch();
   const entries = useSelector(selectMapFiles);
   const task = useTask();
-
-  async function keep(next) {
-    dispatch(mapFilesChanged(next));
-    await mapLibrary.keepOnly(next);
-  }
 
   const add = () =>
     task.start(async (step) => {
@@ -33,13 +29,7 @@ export function MapFiles() {
         const progress = step(t`Reading ${picked.name}`);
         const file = await files.open(picked);
         await progress(1);
-        const entry = await mapLibrary.add(file);
-        await keep([
-          ...entries.filter(
-            ({ name, size }) => name !== entry.name || size !== entry.size,
-          ),
-          entry,
-        ]);
+        await dispatch(addMapFile(mapLibrary, file));
       } finally {
         files.clearCache();
       }
@@ -53,7 +43,7 @@ export function MapFiles() {
           name={entry.name}
           text={`${sizeText(entry.size)} · ${entry.credit}`}
           onRemove={() =>
-            task.start(() => keep(entries.filter((other) => other !== entry)))
+            task.start(() => dispatch(removeMapFile(mapLibrary, entry)))
           }
         />
       ))}

@@ -1,0 +1,52 @@
+import { launch } from "../../app/launch";
+import { addSurvey } from "../../dev/sampleData";
+import { sampleMapFile } from "../../dev/sampleMap";
+import { createStandIns } from "../../dev/standIns";
+import { addMapFile, removeMapFile } from "../../src/redux/mapFiles";
+import { selectMapFiles } from "../../src/redux/settingsSlice";
+import { noProgress, sqlite, SURVEY } from "./support";
+
+async function phoneWithMap() {
+  const { services: device, conditions } = createStandIns({});
+  device.sqlite = sqlite;
+  const { store, services } = await launch(device, noProgress);
+  const file = await sampleMapFile(sqlite);
+  const add = () => store.dispatch(addMapFile(services.mapLibrary, file));
+  await add();
+  await addSurvey(store, { survey: SURVEY });
+  return { device, conditions, store, services, add };
+}
+
+const keptIds = async ({ attachments }) =>
+  (await attachments.list("maps")).map(({ name }) => name);
+
+test("a map file comes back when the list of them is damaged", async () => {
+  const { device, store } = await phoneWithMap();
+  const [entry] = selectMapFiles(store.getState());
+  for (const file of device.storage.files.values())
+    for (const key of file.keys())
+      if (key.startsWith("phone@")) file.set(key, "{");
+
+  const again = (await launch(device, noProgress)).store;
+  await new Promise(again.subscribe);
+  expect(selectMapFiles(again.getState())).toMatchObject([
+    { id: entry.id, name: "Recovered map", bounds: entry.bounds },
+  ]);
+});
+
+test("adding a map again, or with storage full, leaves one file, and removing it leaves none", async () => {
+  const { device, conditions, store, services, add } = await phoneWithMap();
+  await add();
+  conditions.failsStorage = true;
+  await expect(add()).rejects.toThrow("storageFailed");
+  conditions.failsStorage = false;
+  const entries = selectMapFiles(store.getState());
+  expect(entries).toHaveLength(1);
+  expect(await keptIds(device)).toEqual([entries[0].id]);
+
+  await store.dispatch(removeMapFile(services.mapLibrary, entries[0]));
+  expect([selectMapFiles(store.getState()), await keptIds(device)]).toEqual([
+    [],
+    [],
+  ]);
+});
