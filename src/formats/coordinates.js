@@ -78,4 +78,11 @@ export function readPair(cell) {
     : pair;
 }
 
+// As a hemisphere, "O" is east in German and Dutch, and west in Spanish, French, Portuguese and Italian.
+const LETTER_O = /\bO(?=$| ?\d)|(?<=\d)O$/;
+
+export const hasLetterO = (cell) => LETTER_O.test(cell);
+
+export const withLetterOAs = (cell, letter) => cell.replace(LETTER_O, letter);
+
 export const isOtherGeometry = (cell) => OTHER_WKT.test(cell);

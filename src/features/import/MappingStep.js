@@ -93,6 +93,7 @@ export function MappingStep({ source, task, onSettle, onReread }) {
     (!hasColumns && t`Choose the columns of the position`) ||
     (position.isOrderOpen &&
       t`Say whether latitude or longitude comes first`) ||
+    (position.letterO === "" && t`Say whether "O" is west or east`) ||
     (!found.system && t`Choose the coordinate system`) ||
     (found.points.length === 0 &&
       !table.isSampled &&

@@ -8,7 +8,7 @@ import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { MapInset } from "../../../components/maps/PinMap";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
-import { samplePairs } from "../../formats/mapping/proposePosition";
+import { letterOIn, samplePairs } from "../../formats/mapping/proposePosition";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { grouped } from "../../language/shownNumbers";
 import { isOnEarth, positionText } from "../../utils/geometry";
@@ -73,8 +73,10 @@ export function PositionCard({
     !table.geometries && position.lat === undefined,
   );
   const set = (key) => (value) => onChange({ ...position, [key]: value });
-  const setColumn = (key) => (index) =>
-    onChange({ ...position, [key]: index, others: [] });
+  const setColumn = (key) => (index) => {
+    const next = { ...position, [key]: index, others: [] };
+    onChange({ ...next, letterO: letterOIn(table, next) });
+  };
   return (
     <Card title={t`Position`}>
       {points.length > 0 && (
@@ -85,7 +87,7 @@ export function PositionCard({
           baseMap={baseMap}
         />
       )}
-      {system && (
+      {system && position.letterO !== "" && (
         <Text kind="small" tone="muted">
           {points.length > 0
             ? t`Found in ${grouped(points.length)} of ${plural(table.rows.length, { one: "# row", other: "# rows" })} read so far. The first is at ${positionText(points[0])}.`
@@ -102,6 +104,17 @@ export function PositionCard({
           onChange={(isSwapped) =>
             onChange({ ...position, isSwapped, isOrderOpen: false })
           }
+        />
+      )}
+      {position.letterO !== undefined && (
+        <LabelledChoices
+          label={t`What does "O" mean in a longitude?`}
+          options={[
+            { key: "W", label: t`West (oeste, ouest)` },
+            { key: "E", label: t`East (Ost)` },
+          ]}
+          value={position.letterO}
+          onChange={set("letterO")}
         />
       )}
       {isOpen && !table.geometries && (

@@ -1,20 +1,27 @@
 import { isInArea, isOnEarth } from "../../utils/geometry";
 import { fold } from "../../utils/text";
-import { isOtherGeometry, readDegrees, readPair } from "../coordinates";
+import {
+  hasLetterO,
+  isOtherGeometry,
+  readDegrees,
+  readPair,
+  withLetterOAs,
+} from "../coordinates";
 import { openSystem, WGS84 } from "../coordinateSystems";
 import { RESULT_COLUMN } from "../repeatColumns";
 import { systemInCell } from "./systemColumn";
 
-// A position's source is `{ lat, lon, others, isSwapped, system, signs }`. `lat` and `lon` are
+// A position's source is `{ lat, lon, others, isSwapped, system, signs, letterO }`. `lat` and `lon` are
 // column indexes: the same for a WKT or "lat, lon" column, and unused when the table has
 // geometries. `others` are further such pairs, for rows where those are blank. `system` is the
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
-// hemisphere's letter or the index of a column of them.
+// hemisphere's letter or the index of a column of them. Where the file writes a hemisphere as "O",
+// `letterO` is what that means: "E", "W", or "" until the user has said.
 
-const SIGNS = { n: 1, e: 1, s: -1, w: -1 };
+const SIGNS = { n: 1, e: 1, s: -1, w: -1, ost: 1, oeste: -1, ouest: -1 };
 
 /** A row's `[y, x, altitude, accuracy]` as the file has them, or the code for why it has none. */
-export function pairAt(batch, index, { lat, lon, others }) {
+export function pairAt(batch, index, { lat, lon, others, letterO }) {
   if (batch.geometries) {
     const point = batch.geometries[index];
     if (!point?.length) return point === null ? "notPoint" : "blank";
@@ -22,7 +29,11 @@ export function pairAt(batch, index, { lat, lon, others }) {
       typeof part === "number" ? part + 0 : readDegrees(String(part)),
     );
   }
-  const row = batch.rows[index];
+  // "O" takes its sign later, so that a row's id does not depend on the answer.
+  const row =
+    letterO === undefined
+      ? batch.rows[index]
+      : batch.rows[index].map((cell) => cell && withLetterOAs(cell, "E"));
   if (!row[lat] || !row[lon]) {
     const other =
       !row[lat] && !row[lon] && others?.find((pair) => row[pair.lat]);
@@ -34,9 +45,14 @@ export function pairAt(batch, index, { lat, lon, others }) {
   );
 }
 
-function signed(degrees, sign, row) {
-  const letter = typeof sign === "number" ? row[sign] || "?" : sign;
-  return letter ? SIGNS[letter[0].toLowerCase()] * Math.abs(degrees) : degrees;
+function signed(degrees, sign, row, letterO) {
+  const word = typeof sign === "number" ? row[sign] || "?" : sign;
+  if (!word) return degrees;
+  const meant =
+    word.toLowerCase() === "o"
+      ? (letterO || "?").toLowerCase()
+      : word.toLowerCase();
+  return (SIGNS[meant[0]] ?? SIGNS[meant]) * Math.abs(degrees);
 }
 
 /**
@@ -45,7 +61,7 @@ function signed(degrees, sign, row) {
  */
 export function createPositionReader({ position: source, isOwn, matches }) {
   const { toDegrees } = openSystem(source.system || WGS84);
-  const { isSwapped, signs, inColumn } = source;
+  const { isSwapped, signs, letterO, inColumn } = source;
   const systems = new Map();
   const isOtherSystem = (cell) =>
     cell &&
@@ -64,11 +80,13 @@ export function createPositionReader({ position: source, isOwn, matches }) {
       return "otherDatum";
     let lat = pair[isSwapped ? 1 : 0];
     let lon = pair[isSwapped ? 0 : 1];
-    if (signs)
-      [lat, lon] = [
-        signed(lat, signs.lat, batch.rows[index]),
-        signed(lon, signs.lon, batch.rows[index]),
-      ];
+    if (signs || letterO !== undefined) {
+      const row = batch.rows[index];
+      if (hasLetterO(row[isSwapped ? source.lat : source.lon]))
+        lon = signed(lon, "O", row, letterO);
+      lat = signed(lat, signs?.lat, row);
+      lon = signed(lon, signs?.lon, row, letterO);
+    }
     if (!Number.isFinite(lat + lon)) return "notNumber";
     if (lat === 0 && lon === 0 && !isOwn) return "zero";
     if (toDegrees) [lon, lat] = toDegrees([lon, lat]);

@@ -7,7 +7,12 @@ import {
 import { isOnEarth } from "../../utils/geometry";
 import { ascending, decimalsOf, quantileOf } from "../../utils/numbers";
 import { headerWords } from "../../utils/text";
-import { isOtherGeometry, readPair } from "../coordinates";
+import {
+  hasLetterO,
+  isOtherGeometry,
+  readPair,
+  withLetterOAs,
+} from "../coordinates";
 import { knownSystem, WGS84 } from "../coordinateSystems";
 import { pairAt } from "./positionReader";
 import { mostly, samplesOf } from "./samples";
@@ -53,7 +58,9 @@ export const samplePairs = (table, source) =>
 // Two whole numbers are more likely the stems of a tree than a place.
 const looksLikePlace = (cell) =>
   isOtherGeometry(cell) ||
-  readPair(cell)?.some((part) => part % 1 || /point/i.test(cell));
+  readPair(withLetterOAs(cell, "E"))?.some(
+    (part) => part % 1 || /point/i.test(cell),
+  );
 
 function* candidatesIn(table) {
   if (table.geometries) return yield { isNamed: true };
@@ -126,7 +133,7 @@ const HEMISPHERES = {
     header: /\b(s|south|sur|sul|sud)\b/,
     letter: "S",
   },
-  // "O" is east in German and west in Spanish, so its rows are left out until the user says which.
+
   lon: {
     cells: /^(e|w|o|east|west|este?|oeste|ouest|ost)$/i,
     header: /\b(w|west|oeste|ouest)\b/,
@@ -162,6 +169,17 @@ function signsOf(table, source) {
   return Object.keys(signs).length > 0 ? signs : undefined;
 }
 
+/** "" if a position's cells write a hemisphere as "O", which the user must then explain. */
+export const letterOIn = ({ rows }, { lat, lon, signs }) =>
+  rows.some(
+    (row) =>
+      hasLetterO(row[lat]) ||
+      hasLetterO(row[lon]) ||
+      /^o$/i.test(row[signs?.lon]),
+  )
+    ? ""
+    : undefined;
+
 /** Where a table's positions seem to be, by headers and values. `system` is "" unless the file says or shows it. */
 export function proposePosition(table) {
   const candidates = [...candidatesIn(table)];
@@ -179,7 +197,9 @@ export function proposePosition(table) {
     isOrderOpen,
     stated = table.system ?? inColumn?.system,
   } of candidates) {
-    const pairs = samplePairs(table, { lat, lon });
+    const signs = signsOf(table, { lat, lon });
+    const letterO = letterOIn(table, { lat, lon, signs });
+    const pairs = samplePairs(table, { lat, lon, letterO });
     const others = candidates
       .filter(
         (other) =>
@@ -201,7 +221,8 @@ export function proposePosition(table) {
       isSwapped,
       inColumn,
       isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
-      signs: signsOf(table, { lat, lon }),
+      signs,
+      letterO,
     };
 
     if (stated && knownSystem(stated)?.key !== WGS84)

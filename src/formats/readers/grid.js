@@ -1,5 +1,5 @@
 import { ascending, quantileOf } from "../../utils/numbers";
-import { readDegrees, readPair } from "../coordinates";
+import { readDegrees, readPair, withLetterOAs } from "../coordinates";
 import { namesPosition } from "../mapping/proposePosition";
 import { checkWidth, distinctHeaders, withSample } from "./table";
 
@@ -12,7 +12,7 @@ const filled = (row) => row.filter((cell) => cell?.trim()).length;
 const lastFilled = (row) => row.findLastIndex((cell) => cell?.trim()) + 1;
 
 function isCoordinate(cell) {
-  const size = Math.abs(cell ? readDegrees(cell) : 0);
+  const size = Math.abs(cell ? readDegrees(withLetterOAs(cell, "E")) : 0);
   return size % 1 > 0 || size > 10_000;
 }
 
