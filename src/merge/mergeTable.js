@@ -8,8 +8,8 @@ import {
   keptPosition,
 } from "../formats/mapping/positionReader";
 import { createRowReader } from "../formats/mapping/rowReader";
-import { addToGroup } from "../utils/collections";
-import { farPointTest } from "../utils/geometry";
+import { addToGroup, evenSample } from "../utils/collections";
+import { FAR_SAMPLE, farPointTest } from "../utils/geometry";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 import { withoutMismatched } from "./mismatchedValues";
 import { compareRow, copyFromRow } from "./rowCopy";
@@ -34,6 +34,17 @@ function headingNames(table, { isOwn }, target, types) {
       exported.get(header) ?? (ours.has(stem.toLowerCase()) ? stem : header)
     );
   };
+}
+
+function farRows({ lats, lons, rowNumbers }) {
+  const sampleLons = evenSample(lons, FAR_SAMPLE);
+  const isFar = farPointTest(
+    evenSample(lats, FAR_SAMPLE).map((lat, at) => ({
+      lat,
+      lon: sampleLons[at],
+    })),
+  );
+  return rowNumbers.filter((_, at) => isFar({ lat: lats[at], lon: lons[at] }));
 }
 
 /** Merges a table's rows into `target`, and accounts for each in `report`. */
@@ -64,7 +75,8 @@ export async function mergeTable(
     !isOnlySource &&
     idColumnFinder(target, table, mapping.idColumn);
   const positionAt = createPositionReader(mapping);
-  const points = [];
+  // Lists of numbers weigh far less than an object for each row.
+  const taken = { lats: [], lons: [], rowNumbers: [] };
   const names = [];
   const findHeading = (index) =>
     target.findHeading((names[index] ??= nameOf(index)));
@@ -149,16 +161,18 @@ export async function mergeTable(
   for await (const batch of table.batches(progress)) {
     const { rows, rowNumbers } = batch;
     for (let index = 0; index < rows.length; index++) {
-      const [row, rowNumber] = [rows[index], rowNumbers[index]];
+      const rowNumber = rowNumbers[index];
       const position = keptPosition(positionAt, batch, index, mapping.keep);
       const reading =
-        typeof position !== "string" && read(row, position, rowNumber);
+        typeof position !== "string" && read(rows[index], position, rowNumber);
       if (reading) {
         count(
           identifyAndMerge(reading, batch, index, position.pair),
           reading.observation.id,
         );
-        points.push({ lat: position.lat, lon: position.lon, rowNumber });
+        taken.lats.push(position.lat);
+        taken.lons.push(position.lon);
+        taken.rowNumbers.push(rowNumber);
       } else
         addToGroup(
           report.leftOut,
@@ -169,7 +183,5 @@ export async function mergeTable(
     target.flush();
   }
   await progress(1);
-  report.far = points
-    .filter(farPointTest(points))
-    .map(({ rowNumber }) => rowNumber);
+  report.far = farRows(taken);
 }

@@ -16,10 +16,20 @@ function format1Fingerprint(row, { lat, lon }, source) {
   return `${microdegrees(lat)} ${microdegrees(lon)} ${hashOf(cells.join("\n").replace(/,/g, "."))}`;
 }
 
-const { imul } = Math;
 const encoder = new TextEncoder();
 const bytes = new Uint8Array(4096);
 const words = new Int32Array(bytes.buffer);
+
+function mixWords(start, from, count) {
+  const { imul } = Math;
+  const prime = 0x9e3779b1 | 0;
+  let hash = start;
+  for (let at = 0; at < count; at++) {
+    hash = imul(hash ^ from[at], prime);
+    hash ^= hash >>> 15;
+  }
+  return hash;
+}
 
 /** A hash of a row's cells, but for those of its position. It takes four bytes at a step, for speed. */
 function rowHash(row, source) {
@@ -29,14 +39,27 @@ function rowHash(row, source) {
   let hash = 0;
   while (text) {
     const { read, written } = encoder.encodeInto(text, bytes);
-    bytes.fill(0, written, written + 3);
-    for (let at = 0, end = (written + 3) >> 2; at < end; at++) {
-      hash = imul(hash ^ words[at], 0x9e3779b1);
-      hash ^= hash >>> 15;
-    }
+    bytes[written] = bytes[written + 1] = bytes[written + 2] = 0;
+    hash = mixWords(hash, words, (written + 3) >> 2);
     text = text.slice(read);
   }
   return hash;
+}
+
+/** Makes `countEarlier(id, digest)`: how often it has had this id. Its `digest`, a number, is much quicker to find new. */
+function createRepeatCounter() {
+  const firstIds = new Map();
+  const counts = new Map();
+  return (id, digest) => {
+    const firstId = firstIds.get(digest);
+    if (!firstId) {
+      firstIds.set(digest, id);
+      return 0;
+    }
+    const count = counts.get(id) ?? Number(firstId === id);
+    counts.set(id, count + 1);
+    return count;
+  };
 }
 
 // For each survey being imported into, and each ID column: who has which ID, earlier files' rows included.
@@ -83,7 +106,7 @@ export function createRowIds(target, table, mapping) {
       proposed.lon !== mapping.position.lon)
       ? proposed
       : mapping.position;
-  const repeats = new Map();
+  const countEarlier = createRepeatCounter();
   const firstWithId = new Map();
   const fromFormat1 = groupBy(
     target
@@ -92,23 +115,22 @@ export function createRowIds(target, table, mapping) {
     ({ sourceRow }) => sourceRow,
   );
 
-  function idFromCells(observation, row, [y, x]) {
+  function idFromCells(observation, row, pair) {
+    const y = microdegrees(pair[0]);
+    const x = microdegrees(pair[1]);
     const hash = rowHash(row, position);
-    const first = derivedId(microdegrees(y), microdegrees(x), hash, 0);
-    const repeat = repeats.get(first) ?? 0;
-    repeats.set(first, repeat + 1);
+    const first = derivedId(y, x, hash, 0);
+    const repeat = countEarlier(first, (hash + 1009 * y) ^ x);
     const old =
       fromFormat1.size > 0 &&
       (fromFormat1.get(
         format1Fingerprint(row, observation, mapping.position),
       ) ??
         fromFormat1.get(
-          format1Fingerprint(row, { lat: y, lon: x }, position),
+          format1Fingerprint(row, { lat: pair[0], lon: pair[1] }, position),
         ))?.[repeat];
     if (old) return old.id;
-    return repeat === 0
-      ? first
-      : derivedId(microdegrees(y), microdegrees(x), hash, repeat);
+    return repeat === 0 ? first : derivedId(y, x, hash, repeat);
   }
 
   return (observation, batch, index, pair) => {

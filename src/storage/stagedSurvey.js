@@ -3,8 +3,17 @@ import { EMPTY_TALLY, storedCount, tallyWith } from "../catalog/tally";
 import { sumOf } from "../utils/collections";
 import { PAGE_SIZE, withoutMarkers } from "./pages";
 
-// A page ends early once its kept cells are this long, so that none is slow to read or write.
+// A page whose kept cells are this long takes no further batch, so that none is slow to read or write.
 const LONG_PAGE = 100_000;
+
+const isLong = (entries) =>
+  sumOf(entries, ({ cells }) => cells?.join("").length ?? 0) > LONG_PAGE;
+
+const filledCellsIn = (entries) =>
+  entries.reduce(
+    (sum, { cells }) => (cells ? sum + cells.filter(Boolean).length : sum),
+    0,
+  );
 
 /**
  * A survey as an import is changing it, once `addStoredPage` has been given each page. New pages
@@ -25,30 +34,41 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   const stored = [];
   let tally = EMPTY_TALLY;
   let [added, removed] = [[], []];
-  let [storedEnd, flushed] = [0, 0];
-
-  let filledCells = 0;
+  let [storedEnd, flushed, filledCells] = [0, 0, 0];
+  // How many more entries the last page takes.
+  let room = 0;
 
   // New pages are let go once they are staged, and read back if a later row needs one.
   const entriesOn = (number) =>
-    (pages[number].entries ??= staging.readPage(survey.id, number));
+    (pages[number] ??= staging.readPage(survey.id, number));
 
   const entryAt = (slot) =>
     entriesOn(Math.floor(slot / PAGE_SIZE))[slot % PAGE_SIZE];
 
-  /** Counts an entry's kept cells in or out, and gives their length. */
-  function countCells({ cells = [] }, step) {
-    let length = 0;
-    for (let at = 0; at < cells.length; at++) {
-      if (cells[at] === "") continue;
-      filledCells += step;
-      length += cells[at].length;
+  function append(entry) {
+    if (room === 0) {
+      pages.push([]);
+      room = PAGE_SIZE;
     }
-    return length;
+    room--;
+    const number = pages.length - 1;
+    slots.set(entry.id, number * PAGE_SIZE + pages[number].push(entry) - 1);
+    changed.add(number);
+  }
+
+  function replace(slot, entry) {
+    const replaced = entryAt(slot);
+    const number = Math.floor(slot / PAGE_SIZE);
+    removed.push(replaced);
+    writers.set(entry.id, turns.at(-1).name);
+    if (!originals.has(entry.id)) originals.set(entry.id, replaced);
+    pages[number][slot % PAGE_SIZE] = entry;
+    changed.add(number);
+    return replaced;
   }
 
   function write(number) {
-    staging.writePage(survey.id, number, pages[number].entries);
+    staging.writePage(survey.id, number, pages[number]);
     changed.delete(number);
   }
 
@@ -56,8 +76,10 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     for (; flushed < pages.length - 1; flushed++) {
       if (!changed.has(flushed)) continue;
       write(flushed);
-      pages[flushed].entries = null;
+      pages[flushed] = null;
     }
+    if (room > 0 && added.length > 0 && isLong(pages.at(-1))) room = 0;
+    filledCells += filledCellsIn(added) - filledCellsIn(removed);
     const hasGrown = added.length > removed.length;
     tally = tallyWith(tally, withoutMarkers(added), withoutMarkers(removed));
     [added, removed] = [[], []];
@@ -82,10 +104,12 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
       storedEnd = pages.length * PAGE_SIZE + entries.length;
       flushed = pages.length;
       if (isDamaged) changed.add(pages.length);
-      pages.push({
-        entries,
-        length: sumOf(entries, (entry) => countCells(entry, 1)),
-      });
+      pages.push(entries);
+      room =
+        entries.length >= PAGE_SIZE || isLong(entries)
+          ? 0
+          : PAGE_SIZE - entries.length;
+      filledCells += filledCellsIn(entries);
       stored.push(...entries);
       tally = tallyWith(tally, withoutMarkers(entries));
     },
@@ -112,7 +136,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
         name,
         from:
           Math.max(pages.length - 1, 0) * PAGE_SIZE +
-          (pages.at(-1)?.entries.length ?? 0),
+          (pages.at(-1)?.length ?? 0),
       }),
     /** Who added this entry, or last replaced it. */
     writerOf: (id) =>
@@ -120,32 +144,9 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
       turns.findLast(({ from }) => from <= slots.get(id))?.name,
     /** Gives the entry that it replaces, if any. */
     put(entry) {
-      let slot = slots.get(entry.id);
-      const replaced = slot === undefined ? undefined : entryAt(slot);
-      if (slot === undefined) {
-        const last = pages[pages.length - 1];
-        if (
-          !last ||
-          last.entries.length >= PAGE_SIZE ||
-          last.length > LONG_PAGE
-        )
-          pages.push({ entries: [], length: 0 });
-        slot =
-          (pages.length - 1) * PAGE_SIZE +
-          pages[pages.length - 1].entries.length;
-        slots.set(entry.id, slot);
-      } else {
-        removed.push(replaced);
-        countCells(replaced, -1);
-        writers.set(entry.id, turns.at(-1).name);
-        if (!originals.has(entry.id)) originals.set(entry.id, replaced);
-      }
-      const number = Math.floor(slot / PAGE_SIZE);
-      pages[number].entries[slot % PAGE_SIZE] = entry;
-      pages[number].length += countCells(entry, 1);
-      changed.add(number);
+      const slot = slots.get(entry.id);
       added.push(entry);
-      return replaced;
+      return slot === undefined ? append(entry) : replace(slot, entry);
     },
     flush,
     async finish(progress) {

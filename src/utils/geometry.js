@@ -33,10 +33,12 @@ export const isInArea = ({ lat, lon }, [south, west, north, east]) =>
   (((lon - west) % 360) + 360) % 360 <= east - west;
 
 const LEAST_FAR_M = 20_000;
+/** How many points are enough to find their main body. */
+export const FAR_SAMPLE = 500;
 
 /** Makes `isFar(point)`, for one that lies far outside the main body of these points. */
 export function farPointTest(points) {
-  const sample = evenSample(points, 500);
+  const sample = evenSample(points, FAR_SAMPLE);
   if (sample.length < 3) return () => false;
   const near = (centre) =>
     ascending(sample.map((point) => metresBetween(centre, point)));

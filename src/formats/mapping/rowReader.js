@@ -26,6 +26,13 @@ const hasSameColumns = (type, { headers }) =>
   namesItsUnits(type) &&
   type.fields.every((field) => headers.includes(columnName(type, field)));
 
+/** The row's cells at these indexes, without the blank ones at the end. */
+function copyCells(row, indexes) {
+  const cells = indexes.map((index) => row[index] ?? "");
+  while (cells.length > 0 && !cells[cells.length - 1]) cells.pop();
+  return cells;
+}
+
 /** Gives `typeOf(row, rowNumber)`: `{ type, fileKey }`, the same object for like rows, or null if one of ours has no type. */
 function typeFinder(table, { isOwn, matches, typeKey, answers }, types) {
   const found = new Map();
@@ -33,7 +40,7 @@ function typeFinder(table, { isOwn, matches, typeKey, answers }, types) {
   return (row, rowNumber) => {
     const cell = isOwn ? row[matches.type] : typeKey;
     if (!cell) return null;
-    const name = row[idColumn] ? cell + row[idColumn] : cell;
+    const name = idColumn >= 0 ? cell + (row[idColumn] ?? "") : cell;
     if (!found.has(name)) {
       const fileKey = cell.toLowerCase();
       // A row added by hand has no type id, but others of its type may.
@@ -140,7 +147,23 @@ export function createRowReader({
       .filter(({ name }) => name in indexes)
       .map((field) => ({ ...field, index: indexes[field.name] }))
       .map((field) => ({ ...field, ...readerOf(field) }));
-    return { fields: keyedBy(fields, "index"), columns: [], width: 0 };
+    const fieldAt = keyedBy(fields, "index");
+    const columns = [...table.headers.keys()]
+      .filter((index) => !skipped.has(index))
+      .map((index) =>
+        columnAt(index, fieldAt[index], type.builtIn ? null : fileKey),
+      );
+    // Most of someone else's columns are only copied, which is much quicker done by itself.
+    const isCopied = ({ read, heading }) => !isOwn && !read && heading >= 0;
+    const copied = [];
+    for (const { heading, index } of columns.filter(isCopied))
+      copied[heading] = index;
+    return {
+      columns,
+      // For each heading, the index of the cell that it takes.
+      copied: Array.from(copied, (index = table.headers.length) => index),
+      examined: columns.filter((column) => !isCopied(column)),
+    };
   });
 
   function readCell(column, cell) {
@@ -152,20 +175,9 @@ export function createRowReader({
   return (row, { lat, lon, pair }, rowNumber) => {
     const found = typeOf(row, rowNumber);
     if (!found) return null;
-    const layout = layoutOf(found);
-    const { columns } = layout;
-    for (; layout.width < table.headers.length; layout.width++)
-      if (!skipped.has(layout.width))
-        columns.push(
-          columnAt(
-            layout.width,
-            layout.fields[layout.width],
-            found.type.builtIn ? null : found.fileKey,
-          ),
-        );
-
+    const { columns, copied, examined } = layoutOf(found);
     const attributes = {};
-    const cells = [];
+    const cells = copyCells(row, copied);
     const observation = {
       id: undefined,
       type: found.type.key,
@@ -173,12 +185,16 @@ export function createRowReader({
       lon,
       verified: false,
       attributes,
+      // An object that is made with room for its keys is smaller and quicker.
+      cells: undefined,
+      sourceFile: undefined,
+      createdAt: undefined,
     };
 
     if (pair[2]) observation.altitude = pair[2];
     if (pair[3]) observation.accuracyM = pair[3];
-    for (let at = 0; at < columns.length; at++) {
-      const column = columns[at];
+    for (let at = 0; at < examined.length; at++) {
+      const column = examined[at];
       const cell = row[column.index];
       if (!cell) continue;
       if (column.read) {

@@ -13,8 +13,11 @@ const DELIMITERS = ["\t", ";", ",", "|"];
 const OPENING_CHARACTERS = 300_000;
 const MAX_ROW_CHARACTERS = 1e6;
 
+const parse = (text, delimiter, preview) =>
+  Papa.parse(text, { delimiter, newline: "\n", preview });
+
 const openingRows = (text, delimiter) =>
-  Papa.parse(text, { delimiter, newline: "\n", preview: OPENING_ROWS }).data;
+  parse(text, delimiter, OPENING_ROWS).data;
 
 // Papa's own guess is thrown by a title row and by decimal commas. The right delimiter
 // gives a header that names a position, rows as wide as it, and positions in them.
@@ -58,14 +61,32 @@ async function readOpening(file, progress) {
   return opening;
 }
 
+/**
+ * The rows of a text, as Papa gives them, and whether it `hasLineBreaks` in cells. One quote anywhere
+ * takes Papa off its fast path, so it is first tried on just the lines that have one.
+ */
+function parseLines(text, delimiter) {
+  const lines = text.split("\n");
+  const quoted = [];
+  const data = lines.map((line, index) =>
+    line.includes('"') ? void quoted.push(index) : line.split(delimiter),
+  );
+  const { data: rows, errors } = parse(
+    quoted.map((index) => lines[index]).join("\n"),
+    delimiter,
+  );
+  if (errors.length > 0 || rows.length !== quoted.length)
+    return { ...parse(text, delimiter), hasLineBreaks: true };
+  quoted.forEach((index, at) => (data[index] = rows[at]));
+  return { data, errors, hasLineBreaks: false };
+}
+
 /** Runs of whole rows, as `{ data, before }`, with the count of rows before each. */
 async function* parseRows(file, delimiter, progress) {
-  const parse = (text, preview) =>
-    Papa.parse(text, { delimiter, newline: "\n", preview });
   let buffer = "";
   let before = 0;
 
-  function take({ data, errors }, text = buffer) {
+  function take({ data, errors, hasLineBreaks }) {
     // A stray quote swallows the rows after it, which must not pass unseen.
     const broken = errors.find(({ type }) => type === "Quotes");
     if (broken)
@@ -74,38 +95,30 @@ async function* parseRows(file, delimiter, progress) {
         row: before + broken.row + 1,
       });
     before += data.length;
-    return {
-      data,
-      before: before - data.length,
-      hasLineBreaks:
-        text.includes('"') &&
-        text.trimEnd().split("\n").length >
-          data.filter((row) => row.length > 1).length,
-    };
+    return { data, before: before - data.length, hasLineBreaks };
   }
 
   for await (const text of unixTexts(file, progress)) {
     // Files pasted end to end have byte-order marks inside them.
     buffer = (buffer + text).replace(/^\ufeff/, "");
     let end = buffer.lastIndexOf("\n") + 1;
-    let result = parse(buffer.slice(0, end));
+    const result = parseLines(buffer.slice(0, end), delimiter);
     // The last row is the nothing after the last line, or a quoted cell that goes on.
     result.data.pop();
     if (result.data.length > 0) {
       if (result.errors.at(-1)?.code === "MissingQuotes") {
-        result = parse(buffer, result.data.length);
+        Object.assign(result, parse(buffer, delimiter, result.data.length));
         end = result.meta.cursor;
       }
-      const whole = buffer.slice(0, end);
       buffer = buffer.slice(end);
-      yield take(result, whole);
+      yield take(result);
     }
     if (buffer.length > MAX_ROW_CHARACTERS) {
-      take(parse(buffer));
+      take(parseLines(buffer, delimiter));
       throw new UserError("rowTooLong", { name: file.name, row: before });
     }
   }
-  yield take(parse(buffer));
+  yield take(parseLines(buffer, delimiter));
 }
 
 export async function readCsv(file, progress) {
