@@ -52,7 +52,7 @@ const LAYOUTS = {
 /** `{ survey, observations }` for one survey. `layout` is a name above, or a list of `[lat, lon]` to cycle through. */
 export function sampleSurvey(
   count,
-  { layout = "city", seed = 1, withPhotos } = {},
+  { layout = "city", seed = 1, withPhotos, isImported } = {},
 ) {
   const random = seededRandom(seed);
   const pick = (...items) => items[Math.floor(random() * items.length)];
@@ -88,11 +88,38 @@ export function sampleSurvey(
     "Sample survey",
     new Date(START).toISOString(),
   );
+  const keptColumns = {
+    tree_no: (index) => `${100_000 + index}`,
+    address: () =>
+      `${Math.ceil(random() * 3000)} ${pick("Oak", "Market", "Canal")} Street`,
+    site: () => pick("Pavement, kerb side", "Verge", "Front garden"),
+    caretaker: () => pick("Private", "City"),
+    planted: () => pick("", `${1970 + Math.floor(random() * 50)}-03-15`),
+    pit: () => pick("1x1", "2x2", ""),
+    ward: () => `${Math.ceil(random() * 20)}`,
+    status: () => pick("Maintained by the city", "Permitted site"),
+  };
+  if (isImported)
+    survey.headings = Object.keys(keptColumns).map((name) => ({
+      name,
+      kind: "text",
+    }));
   const observations = Array.from({ length: count }, (_, index) => {
     const type = pick("brightness", "tree", "sidewalk");
     const [lat, lon] = Array.isArray(layout)
       ? layout[index % layout.length]
       : LAYOUTS[layout](random, index / count);
+    if (isImported)
+      return buildObservation({
+        id: newId(),
+        type: "tree",
+        lat,
+        lon,
+        attributes: attributes.tree(),
+        cells: Object.values(keptColumns).map((cell) => cell(index)),
+        sourceFile: "trees.csv",
+        createdAt: survey.createdAt,
+      });
     const capturedAt = new Date(
       START + index * 40_000 + Math.floor(random() * 9000),
     ).toISOString();

@@ -3,12 +3,14 @@ import { t } from "@lingui/core/macro";
 import { summaryPart } from "../catalog/summary";
 import { inEnglishMarks } from "../language/shownNumbers";
 import { mapValues } from "../utils/collections";
+import { weakMemo } from "../utils/memo";
 import { readNumeral } from "../utils/numbers";
 import { fold } from "../utils/text";
 
 const NUMBER = /^-?\d+([.,]\d+)?$/;
 const LEAST_PREFIX = 3;
 const LEAST_ID_PART = 8;
+const MAY_BE_ID = new RegExp(`[\\da-f-]{${LEAST_ID_PART}}`);
 
 /** Makes `holds(text)`. A number matches whole, with either decimal mark, or as the start of a longer code. */
 function textTest(word, { isCode } = {}) {
@@ -20,7 +22,8 @@ function textTest(word, { isCode } = {}) {
   const pattern = new RegExp(
     `(^|[^\\d.,]|\\D[.,])${word.replace(/[.,]/, "[.,]")}${ending}`,
   );
-  return (text) => pattern.test(text);
+  const [whole] = word.split(/[.,]/);
+  return (text) => text.includes(whole) && pattern.test(text);
 }
 
 /** Values repeat across a survey, so each is worded and tested once, not once for each observation. */
@@ -62,9 +65,26 @@ function wordFinder(type, word) {
   };
 }
 
+/** Whether all that a query finds was found by an `earlier` one. Numbers and ids do not match letter by letter. */
+const narrows = (query, earlier) =>
+  query.startsWith(earlier) && !/[\d-]/.test(earlier) && !MAY_BE_ID.test(query);
+
+const lastSearchOf = weakMemo(() => ({}));
+
 /** The observations that hold every word of the query, whatever its case and accents. */
-export function searchObservations(observations, typesByKey, query) {
-  const words = fold(query).match(/[^\s·]+/g) ?? [];
+export function searchObservations(observations, typesByKey, typed) {
+  const query = fold(typed);
+  const last = lastSearchOf(observations);
+  const candidates =
+    last.typesByKey === typesByKey && narrows(query, last.query)
+      ? last.found
+      : observations;
+  const found = findWords(candidates, typesByKey, query);
+  return Object.assign(last, { typesByKey, query, found }).found;
+}
+
+function findWords(observations, typesByKey, query) {
+  const words = query.match(/[^\s·]+/g) ?? [];
   return words.reduce((left, word, index) => {
     const finders = mapValues(typesByKey, (type) => {
       // "30 cm" asks for a measurement, not for a house number.

@@ -24,7 +24,9 @@ export function asEarlierVisit(observation, surveyName) {
 /** A place's earlier visits, oldest first. */
 export const historyOf = (place) => place.history ?? [place];
 
-function placeOfSeveral(visits) {
+/** The place that these are the visits to. One that has had one visit is that visit. */
+export function placeFrom(visits) {
+  if (visits.length === 1) return visits[0];
   const history = sortedBy(
     visits,
     ({ capturedAt }) => Date.parse(capturedAt) || 0,
@@ -40,7 +42,7 @@ function placeOfSeveral(visits) {
   };
 }
 
-/** A Map from each place's id to the place. One that has had one visit is that visit. */
+/** A Map from each place's id to the place. */
 export const placesFrom = weakMemo((earlierVisits) => {
   const places = new Map();
   const later = new Map();
@@ -49,7 +51,7 @@ export const placesFrom = weakMemo((earlierVisits) => {
     else places.set(visit.placeId, visit);
   });
   later.forEach((visits, placeId) =>
-    places.set(placeId, placeOfSeveral([places.get(placeId), ...visits])),
+    places.set(placeId, placeFrom([places.get(placeId), ...visits])),
   );
   return places;
 });

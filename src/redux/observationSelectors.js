@@ -46,3 +46,14 @@ export const selectPlaces = (state, surveyId) =>
   selectIsLoaded(state, surveyId)
     ? placesFrom(earlierVisitsIn(state.observations.open.pages))
     : NO_PLACES;
+
+/** While a repeat survey loads, `{ count, toVisit, origin, rows }`: its places' counts, and those nearest to that origin. */
+export const selectFirstPlaces = (state, surveyId) =>
+  selectOpenSurvey(state, surveyId)?.firstPlaces;
+
+/** One place, if it has been loaded or listed. */
+export const selectPlace = (state, surveyId, placeId) =>
+  selectPlaces(state, surveyId).get(placeId) ??
+  selectFirstPlaces(state, surveyId)?.rows.find(
+    (place) => place.placeId === placeId,
+  );

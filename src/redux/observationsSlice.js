@@ -22,7 +22,7 @@ const closed = (state) =>
 
 /**
  * Every survey's tally, and the pages of the one that is `open`: `{ surveyId, pages, tally,
- * isLoaded, progress, newest, error }`. A plain reducer, since Immer would walk and freeze every observation.
+ * isLoaded, progress, newest, firstPlaces, error }`. A plain reducer, since Immer would walk and freeze every observation.
  */
 export function observationsReducer(
   state = { tallies: {}, open: null },

@@ -7,6 +7,7 @@ import {
   withoutMarkers,
   withPagesShown,
 } from "../storage/pages";
+import { openPlaceIndex } from "../storage/placeIndex";
 import { isEqual } from "../utils/collections";
 import { Cancelled, createProgress } from "../utils/progress";
 import { observationsLost } from "./damageSlice";
@@ -14,6 +15,7 @@ import { selectOpenSurvey, selectTally } from "./observationSelectors";
 import { loadUpdated, surveyClosed, surveyOpened } from "./observationsSlice";
 import { selectTypesByKey } from "./typesSlice";
 import { forgetLists } from "./viewSelectors";
+import { selectView } from "./viewSlice";
 
 // One survey's observations are in memory at a time. The last stays until another is wanted.
 
@@ -24,12 +26,21 @@ const finishLoading =
     const read = [];
     const readOnce = (number) => (read[number] ??= loadPage(number));
 
-    // Only a load that is long enough to report progress is worth showing in part.
-    function firstPages() {
-      const { newest } = archive.contentsOf(surveyId);
+    const contents = archive.contentsOf(surveyId);
+    let placeIndex = null;
+
+    function newestPages() {
+      const { newest } = contents;
       if (!newest || current().newest) return {};
       const found = readNewestPages(newest, readOnce);
       return { newest, pages: withPagesShown(current().pages, found) };
+    }
+
+    function nearestPlaces() {
+      const { origin } = selectView(getState());
+      if (!placeIndex || current().firstPlaces?.origin === origin) return {};
+      const { nearestTo, ...counts } = placeIndex;
+      return { firstPlaces: { ...counts, origin, rows: nearestTo(origin) } };
     }
 
     const signal = {
@@ -37,13 +48,23 @@ const finishLoading =
         return current()?.loadId !== loadId;
       },
     };
+    // Only a load that is long enough to report progress is worth showing in part.
     const progress = createProgress({
       signal,
       onProgress: (done) =>
         signal.aborted ||
-        dispatch(loadUpdated({ progress: done, ...firstPages() })),
+        dispatch(
+          loadUpdated({ progress: done, ...newestPages(), ...nearestPlaces() }),
+        ),
     });
     try {
+      if (contents.placeParts)
+        placeIndex = await openPlaceIndex(
+          contents,
+          (number) => archive.readPlaces(surveyId, number),
+          readOnce,
+          progress,
+        );
       const loaded = await loadPages(count, readOnce, progress);
       await archive.repair(surveyId, progress);
       await progress(1);
@@ -64,10 +85,12 @@ const finishLoading =
           pages,
           tally: isSame ? open.tally : tally,
           isLoaded: true,
+          firstPlaces: null,
         }),
       );
     } catch (error) {
-      if (!(error instanceof Cancelled)) dispatch(loadUpdated({ error }));
+      if (!(error instanceof Cancelled))
+        dispatch(loadUpdated({ error, firstPlaces: null }));
     }
   };
 

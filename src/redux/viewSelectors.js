@@ -8,8 +8,9 @@ import { searchObservations } from "../analysis/search";
 import { storedByType } from "../catalog/tally";
 import { firstRowsIn } from "../storage/newestPages";
 import { sortedBy } from "../utils/collections";
-import { metresBetween } from "../utils/geometry";
+import { nearestFirst } from "../utils/geometry";
 import {
+  selectFirstPlaces,
   selectObservations,
   selectOpenSurvey,
   selectPlaces,
@@ -106,6 +107,14 @@ export const selectUnvisited = createLatest(
   },
 );
 
+export const selectPlaceCount = (state, surveyId) =>
+  selectFirstPlaces(state, surveyId)?.count ??
+  selectPlaces(state, surveyId).size;
+
+export const selectToVisitCount = (state, surveyId) =>
+  selectFirstPlaces(state, surveyId)?.toVisit ??
+  selectUnvisited(state, surveyId).length;
+
 /** The places still to visit that pass the filters. They have no status, and never need a look. */
 export const selectMatchingPlaces = createLatest(
   [
@@ -133,11 +142,7 @@ const ORDERS = {
   accuracy: (observations) =>
     sortedBy(observations, (observation) => -(observation.accuracyM ?? 0)),
   nearest: (observations, origin) =>
-    origin
-      ? sortedBy(observations, (observation) =>
-          metresBetween(origin, observation),
-        )
-      : newestFirst(observations),
+    origin ? nearestFirst(observations, origin) : newestFirst(observations),
 };
 
 /** The matching observations in the list's order. */
@@ -149,7 +154,7 @@ export const selectListed = createLatest(
 
 const selectNearestPlaces = createLatest(
   [selectMatchingPlaces, (state) => state.view.origin],
-  (places, origin) => (origin ? ORDERS.nearest(places, origin) : places),
+  (places, origin) => (origin ? nearestFirst(places, origin) : places),
 );
 
 /** Whether the list shows the places to visit, as it does in a repeat survey until the user asks for its observations. */
@@ -160,7 +165,7 @@ export const selectListsPlaces = (state, surveyId) => {
     !needsLook &&
     !group &&
     status === "all" &&
-    selectUnvisited(state, surveyId).length > 0
+    selectToVisitCount(state, surveyId) > 0
   );
 };
 
@@ -197,12 +202,16 @@ const selectNewestAtHand = createLatest(
 export function selectFirstRows(state, surveyId) {
   const { view } = state;
   const open = selectOpenSurvey(state, surveyId);
-  const isNewestFirst =
-    view.sort === "newest" &&
-    !(view.listsPlaces && open?.tally.earlierByType) &&
+  const firstPlaces = selectFirstPlaces(state, surveyId);
+  const canBegin =
+    open &&
+    !open.isLoaded &&
+    !open.error &&
+    (firstPlaces || !open.tally.earlierByType) &&
     Object.keys(NO_FILTERS).every((key) => view[key] === NO_FILTERS[key]);
-  const isLoading = open && !open.isLoaded && !open.error;
-  return selectNewestAtHand(isLoading && isNewestFirst ? open : null);
+  if (canBegin && selectListsPlaces(state, surveyId))
+    return firstPlaces.rows.length > 0 ? firstPlaces.rows : null;
+  return selectNewestAtHand(canBegin && view.sort === "newest" ? open : null);
 }
 
 /** Lets go of the lists above, which would keep a closed survey in memory. */

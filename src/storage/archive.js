@@ -178,6 +178,7 @@ export async function openArchive(device, progress) {
     wasTrash: (name) => found.trash.includes(name),
     contentsOf: (surveyId) => contents.get(surveyId) ?? NO_CONTENTS,
     readPage: volumes.readPage,
+    readPlaces: volumes.readPlaces,
     /** A page for the open survey. One that was salvaged counts as changed, and so is written again. */
     loadPage(surveyId, number, typesByKey) {
       const { entries, isDamaged } = volumes.readPage(

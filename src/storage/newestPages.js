@@ -5,7 +5,7 @@ import { isObservation, timeOf } from "./pages";
 // anything on a page that is not named later than the last mark.
 
 // More than a screen holds.
-const FIRST_ROWS = 12;
+export const FIRST_ROWS = 12;
 const MOST_MARKS = FIRST_ROWS + 1;
 
 const newestFirst = (a, b) =>

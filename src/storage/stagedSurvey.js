@@ -2,6 +2,7 @@ import { widerKind } from "../catalog/survey";
 import { EMPTY_TALLY, storedCount, tallyWith } from "../catalog/tally";
 import { sumOf } from "../utils/collections";
 import { PAGE_SIZE, withoutMarkers } from "./pages";
+import { createPlaceIndexer } from "./placeIndex";
 
 // A page whose kept cells are this long takes no further batch, so that none is slow to read or write.
 const LONG_PAGE = 100_000;
@@ -32,6 +33,8 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   // Who was writing from which slot on.
   const turns = [];
   const stored = [];
+  const places = createPlaceIndexer();
+  let havePlacesChanged = false;
   let tally = EMPTY_TALLY;
   let [added, removed] = [[], []];
   let [storedEnd, flushed, filledCells] = [0, 0, 0];
@@ -45,6 +48,13 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
   const entryAt = (slot) =>
     entriesOn(Math.floor(slot / PAGE_SIZE))[slot % PAGE_SIZE];
 
+  function noteChange(entry, number) {
+    changed.add(number);
+    if (!entry.isEarlier) return;
+    places.add(entry, number);
+    havePlacesChanged = true;
+  }
+
   function append(entry) {
     if (room === 0) {
       pages.push([]);
@@ -53,7 +63,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     room--;
     const number = pages.length - 1;
     slots.set(entry.id, number * PAGE_SIZE + pages[number].push(entry) - 1);
-    changed.add(number);
+    noteChange(entry, number);
   }
 
   function replace(slot, entry) {
@@ -63,7 +73,7 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     writers.set(entry.id, turns.at(-1).name);
     if (!originals.has(entry.id)) originals.set(entry.id, replaced);
     pages[number][slot % PAGE_SIZE] = entry;
-    changed.add(number);
+    noteChange(entry, number);
     return replaced;
   }
 
@@ -98,9 +108,10 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
     /** The entries before the import. */
     entries: () => stored,
     addStoredPage({ entries, isDamaged }) {
-      entries.forEach(({ id }, at) =>
-        slots.set(id, pages.length * PAGE_SIZE + at),
-      );
+      entries.forEach((entry, at) => {
+        slots.set(entry.id, pages.length * PAGE_SIZE + at);
+        if (entry.isEarlier) places.add(entry, pages.length);
+      });
       storedEnd = pages.length * PAGE_SIZE + entries.length;
       flushed = pages.length;
       if (isDamaged) changed.add(pages.length);
@@ -156,6 +167,11 @@ export function createStagedSurvey({ survey, staging, onGrowth }) {
         await progress(1 - changed.size / count);
       }
       flush();
+      let part = 0;
+      for (const lines of havePlacesChanged ? places.parts() : []) {
+        staging.writePlaces(survey.id, part++, lines);
+        await progress(1);
+      }
       staging.writeSurvey({ id: survey.id, headings });
       return tally;
     },

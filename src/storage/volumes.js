@@ -5,10 +5,11 @@ import { NEVER } from "../utils/time";
 import { openCopies, openLedger } from "./ledger";
 import { areValidMarks, marksWith } from "./newestPages";
 import { pageText, parsePage, salvagePage } from "./pageText";
+import { parsePlaceLines } from "./placeIndex";
 
 // Each survey's pages are in a ledger of their own, its volume. MMKV reads and checks
 // a whole file when it opens one, so launch must not open these. A survey's `contents`,
-// `{ volume, commit, pageCount, bytes, tally, newest }`, is kept in the index and vouches for them.
+// `{ volume, commit, pageCount, bytes, tally, newest, placeParts }`, is kept in the index and vouches for them.
 
 export const volumeName = (number) => `survey${number}`;
 
@@ -25,7 +26,7 @@ export const NO_CONTENTS = { pageCount: 0, bytes: 0, tally: EMPTY_TALLY };
 
 const encoder = new TextEncoder();
 
-export const bytesIn = (text = "") => encoder.encode(text).length;
+export const bytesIn = (text) => (text ? encoder.encode(text).length : 0);
 
 const clearCopies = (storage, name) =>
   openCopies(storage, name).forEach((copy) => copy.clear());
@@ -79,6 +80,10 @@ export function createVolumes(storage, contents) {
     };
   }
 
+  const readPlaces = (surveyId, number) =>
+    ledgerOf(contents.get(surveyId)).read(`places/${number}`, parsePlaceLines)
+      .value;
+
   /** A volume's own note of its survey's `id` and `headings`, in case the index loses them. */
   const readSurvey = (found) =>
     ledgerOf(found).read("session", (text) => {
@@ -108,15 +113,24 @@ export function createVolumes(storage, contents) {
       return change;
     }
 
+    /** Gives the survey's staged contents. */
+    function write(surveyId, name, text) {
+      const change = staged.get(surveyId) ?? begin(surveyId);
+      change.contents.bytes +=
+        bytesIn(text) - bytesIn(change.transaction.get(name));
+      change.transaction.set(name, text);
+      return change.contents;
+    }
+
     return {
       writePage(surveyId, number, entries) {
-        const { transaction, contents: next } =
-          staged.get(surveyId) ?? begin(surveyId);
-        const [name, text] = [`page/${number}`, pageText(entries)];
-        next.bytes += bytesIn(text) - bytesIn(transaction.get(name));
+        const next = write(surveyId, `page/${number}`, pageText(entries));
         next.pageCount = Math.max(next.pageCount, number + 1);
         next.newest &&= marksWith(next.newest, number, entries);
-        transaction.set(name, text);
+      },
+      writePlaces(surveyId, number, lines) {
+        const next = write(surveyId, `places/${number}`, JSON.stringify(lines));
+        next.placeParts = number + 1;
       },
       readPage: (surveyId, number) =>
         JSON.parse(staged.get(surveyId).transaction.get(`page/${number}`)),
@@ -147,5 +161,5 @@ export function createVolumes(storage, contents) {
     };
   }
 
-  return { ledgerOf, readPage, readSurvey, stage, clear };
+  return { ledgerOf, readPage, readPlaces, readSurvey, stage, clear };
 }

@@ -26,6 +26,41 @@ export function metresBetween(a, b) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(h < 1 ? h : 1));
 }
 
+// More than a survey holds, and small enough to share a double with any distance in centimetres.
+const MOST_POINTS = 2 ** 21;
+
+const centimetresBetween = (a, b) => Math.round(100 * metresBetween(a, b));
+
+/** The points by their distance from `origin`. Each is sorted as one number, so the engine calls nothing to compare them. */
+export const nearestFirst = (points, origin) =>
+  Array.from(
+    ascending(
+      points.map(
+        (point, index) =>
+          centimetresBetween(origin, point) * MOST_POINTS + index,
+      ),
+    ),
+    (number) => points[number % MOST_POINTS],
+  );
+
+/** The start of that order, without measuring most of the rest. */
+export function nearestFew(points, origin, count) {
+  let kept = [];
+  let reach = Infinity;
+  points.forEach((point) => {
+    // Most are ruled out by their latitude alone.
+    if (
+      Math.abs(point.lat - origin.lat) * METRES_PER_DEGREE >= reach ||
+      metresBetween(origin, point) >= reach
+    )
+      return;
+    if (kept.push(point) < 2 * count) return;
+    kept = nearestFirst(kept, origin).slice(0, count);
+    reach = metresBetween(origin, kept.at(-1));
+  });
+  return nearestFirst(kept, origin).slice(0, count);
+}
+
 /** `east` may run past 180°, for an area across the antimeridian. */
 export const isInArea = ({ lat, lon }, [south, west, north, east]) =>
   lat >= south &&

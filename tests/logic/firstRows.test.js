@@ -1,18 +1,30 @@
 import * as fc from "fast-check";
 
+import { addSurvey, seededRandom } from "../../dev/sampleData";
+import { asEarlierVisit } from "../../src/catalog/places";
 import {
   captureObservation,
   deleteObservations,
   recaptureObservation,
 } from "../../src/redux/observationChanges";
 import {
+  selectFirstPlaces,
   selectIsLoaded,
+  selectPlace,
   selectTally,
 } from "../../src/redux/observationSelectors";
 import { openSurvey } from "../../src/redux/surveyLoading";
-import { selectFirstRows, selectRows } from "../../src/redux/viewSelectors";
+import {
+  selectFirstRows,
+  selectPlaceCount,
+  selectRows,
+  selectToVisitCount,
+  selectUnvisited,
+} from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
-import { Phone, SURVEY, tree } from "./support";
+import { sortedBy } from "../../src/utils/collections";
+import { metresBetween } from "../../src/utils/geometry";
+import { idOf, Phone, SURVEY, tree, trees } from "./support";
 
 const surveyId = SURVEY.id;
 const at = (minute) => ({
@@ -124,4 +136,86 @@ test.each([
   phone.dispatch(viewChanged(view));
   expect(selectFirstRows(phone.state, surveyId)).toBeNull();
   await loading;
+});
+
+describe("a repeat survey", () => {
+  const random = seededRandom(16);
+  const somewhere = () => ({
+    lat: 51.5 + random() / 50,
+    lon: -0.12 + random() / 50,
+  });
+  const visit = (number, place, fields) =>
+    tree(number, { ...somewhere(), placeId: idOf(place), ...fields });
+
+  async function loadingPlaces() {
+    const first = trees(5000).map((each) => ({ ...each, ...somewhere() }));
+    const second = Array.from({ length: 2000 }, (_, index) =>
+      visit(10_000 + index, 1 + 2 * index, {
+        capturedAt: "2026-09-01T12:00:00.000Z",
+        notFound: index % 3 === 0 || null,
+      }),
+    );
+    const earlier = (visits) =>
+      visits.map((each) => asEarlierVisit(each, "Earlier"));
+    const before = await Phone.with({ observations: earlier(first) });
+    // More places and visits arrive from another phone.
+    const visits = Array.from({ length: 1500 }, (_, index) =>
+      visit(20_000 + index, 1 + (index % 1400) * 3),
+    );
+    await addSurvey(before.store, {
+      survey: SURVEY,
+      observations: [...visits, ...earlier(second)],
+    });
+    await before.change(deleteObservations, 20_700);
+    return whileLoading(before);
+  }
+
+  async function firstRowsFrom(phone, origin) {
+    phone.dispatch(viewChanged({ origin }));
+    while (selectFirstPlaces(phone.state, surveyId)?.origin !== origin)
+      await new Promise(phone.store.subscribe);
+    return selectFirstRows(phone.state, surveyId);
+  }
+
+  const countsIn = ({ state }) => [
+    selectPlaceCount(state, surveyId),
+    selectToVisitCount(state, surveyId),
+  ];
+
+  test("lists the same nearest places, and counts, while it loads as once it has", async () => {
+    const { phone, loading } = await loadingPlaces();
+    const origins = [null, somewhere(), somewhere(), { lat: -33, lon: 151 }];
+    const early = [];
+    for (const origin of origins)
+      early.push(await firstRowsFrom(phone, origin));
+    expect(countsIn(phone)).toEqual([5000, 3601]);
+    const [shown] = early.at(-1);
+    expect(selectPlace(phone.state, surveyId, shown.placeId)).toBe(shown);
+
+    await loading;
+    expect(countsIn(phone)).toEqual([5000, 3601]);
+    const unvisited = selectUnvisited(phone.state, surveyId);
+    origins.forEach((origin, index) => {
+      phone.dispatch(viewChanged({ origin }));
+      const expected = sortedBy(unvisited, (place) =>
+        origin ? metresBetween(origin, place) : 0,
+      ).slice(0, 12);
+      expect(early[index]).toEqual(expected);
+      expect(selectRows(phone.state, surveyId).slice(0, 12)).toEqual(expected);
+    });
+  });
+
+  test("opens whole when its index of places is damaged", async () => {
+    const observations = trees(300).map((each) =>
+      asEarlierVisit(each, "Earlier"),
+    );
+    const before = await Phone.with({ observations });
+    for (const file of before.storage.files.values())
+      for (const [key, text] of file)
+        if (key.startsWith("places/")) file.set(key, text.slice(0, -9));
+    const { phone, loading } = await whileLoading(before);
+    expect(selectFirstRows(phone.state, surveyId)).toBeNull();
+    await loading;
+    expect(countsIn(phone)).toEqual([300, 300]);
+  });
 });

@@ -2,10 +2,12 @@ import {
   accuracyText,
   concernText,
 } from "../../components/wording/observations";
+import { sampleSurvey } from "../../dev/sampleData";
 import { classesOf } from "../../src/analysis/classes";
 import { findDuplicates } from "../../src/analysis/duplicates";
+import { searchObservations } from "../../src/analysis/search";
 import { summarise } from "../../src/analysis/statistics";
-import { BUILT_IN_TYPES } from "../../src/catalog/builtInTypes";
+import { BUILT_IN_TYPES, typesByKeyWith } from "../../src/catalog/builtInTypes";
 import { DEFAULT_SETTINGS } from "../../src/catalog/settings";
 import { STARTERS } from "../../src/features/types/starters";
 import { capturedText } from "../../src/language/shownTimes";
@@ -282,4 +284,28 @@ test("a time shows at its own offset, or says what is unknown", () => {
   );
   expect(capturedText({ capturedAt: NOON })).toBe("1 Jun 2026, 12:00 UTC");
   expect(capturedText({ capturedAt: null })).toBe("Time unknown");
+});
+
+test("a search typed key by key finds what it does when pasted", () => {
+  const { observations } = sampleSurvey(400, { isImported: true });
+  const all = observations.concat(
+    sampleSurvey(400, { seed: 2 }).observations,
+    tree(1, { id: `abcdefab${idOf(1).slice(8)}` }),
+  );
+  const typesByKey = typesByKeyWith([]);
+  for (const query of [
+    "Tilia cord",
+    "érable good",
+    "oak st 100012",
+    "abcdefab-0000",
+    "tree 30 cm",
+    "12.5",
+  ])
+    for (let length = 1; length <= query.length; length++) {
+      const typed = query.slice(0, length);
+      expect(searchObservations(all, typesByKey, typed)).toEqual(
+        searchObservations([...all], typesByKey, typed),
+      );
+    }
+  expect(searchObservations(all, typesByKey, "abcdefab")).toHaveLength(1);
 });

@@ -17,10 +17,7 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { grouped } from "../../language/shownNumbers";
 import { captureObservation } from "../../redux/observationChanges";
-import {
-  selectLastAdded,
-  selectPlaces,
-} from "../../redux/observationSelectors";
+import { selectLastAdded, selectPlace } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";
@@ -44,17 +41,16 @@ export function CaptureScreen({ route }) {
   const last = useSelector((state) => selectLastAdded(state, surveyId));
   const saving = useSaving();
   const { flow, stage } = saving;
-  const places = useSelector((state) => selectPlaces(state, surveyId));
-  const entry = useCaptureForm(
-    surveyId,
-    last?.type,
-    saving,
-    places.get(route.params.placeId),
+  const chosen = useSelector((state) =>
+    selectPlace(state, surveyId, route.params.placeId),
   );
+  const entry = useCaptureForm(surveyId, last?.type, saving, chosen);
   const { type, typesByKey, form, filled, pending } = entry;
   const visit = visitIn(type, form.values);
-  const visited = places.get(visit?.placeId);
-  // Without its place, a visit could not be checked against it.
+  const visited = useSelector((state) =>
+    selectPlace(state, surveyId, visit?.placeId),
+  );
+  // A visit is checked against its place, and leads on to the nearest of all the others.
   const awaitsPlace = visit && !isLoaded;
   const keepAdding = entry.keepAdding && !visit;
   const [notFoundWith, setNotFoundWith] = useState(null);

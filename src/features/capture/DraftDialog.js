@@ -16,7 +16,7 @@ import { enteredRows } from "../../catalog/formInputs";
 import { photoIdsIn } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { grouped, metresOrKm } from "../../language/shownNumbers";
-import { selectPlaces } from "../../redux/observationSelectors";
+import { selectPlace } from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 
@@ -32,7 +32,7 @@ export function DraftDialog({
   const typesByKey = useSelector(selectTypesByKey);
   const shown = typesByKey[draft.typeKey];
   const place = useSelector((state) =>
-    selectPlaces(state, survey.id).get(visitIn(shown, draft.values)?.placeId),
+    selectPlace(state, survey.id, visitIn(shown, draft.values)?.placeId),
   );
   const isElsewhere = wanted && wanted !== place;
   const types = Object.values(typesByKey);

@@ -13,18 +13,7 @@ import { summaryOf } from "../../catalog/summary";
 import { metresOrKm } from "../../language/shownNumbers";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { selectUnvisited } from "../../redux/viewSelectors";
-import { METRES_PER_DEGREE, metresBetween } from "../../utils/geometry";
-
-function nearestOf(places, point) {
-  let [nearest, least] = [undefined, Infinity];
-  for (const place of places) {
-    // Most are ruled out by their latitude alone.
-    if (Math.abs(place.lat - point.lat) * METRES_PER_DEGREE >= least) continue;
-    const distance = metresBetween(point, place);
-    if (distance < least) [nearest, least] = [place, distance];
-  }
-  return nearest;
-}
+import { metresBetween, nearestFew } from "../../utils/geometry";
 
 /** What was just saved, and the way on: another point or, in a repeat survey, the nearest place not yet visited. */
 export function SavedDialog({
@@ -37,7 +26,10 @@ export function SavedDialog({
 }) {
   const typesByKey = useSelector(selectTypesByKey);
   const unvisited = useSelector((state) => selectUnvisited(state, survey.id));
-  const next = useMemo(() => nearestOf(unvisited, saved), [unvisited, saved]);
+  const next = useMemo(
+    () => nearestFew(unvisited, saved, 1)[0],
+    [unvisited, saved],
+  );
   const type = typesByKey[saved.type];
   return (
     <Dialog

@@ -8,6 +8,7 @@ import { concernText } from "../../../components/wording/observations";
 import { storedCount } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
+import { selectFirstPlaces } from "../../redux/observationSelectors";
 import {
   selectConcernsOf,
   selectFirstRows,
@@ -32,6 +33,10 @@ export function SurveyList({
   const notice = damage.damage.length > 0 && <DamageNotice {...damage} />;
   const rows = useFocusedSelector(
     (state) => selectRows(state, surveyId) ?? selectFirstRows(state, surveyId),
+  );
+  // Distances are from where the rows were put in order.
+  const origin = useFocusedSelector(
+    (state) => (selectFirstPlaces(state, surveyId) ?? selectView(state)).origin,
   );
   const concernsOf = useFocusedSelector((state) =>
     selectConcernsOf(state, surveyId),
@@ -85,7 +90,7 @@ export function SurveyList({
         <ObservationCard
           surveyId={surveyId}
           observation={observation}
-          origin={view.isOriginLive && view.origin}
+          origin={view.isOriginLive && origin}
           concerns={
             concernsOf?.(observation).map(concernText).join(", ") || undefined
           }

@@ -9,12 +9,13 @@ import { useFocusedSelector } from "../../hooks/useFocusedSelector";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { grouped } from "../../language/shownNumbers";
 import { areaInView } from "../../map/camera";
-import { selectPlaces, selectTally } from "../../redux/observationSelectors";
+import { selectTally } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 import {
   selectListed,
   selectListsPlaces,
-  selectUnvisited,
+  selectPlaceCount,
+  selectToVisitCount,
 } from "../../redux/viewSelectors";
 import { selectView, viewChanged, viewReset } from "../../redux/viewSlice";
 import { NearestOrigin } from "./NearestOrigin";
@@ -41,13 +42,19 @@ export function SurveyScreen({ navigation, route }) {
   const listsPlaces = useFocusedSelector((state) =>
     selectListsPlaces(state, surveyId),
   );
-  const placeCount = useFocusedSelector(
-    (state) => selectPlaces(state, surveyId).size,
+  const placeCount = useFocusedSelector((state) =>
+    selectPlaceCount(state, surveyId),
   );
-  const toVisit = useFocusedSelector(
-    (state) => selectUnvisited(state, surveyId).length,
+  const toVisit = useFocusedSelector((state) =>
+    selectToVisitCount(state, surveyId),
   );
 
+  // The receiver starts while places load, so that they are first listed in their right order.
+  const wantsNearest =
+    view.sort === "nearest" ||
+    (placeCount > 0
+      ? listsPlaces
+      : view.listsPlaces && Boolean(tally.earlierByType));
   const selection = useSelection(listed);
   const [mode, setMode] = useState("list");
   const map = useMapState();
@@ -128,9 +135,7 @@ export function SurveyScreen({ navigation, route }) {
       }
     >
       <SurveyDrafts surveyId={surveyId} />
-      {(view.sort === "nearest" || listsPlaces) && mode === "list" && (
-        <NearestOrigin />
-      )}
+      {wantsNearest && mode === "list" && <NearestOrigin />}
       {mode === "map" && listed ? (
         <SurveyMap
           surveyId={surveyId}

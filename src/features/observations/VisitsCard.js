@@ -13,7 +13,7 @@ import { useServices } from "../../context/ServicesContext";
 import { capturedText } from "../../language/shownTimes";
 import {
   selectObservations,
-  selectPlaces,
+  selectPlace,
 } from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
 
@@ -23,9 +23,7 @@ export function VisitsCard({ survey, observation }) {
   const typesByKey = useSelector(selectTypesByKey);
   const { photoStore } = useServices();
   const { placeId } = observation;
-  const place = useSelector((state) =>
-    selectPlaces(state, survey.id).get(placeId),
-  );
+  const place = useSelector((state) => selectPlace(state, survey.id, placeId));
   const observations = useSelector((state) =>
     selectObservations(state, survey.id),
   );
