@@ -46,22 +46,6 @@ function rowHash(row, source) {
   return hash;
 }
 
-/** Makes `countEarlier(id, digest)`: how often it has had this id. Its `digest`, a number, is much quicker to find new. */
-function createRepeatCounter() {
-  const firstIds = new Map();
-  const counts = new Map();
-  return (id, digest) => {
-    const firstId = firstIds.get(digest);
-    if (!firstId) {
-      firstIds.set(digest, id);
-      return 0;
-    }
-    const count = counts.get(id) ?? Number(firstId === id);
-    counts.set(id, count + 1);
-    return count;
-  };
-}
-
 // For each survey being imported into, and each ID column: who has which ID, earlier files' rows included.
 const idHolders = weakMemo(() => new Map());
 
@@ -106,7 +90,7 @@ export function createRowIds(target, table, mapping) {
       proposed.lon !== mapping.position.lon)
       ? proposed
       : mapping.position;
-  const countEarlier = createRepeatCounter();
+  const repeats = new Map();
   const firstWithId = new Map();
   const fromFormat1 = groupBy(
     target
@@ -120,7 +104,8 @@ export function createRowIds(target, table, mapping) {
     const x = microdegrees(pair[1]);
     const hash = rowHash(row, position);
     const first = derivedId(y, x, hash, 0);
-    const repeat = countEarlier(first, (hash + 1009 * y) ^ x);
+    const repeat = repeats.get(first) ?? 0;
+    repeats.set(first, repeat + 1);
     const old =
       fromFormat1.size > 0 &&
       (fromFormat1.get(
