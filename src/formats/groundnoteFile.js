@@ -3,6 +3,7 @@ import { MAX_PHOTO_BYTES } from "../catalog/photos";
 import { areValidSettings } from "../catalog/settings";
 import { isValidSurvey } from "../catalog/survey";
 import { checkedType } from "../catalog/typeSchema";
+import { sumOf } from "../utils/collections";
 import { createProgress, stepOf } from "../utils/progress";
 import { parseJson } from "../utils/text";
 import { UserError } from "../utils/UserError";
@@ -16,8 +17,8 @@ import { checkSize, decode, joinTexts } from "./streams";
 export const MANIFEST = "manifest.json";
 const KINDS = ["survey", "backup", "type"];
 const MAX_TEXT_BYTES = 100e6;
-// Deflating runs at about 2 MB a second without a JIT.
-const MOST_COMPRESSED = 20_000;
+// Deflating this many observations takes about a second without a JIT.
+const MOST_COMPRESSED = 5000;
 
 const observationsPath = (surveyId) => `observations/${surveyId}.jsonl`;
 
@@ -46,7 +47,8 @@ export const groundnoteFiles = (
           }),
         ),
       );
-      for (const [index, { survey, count, read }] of surveys.entries()) {
+      const compress = sumOf(surveys, ({ count }) => count) <= MOST_COMPRESSED;
+      for (const [index, { survey, read }] of surveys.entries()) {
         const write = (put) =>
           read(
             ({ entries }) =>
@@ -55,9 +57,7 @@ export const groundnoteFiles = (
               ),
             stepOf(progress, index, surveys.length),
           );
-        await add(observationsPath(survey.id), write, {
-          compress: count <= MOST_COMPRESSED,
-        });
+        await add(observationsPath(survey.id), write, { compress });
       }
     },
   );

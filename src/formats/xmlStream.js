@@ -7,7 +7,7 @@ const localName = (name) => name.slice(name.indexOf(":") + 1);
 
 /**
  * Parses XML from `texts`, and yields after each piece. `open(name, attribute)` is called for each
- * element, with `attribute(name)` to read one, and `close(name, text)` with its own text. Prefixes are left off.
+ * element, with `attribute(name)` to read one, and `close(name, text)` with its own text. Elements' prefixes are left off.
  */
 export async function* streamXml(texts, fileName, { open, close }) {
   const { Parser, decode: decodeEntities } = require("saxen");
@@ -22,13 +22,13 @@ export async function* streamXml(texts, fileName, { open, close }) {
   const parser = new Parser();
   let [text, getAttributes] = [""];
   function attribute(wanted) {
-    const attributes = getAttributes();
-    const value = attributes[wanted] ?? attributes[`r:${wanted}`];
+    const value = getAttributes()[wanted];
     return value && decoded(value);
   }
 
   parser.on("openTag", (name, getter) => {
-    [text, getAttributes] = ["", getter];
+    text = "";
+    getAttributes = getter;
     open?.(localName(name), attribute);
   });
   parser.on("text", (piece) => (text += decoded(piece)));

@@ -1,10 +1,12 @@
-import { Inflate, strFromU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
+import { buf as crc32 } from "crc-32";
+import { Deflate, Inflate, strFromU8, Zip } from "fflate";
 
 import { UserError } from "../utils/UserError";
 import { CHUNK_BYTES, chunksOf, viewOf } from "./streams";
 
 // fflate reads an archive only whole or from start to end. Its directory is
 // read here, so that one entry of a large file can be streamed by itself.
+// Its checksum takes five times as long on Hermes as crc-32's.
 
 const END_SIGNATURE = 0x06054b50;
 const ENTRY_SIGNATURE = 0x02014b50;
@@ -15,6 +17,11 @@ const DEFLATED = 8;
 
 export const isZip = (bytes) =>
   bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 8;
+
+function addToChecksum(sums, bytes) {
+  sums.size += bytes.length;
+  sums.crc = crc32(bytes, sums.crc);
+}
 
 async function* entryChunks(
   file,
@@ -31,7 +38,7 @@ async function* entryChunks(
   const pieces = [];
   const inflater =
     method === DEFLATED && new Inflate((bytes) => pieces.push(bytes));
-  const checksum = Object.assign(new ZipPassThrough(""), { ondata() {} });
+  const found = { size: 0, crc: 0 };
   for await (const bytes of chunksOf(file, progress, {
     start,
     length: packedSize,
@@ -47,15 +54,14 @@ async function* entryChunks(
       // A little that is packed may unpack to a lot.
       for (let at = 0; at < piece.length; at += CHUNK_BYTES) {
         const chunk = piece.subarray(at, at + CHUNK_BYTES);
-        checksum.push(chunk);
-        if (checksum.size > size) throw damaged();
-        await progress(checksum.size / size);
+        addToChecksum(found, chunk);
+        if (found.size > size) throw damaged();
+        await progress(found.size / size);
         yield chunk;
       }
     }
   }
-  checksum.push(new Uint8Array(), true);
-  if (checksum.size !== size || checksum.crc !== crc) throw damaged();
+  if (found.size !== size || found.crc !== crc) throw damaged();
 }
 
 /** A Map from each entry's path to `{ size, chunks(progress) }`. The size is unpacked, and is held to. */
@@ -97,25 +103,31 @@ export async function openZip(file) {
 /** Writes a ZIP. `fill(add)` awaits `add(path, write, options)` for each entry, and `write` is given its own append. */
 export async function writeZip(append, fill) {
   const encoder = new TextEncoder();
-  let failure;
+
   const zip = new Zip((error, bytes) => {
-    // fflate catches what is thrown here, and calls again with it.
-    failure ??= error;
-    if (!failure) append(bytes);
+    if (error) throw error;
+    append(bytes);
   });
-  function push(entry, bytes, isLast) {
-    entry.push(bytes, isLast);
-    if (failure) throw failure;
-  }
   await fill(async (path, write, { compress = true } = {}) => {
-    const entry = compress
-      ? new ZipDeflate(path, { level: 1 })
-      : new ZipPassThrough(path);
+    // fflate gives an entry its `ondata`, and reads its sums with the last piece.
+    const entry = {
+      filename: path,
+      compression: compress ? DEFLATED : STORED,
+      size: 0,
+      crc: 0,
+    };
     zip.add(entry);
+    const emit = (bytes, isLast) => entry.ondata(null, bytes, isLast);
+    const deflater = compress && new Deflate({ level: 1 }, emit);
+    function push(bytes, isLast = false) {
+      addToChecksum(entry, bytes);
+      if (deflater) deflater.push(bytes, isLast);
+      else emit(bytes, isLast);
+    }
     await write((data) =>
-      push(entry, typeof data === "string" ? encoder.encode(data) : data),
+      push(typeof data === "string" ? encoder.encode(data) : data),
     );
-    push(entry, new Uint8Array(), true);
+    push(new Uint8Array(), true);
   });
   zip.end();
 }

@@ -158,16 +158,16 @@ export async function readGeopackage(file, progress) {
     withDatabase(file, async function* read(database) {
       let before = 0;
       for (const layer of chosen) {
-        const places = layer.columns.map((column, index) => [
-          names.indexOf(column.name),
-          `c${index + 1}`,
-        ]);
+        const places = layer.columns.map((column, index) => ({
+          at: names.indexOf(column.name),
+          key: `c${index + 1}`,
+        }));
         for await (const found of rowsOf(database, layer)) {
           await batchProgress(before / rowCount);
           const geometries = found.map(({ c0 }) => pointOf(c0));
           const rows = found.map((values, index) => {
             const row = [];
-            places.forEach(([at, key]) => {
+            places.forEach(({ at, key }) => {
               const value = values[key];
               row[at] =
                 typeof value === "string"

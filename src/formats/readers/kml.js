@@ -3,7 +3,14 @@ import { decode, textsOf } from "../streams";
 import { streamXml } from "../xmlStream";
 import { featureTable, NUMBER_MARK } from "./features";
 
-const NUMBER_TYPES = /^(u?int|u?short|float|double)$/;
+const NUMBER_TYPES = new Set([
+  "int",
+  "uint",
+  "short",
+  "ushort",
+  "float",
+  "double",
+]);
 const GEOMETRIES = {
   Point: "Point",
   LineString: "LineString",
@@ -26,7 +33,7 @@ export const kmlPaths = (entries) =>
 function featureOf({ own, data, geometries }) {
   // Our own export repeats, for Google Earth, what its data already holds.
   const isOurs = "session" in data && "captured_at_utc" in data;
-  const properties = isOurs ? data : { ...own, ...data };
+  const properties = isOurs ? data : Object.assign(own, data);
   return {
     properties,
     geometry:
@@ -45,10 +52,9 @@ export async function* kmlFeatures(file, progress) {
   let [placemark, dataName] = [];
 
   function typed(text) {
-    if (types.get(dataName) === "bool" && text) return /^(1|true)$/.test(text);
-    return NUMBER_TYPES.test(types.get(dataName)) && text
-      ? NUMBER_MARK + text.trim()
-      : text;
+    const type = types.get(dataName);
+    if (type === "bool" && text) return /^(1|true)$/.test(text);
+    return NUMBER_TYPES.has(type) && text ? NUMBER_MARK + text.trim() : text;
   }
 
   function addCoordinates(parent, points) {

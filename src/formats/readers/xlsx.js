@@ -79,8 +79,8 @@ async function readWorkbook(file, progress) {
         /^(\/?xl\/)?/,
         "xl/",
       );
-    else if (name === "sheet" && /worksheets/.test(targets[attribute("id")]))
-      book.sheets.set(attribute("name"), targets[attribute("id")]);
+    else if (name === "sheet" && /worksheets/.test(targets[attribute("r:id")]))
+      book.sheets.set(attribute("name"), targets[attribute("r:id")]);
     else if (name === "workbookPr" && /^(1|true)$/.test(attribute("date1904")))
       book.era = ERAS[1904];
     else if (name === "numFmt" && book.formats.length === 0)
@@ -108,7 +108,10 @@ async function readWorkbook(file, progress) {
 /** A number as its cell shows it, where the format changes what it means. */
 function shownAs(value, format, era) {
   // Excel keeps 15 digits, and writes the binary noise beyond them.
-  const digits = (number) => plainNumber(Number(number.toPrecision(15)));
+  const digits = (number) =>
+    plainNumber(
+      (number | 0) === number ? number : Number(number.toPrecision(15)),
+    );
   if (!format) return digits(value);
   if (/[dyh]/i.test(format) && value >= 0 && value < 3e6) {
     const moment = new Date(
@@ -147,7 +150,9 @@ async function* sheetRuns(
   const handlers = {
     open(name, attribute) {
       if (name === "c") {
-        [type, style, value] = [attribute("t"), attribute("s"), ""];
+        type = attribute("t");
+        style = attribute("s");
+        value = "";
         const place = attribute("r") ?? "";
         column = place ? -1 : row.length;
         for (let at = 0; place.charCodeAt(at) > 64; at++)

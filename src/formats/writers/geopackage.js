@@ -3,7 +3,7 @@ import { Cancelled, stepOf } from "../../utils/progress";
 import { claimName } from "../../utils/text";
 import { UserError } from "../../utils/UserError";
 import { quoted } from "../readers/geopackage";
-import { chunksOf, viewOf } from "../streams";
+import { chunksOf } from "../streams";
 import { layersByType } from "./layers";
 
 // GeoPackage 1.3: its three required tables, and a table of points for each type.
@@ -35,8 +35,9 @@ const POINT_START = [0x47, 0x50, 0, 1, 0xe6, 0x10, 0, 0, 1, 1, 0, 0, 0];
 function pointBlob({ lat, lon }) {
   const blob = new Uint8Array(POINT_START.length + 16);
   blob.set(POINT_START);
-  viewOf(blob).setFloat64(POINT_START.length, lon, true);
-  viewOf(blob).setFloat64(POINT_START.length + 8, lat, true);
+  const view = new DataView(blob.buffer);
+  view.setFloat64(POINT_START.length, lon, true);
+  view.setFloat64(POINT_START.length + 8, lat, true);
   return blob;
 }
 
