@@ -247,6 +247,46 @@ async function files(app, stop) {
   await stop("restore");
 }
 
+async function questions(app, stop) {
+  const edition = (species) => ({
+    name: "trees.csv",
+    text: `tree_id;species;lat;lon\nA1;${species};40°25'01"N;3°42'13"O\nA2;Elm;40°25'03"N;3°42'10"O\n`,
+  });
+  await app.open();
+  await app.startImport({
+    name: "trees.csv",
+    text: 'species,coordinates\nOak,"[16.3701, 48.2001]"\n',
+  });
+  await app.sees("Which comes first in coordinates?");
+  await stop("import-order");
+  await app.open();
+  await app.startImport(edition("Oak"));
+  await app.sees('Say whether "O" is west or east');
+  await stop("import-letter-o");
+  await app.tap(/^West/, "radio");
+  await app.sees(/The first is at 40.416944, -3.703611/);
+  await app.tap("Continue");
+  await app.finishImport();
+  await app.tap("Survey menu");
+  await app.startImport(edition("Ash"));
+  await app.tap(/^West/, "radio");
+  await app.tap("Continue");
+  await app.sees("Say what the rows with known IDs are");
+  await stop("import-known-ids");
+
+  await app.open("", { allowsCamera: false, failsFileWrites: true });
+  await app.newSurvey();
+  await app.startCapture(TREE);
+  for (const name of ["Add photo", "Take photo"]) await app.tap(name);
+  await app.sees("Camera permission is denied");
+  await stop("camera-denied");
+  await app.set({ allowsCamera: true });
+  for (const name of ["Close", "Add photo", "Take photo", "Shutter"])
+    await app.tap(name);
+  await app.sees("The photo was not added");
+  await stop("photo-failed");
+}
+
 async function types(app, stop) {
   await app.open();
   await app.tap("Settings", "tab");
@@ -342,6 +382,7 @@ module.exports = {
     review,
     repeat,
     files,
+    questions,
     types,
     sharing,
     trouble,
