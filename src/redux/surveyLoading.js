@@ -1,21 +1,18 @@
 import { storedCount } from "../catalog/tally";
-import { readNewestPages } from "../storage/newestPages";
 import {
   joinPages,
   lastPageOnly,
   loadPages,
   withoutMarkers,
-  withPagesShown,
 } from "../storage/pages";
-import { openPlaceIndex } from "../storage/placeIndex";
 import { isEqual } from "../utils/collections";
 import { Cancelled, createProgress } from "../utils/progress";
 import { observationsLost } from "./damageSlice";
+import { createFirstRows } from "./firstRows";
 import { selectOpenSurvey, selectTally } from "./observationSelectors";
 import { loadUpdated, surveyClosed, surveyOpened } from "./observationsSlice";
 import { selectTypesByKey } from "./typesSlice";
 import { forgetLists } from "./viewSelectors";
-import { selectView } from "./viewSlice";
 
 // One survey's observations are in memory at a time. The last stays until another is wanted.
 
@@ -26,22 +23,7 @@ const finishLoading =
     const read = [];
     const readOnce = (number) => (read[number] ??= loadPage(number));
 
-    const contents = archive.contentsOf(surveyId);
-    let placeIndex = null;
-
-    function newestPages() {
-      const { newest } = contents;
-      if (!newest || current().newest) return {};
-      const found = readNewestPages(newest, readOnce);
-      return { newest, pages: withPagesShown(current().pages, found) };
-    }
-
-    function nearestPlaces() {
-      const { origin } = selectView(getState());
-      if (!placeIndex || current().firstPlaces?.origin === origin) return {};
-      const { nearestTo, ...counts } = placeIndex;
-      return { firstPlaces: { ...counts, origin, rows: nearestTo(origin) } };
-    }
+    const firstRows = createFirstRows(archive, surveyId, readOnce);
 
     const signal = {
       get aborted() {
@@ -54,17 +36,11 @@ const finishLoading =
       onProgress: (done) =>
         signal.aborted ||
         dispatch(
-          loadUpdated({ progress: done, ...newestPages(), ...nearestPlaces() }),
+          loadUpdated({ progress: done, ...firstRows.changesFor(getState()) }),
         ),
     });
     try {
-      if (contents.placeParts)
-        placeIndex = await openPlaceIndex(
-          contents,
-          (number) => archive.readPlaces(surveyId, number),
-          readOnce,
-          progress,
-        );
+      await firstRows.prepare(progress);
       const loaded = await loadPages(count, readOnce, progress);
       await archive.repair(surveyId, progress);
       await progress(1);
