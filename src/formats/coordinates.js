@@ -1,4 +1,5 @@
 import { readNumeral } from "../utils/numbers";
+import { axisOf, withLetters } from "./hemispheres";
 
 const SEXAGESIMAL =
   /^([NSEW+-]?) ?(\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?))?)? ?([NSEW]?)$/i;
@@ -15,14 +16,13 @@ const PAIR_GAPS = [
   /,(?=[^,]*\.)/,
   /\s+(?=-?\d+[.,]\d+$)/,
   /(?<=[NS]),?\s*(?=\d[^NS]*[EW]$)/,
-  /,?\s+(?=[EW] ?\d)/,
+  /(?<=[EW]),?\s*(?=\d[^EW]*[NS]$)/,
+  /,?\s+(?=[NSEW]\s?\d)/,
 ];
 const LONGEST_PAIR = 120;
 
 function readSexagesimal(text) {
-  // A small "s" after "d" and "m" is seconds, not south.
-  const spaced = text
-    .replace(/(\d)d\s*([\d.]+)m(?:\s*([\d.]+)s)?/, "$1 $2 $3")
+  const spaced = withLetters(text)
     .replace(/[−–]/, "-")
     .replace(/(?:deg|[°º˚:'′’"″”\s])+/g, " ")
     .trim();
@@ -52,6 +52,19 @@ export function readDegrees(cell) {
     : plain;
 }
 
+/** Two coordinates as a pair. Where their letters say which is which, it `isOrdered` with the latitude first. */
+export function readBoth(first, second) {
+  const y = +first;
+  const x = +second;
+  if (y % 1 && x % 1) return [y, x];
+  const pair = [readDegrees(first), readDegrees(second)];
+  if (!/[a-z]/i.test(first + second)) return pair;
+  const [a, b] = [axisOf(first), axisOf(second)];
+  if (a === b) return a ? [NaN, NaN] : pair;
+  if (a === "lon" || b === "lat") pair.reverse();
+  return Object.assign(pair, { isOrdered: true });
+}
+
 /** `[lat, lon, altitude, accuracy]`, the last two if known, from a WKT point or a "lat, lon" cell. Null if it is neither. */
 export function readPair(cell) {
   if (cell.length > LONGEST_PAIR) return null;
@@ -65,24 +78,19 @@ export function readPair(cell) {
       +geopoint[3] || undefined,
       +geopoint[4] || undefined,
     ];
-  const bare = cell.replace(/^\s*[([]|[)\]]\s*$/g, "").trim();
+  const bare = (x ? "" : withLetters(cell))
+    .replace(/^\s*[([]|[)\]]\s*$/g, "")
+    .trim();
   const parts = x
     ? [y, x]
     : PAIR_GAPS.map((gap) => bare.split(gap)).find(
         (split) => split.length === 2,
       );
-  const pair = parts?.map(readDegrees);
+  const pair = parts && readBoth(...parts);
   if (!pair || pair.some(Number.isNaN)) return null;
   return z && axes.toUpperCase() !== "M"
     ? [...pair, Number(z) || undefined]
     : pair;
 }
-
-// As a hemisphere, "O" is east in German and Dutch, and west in Spanish, French, Portuguese and Italian.
-const LETTER_O = /\bO(?=$| ?\d)|(?<=\d)O$/;
-
-export const hasLetterO = (cell) => LETTER_O.test(cell);
-
-export const withLetterOAs = (cell, letter) => cell.replace(LETTER_O, letter);
 
 export const isOtherGeometry = (cell) => OTHER_WKT.test(cell);

@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 
 import { newId } from "../utils/ids";
+import { failAs } from "../utils/UserError";
 
 const MAPS_FOLDER = "maps";
 const MOST_CACHED = { vector: 24, raster: 96 };
@@ -61,7 +62,9 @@ export function createMapLibrary({ attachments, sqlite }) {
     /** Checks a picked file and keeps it. Gives its entry. */
     async add(file) {
       const entry = await describe(newId(), file);
-      await attachments.adopt(pathOf(entry.id), file);
+      await attachments
+        .adopt(pathOf(entry.id), file)
+        .catch(failAs("storageFailed"));
       return entry;
     },
 
@@ -71,7 +74,11 @@ export function createMapLibrary({ attachments, sqlite }) {
       for (const { name: id } of await attachments.list(MAPS_FOLDER)) {
         if (entries.some((entry) => entry.id === id)) continue;
         const file = await attachments.open(pathOf(id));
-        found.push(await describe(id, { ...file, name: t`Recovered map` }));
+        await describe(id, { ...file, name: t`Recovered map` }).then(
+          (entry) => found.push(entry),
+          // The fault may pass, so the file stays.
+          () => {},
+        );
       }
       return found;
     },

@@ -1,13 +1,14 @@
+import { isEqual } from "../utils/collections";
 import { mapFilesChanged, selectMapFiles } from "./settingsSlice";
 
 // A map file is deleted only when the user removes or replaces it.
 
-/** Keeps a picked file, in place of any with its name and size. */
+/** Keeps a picked file, in place of any with its size and bounds. */
 export const addMapFile = (mapLibrary, file) => async (dispatch, getState) => {
   const entry = await mapLibrary.add(file);
   const entries = selectMapFiles(getState());
   const replaced = entries.find(
-    ({ name, size }) => name === entry.name && size === entry.size,
+    ({ size, bounds }) => size === entry.size && isEqual(bounds, entry.bounds),
   );
   try {
     dispatch(

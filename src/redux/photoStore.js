@@ -6,7 +6,7 @@ import {
   photoPaths,
 } from "../catalog/photos";
 import { createProgress } from "../utils/progress";
-import { UserError } from "../utils/UserError";
+import { failAs, UserError } from "../utils/UserError";
 import { selectDamage } from "./damageSlice";
 import { selectTally } from "./observationSelectors";
 import { readSurvey } from "./surveyLoading";
@@ -98,9 +98,7 @@ export function createPhotoStore({ attachments, store, drafts }) {
             if (file)
               await attachments
                 .adopt(path, file)
-                .catch((cause) =>
-                  Promise.reject(new UserError("storageFailed", { cause })),
-                );
+                .catch(failAs("storageFailed"));
           }
         }
         await refer();

@@ -6,3 +6,8 @@ export class UserError extends Error {
     this.values = values;
   }
 }
+
+/** For a promise's `catch`: makes whatever failed an error with this code. */
+export const failAs = (code) => (cause) => {
+  throw new UserError(code, { cause });
+};

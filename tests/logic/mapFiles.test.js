@@ -27,6 +27,12 @@ test("a map file comes back when the list of them is damaged", async () => {
     for (const key of file.keys())
       if (key.startsWith("phone@")) file.set(key, "{");
 
+  const { blobs } = device.attachments;
+  const kept = [...blobs];
+  blobs.clear();
+  for (const [path, blob] of [["maps/unreadable", new Blob(["cut"])], ...kept])
+    blobs.set(path, blob);
+
   const again = (await launch(device, noProgress)).store;
   await new Promise(again.subscribe);
   expect(selectMapFiles(again.getState())).toMatchObject([
@@ -37,9 +43,11 @@ test("a map file comes back when the list of them is damaged", async () => {
 test("adding a map again, or with storage full, leaves one file, and removing it leaves none", async () => {
   const { device, conditions, store, services, add } = await phoneWithMap();
   await add();
-  conditions.failsStorage = true;
-  await expect(add()).rejects.toThrow("storageFailed");
-  conditions.failsStorage = false;
+  for (const fault of ["failsStorage", "failsFileWrites"]) {
+    conditions[fault] = true;
+    await expect(add()).rejects.toThrow("storageFailed");
+    conditions[fault] = false;
+  }
   const entries = selectMapFiles(store.getState());
   expect(entries).toHaveLength(1);
   expect(await keptIds(device)).toEqual([entries[0].id]);

@@ -14,7 +14,7 @@ import { useTask } from "../../hooks/useTask";
 import { withoutNulls } from "../../utils/collections";
 import { newId } from "../../utils/ids";
 import { utcNow } from "../../utils/time";
-import { UserError } from "../../utils/UserError";
+import { failAs, UserError } from "../../utils/UserError";
 
 /**
  * A form's photos, and the button that adds one. In Capture, `hold` has `begin()`, which holds
@@ -51,9 +51,7 @@ export function PhotoEntry({ form, name, hold }) {
         const fileOf = (_path, folder) =>
           camera
             .shrink(picture, PHOTO_FOLDERS[folder])
-            .catch((cause) =>
-              Promise.reject(new UserError("notPicture", { cause })),
-            );
+            .catch(failAs("notPicture"));
         try {
           await photoStore.add([id], fileOf, () =>
             form.setFieldValue(name, (next = { ...next, [id]: utcNow() })),

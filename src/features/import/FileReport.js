@@ -32,6 +32,7 @@ const LEFT_OUT = {
   blank: t`Position is blank`,
   notPoint: t`Position is not a point`,
   notNumber: t`Position is not a number`,
+  letterO: t`"O" may be west or east. Say which under Change the position`,
   outOfRange: t`Position is out of range`,
   zero: t`Position is a 0,0 placeholder`,
   noType: t`Type is blank`,

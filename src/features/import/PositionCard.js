@@ -8,7 +8,8 @@ import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { MapInset } from "../../../components/maps/PinMap";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
-import { letterOIn, samplePairs } from "../../formats/mapping/proposePosition";
+import { samplePairs } from "../../formats/mapping/proposePosition";
+import { letterOIn } from "../../formats/mapping/proposeSigns";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { grouped } from "../../language/shownNumbers";
 import { isOnEarth, positionText } from "../../utils/geometry";
@@ -106,7 +107,8 @@ export function PositionCard({
           }
         />
       )}
-      {position.letterO !== undefined && (
+      {(position.letterO !== undefined ||
+        (isOpen && table.isSampled && !table.geometries)) && (
         <LabelledChoices
           label={t`What does "O" mean in a longitude?`}
           options={[

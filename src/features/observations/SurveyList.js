@@ -84,7 +84,8 @@ export function SurveyList({
         view.search,
         view.sort,
         view.group?.key,
-        listsPlaces,
+        // After a visit, the nearest place is wanted.
+        listsPlaces && tally.total,
       ].join()}
       renderCard={(observation) => (
         <ObservationCard

@@ -1,13 +1,13 @@
 import { isInArea, isOnEarth } from "../../utils/geometry";
 import { fold } from "../../utils/text";
 import {
-  hasLetterO,
   isOtherGeometry,
+  readBoth,
   readDegrees,
   readPair,
-  withLetterOAs,
 } from "../coordinates";
 import { openSystem, WGS84 } from "../coordinateSystems";
+import { hasLetterO, letterFor, withOAsEast } from "../hemispheres";
 import { RESULT_COLUMN } from "../repeatColumns";
 import { systemInCell } from "./systemColumn";
 
@@ -15,13 +15,28 @@ import { systemInCell } from "./systemColumn";
 // column indexes: the same for a WKT or "lat, lon" column, and unused when the table has
 // geometries. `others` are further such pairs, for rows where those are blank. `system` is the
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
-// hemisphere's letter or the index of a column of them. Where the file writes a hemisphere as "O",
-// `letterO` is what that means: "E", "W", or "" until the user has said.
+// hemisphere's letter or the index of a column of them. `letterO` is what a hemisphere
+// written "O" means: "E", "W", or "" where the user has yet to say.
 
-const SIGNS = { n: 1, e: 1, s: -1, w: -1, ost: 1, oeste: -1, ouest: -1 };
+const SIGNS = { N: 1, E: 1, S: -1, W: -1 };
+
+const isRead = (pair) => pair && !Number.isNaN(pair[0] + pair[1]);
+
+const readCells = (first, second) =>
+  second === undefined ? readPair(first) : readBoth(first, second);
+
+/** The pair in two cells, or in one. An "O" takes its sign later, so that a row's id does not depend on the answer. */
+function pairIn(first, second) {
+  const pair = readCells(first, second);
+  if (isRead(pair)) return pair;
+  const east =
+    (hasLetterO(first) || hasLetterO(second)) &&
+    readCells(withOAsEast(first), withOAsEast(second));
+  return isRead(east) ? Object.assign(east, { hasLetterO: true }) : pair;
+}
 
 /** A row's `[y, x, altitude, accuracy]` as the file has them, or the code for why it has none. */
-export function pairAt(batch, index, { lat, lon, others, letterO }) {
+export function pairAt(batch, index, { lat, lon, others }) {
   if (batch.geometries) {
     const point = batch.geometries[index];
     if (!point?.length) return point === null ? "notPoint" : "blank";
@@ -29,31 +44,24 @@ export function pairAt(batch, index, { lat, lon, others, letterO }) {
       typeof part === "number" ? part + 0 : readDegrees(String(part)),
     );
   }
-  // "O" takes its sign later, so that a row's id does not depend on the answer.
-  const row =
-    letterO === undefined
-      ? batch.rows[index]
-      : batch.rows[index].map((cell) => cell && withLetterOAs(cell, "E"));
+  const row = batch.rows[index];
   if (!row[lat] || !row[lon]) {
     const other =
       !row[lat] && !row[lon] && others?.find((pair) => row[pair.lat]);
     return other ? pairAt(batch, index, other) : "blank";
   }
-  if (lat !== lon) return [readDegrees(row[lat]), readDegrees(row[lon])];
   return (
-    readPair(row[lat]) ?? (isOtherGeometry(row[lat]) ? "notPoint" : "notNumber")
+    pairIn(row[lat], lat === lon ? undefined : row[lon]) ??
+    (isOtherGeometry(row[lat]) ? "notPoint" : "notNumber")
   );
 }
 
-function signed(degrees, sign, row, letterO) {
-  const word = typeof sign === "number" ? row[sign] || "?" : sign;
-  if (!word) return degrees;
-  const meant =
-    word.toLowerCase() === "o"
-      ? (letterO || "?").toLowerCase()
-      : word.toLowerCase();
-  return (SIGNS[meant[0]] ?? SIGNS[meant]) * Math.abs(degrees);
-}
+/** The letter that one of a source's `signs` gives a row, if any. It is "?" for a cell that names no hemisphere. */
+export const letterIn = (row, sign) =>
+  typeof sign === "number" ? (letterFor(row[sign]) ?? "?") : sign;
+
+const signed = (degrees, letter) =>
+  letter ? SIGNS[letter] * Math.abs(degrees) : degrees;
 
 /**
  * Makes `positionAt(batch, index)`: a row's `{ lat, lon, pair }`, with `pair` as the
@@ -78,14 +86,15 @@ export function createPositionReader({ position: source, isOwn, matches }) {
       return "notVisited";
     if (inColumn && isOtherSystem(batch.rows[index][inColumn.column]))
       return "otherDatum";
-    let lat = pair[isSwapped ? 1 : 0];
-    let lon = pair[isSwapped ? 0 : 1];
-    if (signs || letterO !== undefined) {
+    const latAt = isSwapped && !pair.isOrdered ? 1 : 0;
+    let lat = pair[latAt];
+    let lon = pair[1 - latAt];
+    if (signs || pair.hasLetterO) {
       const row = batch.rows[index];
-      if (hasLetterO(row[isSwapped ? source.lat : source.lon]))
-        lon = signed(lon, "O", row, letterO);
-      lat = signed(lat, signs?.lat, row);
-      lon = signed(lon, signs?.lon, row, letterO);
+      const letter = letterIn(row, signs?.lon) || (pair.hasLetterO && "O");
+      if (letter === "O" && !letterO) return "letterO";
+      lat = signed(lat, letterIn(row, signs?.lat));
+      lon = signed(lon, letter === "O" ? letterO : letter);
     }
     if (!Number.isFinite(lat + lon)) return "notNumber";
     if (lat === 0 && lon === 0 && !isOwn) return "zero";

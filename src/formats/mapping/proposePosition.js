@@ -1,20 +1,12 @@
-import {
-  evenSample,
-  mapValues,
-  sortedBy,
-  withoutNulls,
-} from "../../utils/collections";
+import { evenSample, sortedBy } from "../../utils/collections";
 import { isOnEarth } from "../../utils/geometry";
 import { ascending, decimalsOf, quantileOf } from "../../utils/numbers";
 import { headerWords } from "../../utils/text";
-import {
-  hasLetterO,
-  isOtherGeometry,
-  readPair,
-  withLetterOAs,
-} from "../coordinates";
+import { isOtherGeometry, readPair } from "../coordinates";
 import { knownSystem, WGS84 } from "../coordinateSystems";
+import { withOAsEast } from "../hemispheres";
 import { pairAt } from "./positionReader";
+import { letterOIn, proposeSigns } from "./proposeSigns";
 import { mostly, samplesOf } from "./samples";
 import { findSystemColumn } from "./systemColumn";
 
@@ -58,9 +50,7 @@ export const samplePairs = (table, source) =>
 // Two whole numbers are more likely the stems of a tree than a place.
 const looksLikePlace = (cell) =>
   isOtherGeometry(cell) ||
-  readPair(withLetterOAs(cell, "E"))?.some(
-    (part) => part % 1 || /point/i.test(cell),
-  );
+  readPair(withOAsEast(cell))?.some((part) => part % 1 || /point/i.test(cell));
 
 function* candidatesIn(table) {
   if (table.geometries) return yield { isNamed: true };
@@ -127,59 +117,6 @@ function looksLikeDegrees(pairs) {
   );
 }
 
-const HEMISPHERES = {
-  lat: {
-    cells: /^(n|s|north|south|nord|norte|su[dlr]|süd)$/i,
-    header: /\b(s|south|sur|sul|sud)\b/,
-    letter: "S",
-  },
-
-  lon: {
-    cells: /^(e|w|o|east|west|este?|oeste|ouest|ost)$/i,
-    header: /\b(w|west|oeste|ouest)\b/,
-    letter: "W",
-  },
-};
-
-function signsOf(table, source) {
-  const signs = withoutNulls(
-    mapValues(HEMISPHERES, ({ cells, header, letter }, axis) => {
-      const isNamedSo = (index) =>
-        /^([nsewo] ?){2}|hemis|\b(lat|lon)\w* (ref|dir|sign|[nsew]{2})/.test(
-          wordsIn(table.headers[index]),
-        );
-      const column = table.headers.findIndex((name, index) => {
-        const samples = samplesOf(table, index);
-        const isBeside =
-          index === source[axis] + 1 && /^column_\d+$/.test(name);
-        return (
-          (isBeside || isNamedSo(index)) &&
-          samples.length > 0 &&
-          samples.every((cell) => cells.test(cell))
-        );
-      });
-      const words = wordsIn(table.headers[source[axis]] ?? "");
-      return column >= 0
-        ? column
-        : header.test(words) && !/\b(n|e|north|east)\b/.test(words)
-          ? letter
-          : null;
-    }),
-  );
-  return Object.keys(signs).length > 0 ? signs : undefined;
-}
-
-/** "" if a position's cells write a hemisphere as "O", which the user must then explain. */
-export const letterOIn = ({ rows }, { lat, lon, signs }) =>
-  rows.some(
-    (row) =>
-      hasLetterO(row[lat]) ||
-      hasLetterO(row[lon]) ||
-      /^o$/i.test(row[signs?.lon]),
-  )
-    ? ""
-    : undefined;
-
 /** Where a table's positions seem to be, by headers and values. `system` is "" unless the file says or shows it. */
 export function proposePosition(table) {
   const candidates = [...candidatesIn(table)];
@@ -197,9 +134,8 @@ export function proposePosition(table) {
     isOrderOpen,
     stated = table.system ?? inColumn?.system,
   } of candidates) {
-    const signs = signsOf(table, { lat, lon });
-    const letterO = letterOIn(table, { lat, lon, signs });
-    const pairs = samplePairs(table, { lat, lon, letterO });
+    const signs = proposeSigns(table, { lat, lon });
+    const pairs = samplePairs(table, { lat, lon });
     const others = candidates
       .filter(
         (other) =>
@@ -222,7 +158,7 @@ export function proposePosition(table) {
       inColumn,
       isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
       signs,
-      letterO,
+      letterO: letterOIn(table, { lat, lon, signs }),
     };
 
     if (stated && knownSystem(stated)?.key !== WGS84)

@@ -118,7 +118,8 @@ async function* parseRows(file, delimiter, progress) {
       throw new UserError("rowTooLong", { name: file.name, row: before });
     }
   }
-  yield take(parseLines(buffer, delimiter));
+  // Papa allows a space after a closing quote only before a line's end.
+  yield take(parseLines(`${buffer}\n`, delimiter));
 }
 
 export async function readCsv(file, progress) {

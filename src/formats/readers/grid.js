@@ -1,5 +1,6 @@
 import { ascending, quantileOf } from "../../utils/numbers";
-import { readDegrees, readPair, withLetterOAs } from "../coordinates";
+import { readDegrees, readPair } from "../coordinates";
+import { withOAsEast } from "../hemispheres";
 import { namesPosition } from "../mapping/proposePosition";
 import { checkWidth, distinctHeaders, withSample } from "./table";
 
@@ -15,12 +16,12 @@ const lastFilled = (row) => row.findLastIndex((cell) => cell?.trim()) + 1;
 const trimmed = Function.prototype.call.bind(String.prototype.trim);
 
 function isCoordinate(cell) {
-  const size = Math.abs(cell ? readDegrees(withLetterOAs(cell, "E")) : 0);
+  const size = Math.abs(cell ? readDegrees(withOAsEast(cell)) : 0);
   return size % 1 > 0 || size > 10_000;
 }
 
 export const holdsPosition = (row) =>
-  row.some((cell) => cell && readPair(cell.trim())) ||
+  row.some((cell) => cell && readPair(withOAsEast(cell.trim()))) ||
   row.filter(isCoordinate).length >= 2;
 
 /**

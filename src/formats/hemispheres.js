@@ -1,0 +1,42 @@
+// Hemispheres as files write them. "O" is east in German and Dutch, and west
+// in Spanish, French, Portuguese and Italian, so only the user can say which.
+
+const WORDS = {
+  N: ["n", "north", "nord", "norte"],
+  S: ["s", "south", "sud", "süd", "sul", "sur"],
+  E: ["e", "east", "est", "este", "l", "leste", "ost"],
+  W: ["w", "west", "oeste", "ouest", "ovest"],
+  O: ["o"],
+};
+
+const LETTERS = new Map(
+  Object.entries(WORDS).flatMap(([letter, words]) =>
+    words.map((word) => [word, letter]),
+  ),
+);
+
+export const AXIS_OF = { N: "lat", S: "lat", E: "lon", W: "lon", O: "lon" };
+
+/** "N", "S", "E", "W" or "O" for a word that names a hemisphere. */
+export const letterFor = (word) =>
+  LETTERS.get(word?.toLowerCase().replace(/\.$/, ""));
+
+/** A position with each hemisphere as its capital letter. */
+export const withLetters = (text) =>
+  text
+    // A small "s" after "d" and "m" is seconds, not south.
+    .replace(/(\d)d\s*([\d.,]+)m(?:\s*([\d.,]+)s)?/g, "$1°$2'$3")
+    .replace(/[a-zü]+(\.(?!\d))?/gi, (word) => letterFor(word) ?? word);
+
+const LETTER_O = /(?<![A-Za-z])O(?![A-Za-z])/;
+
+export const hasLetterO = (cell) =>
+  Boolean(cell) && /o/i.test(cell) && LETTER_O.test(withLetters(cell));
+
+/** A position with any "O" as east. Its true sign comes later. */
+export const withOAsEast = (cell) =>
+  hasLetterO(cell) ? withLetters(cell).replace(LETTER_O, "E") : cell;
+
+/** "lat" or "lon", if a coordinate's letter says which it is. */
+export const axisOf = (text) =>
+  AXIS_OF[/^[NSEW]|[NSEW]$/.exec(withLetters(text).trim())?.[0]];

@@ -1,0 +1,72 @@
+import { importText, pickedFile } from "./support";
+
+const positionsOf = (observations) =>
+  observations.map(({ lat, lon }) => [lat, lon]);
+
+test.each([
+  `Latitud;Longitud\n40°30'00"N;3°45'00"O`,
+  `Latitud;Longitud\n3°45'00"O;40°30'00"N`,
+  `Latitud;Longitud\n40°30'00"n;3°45'00"o`,
+  `Latitud;Longitud\n40°30'00" N.;3°45'00" O.`,
+  "Latitud;Longitud\nN 40.5;O\u00a03.75",
+  "Latitud;Longitud\n40d30m00sN;3d45m00sO",
+  `nombre;coordenadas\na;40°30'N 3°45'O`,
+  `nombre;coordenadas\na;3°45'00" O 40°30'00" N`,
+  "nombre;coordenadas\na;O 3.75, N 40.5",
+  "nombre;coordenadas\na;(40.5 N, 3.75 O)",
+  "nombre;coordenadas\na;40,5° N, 3,75° O",
+  `Olmo;40°30'00"N 3°45'00"O`,
+  "Latitud (N);Longitud (O)\n40.5;3.75",
+  "Latitud N;Longitud O\n40.5;3.75",
+  "lat;lon;E/O\n40.5;3.75;O",
+  "latitude;N/S;longitude;L/O\n40.5;N;3.75;O",
+  "lat;lon;hem_lon\n40.5;3.75;O.",
+  "lat;Orientación;lon;Dirección\n40.5;N;3.75;O",
+])(
+  '"O" is read only as the user says, and a wrong answer can be mended: %j',
+  async (text) => {
+    const { phone, mapping, report, observations } = await importText(text, {
+      typeKey: "tree",
+    });
+    expect([
+      mapping.position.letterO,
+      [...report.leftOut.keys()],
+      observations,
+    ]).toEqual(["", ["letterO"], []]);
+    for (const [letterO, lon] of [
+      ["E", 3.75],
+      ["W", -3.75],
+    ]) {
+      await phone.import(pickedFile("trees.csv", text), {
+        position: { ...mapping.position, letterO },
+      });
+      expect(positionsOf(await phone.observations())).toEqual([[40.5, lon]]);
+    }
+  },
+);
+
+test.each([
+  "lat;lon;hemisferio\n40.5;3.75;Oeste\n48.25;16.5;Leste",
+  "lat;lon;hemisphere\n40.5;3.75;W\n48.25;16.5;E\n41.5;2.5;-\n41.5;2.5;0",
+  `lat;lon\n40°30' nord;3°45' ouest\n48°15' Nord;16°30' Ost`,
+  `lat;lon\n3°45'W;40°30'N\n48°15'N;16°30'E`,
+  `name;lon lat\na;3°45' W 40°30' N\nb;48°15' N 16°30' E`,
+  "lat;lon\n40.5N;3.75W\n48.25N;16.5E\n41.5N;2.5N",
+  "lat;lon;side\n40.5;-3.75;E\n48.25;16.5;W",
+  "sector;lat;lon;section\nS;40.5;-3.75;E\nN;48.25;16.5;W",
+  "Tree's latitude;Tree's longitude\n40.5;-3.75\n48.25;16.5",
+  "latitude sur carte;longitude de l'arbre\n40.5;-3.75\n48.25;16.5",
+  "lat_o;lon_o\n40.5;-3.75\n48.25;16.5",
+  "lat;lon;East or west\n40.5;3.75;West\n48.25;16.5;East",
+  "y o latitud;x o longitud\n40.5;-3.75\n48.25;16.5",
+])(
+  "letters and words that can mean one thing need no question: %j",
+  async (text) => {
+    const { mapping, observations } = await importText(text);
+    expect(mapping.position.letterO).toBeUndefined();
+    expect(positionsOf(observations)).toEqual([
+      [40.5, -3.75],
+      [48.25, 16.5],
+    ]);
+  },
+);
