@@ -1,44 +1,32 @@
-import { readNewestPages } from "../storage/newestPages";
-import { withPagesShown } from "../storage/pages";
-import { openPlaceIndex } from "../storage/placeIndex";
+import { FIRST_ROWS, firstRowsIn } from "../storage/newestPages";
 import { selectOpenSurvey } from "./observationSelectors";
-import { selectView } from "./viewSlice";
+import { createLatest, selectListsPlaces } from "./viewSelectors";
+import { NO_FILTERS } from "./viewSlice";
 
 // What a list shows while its survey is still loading: its newest observations, or its nearest places.
 
-/**
- * For one load, whose `readPage(number)` reads each page once. After `prepare(progress)`, `changesFor(state)`
- * reads the pages that the first rows are on, and gives what to add to the open survey.
- */
-export function createFirstRows(archive, surveyId, readPage) {
-  const contents = archive.contentsOf(surveyId);
-  let placeIndex = null;
-
-  function newestPages(open) {
-    const { newest } = contents;
-    if (!newest || open.newest) return {};
-    const found = readNewestPages(newest, readPage);
-    return { newest, pages: withPagesShown(open.pages, found) };
-  }
-
-  function nearestPlaces(open, { origin }) {
-    if (!placeIndex || open.firstPlaces?.origin === origin) return {};
-    const { nearestTo, ...counts } = placeIndex;
-    return { firstPlaces: { ...counts, origin, rows: nearestTo(origin) } };
-  }
-
-  return {
-    async prepare(progress) {
-      if (!contents.placeParts) return;
-      const readPart = (number) => archive.readPlaces(surveyId, number);
-      placeIndex = await openPlaceIndex(contents, readPart, readPage, progress);
-    },
-    changesFor(state) {
-      const open = selectOpenSurvey(state, surveyId);
-      return {
-        ...newestPages(open),
-        ...nearestPlaces(open, selectView(state)),
-      };
-    },
-  };
+function selectLoading(state, surveyId) {
+  const open = selectOpenSurvey(state, surveyId);
+  const isUnfiltered = Object.keys(NO_FILTERS).every(
+    (key) => state.view[key] === NO_FILTERS[key],
+  );
+  return open && !open.isLoaded && !open.error && isUnfiltered ? open : null;
 }
+
+/** The rows that the list will begin with. Null where they are not known, and once the survey is loaded. */
+export const selectFirstRows = createLatest(
+  [
+    (state, id) => selectLoading(state, id)?.pages,
+    (state, id) => selectLoading(state, id)?.newest,
+    (state, id) => selectLoading(state, id)?.placeIndex,
+    selectListsPlaces,
+    (state) => state.view.sort,
+    (state) => state.view.origin,
+  ],
+  (pages, newest, placeIndex, listsPlaces, sort, origin) => {
+    const rows = listsPlaces
+      ? placeIndex?.nearest(origin, FIRST_ROWS)
+      : sort === "newest" && newest && firstRowsIn(pages, newest);
+    return rows?.length > 0 ? rows : null;
+  },
+);

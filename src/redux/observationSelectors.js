@@ -47,13 +47,21 @@ export const selectPlaces = (state, surveyId) =>
     ? placesFrom(earlierVisitsIn(state.observations.open.pages))
     : NO_PLACES;
 
-/** While a repeat survey loads, `{ count, toVisit, origin, rows }`: its places' counts, and those nearest to that origin. */
-export const selectFirstPlaces = (state, surveyId) =>
-  selectOpenSurvey(state, surveyId)?.firstPlaces;
+/** What stands in for a repeat survey's places while it loads. See placeIndex.js. */
+export const selectPlaceIndex = (state, surveyId) =>
+  selectOpenSurvey(state, surveyId)?.placeIndex;
 
-/** One place, if it has been loaded or listed. */
-export const selectPlace = (state, surveyId, placeId) =>
-  selectPlaces(state, surveyId).get(placeId) ??
-  selectFirstPlaces(state, surveyId)?.rows.find(
-    (place) => place.placeId === placeId,
+/** True for a repeat survey until its places can be asked for, or have failed to load. */
+export function selectAwaitsPlaces(state, surveyId) {
+  const { isLoaded, placeIndex, error } =
+    selectOpenSurvey(state, surveyId) ?? {};
+  return (
+    Boolean(selectTally(state, surveyId).earlierByType) &&
+    !(isLoaded || placeIndex || error)
   );
+}
+
+export const selectPlace = (state, surveyId, placeId) =>
+  placeId &&
+  (selectPlaceIndex(state, surveyId)?.find(placeId) ??
+    selectPlaces(state, surveyId).get(placeId));

@@ -22,7 +22,7 @@ const closed = (state) =>
 
 /**
  * Every survey's tally, and the pages of the one that is `open`: `{ surveyId, pages, tally,
- * isLoaded, progress, newest, firstPlaces, error }`. A plain reducer, since Immer would walk and freeze every observation.
+ * isLoaded, progress, newest, placeIndex, error }`. A plain reducer, since Immer would walk and freeze every observation.
  */
 export function observationsReducer(
   state = { tallies: {}, open: null },
@@ -41,7 +41,12 @@ export function observationsReducer(
       );
       return {
         ...state,
-        open: { ...open, tally, pages: withEntries(open.pages, payload) },
+        open: {
+          ...open,
+          tally,
+          pages: withEntries(open.pages, payload),
+          placeIndex: open.placeIndex?.withVisits(payload),
+        },
       };
     }
     case surveyOpened.type:

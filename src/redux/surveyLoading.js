@@ -1,14 +1,17 @@
 import { storedCount } from "../catalog/tally";
+import { readNewestPages } from "../storage/newestPages";
 import {
   joinPages,
   lastPageOnly,
   loadPages,
   withoutMarkers,
+  withPagesShown,
 } from "../storage/pages";
+import { openPlaceIndex } from "../storage/placeIndex";
 import { isEqual } from "../utils/collections";
 import { Cancelled, createProgress } from "../utils/progress";
 import { observationsLost } from "./damageSlice";
-import { createFirstRows } from "./firstRows";
+import { selectFirstRows } from "./firstRows";
 import { selectOpenSurvey, selectTally } from "./observationSelectors";
 import { loadUpdated, surveyClosed, surveyOpened } from "./observationsSlice";
 import { selectTypesByKey } from "./typesSlice";
@@ -20,27 +23,46 @@ const finishLoading =
   (surveyId, loadId, count, loadPage, expected) =>
   async (dispatch, getState, archive) => {
     const current = () => selectOpenSurvey(getState(), surveyId);
-    const read = [];
-    const readOnce = (number) => (read[number] ??= loadPage(number));
+    const contents = archive.contentsOf(surveyId);
+    const read = new Map();
+    const readOnce = (number) =>
+      read.get(number) ?? read.set(number, loadPage(number)).get(number);
 
-    const firstRows = createFirstRows(archive, surveyId, readOnce);
+    function newestPages() {
+      const { newest } = contents;
+      if (!newest || current().newest) return {};
+      const found = readNewestPages(newest, readOnce);
+      return { newest, pages: withPagesShown(current().pages, found) };
+    }
 
+    let placeIndex = null;
     const signal = {
       get aborted() {
         return current()?.loadId !== loadId;
       },
     };
     // Only a load that is long enough to report progress is worth showing in part.
-    const progress = createProgress({
-      signal,
-      onProgress: (done) =>
-        signal.aborted ||
-        dispatch(
-          loadUpdated({ progress: done, ...firstRows.changesFor(getState()) }),
-        ),
-    });
+    function onProgress(done) {
+      if (signal.aborted) return;
+      const share = Math.max(done, (0.9 * read.size) / (count + 1));
+      dispatch(
+        loadUpdated({
+          progress: share,
+          placeIndex: current().placeIndex ?? placeIndex,
+          ...newestPages(),
+        }),
+      );
+    }
+    const progress = createProgress({ signal, onProgress });
     try {
-      await firstRows.prepare(progress);
+      const readPart = (number) => archive.readPlaces(surveyId, number);
+      if (contents.placeParts)
+        placeIndex = await openPlaceIndex(
+          contents,
+          readPart,
+          readOnce,
+          progress,
+        );
       const loaded = await loadPages(count, readOnce, progress);
       await archive.repair(surveyId, progress);
       await progress(1);
@@ -61,13 +83,15 @@ const finishLoading =
           pages,
           tally: isSame ? open.tally : tally,
           isLoaded: true,
-          firstPlaces: null,
+          placeIndex: null,
         }),
       );
     } catch (error) {
       if (!(error instanceof Cancelled))
-        dispatch(loadUpdated({ error, firstPlaces: null }));
+        dispatch(loadUpdated({ error, placeIndex: null }));
     }
+    // Its last answer would keep this load's pages in memory.
+    selectFirstRows(getState(), null);
   };
 
 /** Opens a survey, which can be added to at once. Resolves when the load that it starts has ended. */

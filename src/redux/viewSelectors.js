@@ -6,23 +6,21 @@ import { filterObservations } from "../analysis/filters";
 import { groupingsOf, groupKeyOf } from "../analysis/groupings";
 import { searchObservations } from "../analysis/search";
 import { storedByType } from "../catalog/tally";
-import { firstRowsIn } from "../storage/newestPages";
 import { sortedBy } from "../utils/collections";
-import { nearestFirst } from "../utils/geometry";
+import { nearestFew, nearestFirst } from "../utils/geometry";
 import {
-  selectFirstPlaces,
+  selectAwaitsPlaces,
   selectObservations,
-  selectOpenSurvey,
+  selectPlaceIndex,
   selectPlaces,
   selectTally,
 } from "./observationSelectors";
 import { selectSettings } from "./settingsSlice";
 import { selectSurvey } from "./surveysSlice";
 import { selectTypes, selectTypesByKey } from "./typesSlice";
-import { NO_FILTERS } from "./viewSlice";
 
 // Results here can be large, so only the latest is kept.
-const createLatest = createSelectorCreator({
+export const createLatest = createSelectorCreator({
   memoize: lruMemoize,
   argsMemoize: lruMemoize,
   devModeChecks: { identityFunctionCheck: "never" },
@@ -108,12 +106,22 @@ export const selectUnvisited = createLatest(
 );
 
 export const selectPlaceCount = (state, surveyId) =>
-  selectFirstPlaces(state, surveyId)?.count ??
+  selectPlaceIndex(state, surveyId)?.count ??
   selectPlaces(state, surveyId).size;
 
+/** Null until it is known. */
 export const selectToVisitCount = (state, surveyId) =>
-  selectFirstPlaces(state, surveyId)?.toVisit ??
-  selectUnvisited(state, surveyId).length;
+  selectAwaitsPlaces(state, surveyId)
+    ? null
+    : (selectPlaceIndex(state, surveyId)?.toVisit ??
+      selectUnvisited(state, surveyId).length);
+
+/** The place still to visit that is nearest to a point. */
+export const selectNextPlace = createLatest(
+  [selectPlaceIndex, selectUnvisited, (_state, _surveyId, point) => point],
+  (index, unvisited, point) =>
+    (index?.nearest(point, 1) ?? nearestFew(unvisited, point, 1))[0],
+);
 
 /** The places still to visit that pass the filters. They have no status, and never need a look. */
 export const selectMatchingPlaces = createLatest(
@@ -165,7 +173,7 @@ export const selectListsPlaces = (state, surveyId) => {
     !needsLook &&
     !group &&
     status === "all" &&
-    selectToVisitCount(state, surveyId) > 0
+    selectToVisitCount(state, surveyId) !== 0
   );
 };
 
@@ -190,32 +198,8 @@ export const selectRows = createLatest(
     (query ? places.concat(observations) : places || observations),
 );
 
-const selectNewestAtHand = createLatest(
-  [(open) => open?.pages, (open) => open?.newest],
-  (pages, newest) => {
-    const rows = newest ? firstRowsIn(pages, newest) : [];
-    return rows.length > 0 ? rows : null;
-  },
-);
-
-/** The rows that the list will begin with, while its survey loads. Null where they are not known. */
-export function selectFirstRows(state, surveyId) {
-  const { view } = state;
-  const open = selectOpenSurvey(state, surveyId);
-  const firstPlaces = selectFirstPlaces(state, surveyId);
-  const canBegin =
-    open &&
-    !open.isLoaded &&
-    !open.error &&
-    (firstPlaces || !open.tally.earlierByType) &&
-    Object.keys(NO_FILTERS).every((key) => view[key] === NO_FILTERS[key]);
-  if (canBegin && selectListsPlaces(state, surveyId))
-    return firstPlaces.rows.length > 0 ? firstPlaces.rows : null;
-  return selectNewestAtHand(canBegin && view.sort === "newest" ? open : null);
-}
-
 /** Lets go of the lists above, which would keep a closed survey in memory. */
 export const forgetLists = (state) =>
-  [selectRows, selectFirstRows, selectShown, selectNearestPlaces].forEach(
+  [selectRows, selectNextPlace, selectShown, selectNearestPlaces].forEach(
     (select) => select(state, null),
   );

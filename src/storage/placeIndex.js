@@ -1,8 +1,8 @@
 import { placeFrom } from "../catalog/places";
 import { nearestFew } from "../utils/geometry";
+import { weakMemo } from "../utils/memo";
 import { ascending } from "../utils/numbers";
 import { parseJson } from "../utils/text";
-import { FIRST_ROWS } from "./newestPages";
 import { isObservation, PAGE_SIZE } from "./pages";
 
 // So that a repeat survey can list its nearest places before it is loaded, an import also stores a short
@@ -49,24 +49,36 @@ export function createPlaceIndexer() {
   };
 }
 
-async function readVisitedKeys(lines, pageCount, readPage, progress) {
+/** The survey's own observations, which are on the pages that earlier visits do not fill. */
+async function readObservations(lines, pageCount, readPage, progress) {
   const earlierCounts = new Uint8Array(pageCount);
   lines.forEach((line) => {
     for (let at = 3; at < line.length; at++) earlierCounts[line[at]]++;
   });
-  const keys = new Set();
+  const observations = [];
   for (let number = 0; number < pageCount; number++) {
     if (earlierCounts[number] === PAGE_SIZE) continue;
-    for (const entry of readPage(number).entries)
-      if (entry.placeId && isObservation(entry)) keys.add(keyOf(entry.placeId));
+    observations.push(...readPage(number).entries.filter(isObservation));
     await progress(0);
   }
-  return keys;
+  return observations;
+}
+
+function readPlace([key, , , ...pages], readPage) {
+  try {
+    const visits = [...new Set(ascending(pages))]
+      .flatMap((page) => readPage(page).entries)
+      .filter(({ isEarlier, placeId }) => isEarlier && keyOf(placeId) === key);
+    return visits.length > 0 ? placeFrom(visits) : undefined;
+  } catch {
+    // The load comes to the same page, and reports it.
+    return undefined;
+  }
 }
 
 /**
- * Reads the index and the survey's visits. Gives `{ count, toVisit, nearestTo(origin) }`, or null if a part is
- * unreadable. `nearestTo` reads the first places of the list, which with no origin are in their stored order.
+ * Reads the index and the survey's visits, or gives null if a part is unreadable. The result reads a place when it
+ * is asked for one: by `find(placeId)`, or among the `nearest(origin, count)` still to visit, which with no origin are the first.
  */
 export async function openPlaceIndex(
   { pageCount, placeParts },
@@ -81,26 +93,44 @@ export async function openPlaceIndex(
     lines.push(...part);
     await progress(0);
   }
-  const visited = await readVisitedKeys(lines, pageCount, readPage, progress);
-  const unvisited = lines
-    .filter((line) => !visited.has(line[0]))
-    .map((line) => ({ line, lat: line[1], lon: line[2] }));
+  const points = lines.map((line) => ({
+    line,
+    key: line[0],
+    lat: line[1],
+    lon: line[2],
+  }));
+  const placeAt = weakMemo(({ line }) => readPlace(line, readPage));
+  const found = new Map();
 
-  function readPlace({ line: [key, , , ...pages] }) {
-    const visits = [...new Set(ascending(pages))]
-      .filter((page) => page < pageCount)
-      .flatMap((page) => readPage(page).entries)
-      .filter(({ isEarlier, placeId }) => isEarlier && keyOf(placeId) === key);
-    return visits.length > 0 ? placeFrom(visits) : [];
+  function find(placeId) {
+    const wanted = keyOf(placeId);
+    if (!found.has(wanted))
+      found.set(
+        wanted,
+        points.find(({ key }) => key === wanted),
+      );
+    return found.get(wanted) && placeAt(found.get(wanted));
   }
 
-  return {
-    count: lines.length,
+  const indexOf = (unvisited) => ({
+    count: points.length,
     toVisit: unvisited.length,
-    nearestTo: (origin) =>
+    find,
+    nearest: (origin, count) =>
       (origin
-        ? nearestFew(unvisited, origin, FIRST_ROWS)
-        : unvisited.slice(0, FIRST_ROWS)
-      ).flatMap(readPlace),
-  };
+        ? nearestFew(unvisited, origin, count)
+        : unvisited.slice(0, count)
+      )
+        .map(placeAt)
+        .filter(Boolean),
+    withVisits(observations) {
+      const visited = new Set(
+        observations.map(({ placeId }) => keyOf(placeId)),
+      );
+      return indexOf(unvisited.filter(({ key }) => !visited.has(key)));
+    },
+  });
+  return indexOf(points).withVisits(
+    await readObservations(lines, pageCount, readPage, progress),
+  );
 }

@@ -140,3 +140,32 @@ test("one block of an inventory is repeated on two phones, merged, and joined to
   await app.fact("Already here", "5");
   await app.sees("There is nothing new to import");
 });
+
+test("a large repeat survey is visited, place after place, while it loads", async ({
+  app,
+}) => {
+  await app.page.addInitScript(
+    () =>
+      (window.groundnote = { sample: { isRepeat: true, isImported: true } }),
+  );
+  await app.open("seed=30000", { isWalking: false, lat: 51.45 });
+  await app.slowReads(100);
+  await app.openSurvey("Sample survey");
+  await app.tap("Show the nearest first");
+  await app.sees(/m away$/);
+  const [first, second, third] = await app.rowTexts();
+  await app.openRow(first);
+  for (const name of ["Not found", "Save anyway", "Next place"])
+    await app.tap(name);
+  await app.sees(second);
+  await app.fill({ Condition: "Good" });
+  for (const name of ["Save", "Save anyway", "Done"]) await app.tap(name);
+  await app.sees("2 of 30,000 visited");
+  await expect.poll(async () => (await app.rowTexts())[0]).toBe(third);
+
+  await app.tap("Map", "radio");
+  await app.sees("Opening the survey");
+  await app.menu("Repeat this survey");
+  await app.slowReads(0);
+  await app.control("All, 30,000", "radio").waitFor();
+});

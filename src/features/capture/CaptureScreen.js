@@ -17,7 +17,11 @@ import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import { grouped } from "../../language/shownNumbers";
 import { captureObservation } from "../../redux/observationChanges";
-import { selectLastAdded, selectPlace } from "../../redux/observationSelectors";
+import {
+  selectAwaitsPlaces,
+  selectLastAdded,
+  selectPlace,
+} from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 import { DraftDialog } from "./DraftDialog";
 import { FixPanel } from "./FixPanel";
@@ -36,7 +40,7 @@ export function CaptureScreen({ route }) {
   const { surveyId } = route.params;
   const dispatch = useDispatch();
   const { device } = useServices();
-  const { isLoaded } = useOpenSurvey(surveyId);
+  useOpenSurvey(surveyId);
   const survey = useSelector((state) => selectSurvey(state, surveyId));
   const last = useSelector((state) => selectLastAdded(state, surveyId));
   const saving = useSaving();
@@ -50,8 +54,10 @@ export function CaptureScreen({ route }) {
   const visited = useSelector((state) =>
     selectPlace(state, surveyId, visit?.placeId),
   );
-  // A visit is checked against its place, and leads on to the nearest of all the others.
-  const awaitsPlace = visit && !isLoaded;
+  // Without its place, a visit could not be checked against it.
+  const awaitsPlace = useSelector(
+    (state) => Boolean(visit) && selectAwaitsPlaces(state, surveyId),
+  );
   const keepAdding = entry.keepAdding && !visit;
   const [notFoundWith, setNotFoundWith] = useState(null);
   const retriesNotFound = notFoundWith === form.values && stage === "failed";

@@ -1,5 +1,4 @@
 import { t } from "@lingui/core/macro";
-import { useMemo } from "react";
 import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
@@ -12,8 +11,8 @@ import {
 import { summaryOf } from "../../catalog/summary";
 import { metresOrKm } from "../../language/shownNumbers";
 import { selectTypesByKey } from "../../redux/typesSlice";
-import { selectUnvisited } from "../../redux/viewSelectors";
-import { metresBetween, nearestFew } from "../../utils/geometry";
+import { selectNextPlace } from "../../redux/viewSelectors";
+import { metresBetween } from "../../utils/geometry";
 
 /** What was just saved, and the way on: another point or, in a repeat survey, the nearest place not yet visited. */
 export function SavedDialog({
@@ -25,11 +24,7 @@ export function SavedDialog({
   onVisit,
 }) {
   const typesByKey = useSelector(selectTypesByKey);
-  const unvisited = useSelector((state) => selectUnvisited(state, survey.id));
-  const next = useMemo(
-    () => nearestFew(unvisited, saved, 1)[0],
-    [unvisited, saved],
-  );
+  const next = useSelector((state) => selectNextPlace(state, survey.id, saved));
   const type = typesByKey[saved.type];
   return (
     <Dialog

@@ -1,7 +1,7 @@
 import { t } from "@lingui/core/macro";
 import { FormikProvider } from "formik";
 import { useMemo, useState } from "react";
-import { useStore } from "react-redux";
+import { useSelector, useStore } from "react-redux";
 
 import { Card } from "../../../components/Card";
 import { LabelledChoices } from "../../../components/forms/LabelledChoices";
@@ -16,7 +16,10 @@ import { surveySchema } from "../../catalog/survey";
 import { useTask } from "../../hooks/useTask";
 import { grouped } from "../../language/shownNumbers";
 import { dayText } from "../../language/shownTimes";
-import { selectObservations } from "../../redux/observationSelectors";
+import {
+  selectIsLoaded,
+  selectObservations,
+} from "../../redux/observationSelectors";
 import { repeatSurvey } from "../../redux/repeating";
 import { openSurvey } from "../../redux/surveyLoading";
 import { selectSurvey } from "../../redux/surveysSlice";
@@ -24,9 +27,21 @@ import { selectShown, selectUnvisited } from "../../redux/viewSelectors";
 import { viewReset } from "../../redux/viewSlice";
 import { isInArea } from "../../utils/geometry";
 import { newId } from "../../utils/ids";
+import { withLoadedSurvey } from "./SurveyLoading";
+
+const Waiting = withLoadedSurvey(() => null);
 
 /** Names a repeat of a survey, and chooses its places. `area` is what the map was showing, if it was. */
-export function RepeatScreen({ navigation, route }) {
+export function RepeatScreen(props) {
+  const isLoaded = useSelector((state) =>
+    selectIsLoaded(state, props.route.params.surveyId),
+  );
+  const [wasLoaded, setWasLoaded] = useState(isLoaded);
+  if (isLoaded && !wasLoaded) setWasLoaded(true);
+  return wasLoaded ? <RepeatForm {...props} /> : <Waiting {...props} />;
+}
+
+function RepeatForm({ navigation, route }) {
   const { surveyId, area } = route.params;
   const store = useStore();
   const task = useTask();

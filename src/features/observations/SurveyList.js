@@ -8,12 +8,8 @@ import { concernText } from "../../../components/wording/observations";
 import { storedCount } from "../../catalog/tally";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useFocusedSelector } from "../../hooks/useFocusedSelector";
-import { selectFirstPlaces } from "../../redux/observationSelectors";
-import {
-  selectConcernsOf,
-  selectFirstRows,
-  selectRows,
-} from "../../redux/viewSelectors";
+import { selectFirstRows } from "../../redux/firstRows";
+import { selectConcernsOf, selectRows } from "../../redux/viewSelectors";
 import { NO_FILTERS, selectView, viewChanged } from "../../redux/viewSlice";
 import { ObservationCard } from "./ObservationCard";
 import { SurveyLoading } from "./SurveyLoading";
@@ -34,10 +30,7 @@ export function SurveyList({
   const rows = useFocusedSelector(
     (state) => selectRows(state, surveyId) ?? selectFirstRows(state, surveyId),
   );
-  // Distances are from where the rows were put in order.
-  const origin = useFocusedSelector(
-    (state) => (selectFirstPlaces(state, surveyId) ?? selectView(state)).origin,
-  );
+
   const concernsOf = useFocusedSelector((state) =>
     selectConcernsOf(state, surveyId),
   );
@@ -91,13 +84,13 @@ export function SurveyList({
         <ObservationCard
           surveyId={surveyId}
           observation={observation}
-          origin={view.isOriginLive && origin}
+          origin={view.isOriginLive && view.origin}
           concerns={
             concernsOf?.(observation).map(concernText).join(", ") || undefined
           }
           isSelected={selection.ids?.has(observation.id)}
           onPress={selection.ids ? selection.toggle : onOpen}
-          onHold={loading.isLoaded && selection.toggle}
+          onHold={selection.toggle}
         />
       )}
     />

@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 import { BlankState } from "../../../components/BlankState";
 import { Screen } from "../../../components/Screen";
 import { Progress, WhenSlow } from "../../../components/TaskStatus";
+import { Text } from "../../../components/Text";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
 import {
   selectObservation,
@@ -11,11 +12,22 @@ import {
 } from "../../redux/observationSelectors";
 import { selectSurvey } from "../../redux/surveysSlice";
 
+const useShareLoaded = (surveyId) =>
+  useSelector((state) => selectOpenSurvey(state, surveyId)?.progress ?? 0);
+
+/** Stands in a footer whose buttons need the whole survey. */
+export function LoadingBar({ surveyId }) {
+  return (
+    <>
+      <Text kind="small" tone="muted">{t`Opening the survey`}</Text>
+      <Progress label={t`Opening the survey`} done={useShareLoaded(surveyId)} />
+    </>
+  );
+}
+
 /** Stands where a survey's observations will be. */
 export function SurveyLoading({ surveyId, error, retry }) {
-  const done = useSelector(
-    (state) => selectOpenSurvey(state, surveyId)?.progress ?? 0,
-  );
+  const done = useShareLoaded(surveyId);
   if (error) {
     return (
       <BlankState

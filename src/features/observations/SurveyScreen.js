@@ -22,6 +22,7 @@ import { NearestOrigin } from "./NearestOrigin";
 import { SelectionBar } from "./SelectionBar";
 import { SurveyDrafts } from "./SurveyDrafts";
 import { SurveyList } from "./SurveyList";
+import { LoadingBar, SurveyLoading } from "./SurveyLoading";
 import { SurveyMap } from "./SurveyMap";
 import { SurveyMenu } from "./SurveyMenu";
 import { useMapState } from "./useMapState";
@@ -49,12 +50,6 @@ export function SurveyScreen({ navigation, route }) {
     selectToVisitCount(state, surveyId),
   );
 
-  // The receiver starts while places load, so that they are first listed in their right order.
-  const wantsNearest =
-    view.sort === "nearest" ||
-    (placeCount > 0
-      ? listsPlaces
-      : view.listsPlaces && Boolean(tally.earlierByType));
   const selection = useSelection(listed);
   const [mode, setMode] = useState("list");
   const map = useMapState();
@@ -83,11 +78,12 @@ export function SurveyScreen({ navigation, route }) {
     const { camera, size } = map.shown.get() ?? {};
     navigation.navigate("Repeat", {
       surveyId,
-      area: mode === "map" && areaInView(camera, size),
+      area: mode === "map" && camera && areaInView(camera, size),
     });
   }
 
   function subtitle() {
+    if (toVisit === null) return t`Opening the survey`;
     if (listed?.length < tally.total)
       return t`${grouped(listed.length)} of ${grouped(tally.total)} shown`;
     return placeCount > 0
@@ -112,7 +108,7 @@ export function SurveyScreen({ navigation, route }) {
             isEmpty={tally.total === 0}
             goTo={goTo}
             onSelect={startSelecting}
-            onRepeat={tally.total > 0 && listed && repeat}
+            onRepeat={tally.total > 0 && repeat}
           />
         </>
       }
@@ -125,17 +121,21 @@ export function SurveyScreen({ navigation, route }) {
       }
       footer={
         selection.ids &&
-        listed && (
+        (listed ? (
           <SelectionBar
             surveyId={surveyId}
             selection={selection}
             listedCount={listed.length}
           />
-        )
+        ) : (
+          <LoadingBar surveyId={surveyId} />
+        ))
       }
     >
       <SurveyDrafts surveyId={surveyId} />
-      {wantsNearest && mode === "list" && <NearestOrigin />}
+      {(view.sort === "nearest" || listsPlaces) && mode === "list" && (
+        <NearestOrigin />
+      )}
       {mode === "map" && listed ? (
         <SurveyMap
           surveyId={surveyId}
@@ -147,10 +147,14 @@ export function SurveyScreen({ navigation, route }) {
         </SurveyMap>
       ) : (
         <>
-          <SurveyList
-            {...{ surveyId, tally, listsPlaces, loading, selection }}
-            onOpen={open}
-          />
+          {mode === "map" ? (
+            <SurveyLoading surveyId={surveyId} {...loading} />
+          ) : (
+            <SurveyList
+              {...{ surveyId, tally, listsPlaces, loading, selection }}
+              onOpen={open}
+            />
+          )}
           {addButton}
         </>
       )}

@@ -60,12 +60,18 @@ const TypeStrip = memo(function TypeStrip({
     ({ key }) => byType[key] || key === chosen.value,
   );
   const options = [
-    ...(toVisit > 0
-      ? [{ key: PLACES, label: t`To visit`, count: grouped(toVisit) }]
+    ...(toVisit !== 0
+      ? [
+          {
+            key: PLACES,
+            label: t`To visit`,
+            count: toVisit === null ? "…" : grouped(toVisit),
+          },
+        ]
       : []),
     {
       key: null,
-      label: toVisit > 0 ? t`Recorded` : t`Total`,
+      label: toVisit !== 0 ? t`Recorded` : t`Total`,
       count: grouped(total),
     },
     ...typeOptions(types).map((option) => ({
