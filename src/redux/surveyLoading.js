@@ -15,9 +15,24 @@ import { selectFirstRows } from "./firstRows";
 import { selectOpenSurvey, selectTally } from "./observationSelectors";
 import { loadUpdated, surveyClosed, surveyOpened } from "./observationsSlice";
 import { selectTypesByKey } from "./typesSlice";
-import { forgetLists } from "./viewSelectors";
+import {
+  selectNearestPlaces,
+  selectNextPlace,
+  selectRows,
+  selectShown,
+} from "./viewSelectors";
 
 // One survey's observations are in memory at a time. The last stays until another is wanted.
+
+/** These selectors remember their last state, which would keep a closed survey in memory. */
+const forgetLists = (state) =>
+  [
+    selectRows,
+    selectFirstRows,
+    selectNextPlace,
+    selectShown,
+    selectNearestPlaces,
+  ].forEach((select) => select(state, null));
 
 const finishLoading =
   (surveyId, loadId, count, loadPage, expected) =>
@@ -90,8 +105,6 @@ const finishLoading =
       if (!(error instanceof Cancelled))
         dispatch(loadUpdated({ error, placeIndex: null }));
     }
-    // Its last answer would keep this load's pages in memory.
-    selectFirstRows(getState(), null);
   };
 
 /** Opens a survey, which can be added to at once. Resolves when the load that it starts has ended. */

@@ -160,7 +160,7 @@ export const selectListed = createLatest(
     observations && ORDERS[sort](observations, origin),
 );
 
-const selectNearestPlaces = createLatest(
+export const selectNearestPlaces = createLatest(
   [selectMatchingPlaces, (state) => state.view.origin],
   (places, origin) => (origin ? nearestFirst(places, origin) : places),
 );
@@ -197,9 +197,3 @@ export const selectRows = createLatest(
     observations &&
     (query ? places.concat(observations) : places || observations),
 );
-
-/** Lets go of the lists above, which would keep a closed survey in memory. */
-export const forgetLists = (state) =>
-  [selectRows, selectNextPlace, selectShown, selectNearestPlaces].forEach(
-    (select) => select(state, null),
-  );

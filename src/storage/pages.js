@@ -130,6 +130,21 @@ function insertInOrder(list, observation) {
   list.splice(low, 0, observation);
 }
 
+const FEW_CHANGES = 16;
+
+/** A copy of the list with each key of `replaced` changed to its value, or left out if that is false. */
+function withReplaced(list, replaced) {
+  if (replaced.size > FEW_CHANGES)
+    return list.map((old) => replaced.get(old) ?? old).filter(Boolean);
+  // The engine's own search looks into no observation, and so is far quicker.
+  const next = list.slice();
+  replaced.forEach((observation, old) => {
+    const at = next.indexOf(old);
+    if (at >= 0) next.splice(at, 1, ...(observation ? [observation] : []));
+  });
+  return next;
+}
+
 /** The observations, oldest first. The last list is amended, so nothing is sorted twice. */
 export function oldestFirst(pages) {
   const index = indexes.get(pages);
@@ -149,10 +164,7 @@ export function oldestFirst(pages) {
       if (observation && !staysPut) inserted.push(observation);
     }),
   );
-  const list =
-    replaced.size > 0
-      ? index.list.map((old) => replaced.get(old) ?? old).filter(Boolean)
-      : index.list.slice();
+  const list = withReplaced(index.list, replaced);
   inserted.forEach((observation) => insertInOrder(list, observation));
   return Object.assign(index, { listed: pages, list }).list;
 }

@@ -1,4 +1,6 @@
 import * as fc from "fast-check";
+import v8 from "node:v8";
+import vm from "node:vm";
 
 import { addSurvey, seededRandom } from "../../dev/sampleData";
 import { asEarlierVisit } from "../../src/catalog/places";
@@ -14,11 +16,12 @@ import {
   selectPlace,
   selectTally,
 } from "../../src/redux/observationSelectors";
-import { openSurvey } from "../../src/redux/surveyLoading";
+import { closeSurvey, openSurvey } from "../../src/redux/surveyLoading";
 import {
   selectNextPlace,
   selectPlaceCount,
   selectRows,
+  selectShown,
   selectToVisitCount,
   selectUnvisited,
 } from "../../src/redux/viewSelectors";
@@ -137,6 +140,25 @@ test.each([
   phone.dispatch(viewChanged(view));
   expect(selectFirstRows(phone.state, surveyId)).toBeNull();
   await loading;
+});
+
+test("a survey that was listed and searched is let go once it is closed", async () => {
+  const phone = await (
+    await Phone.with({ observations: trees(300) })
+  ).restarted();
+  await phone.dispatch(openSurvey(surveyId));
+  phone.dispatch(viewChanged({ search: "good" }));
+  const held = ((state) => {
+    for (const select of [selectFirstRows, selectShown, selectNextPlace])
+      select(state, surveyId, tree(1));
+    return new WeakRef(selectRows(state, surveyId).at(-1));
+  })(phone.state);
+  phone.dispatch(closeSurvey());
+
+  await new Promise((resolve) => setTimeout(resolve, 10));
+  v8.setFlagsFromString("--expose-gc");
+  vm.runInNewContext("gc")();
+  expect(held.deref()).toBeUndefined();
 });
 
 describe("a repeat survey", () => {
