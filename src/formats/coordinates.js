@@ -1,5 +1,5 @@
 import { readNumeral } from "../utils/numbers";
-import { axisOf, withLetters } from "./hemispheres";
+import { axisOf, isPlainlyWords, withLetters } from "./hemispheres";
 
 const SEXAGESIMAL =
   /^([NSEW+-]?) ?(\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?))?)? ?([NSEW]?)$/i;
@@ -42,6 +42,7 @@ export function readDegrees(cell) {
   // Only a decimal numeral gives a fraction.
   const decimal = +cell;
   if (decimal % 1) return decimal;
+  if (isPlainlyWords(cell)) return NaN;
   // No coordinate in degrees reaches a thousand, so a lone comma is a decimal mark.
   const text = cell.includes(".")
     ? cell
@@ -78,6 +79,7 @@ export function readPair(cell) {
       +geopoint[3] || undefined,
       +geopoint[4] || undefined,
     ];
+  if (!x && isPlainlyWords(cell)) return null;
   const bare = (x ? "" : withLetters(cell))
     .replace(/^\s*[([]|[)\]]\s*$/g, "")
     .trim();

@@ -30,8 +30,12 @@ export const withLetters = (text) =>
 
 const LETTER_O = /(?<![A-Za-z])O(?![A-Za-z])/;
 
-export const hasLetterO = (cell) =>
-  Boolean(cell) && /o/i.test(cell) && LETTER_O.test(withLetters(cell));
+/** A quick test that rules most texts out as positions: they have a long word, or letters and no digit. */
+export const isPlainlyWords = (text) =>
+  /[a-z]{6}/i.test(text) || (!/\d/.test(text) && /[a-z]/i.test(text));
+
+export const hasLetterO = (cell = "") =>
+  /o/i.test(cell) && !isPlainlyWords(cell) && LETTER_O.test(withLetters(cell));
 
 /** A position with any "O" as east. Its true sign comes later. */
 export const withOAsEast = (cell) =>

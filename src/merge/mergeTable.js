@@ -36,7 +36,7 @@ function headingNames(table, { isOwn }, target, types) {
   };
 }
 
-function farRows({ lats, lons, rowNumbers }) {
+async function farRows({ lats, lons, rowNumbers }, progress) {
   const sampleLons = evenSample(lons, FAR_SAMPLE);
   const isFar = farPointTest(
     evenSample(lats, FAR_SAMPLE).map((lat, at) => ({
@@ -44,7 +44,12 @@ function farRows({ lats, lons, rowNumbers }) {
       lon: sampleLons[at],
     })),
   );
-  return rowNumbers.filter((_, at) => isFar({ lat: lats[at], lon: lons[at] }));
+  const far = [];
+  for (let at = 0; at < lats.length; at++) {
+    if (at % 10_000 === 0) await progress(1);
+    if (isFar({ lat: lats[at], lon: lons[at] })) far.push(rowNumbers[at]);
+  }
+  return far;
 }
 
 /** Merges a table's rows into `target`, and accounts for each in `report`. */
@@ -69,6 +74,7 @@ export async function mergeTable(
       report.refused.get(cause).rows.push(rowNumber);
     },
   });
+  await progress(0);
   const idOf = createRowIds(target, table, mapping);
   const findByIdColumn =
     mapping.idColumn >= 0 &&
@@ -182,6 +188,5 @@ export async function mergeTable(
     }
     target.flush();
   }
-  await progress(1);
-  report.far = farRows(taken);
+  report.far = await farRows(taken, progress);
 }

@@ -144,6 +144,7 @@ export async function planImport(
         (!ours && (parts[0].source || parts[0].mapping.isOwn)))
         ? OWN_FILE_HEADROOM
         : 1;
+    await step(0, 0)(0);
     checkEstimates(parts, headroom);
 
     const start = ours ? 0.15 : 0;

@@ -85,17 +85,19 @@ export const namesGirth = (header) => GIRTH.test(fold(header));
 
 /** The columns of a date and of its time of day, where a table has them apart. */
 function dateAndClock(table, isFree) {
-  const where = (test) =>
-    [...table.headers.keys()].filter(
-      (index) => isFree(index) && mostly(samplesOf(table, index, 20), test),
-    );
-  const [clocks, dates] = [where(isClock), where(isDate)];
+  const holds = (index, test) =>
+    isFree(index) && mostly(samplesOf(table, index, 20), test);
   const isNamed = (index) =>
     /\b(time|hora|heure|zeit|uhrzeit)\b/.test(
       headerWords(table.headers[index]).join(" "),
     );
-  const clock = clocks.find(isNamed);
-  const date = dates.find((index) => Math.abs(index - clock) === 1);
+  const indexes = [...table.headers.keys()];
+  const clock = indexes.find(
+    (index) => isNamed(index) && holds(index, isClock),
+  );
+  const date = indexes.find(
+    (index) => Math.abs(index - clock) === 1 && holds(index, isDate),
+  );
   return date === undefined ? null : { date, clock };
 }
 

@@ -21,7 +21,7 @@ const openingRows = (text, delimiter) =>
 
 // Papa's own guess is thrown by a title row and by decimal commas. The right delimiter
 // gives a header that names a position, rows as wide as it, and positions in them.
-function findDelimiter(text) {
+async function findDelimiter(text, progress) {
   function scoreOf(delimiter) {
     const data = openingRows(text, delimiter);
     const [header = [], ...rows] = data
@@ -36,7 +36,12 @@ function findDelimiter(text) {
       header.length / 1e5
     );
   }
-  return sortedBy(DELIMITERS, (delimiter) => -scoreOf(delimiter))[0];
+  const scores = [];
+  for (const delimiter of DELIMITERS) {
+    scores.push(scoreOf(delimiter));
+    await progress(0);
+  }
+  return sortedBy(DELIMITERS, (_, index) => -scores[index])[0];
 }
 
 /** The file's text with Unix line ends, even where a chunk ends between CR and LF. */
@@ -124,7 +129,7 @@ async function* parseRows(file, delimiter, progress) {
 
 export async function readCsv(file, progress) {
   const text = await readOpening(file, progress);
-  const delimiter = file.delimiter ?? findDelimiter(text);
+  const delimiter = file.delimiter ?? (await findDelimiter(text, progress));
   // Two lone quotation marks make one cell of the end of a row and the start of the next.
   const isSwallowed = (cell) =>
     cell.includes("\n") &&
