@@ -7,6 +7,7 @@ const SAME_SPOT_M = 0.75;
 const CELL_M = 12;
 const REACH = SAME_SPOT_M / CELL_M;
 const ROWS_PER_DEGREE = METRES_PER_DEGREE / CELL_M;
+const MOST_COLUMNS = Math.ceil(360 * ROWS_PER_DEGREE);
 
 /** A point's own cell, then any others within reach. Rows have fewer cells toward the poles. */
 function cellsAround({ lat, lon }) {
@@ -23,7 +24,7 @@ function cellsAround({ lat, lon }) {
     );
     const x = (lon / 360 + 1.5) * columns;
     for (let column = Math.floor(x - REACH); column <= x + REACH; column++) {
-      const cell = `${row} ${column % columns}`;
+      const cell = row * MOST_COLUMNS + (column % columns);
       if (row === Math.floor(y) && column === Math.floor(x))
         cells.unshift(cell);
       else cells.push(cell);
@@ -39,25 +40,37 @@ function cellsAround({ lat, lon }) {
 export function findDuplicates(observations, typesByKey) {
   // Keyed by values as well as by cell, and holding only the first of each spot, so no list grows long.
   const grid = new Map();
+  // Most points are alone in their cell, and go into the grid only once another comes near.
+  const firstInCell = new Map();
   const duplicates = new Map();
-  for (const observation of observations) {
-    const { type, attributes, note, cells, photos, placeId } = observation;
-    if (placeId) continue;
-    const values = JSON.stringify([
+  const valuesText = ({ type, attributes, note, cells, photos }) =>
+    JSON.stringify([
       type,
       typesByKey[type].fields.map(({ key }) => attributes[key]),
       note,
       cells,
       photos,
     ]);
-    const keys = cellsAround(observation).map((cell) => cell + values);
+
+  for (const observation of observations) {
+    if (observation.placeId) continue;
+    const cells = cellsAround(observation);
+    if (!cells.some((cell) => firstInCell.has(cell))) {
+      firstInCell.set(cells[0], observation);
+      continue;
+    }
+    const values = valuesText(observation);
     let twin;
-    for (const key of keys)
+    for (const cell of cells) {
+      const waiting = firstInCell.get(cell);
+      if (waiting) addToGroup(grid, cell + valuesText(waiting), waiting);
+      firstInCell.set(cell, null);
       twin ??= grid
-        .get(key)
+        .get(cell + values)
         ?.find((other) => metresBetween(observation, other) < SAME_SPOT_M);
+    }
     if (twin) duplicates.set(observation, twin);
-    else addToGroup(grid, keys[0], observation);
+    else addToGroup(grid, cells[0] + values, observation);
   }
   return duplicates;
 }

@@ -26,35 +26,47 @@ function textTest(word, { isCode } = {}) {
   return (text) => text.includes(whole) && pattern.test(text);
 }
 
-/** Values repeat across a survey, so each is worded and tested once, not once for each observation. */
+/** Makes `isFound(value)` for a field, or gives false if none of its values can be. */
+function valueTest(field, word, holds) {
+  const shows = (value) => holds(summaryPart(field, value));
+  if (field.kind === "number" && NUMBER.test(word)) {
+    const number = readNumeral(inEnglishMarks(word));
+    return (value) => value === number;
+  }
+  // Then only the unit or the label can hold it.
+  if (field.kind === "number" && !/[\d.,-]/.test(word))
+    return shows(0) && (() => true);
+  if (field.kind === "boolean" && ![true, false].some(shows)) return false;
+  // Values repeat across a survey, so each is worded and tested once.
+  const answers = new Map();
+  return (value) =>
+    answers.get(value) ?? answers.set(value, shows(value)).get(value);
+}
 function wordFinder(type, word) {
   const [holds, holdsCode] = [
     textTest(word),
     textTest(word, { isCode: /^\d+$/.test(word) }),
   ];
   if (holds(type.name)) return () => true;
-  const number = readNumeral(inEnglishMarks(word));
-  const isMatch = (field, value) =>
-    field.kind === "number" && NUMBER.test(word)
-      ? value === number
-      : (field.kind === "text" ? holdsCode : holds)(summaryPart(field, value));
-  const parts = type.fields.map((field) => ({
-    field,
-    key: field.key,
-    answers: new Map([[null, false]]),
-  }));
+  const parts = type.fields
+    .map((field) => ({
+      key: field.key,
+      isFound: valueTest(
+        field,
+        word,
+        field.kind === "text" ? holdsCode : holds,
+      ),
+    }))
+    .filter(({ isFound }) => isFound);
 
   const saysNotFound = holds(t`Not found`);
 
   return ({ id, attributes, note, observer, cells, notFound }) => {
     if (notFound && saysNotFound) return true;
     for (let index = 0; index < parts.length; index++) {
-      const { field, key, answers } = parts[index];
+      const { key, isFound } = parts[index];
       const value = attributes[key] ?? null;
-      let isFound = answers.get(value);
-      if (isFound === undefined)
-        answers.set(value, (isFound = isMatch(field, value)));
-      if (isFound) return true;
+      if (value !== null && isFound(value)) return true;
     }
     return (
       (note && holds(note)) ||
