@@ -42,6 +42,7 @@ function valueTest(field, word, holds) {
   return (value) =>
     answers.get(value) ?? answers.set(value, shows(value)).get(value);
 }
+
 function wordFinder(type, word) {
   const [holds, holdsCode] = [
     textTest(word),

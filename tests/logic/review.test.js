@@ -2,7 +2,7 @@ import {
   accuracyText,
   concernText,
 } from "../../components/wording/observations";
-import { sampleSurvey } from "../../dev/sampleData";
+import { sampleSurvey, seededRandom } from "../../dev/sampleData";
 import { classesOf } from "../../src/analysis/classes";
 import { findDuplicates } from "../../src/analysis/duplicates";
 import { searchObservations } from "../../src/analysis/search";
@@ -15,7 +15,7 @@ import { deleteObservations } from "../../src/redux/observationChanges";
 import { selectConcernsOf, selectListed } from "../../src/redux/viewSelectors";
 import { viewChanged } from "../../src/redux/viewSlice";
 import { readVocabulary } from "../../src/redux/vocabulary";
-import { METRES_PER_DEGREE } from "../../src/utils/geometry";
+import { METRES_PER_DEGREE, metresBetween } from "../../src/utils/geometry";
 import {
   BRIGHTNESS,
   idOf,
@@ -308,4 +308,30 @@ test("a search typed key by key finds what it does when pasted", () => {
       );
     }
   expect(searchObservations(all, typesByKey, "abcdefab")).toHaveLength(1);
+});
+
+test("duplicates are those that comparing every pair finds", () => {
+  const random = seededRandom(11);
+  for (const spread of [0.00005, 0.0005]) {
+    const observations = Array.from({ length: 600 }, (_, index) =>
+      tree(index + 1, {
+        lat: -33.9 + spread * random(),
+        lon: 151.2 + spread * random(),
+        note: random() < 0.5 ? "a" : "b",
+      }),
+    );
+    const firsts = [];
+    const copies = observations.filter((point) => {
+      const isCopy = firsts.some(
+        (other) =>
+          other.note === point.note && metresBetween(point, other) < 0.75,
+      );
+      if (!isCopy) firsts.push(point);
+      return isCopy;
+    });
+    expect(copies.length).toBeGreaterThan(10);
+    expect([...findDuplicates(observations, { tree: TREE }).keys()]).toEqual(
+      copies,
+    );
+  }
 });
