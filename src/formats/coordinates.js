@@ -14,10 +14,10 @@ const PAIR_GAPS = [
   /;/,
   /,\s+/,
   /,(?=[^,]*\.)/,
+  /(?<=[NS])[,/\s]*(?=\d[^NS]*[EW]$)/,
+  /(?<=[EW])[,/\s]*(?=\d[^EW]*[NS]$)/,
+  /[,/\s]+(?=[NSEW]\s?\d)/,
   /\s+(?=-?\d+[.,]\d+$)/,
-  /(?<=[NS]),?\s*(?=\d[^NS]*[EW]$)/,
-  /(?<=[EW]),?\s*(?=\d[^EW]*[NS]$)/,
-  /,?\s+(?=[NSEW]\s?\d)/,
 ];
 const LONGEST_PAIR = 120;
 
@@ -30,7 +30,9 @@ function readSexagesimal(text) {
     SEXAGESIMAL.exec(spaced) ?? [];
   const hasEarlyFraction =
     (minutes && degrees.includes(".")) || (seconds && minutes.includes("."));
-  if (minutes >= 60 || seconds >= 60 || hasEarlyFraction) return NaN;
+  const hasTwoLetters = after && /\w/.test(before);
+  if (minutes >= 60 || seconds >= 60 || hasEarlyFraction || hasTwoLetters)
+    return NaN;
   return (
     (/[SW-]/i.test(before + after) ? -1 : 1) *
     (Number(degrees) + (minutes ?? 0) / 60 + (seconds ?? 0) / 3600)
@@ -53,7 +55,7 @@ export function readDegrees(cell) {
     : plain;
 }
 
-/** Two coordinates as a pair. Where their letters say which is which, it `isOrdered` with the latitude first. */
+/** Two coordinates as a pair. Where their letters say which is which, the latitude is first, and `lettered` lists the axes that have one. */
 export function readBoth(first, second) {
   const y = +first;
   const x = +second;
@@ -63,7 +65,7 @@ export function readBoth(first, second) {
   const [a, b] = [axisOf(first), axisOf(second)];
   if (a === b) return a ? [NaN, NaN] : pair;
   if (a === "lon" || b === "lat") pair.reverse();
-  return Object.assign(pair, { isOrdered: true });
+  return Object.assign(pair, { lettered: [a, b] });
 }
 
 /** `[lat, lon, altitude, accuracy]`, the last two if known, from a WKT point or a "lat, lon" cell. Null if it is neither. */

@@ -2,10 +2,10 @@
 // in Spanish, French, Portuguese and Italian, so only the user can say which.
 
 const WORDS = {
-  N: ["n", "north", "nord", "norte"],
-  S: ["s", "south", "sud", "süd", "sul", "sur"],
-  E: ["e", "east", "est", "este", "l", "leste", "ost"],
-  W: ["w", "west", "oeste", "ouest", "ovest"],
+  N: ["n", "north", "northern", "nord", "norte"],
+  S: ["s", "south", "southern", "sud", "süd", "sul", "sur"],
+  E: ["e", "east", "eastern", "est", "este", "l", "leste", "ost"],
+  W: ["w", "west", "western", "oeste", "ouest", "ovest"],
   O: ["o"],
 };
 
@@ -17,9 +17,13 @@ const LETTERS = new Map(
 
 export const AXIS_OF = { N: "lat", S: "lat", E: "lon", W: "lon", O: "lon" };
 
-/** "N", "S", "E", "W" or "O" for a word that names a hemisphere. */
-export const letterFor = (word) =>
-  LETTERS.get(word?.toLowerCase().replace(/\.$/, ""));
+/** "N", "S", "E", "W" or "O" for a word that names a hemisphere. With an `axis`, only one of its own, also from "SW". */
+export function letterFor(word = "", axis) {
+  const own =
+    axis && /^[NS][EW]$/.test(word) ? word[axis === "lat" ? 0 : 1] : word;
+  const letter = LETTERS.get(own.toLowerCase().replace(/\.$/, ""));
+  return !axis || AXIS_OF[letter] === axis ? letter : undefined;
+}
 
 /** A position with each hemisphere as its capital letter. */
 export const withLetters = (text) =>

@@ -21,7 +21,7 @@ test.each([
   "lat;lon;E/O\n40.5;3.75;O",
   "latitude;N/S;longitude;L/O\n40.5;N;3.75;O",
   "lat;lon;hem_lon\n40.5;3.75;O.",
-  "lat;Orientación;lon;Dirección\n40.5;N;3.75;O",
+  "Latitud (ºN);Longitud O grados\n40.5;3.75",
 ])(
   '"O" is read only as the user says, and a wrong answer can be mended: %j',
   async (text) => {
@@ -53,12 +53,19 @@ test.each([
   `name;lon lat\na;3°45' W 40°30' N\nb;48°15' N 16°30' E`,
   "lat;lon\n40.5N;3.75W\n48.25N;16.5E\n41.5N;2.5N",
   "lat;lon;side\n40.5;-3.75;E\n48.25;16.5;W",
-  "sector;lat;lon;section\nS;40.5;-3.75;E\nN;48.25;16.5;W",
+  "Lat (N);Lon (W)\n40.5 N;3.75 W\n48.25 N;16.5 E",
+  "lat;lon;\n40.5;-3.75;L\n48.25;16.5;L",
+  "GPSLatitude;GPSLongitude;GPSLongitudeRef\n40.5;3.75;West\n48.25;16.5;East",
+  "lat;lng;lng_dir\n40.5;3.75;W\n48.25;16.5;E",
+  "lat;lon;hemisphere\n40.5;3.75;NW\n48.25;16.5;NE",
+  `name;position\na;N 40° 30.000 W 003° 45.000\nb;48°15'N / 16°30'E`,
   "Tree's latitude;Tree's longitude\n40.5;-3.75\n48.25;16.5",
-  "latitude sur carte;longitude de l'arbre\n40.5;-3.75\n48.25;16.5",
-  "lat_o;lon_o\n40.5;-3.75\n48.25;16.5",
+  "lat;hem1;lon;hem2\n3.75;W;40.5;N\n16.5;E;48.25;N",
+  "lat;lon\nN 40.5;W 3.75\nN 48.25;E 16.5\nN 40°30'00s;W 3°45'00s",
+  "X (N);Y (E)\n40.5;-3.75\n48.25;16.5",
+  "name;Coordinates (E, N)\na;-3.75, 40.5\nb;16.5, 48.25",
+  "Latitude (d:m:s);Longitude (d:m:s)\n40:30:00 N;3:45:00 W\n48:15:00 N;16:30:00 E",
   "lat;lon;East or west\n40.5;3.75;West\n48.25;16.5;East",
-  "y o latitud;x o longitud\n40.5;-3.75\n48.25;16.5",
 ])(
   "letters and words that can mean one thing need no question: %j",
   async (text) => {
@@ -68,5 +75,48 @@ test.each([
       [40.5, -3.75],
       [48.25, 16.5],
     ]);
+  },
+);
+
+test.each(["Poda (S/N)", "Side (E/W)", "Chemistry", "hemisphere"])(
+  "signed numbers stay as they are beside %j",
+  async (header) => {
+    const { observations } = await importText(
+      `lat;lon;${header}\n-23.5;-46.5;N\n-23.25;-46.25;E`,
+    );
+    expect(positionsOf(observations)).toEqual([
+      [-23.5, -46.5],
+      [-23.25, -46.25],
+    ]);
+  },
+);
+
+test.each([
+  ["lat;lon;Podado (S/N)", "S", ["lat"]],
+  ["LATITUDE;LONGITUDEW;note", "", ["lon"]],
+  ["lat;lon;dir", "S", ["lat"]],
+  ["lat;lon;section", "W", ["lon"]],
+  ["lat;lon;Orientación", "O", ["lon"]],
+  ["lat;lon;Halbkugel", "Süd", ["lat"]],
+  ["lat_s;lon_s;note", "", ["lat"]],
+  ["South end lat;South end lon;note", "", ["lat"]],
+  ["Latitude (W.G.S. 84);Longitude (W.G.S. 84);note", "", ["lat", "lon"]],
+  [
+    "Latitude (negative for south);Longitude (negative for west);note",
+    "",
+    ["lat", "lon"],
+  ],
+  ["südliche Breite;westliche Länge;note", "", ["lat", "lon"]],
+  ["Широта (ю.ш.);Долгота (з.д.);note", "", ["lat", "lon"]],
+])(
+  "a mere hint of a hemisphere is asked about: %j",
+  async (header, cell, axes) => {
+    const { mapping, observations } = await importText(
+      `${header}\n40.5;3.75;${cell}`,
+    );
+    expect(Object.entries(mapping.position.signs)).toEqual(
+      axes.map((axis) => [axis, "?"]),
+    );
+    expect(observations).toEqual([]);
   },
 );

@@ -8,6 +8,7 @@ import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { openSystem } from "../../formats/coordinateSystems";
 import { samplePoints } from "../../formats/mapping/positionReader";
+import { hasOpenSign } from "../../formats/mapping/proposeSigns";
 import { isOpen, questionsOf } from "../../formats/mapping/questions";
 import { selectTypes } from "../../redux/typesSlice";
 import { FieldsCard } from "./FieldsCard";
@@ -93,6 +94,7 @@ export function MappingStep({ source, task, onSettle, onReread }) {
     (!hasColumns && t`Choose the columns of the position`) ||
     (position.isOrderOpen &&
       t`Say whether latitude or longitude comes first`) ||
+    (hasOpenSign(position) && t`Say which hemisphere the positions are in`) ||
     (position.letterO === "" && t`Say whether "O" is west or east`) ||
     (!found.system && t`Choose the coordinate system`) ||
     (found.points.length === 0 &&

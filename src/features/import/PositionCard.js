@@ -1,5 +1,5 @@
 import { plural, t } from "@lingui/core/macro";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
@@ -8,8 +8,12 @@ import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { MapInset } from "../../../components/maps/PinMap";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
-import { samplePairs } from "../../formats/mapping/proposePosition";
-import { letterOIn } from "../../formats/mapping/proposeSigns";
+import { samplePairs, withSigns } from "../../formats/mapping/proposePosition";
+import {
+  hasOpenSign,
+  hemisphereColumns,
+  letterOIn,
+} from "../../formats/mapping/proposeSigns";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { grouped } from "../../language/shownNumbers";
 import { isOnEarth, positionText } from "../../utils/geometry";
@@ -43,22 +47,37 @@ function systemHint(table, position) {
     : t`${example} is not in degrees. It is on a grid, or its decimal points were lost in a spreadsheet.`;
 }
 
-function HemispherePicker({ table, axis, position: { signs }, onChange }) {
-  const sign = signs?.[axis] ?? "";
+function HemispherePicker({ table, axis, position, onChange }) {
+  const sign = position.signs?.[axis] ?? "own";
   const { label, options } = HEMISPHERES[axis];
-  const fromColumn =
-    typeof sign === "number"
-      ? [{ key: "column", label: t`As in ${table.headers[sign]}` }]
-      : [];
+  const columns = useMemo(() => hemisphereColumns(table, axis), [table, axis]);
+
+  function choose(key) {
+    const chosen = {
+      "": "?",
+      own: undefined,
+      ...Object.fromEntries(columns.map((index) => [index, index])),
+    };
+    const next = {
+      ...position,
+      signs: { ...position.signs, [axis]: key in chosen ? chosen[key] : key },
+    };
+    onChange({ ...next, letterO: position.letterO || letterOIn(table, next) });
+  }
+
   return (
     <OptionPicker
       label={label}
-      blankLabel={t`As their signs say`}
-      options={[...fromColumn, ...options]}
-      value={fromColumn[0]?.key ?? sign}
-      onChange={(key) =>
-        key !== "column" && onChange({ ...signs, [axis]: key })
-      }
+      options={[
+        { key: "own", label: t`As their signs say` },
+        ...columns.map((index) => ({
+          key: String(index),
+          label: t`As in ${table.headers[index]}`,
+        })),
+        ...options,
+      ]}
+      value={sign === "?" ? "" : sign === "O" ? position.letterO : String(sign)}
+      onChange={choose}
     />
   );
 }
@@ -74,10 +93,8 @@ export function PositionCard({
     !table.geometries && position.lat === undefined,
   );
   const set = (key) => (value) => onChange({ ...position, [key]: value });
-  const setColumn = (key) => (index) => {
-    const next = { ...position, [key]: index, others: [] };
-    onChange({ ...next, letterO: letterOIn(table, next) });
-  };
+  const setColumn = (key) => (index) =>
+    onChange(withSigns(table, { ...position, [key]: index, others: [] }));
   return (
     <Card title={t`Position`}>
       {points.length > 0 && (
@@ -88,7 +105,7 @@ export function PositionCard({
           baseMap={baseMap}
         />
       )}
-      {system && position.letterO !== "" && (
+      {system && position.letterO !== "" && !hasOpenSign(position) && (
         <Text kind="small" tone="muted">
           {points.length > 0
             ? t`Found in ${grouped(points.length)} of ${plural(table.rows.length, { one: "# row", other: "# rows" })} read so far. The first is at ${positionText(points[0])}.`
@@ -106,6 +123,15 @@ export function PositionCard({
             onChange({ ...position, isSwapped, isOrderOpen: false })
           }
         />
+      )}
+      {["lat", "lon"].map(
+        (axis) =>
+          (isOpen || axis in (position.signs ?? {})) && (
+            <HemispherePicker
+              key={axis}
+              {...{ table, axis, position, onChange }}
+            />
+          ),
       )}
       {(position.letterO !== undefined ||
         (isOpen && table.isSampled && !table.geometries)) && (
@@ -145,20 +171,11 @@ export function PositionCard({
         />
       )}
       {isOpen ? (
-        <>
-          <SwitchRow
-            label={t`Swap latitude and longitude`}
-            value={position.isSwapped}
-            onChange={set("isSwapped")}
-          />
-          {["lat", "lon"].map((axis) => (
-            <HemispherePicker
-              key={axis}
-              {...{ table, axis, position }}
-              onChange={set("signs")}
-            />
-          ))}
-        </>
+        <SwitchRow
+          label={t`Swap latitude and longitude`}
+          value={position.isSwapped}
+          onChange={set("isSwapped")}
+        />
       ) : (
         <Button label={t`Change the position`} onPress={() => setOpen(true)} />
       )}

@@ -15,7 +15,8 @@ import { systemInCell } from "./systemColumn";
 // column indexes: the same for a WKT or "lat, lon" column, and unused when the table has
 // geometries. `others` are further such pairs, for rows where those are blank. `system` is the
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
-// hemisphere's letter or the index of a column of them. `letterO` is what a hemisphere
+// hemisphere's letter, the index of a column of them, or "?" until the user has said.
+// `letterO` is what a hemisphere
 // written "O" means: "E", "W", or "" where the user has yet to say.
 
 const SIGNS = { N: 1, E: 1, S: -1, W: -1 };
@@ -57,8 +58,10 @@ export function pairAt(batch, index, { lat, lon, others }) {
 }
 
 /** The letter that one of a source's `signs` gives a row, if any. It is "?" for a cell that names no hemisphere. */
-export const letterIn = (row, sign) =>
-  typeof sign === "number" ? (letterFor(row[sign]) ?? "?") : sign;
+export function letterIn(row, signs, axis) {
+  const sign = signs?.[axis];
+  return typeof sign === "number" ? (letterFor(row[sign], axis) ?? "?") : sign;
+}
 
 const signed = (degrees, letter) =>
   letter ? SIGNS[letter] * Math.abs(degrees) : degrees;
@@ -86,14 +89,17 @@ export function createPositionReader({ position: source, isOwn, matches }) {
       return "notVisited";
     if (inColumn && isOtherSystem(batch.rows[index][inColumn.column]))
       return "otherDatum";
-    const latAt = isSwapped && !pair.isOrdered ? 1 : 0;
+    const latAt = isSwapped && !pair.lettered ? 1 : 0;
     let lat = pair[latAt];
     let lon = pair[1 - latAt];
     if (signs || pair.hasLetterO) {
       const row = batch.rows[index];
-      const letter = letterIn(row, signs?.lon) || (pair.hasLetterO && "O");
+      // A cell's own letter has the last word.
+      const letterOf = (axis) =>
+        !pair.lettered?.includes(axis) && letterIn(row, signs, axis);
+      const letter = pair.hasLetterO ? "O" : letterOf("lon");
       if (letter === "O" && !letterO) return "letterO";
-      lat = signed(lat, letterIn(row, signs?.lat));
+      lat = signed(lat, letterOf("lat"));
       lon = signed(lon, letter === "O" ? letterO : letter);
     }
     if (!Number.isFinite(lat + lon)) return "notNumber";

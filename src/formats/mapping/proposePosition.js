@@ -6,7 +6,7 @@ import { isOtherGeometry, readPair } from "../coordinates";
 import { knownSystem, WGS84 } from "../coordinateSystems";
 import { withOAsEast } from "../hemispheres";
 import { pairAt } from "./positionReader";
-import { letterOIn, proposeSigns } from "./proposeSigns";
+import { letterOIn, lettersSaySwapped, proposeSigns } from "./proposeSigns";
 import { mostly, samplesOf } from "./samples";
 import { findSystemColumn } from "./systemColumn";
 
@@ -117,6 +117,16 @@ function looksLikeDegrees(pairs) {
   );
 }
 
+/** A position's source, with what the table says of its hemispheres. */
+export function withSigns(table, source) {
+  const signs = proposeSigns(table, source, samplePairs(table, source));
+  // Each number is followed by the other axis's letter.
+  const isCrossed =
+    signs?.lat === source.lon + 1 && signs.lon === source.lat + 1;
+  const signed = { ...source, signs, isSwapped: source.isSwapped || isCrossed };
+  return { ...signed, letterO: letterOIn(table, signed) };
+}
+
 /** Where a table's positions seem to be, by headers and values. `system` is "" unless the file says or shows it. */
 export function proposePosition(table) {
   const candidates = [...candidatesIn(table)];
@@ -128,13 +138,13 @@ export function proposePosition(table) {
   for (const {
     lat,
     lon,
-    isSwapped = false,
+    isSwapped: isNamedSwapped,
     isNamed,
     isGrid,
     isOrderOpen,
     stated = table.system ?? inColumn?.system,
   } of candidates) {
-    const signs = proposeSigns(table, { lat, lon });
+    const isSwapped = isNamedSwapped || lettersSaySwapped(table, { lat, lon });
     const pairs = samplePairs(table, { lat, lon });
     const others = candidates
       .filter(
@@ -157,20 +167,18 @@ export function proposePosition(table) {
       isSwapped,
       inColumn,
       isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
-      signs,
-      letterO: letterOIn(table, { lat, lon, signs }),
     };
 
     if (stated && knownSystem(stated)?.key !== WGS84)
-      return { ...source, system: stated };
+      return withSigns(table, { ...source, system: stated });
     const swap = [isSwapped, !isSwapped].find((each) => fits(pairs, each));
     if (swap !== undefined && !(isGrid && !isNamed))
-      return {
+      return withSigns(table, {
         ...source,
         isSwapped: swap,
         system:
           (isNamed && stated !== "") || looksLikeDegrees(pairs) ? WGS84 : "",
-      };
+      });
     if (pairs.length > 0) unknown ??= { ...source, system: "" };
   }
   // With no position in the sample, the names alone may still tell.

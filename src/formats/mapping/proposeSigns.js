@@ -1,74 +1,107 @@
-import { headerWords } from "../../utils/text";
-import { readDegrees } from "../coordinates";
+import { fold, headerWords } from "../../utils/text";
 import { AXIS_OF, letterFor } from "../hemispheres";
 import { letterIn, pairAt } from "./positionReader";
 import { mostly, samplesOf } from "./samples";
 
-// Hemispheres that a table gives apart from its numbers: in a column of their own, or in a header.
+// Hemispheres that a table gives apart from its numbers, in a header or in a column of their own. Only
+// a name that can mean nothing else is followed. "Side (E/W)" or "South end lat" is asked about.
 
-const COLUMN_NAMES =
-  /\bhem\b|hemis|\b(lat|lon)\w* (ref|dir|sign)|\b(ns|ew|eo|ow)\b/;
+const PLAIN_WORD =
+  /^(gps)?(lat|lon|lng)|^(hem|hemi|hemis.*|h|dir|ref|sign|or|deg|degrees|grados|graus|decimal|column|\d+)$/;
+// "S/N" is yes or no in Spanish and Portuguese.
+const VAGUE_NAME = /^(s\W?n|dir|ref|sign|[a-z])[\d_]*$/i;
+const NEGATIVE_WORDS = {
+  lat: /\b(south|su(e?d)|zuid)|\bmeridional|ю\.? ?ш|южн|南|남위/,
+  lon: /\b(west|occidental|lon(g|gitude?)?w\b)|з\.? ?д|западн|西|서경/,
+};
 
-// Words that only look like hemispheres: a possessive, an article, and "on" and "or" in Romance languages.
-const LOOKALIKES =
-  /['’]s\b|\bl['’]|(?<=latitude.)sur|(?<=latitudine.)sul|[ _]o[ _](?=[a-z])/gi;
+const wordsIn = (header) => headerWords(header.replace(/[º°]|['’]s\b/g, " "));
 
 const lettersIn = (header, axis) =>
-  headerWords(header.replace(LOOKALIKES, " "))
-    .map(letterFor)
-    .filter((letter) => AXIS_OF[letter] === axis);
+  wordsIn(header)
+    .map((word) => letterFor(word, axis))
+    .filter(Boolean);
 
-/** Such as "hemisphere", "N/S" or "East or west". */
-const namesHemispheres = (header, axis) =>
-  COLUMN_NAMES.test(headerWords(header).join(" ")) ||
-  lettersIn(header, axis).length === 2;
+const isNegative = (letter) => Boolean(letter) && "SWO".includes(letter);
 
-function columnFor(table, source, axis) {
-  const holds = (index, wanted) =>
-    mostly(
-      samplesOf(table, index).filter((cell) => /\p{L}/u.test(cell)),
-      (cell) => AXIS_OF[letterFor(cell)] === wanted,
+const namesOnly = (header, axis) =>
+  wordsIn(header).every(
+    (word) =>
+      PLAIN_WORD.test(word) ||
+      /^(ns|ew|we|eo)$/.test(word) ||
+      letterFor(word, axis),
+  );
+
+/** The columns that may hold an axis's hemispheres. */
+export const hemisphereColumns = (table, axis) =>
+  [...table.headers.keys()].filter((index) => {
+    const words = samplesOf(table, index).filter((cell) =>
+      /^\p{L}/u.test(cell),
     );
-  // Beside one coordinate alone, a column with a name of its own may be a side of the street.
-  const isBeside = (index) =>
-    index === source[axis] + 1 &&
-    (/^column_\d+$/.test(table.headers[index]) ||
-      (holds(source.lat + 1, "lat") && holds(source.lon + 1, "lon")));
-  return table.headers.findIndex(
-    (header, index) =>
-      (isBeside(index) || namesHemispheres(header, axis)) && holds(index, axis),
-  );
+    const names = (cell) => letterFor(cell, axis);
+    if (namesOnly(table.headers[index], axis)) return mostly(words, names);
+    // An aspect has all four points of the compass.
+    return words.every(names) && words.map(names).some(isNegative);
+  });
+export const hasOpenSign = ({ signs = {} }) =>
+  Object.values(signs).includes("?");
+
+function signInColumns(table, source, axis) {
+  const found = hemisphereColumns(table, axis);
+  // With no name, only its place beside the number says what it is.
+  const isPlain = (index) =>
+    /^column_/.test(table.headers[index])
+      ? index === source[axis] + 1
+      : namesOnly(table.headers[index], axis) &&
+        !VAGUE_NAME.test(table.headers[index]);
+  return found.find(isPlain) ?? (found.length > 0 ? "?" : undefined);
 }
 
-/** The hemisphere that a column's header gives all its numbers, unless they read right as they are. */
-function letterInHeader(table, column, axis) {
-  const letters = lettersIn(table.headers[column] ?? "", axis);
-  const isSigned = samplesOf(table, column).some(
-    (cell) => readDegrees(cell) < 0,
-  );
-  const telling = isSigned ? ["S", "W"] : ["S", "W", "O"];
-  return letters.length === 1 && telling.includes(letters[0])
-    ? letters[0]
-    : undefined;
+function signInHeaders({ headers }, source, axis) {
+  const header = headers[source[axis]];
+  const [letter, other] = lettersIn(header, axis);
+  // "lat_s" and "S_Lat" may be where something starts.
+  if (namesOnly(header, axis) && !/(^|_)[a-z](_|$)/i.test(header))
+    return isNegative(letter) && !other ? letter : undefined;
+  const both = `${headers[source.lat]} ${headers[source.lon]}`;
+  const mayBeNegative =
+    lettersIn(both, axis).some(isNegative) ||
+    NEGATIVE_WORDS[axis].test(fold(both));
+  return mayBeNegative ? "?" : undefined;
 }
 
-/** A position's `signs` (see positionReader.js), if the table has any. */
-export function proposeSigns(table, source) {
+/** A position's `signs` (see positionReader.js), if the table has any. Numbers that show their own need none. */
+export function proposeSigns(table, source, pairs) {
+  if (table.geometries || !(source.lat >= 0 && source.lon >= 0))
+    return undefined;
   const signs = {};
   for (const axis of ["lat", "lon"]) {
-    const column = columnFor(table, source, axis);
+    const at = (axis === "lat") === Boolean(source.isSwapped) ? 1 : 0;
+    const bare = pairs.filter(({ lettered }) => !lettered?.includes(axis));
+    const signedCount = bare.filter((pair) => pair[at] < 0).length;
+    if (signedCount === bare.length) continue;
+    const inHeaders = signInHeaders(table, source, axis);
     const sign =
-      column >= 0 ? column : letterInHeader(table, source[axis], axis);
+      signedCount > 0
+        ? inHeaders && "?"
+        : (signInColumns(table, source, axis) ?? inHeaders);
     if (sign !== undefined) signs[axis] = sign;
   }
   return Object.keys(signs).length > 0 ? signs : undefined;
 }
 
+/** Whether headers such as "X (N)" and "Y (E)" put the longitude where the latitude was expected. */
+export const lettersSaySwapped = ({ headers }, { lat, lon }) =>
+  [...new Set([lat, lon])]
+    .flatMap((index) => lettersIn(/\(.*/.exec(headers[index])?.[0] ?? ""))
+    .map((letter) => AXIS_OF[letter])
+    .join() === "lon,lat";
+
 /** "" if a position writes a hemisphere as "O", which the user must then explain. */
 export const letterOIn = (table, source) =>
   table.rows.some(
     (row, index) =>
-      letterIn(row, source.signs?.lon) === "O" ||
+      letterIn(row, source.signs, "lon") === "O" ||
       pairAt(table, index, source).hasLetterO,
   )
     ? ""

@@ -260,6 +260,21 @@ async function questions(app, stop) {
   await app.sees("Which comes first in coordinates?");
   await stop("import-order");
   await app.open();
+  await app.startImport({
+    name: "trees.csv",
+    text: "lat_s,lon_s,side\n51.5072,0.1276,W\n",
+  });
+  await app.sees("Say which hemisphere the positions are in");
+  await stop("import-hemisphere");
+  await app.fill({
+    "Latitudes are": "As their signs say",
+    "Longitudes are": "As in side",
+  });
+  await app.sees(/The first is at 51.507200, -0.127600/);
+  await stop("import-hemisphere-chosen");
+  await app.tap("Continue");
+  await app.fact("To add", "1");
+  await app.open();
   await app.startImport(edition("Oak"));
   await app.sees('Say whether "O" is west or east');
   await stop("import-letter-o");
