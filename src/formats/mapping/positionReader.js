@@ -16,8 +16,7 @@ import { systemInCell } from "./systemColumn";
 // geometries. `others` are further such pairs, for rows where those are blank. `system` is the
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
 // hemisphere's letter, the index of a column of them, or "?" until the user has said.
-// `letterO` is what a hemisphere
-// written "O" means: "E", "W", or "" where the user has yet to say.
+// `letterO` is what a hemisphere written "O" means: "E", "W", or "" where the user has yet to say.
 
 const SIGNS = { N: 1, E: 1, S: -1, W: -1 };
 

@@ -61,7 +61,7 @@ function signInHeaders({ headers }, source, axis) {
   const header = headers[source[axis]];
   const [letter, other] = lettersIn(header, axis);
   // "lat_s" and "S_Lat" may be where something starts.
-  if (namesOnly(header, axis) && !/(^|_)[a-z](_|$)/i.test(header))
+  if (letter && namesOnly(header, axis) && !/(^|_)[a-z](_|$)/i.test(header))
     return isNegative(letter) && !other ? letter : undefined;
   const both = `${headers[source.lat]} ${headers[source.lon]}`;
   const mayBeNegative =
