@@ -68,6 +68,7 @@ function HemispherePicker({ table, axis, position, onChange }) {
   return (
     <OptionPicker
       label={label}
+      blankLabel={t`Choose…`}
       options={[
         { key: "own", label: t`As their signs say` },
         ...columns.map((index) => ({

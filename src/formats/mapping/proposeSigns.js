@@ -46,7 +46,7 @@ export const hemisphereColumns = (table, axis) =>
 export const hasOpenSign = ({ signs = {} }) =>
   Object.values(signs).includes("?");
 
-function signInColumns(table, source, axis) {
+function signInColumns(table, source, axis, numbers) {
   const found = hemisphereColumns(table, axis);
   // With no name, only its place beside the number says what it is.
   const isPlain = (index) =>
@@ -54,7 +54,15 @@ function signInColumns(table, source, axis) {
       ? index === source[axis] + 1
       : namesOnly(table.headers[index], axis) &&
         !VAGUE_NAME.test(table.headers[index]);
-  return found.find(isPlain) ?? (found.length > 0 ? "?" : undefined);
+  // One town, away from where hemispheres meet, can't lie in both.
+  const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
+  const isOneTown = most - least < 1 && least > 1 && most < 179;
+  const mayBeTrue = (index) =>
+    !isOneTown ||
+    samplesOf(table, index).every(
+      (cell) => !["N", "E"].includes(letterFor(cell, axis)),
+    );
+  return found.find(isPlain) ?? (found.some(mayBeTrue) ? "?" : undefined);
 }
 
 function signInHeaders({ headers }, source, axis) {
@@ -77,14 +85,16 @@ export function proposeSigns(table, source, pairs) {
   const signs = {};
   for (const axis of ["lat", "lon"]) {
     const at = (axis === "lat") === Boolean(source.isSwapped) ? 1 : 0;
-    const bare = pairs.filter(({ lettered }) => !lettered?.includes(axis));
-    const signedCount = bare.filter((pair) => pair[at] < 0).length;
+    const bare = pairs
+      .filter(({ lettered }) => !lettered?.includes(axis))
+      .map((pair) => pair[at]);
+    const signedCount = bare.filter((number) => number < 0).length;
     if (signedCount === bare.length) continue;
     const inHeaders = signInHeaders(table, source, axis);
     const sign =
       signedCount > 0
         ? inHeaders && "?"
-        : (signInColumns(table, source, axis) ?? inHeaders);
+        : (signInColumns(table, source, axis, bare) ?? inHeaders);
     if (sign !== undefined) signs[axis] = sign;
   }
   return Object.keys(signs).length > 0 ? signs : undefined;
