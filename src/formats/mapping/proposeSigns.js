@@ -43,6 +43,7 @@ export const hemisphereColumns = (table, axis) =>
     // An aspect has all four points of the compass.
     return words.every(names) && words.map(names).some(isNegative);
   });
+
 export const hasOpenSign = ({ signs = {} }) =>
   Object.values(signs).includes("?");
 
