@@ -62,6 +62,7 @@ test.each([
   "Tree's latitude;Tree's longitude\n40.5;-3.75\n48.25;16.5",
   "lat;hem1;lon;hem2\n3.75;W;40.5;N\n16.5;E;48.25;N",
   "lat;lon\nN 40.5;W 3.75\nN 48.25;E 16.5\nN 40°30'00s;W 3°45'00s",
+  "position;hemisphere\n40.5, 3.75;NW\n48.25, 16.5;NE",
   "X (N);Y (E)\n40.5;-3.75\n48.25;16.5",
   "name;Coordinates (E, N)\na;-3.75, 40.5\nb;16.5, 48.25",
   "Latitude (d:m:s);Longitude (d:m:s)\n40:30:00 N;3:45:00 W\n48:15:00 N;16:30:00 E",

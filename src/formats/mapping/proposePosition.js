@@ -122,7 +122,9 @@ export function withSigns(table, source) {
   const signs = proposeSigns(table, source, samplePairs(table, source));
   // Each number is followed by the other axis's letter.
   const isCrossed =
-    signs?.lat === source.lon + 1 && signs.lon === source.lat + 1;
+    source.lat !== source.lon &&
+    signs?.lat === source.lon + 1 &&
+    signs.lon === source.lat + 1;
   const signed = { ...source, signs, isSwapped: source.isSwapped || isCrossed };
   return { ...signed, letterO: letterOIn(table, signed) };
 }
