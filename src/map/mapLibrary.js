@@ -75,7 +75,7 @@ export function createMapLibrary({ attachments, sqlite }) {
         if (entries.some((entry) => entry.id === id)) continue;
         const file = await attachments.open(pathOf(id));
         await describe(id, { ...file, name: t`Recovered map` }).then(
-          (entry) => found.push(entry),
+          (entry) => found.push({ ...entry, isRecovered: true }),
           // The fault may pass, so the file stays.
           () => {},
         );

@@ -3,12 +3,15 @@ import { mapFilesChanged, selectMapFiles } from "./settingsSlice";
 
 // A map file is deleted only when the user removes or replaces it.
 
-/** Keeps a picked file, in place of any with its size and bounds. */
+/** Keeps a picked file, in place of the same file. A recovered one has lost its name. */
 export const addMapFile = (mapLibrary, file) => async (dispatch, getState) => {
   const entry = await mapLibrary.add(file);
   const entries = selectMapFiles(getState());
   const replaced = entries.find(
-    ({ size, bounds }) => size === entry.size && isEqual(bounds, entry.bounds),
+    ({ name, isRecovered, size, bounds }) =>
+      (isRecovered || name === entry.name) &&
+      size === entry.size &&
+      isEqual(bounds, entry.bounds),
   );
   try {
     dispatch(

@@ -21,7 +21,7 @@ const keptIds = async ({ attachments }) =>
   (await attachments.list("maps")).map(({ name }) => name);
 
 test("a map file comes back when the list of them is damaged", async () => {
-  const { device, store } = await phoneWithMap();
+  const { device, store, services } = await phoneWithMap();
   const [entry] = selectMapFiles(store.getState());
   for (const file of device.storage.files.values())
     for (const key of file.keys())
@@ -37,6 +37,14 @@ test("a map file comes back when the list of them is damaged", async () => {
   await new Promise(again.subscribe);
   expect(selectMapFiles(again.getState())).toMatchObject([
     { id: entry.id, name: "Recovered map", bounds: entry.bounds },
+  ]);
+
+  const file = await sampleMapFile(sqlite);
+  for (const name of ["day.mbtiles", "night.mbtiles"])
+    await again.dispatch(addMapFile(services.mapLibrary, { ...file, name }));
+  expect(selectMapFiles(again.getState()).map(({ name }) => name)).toEqual([
+    "day.mbtiles",
+    "night.mbtiles",
   ]);
 });
 
