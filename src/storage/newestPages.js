@@ -1,4 +1,4 @@
-import { isObservation, timeOf } from "./pages";
+import { isObservation, observationsIn, timeOf } from "./pages";
 
 // So that a list can begin before its survey is loaded, the survey's contents name the pages with
 // its newest observations. Each is a mark, `{ page, time }`: nothing on that page is later, nor is
@@ -34,13 +34,11 @@ export function firstRowsIn(pages, marks) {
   const unread = marks.find(({ page }) => !pages[page]) ?? marks[FIRST_ROWS];
   return pages
     .flatMap((entries, page) =>
-      Object.values(entries ?? {})
-        .filter(isObservation)
-        .map((observation) => ({
-          observation,
-          page,
-          time: timeOf(observation),
-        })),
+      observationsIn(entries).map((observation) => ({
+        observation,
+        page,
+        time: timeOf(observation),
+      })),
     )
     .filter((row) => !unread || newestFirst(row, unread) <= 0)
     .reverse()

@@ -19,7 +19,7 @@ export const withoutMarkers = (entries) =>
 
 export const isObservation = (entry) => !entry.deletedAt && !entry.isEarlier;
 
-const observationsIn = (page) =>
+export const observationsIn = (page) =>
   Object.values(page ?? {}).filter(isObservation);
 
 // Shared by every version of a survey's pages. Entries never change page, so `numbers`

@@ -1,7 +1,7 @@
 import { placeFrom } from "../catalog/places";
 import { nearestFew } from "../utils/geometry";
 import { weakMemo } from "../utils/memo";
-import { ascending } from "../utils/numbers";
+import { ascending, rounded } from "../utils/numbers";
 import { parseJson } from "../utils/text";
 import { isObservation, PAGE_SIZE } from "./pages";
 
@@ -12,8 +12,6 @@ const LINES_IN_PART = 4096;
 
 /** Enough of a place's id to tell whether it has been visited. */
 const keyOf = (placeId = "") => parseInt(placeId.slice(-12), 16);
-
-const toCentimetres = (degrees) => Math.round(degrees * 1e7) / 1e7;
 
 export function parsePlaceLines(text) {
   const lines = parseJson(text);
@@ -38,8 +36,8 @@ export function createPlaceIndexer() {
         const { lat, lon } = placeFrom(visits);
         lines.push([
           keyOf(placeId),
-          toCentimetres(lat),
-          toCentimetres(lon),
+          rounded(lat, 7),
+          rounded(lon, 7),
           ...visits.map(({ page }) => page),
         ]);
         if (lines.length === LINES_IN_PART) yield lines.splice(0);
