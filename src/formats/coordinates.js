@@ -57,9 +57,6 @@ export function readDegrees(cell) {
 
 /** Two coordinates as a pair. Where their letters say which is which, the latitude is first, and `lettered` lists the axes that have one. */
 export function readBoth(first, second) {
-  const y = +first;
-  const x = +second;
-  if (y % 1 && x % 1) return [y, x];
   const pair = [readDegrees(first), readDegrees(second)];
   if (!/[a-z]/i.test(first + second)) return pair;
   const [a, b] = [axisOf(first), axisOf(second)];

@@ -3,10 +3,7 @@ import { renameParts } from "../catalog/observationParts";
 import { keptColumns, ownColumnNames, STAMPS_COLUMN } from "../formats/columns";
 import { timeInFileName } from "../formats/fileNames";
 import { unguardText } from "../formats/formulaGuard";
-import {
-  createPositionReader,
-  keptPosition,
-} from "../formats/mapping/positionReader";
+import { createKeptPositionReader } from "../formats/mapping/positionReader";
 import { createRowReader } from "../formats/mapping/rowReader";
 import { addToGroup, evenSample } from "../utils/collections";
 import { FAR_SAMPLE, farPointTest } from "../utils/geometry";
@@ -80,7 +77,7 @@ export async function mergeTable(
     mapping.idColumn >= 0 &&
     !isOnlySource &&
     idColumnFinder(target, table, mapping.idColumn);
-  const positionAt = createPositionReader(mapping);
+  const positionAt = createKeptPositionReader(mapping);
   // Lists of numbers weigh far less than an object for each row.
   const taken = { lats: [], lons: [], rowNumbers: [] };
   const names = [];
@@ -168,7 +165,7 @@ export async function mergeTable(
     const { rows, rowNumbers } = batch;
     for (let index = 0; index < rows.length; index++) {
       const rowNumber = rowNumbers[index];
-      const position = keptPosition(positionAt, batch, index, mapping.keep);
+      const position = positionAt(batch, index);
       const reading =
         typeof position !== "string" && read(rows[index], position, rowNumber);
       if (reading) {

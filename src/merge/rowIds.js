@@ -5,6 +5,7 @@ import { metresBetween } from "../utils/geometry";
 import { derivedId } from "../utils/ids";
 import { weakMemo } from "../utils/memo";
 import { hashOf } from "../utils/text";
+import { utf8Hash } from "../utils/utf8";
 
 const microdegrees = (degrees) => Math.round(degrees * 1e6);
 
@@ -16,34 +17,11 @@ function format1Fingerprint(row, { lat, lon }, source) {
   return `${microdegrees(lat)} ${microdegrees(lon)} ${hashOf(cells.join("\n").replace(/,/g, "."))}`;
 }
 
-const encoder = new TextEncoder();
-const bytes = new Uint8Array(4096);
-const words = new Int32Array(bytes.buffer);
-
-function mixWords(start, from, count) {
-  const { imul } = Math;
-  const prime = 0x9e3779b1 | 0;
-  let hash = start;
-  for (let at = 0; at < count; at++) {
-    hash = imul(hash ^ from[at], prime);
-    hash ^= hash >>> 15;
-  }
-  return hash;
-}
-
-/** A hash of a row's cells, but for those of its position. It takes four bytes at a step, for speed. */
+/** A hash of a row's cells, but for those of its position. */
 function rowHash(row, source) {
   const cells = row.slice();
   if (source.lat !== undefined) cells[source.lat] = cells[source.lon] = "";
-  let text = cells.join("\n").trimEnd().replaceAll(",", ".");
-  let hash = 0;
-  while (text) {
-    const { read, written } = encoder.encodeInto(text, bytes);
-    bytes[written] = bytes[written + 1] = bytes[written + 2] = 0;
-    hash = mixWords(hash, words, (written + 3) >> 2);
-    text = text.slice(read);
-  }
-  return hash;
+  return utf8Hash(cells.join("\n").trimEnd().replaceAll(",", "."));
 }
 
 // For each survey being imported into, and each ID column: who has which ID, earlier files' rows included.

@@ -3,10 +3,11 @@ import { recoveredSurvey } from "../catalog/survey";
 import { storedByType, tallyWith } from "../catalog/tally";
 import { rebuiltType, usageIn } from "../catalog/typeRevision";
 import { newId } from "../utils/ids";
+import { utf8Length } from "../utils/utf8";
 import { hasCopies, openCopies } from "./ledger";
 import { marksWith } from "./newestPages";
 import { withoutMarkers } from "./pages";
-import { bytesIn, NO_CONTENTS, volumeName } from "./volumes";
+import { NO_CONTENTS, volumeName } from "./volumes";
 
 // What launch does about damage to the index. With none, it opens no survey's volume.
 
@@ -65,7 +66,7 @@ async function adopt(archive, volume, progress) {
     surveyId,
     (observations, text, number) => {
       contents.tally = tallyWith(contents.tally, observations);
-      contents.bytes += bytesIn(text);
+      contents.bytes += utf8Length(text);
       contents.newest = marksWith(contents.newest, number, observations);
     },
     progress,

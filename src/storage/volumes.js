@@ -2,6 +2,7 @@ import { isValidSurvey, newSurvey } from "../catalog/survey";
 import { EMPTY_TALLY } from "../catalog/tally";
 import { isObject, parseJson } from "../utils/text";
 import { NEVER } from "../utils/time";
+import { utf8Length } from "../utils/utf8";
 import { openCopies, openLedger } from "./ledger";
 import { areValidMarks, marksWith } from "./newestPages";
 import { pageText, parsePage, salvagePage } from "./pageText";
@@ -23,10 +24,6 @@ export const isValidContents = (contents) =>
     (/^survey\d+$/.test(contents.volume) && /^\d+\./.test(contents.commit)));
 
 export const NO_CONTENTS = { pageCount: 0, bytes: 0, tally: EMPTY_TALLY };
-
-const encoder = new TextEncoder();
-
-export const bytesIn = (text) => (text ? encoder.encode(text).length : 0);
 
 const clearCopies = (storage, name) =>
   openCopies(storage, name).forEach((copy) => copy.clear());
@@ -117,7 +114,7 @@ export function createVolumes(storage, contents) {
     function write(surveyId, name, text) {
       const change = staged.get(surveyId) ?? begin(surveyId);
       change.contents.bytes +=
-        bytesIn(text) - bytesIn(change.transaction.get(name));
+        utf8Length(text) - utf8Length(change.transaction.get(name) ?? "");
       change.transaction.set(name, text);
       return change.contents;
     }

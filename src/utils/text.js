@@ -43,7 +43,9 @@ export const isLongerThan = (text, limit) =>
   text.length > limit && [...text].length > limit;
 
 export const withUnixLines = (text) =>
-  text.includes("\r") ? text.replace(/\r\n?/g, "\n") : text;
+  text.includes("\r")
+    ? text.replaceAll("\r\n", "\n").replaceAll("\r", "\n")
+    : text;
 
 const lastNumbers = weakMemo(() => new Map());
 

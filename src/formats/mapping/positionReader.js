@@ -45,6 +45,10 @@ export function pairAt(batch, index, { lat, lon, others }) {
     );
   }
   const row = batch.rows[index];
+  const y = +row[lat];
+  const x = +row[lon];
+  // Only a decimal numeral gives a fraction.
+  if (y % 1 && x % 1 && lat !== lon) return [y, x];
   if (!row[lat] || !row[lon]) {
     const other =
       !row[lat] && !row[lon] && others?.find((pair) => row[pair.lat]);
@@ -108,19 +112,20 @@ export function createPositionReader({ position: source, isOwn, matches }) {
   };
 }
 
-/** A row's position as `positionAt` gives it, or "notKept" if it is outside the part of the file that the user keeps. */
-export function keptPosition(positionAt, batch, index, keep) {
-  if (
-    keep?.value &&
-    fold(batch.rows[index][keep.column] ?? "") !== fold(keep.value.trim())
-  )
-    return "notKept";
-  const position = positionAt(batch, index);
-  return keep?.area &&
-    typeof position !== "string" &&
-    !isInArea(position, keep.area)
-    ? "notKept"
-    : position;
+/** A `positionAt` that gives "notKept" for a row outside the part of the file that the user keeps. */
+export function createKeptPositionReader(mapping) {
+  const positionAt = createPositionReader(mapping);
+  if (!mapping.keep) return positionAt;
+  const { column, value, area } = mapping.keep;
+  const wanted = fold(value?.trim() ?? "");
+  return (batch, index) => {
+    if (value && fold(batch.rows[index][column] ?? "") !== wanted)
+      return "notKept";
+    const position = positionAt(batch, index);
+    return area && typeof position !== "string" && !isInArea(position, area)
+      ? "notKept"
+      : position;
+  };
 }
 
 /** The usable positions in a batch, or in a table's sample. */

@@ -167,7 +167,11 @@ export function createRowReader({
   });
 
   function readCell(column, cell) {
-    const result = column.read(isGuarded ? unguardText(cell) : cell);
+    const { value, problem, offset, isChanged } = column.read(
+      isGuarded ? unguardText(cell) : cell,
+    );
+    // Objects of one shape are quicker to read.
+    const result = { value, problem, offset, isChanged };
     if (column.results.size < MOST_REMEMBERED) column.results.set(cell, result);
     return result;
   }

@@ -66,23 +66,37 @@ async function readOpening(file, progress) {
   return opening;
 }
 
+/** A line cut at delimiters into `[before, quoted, after]`, with all its quotes in the middle part. */
+function aroundQuotes(line, delimiter) {
+  const start = line.lastIndexOf(delimiter, line.indexOf('"'));
+  const end = line.indexOf(delimiter, line.lastIndexOf('"'));
+  return {
+    before: start < 0 ? [] : line.slice(0, start).split(delimiter),
+    quoted: line.slice(start + 1, end < 0 ? undefined : end),
+    after: end < 0 ? [] : line.slice(end + 1).split(delimiter),
+  };
+}
+
 /**
  * The rows of a text, as Papa gives them, and whether it `hasLineBreaks` in cells. One quote anywhere
- * takes Papa off its fast path, so it is first tried on just the lines that have one.
+ * takes Papa off its fast path, so it is first tried on just the quoted part of each line.
  */
 function parseLines(text, delimiter) {
-  const lines = text.split("\n");
   const quoted = [];
-  const data = lines.map((line, index) =>
-    line.includes('"') ? void quoted.push(index) : line.split(delimiter),
-  );
+  const data = text.split("\n").map((line, index) => {
+    if (!line.includes('"')) return line.split(delimiter);
+    quoted.push(index);
+    return aroundQuotes(line, delimiter);
+  });
   const { data: rows, errors } = parse(
-    quoted.map((index) => lines[index]).join("\n"),
+    quoted.map((index) => data[index].quoted).join("\n"),
     delimiter,
   );
   if (errors.length > 0 || rows.length !== quoted.length)
     return { ...parse(text, delimiter), hasLineBreaks: true };
-  quoted.forEach((index, at) => (data[index] = rows[at]));
+  quoted.forEach((index, at) => {
+    data[index] = data[index].before.concat(rows[at], data[index].after);
+  });
   return { data, errors, hasLineBreaks: false };
 }
 
