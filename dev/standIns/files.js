@@ -38,7 +38,7 @@ export function createFakeFiles(conditions, { onHandOver, pick }) {
         append(bytes) {
           if (conditions.failsFileWrites)
             throw new Error("No space left on device");
-          file.pieces.push(bytes);
+          file.pieces.push(bytes.slice());
         },
         finish() {
           written.push(file);

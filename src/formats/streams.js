@@ -1,4 +1,5 @@
 import { UserError } from "../utils/UserError";
+import { borrowedUtf8 } from "../utils/utf8";
 
 // A file to read is `{ name, size, read(offset, length) }`. One to write is
 // `{ name, write(append, progress) }`. Neither is ever held whole.
@@ -59,7 +60,6 @@ export async function joinTexts(texts) {
 
 /** Writes a file through the files service, whole or not at all. Its `append` takes text or bytes. */
 export async function writeFile(files, { name, write }, progress) {
-  const encoder = new TextEncoder();
   function attempt(step) {
     try {
       return step();
@@ -72,7 +72,7 @@ export async function writeFile(files, { name, write }, progress) {
     await write(
       (data) =>
         attempt(() =>
-          writer.append(typeof data === "string" ? encoder.encode(data) : data),
+          writer.append(typeof data === "string" ? borrowedUtf8(data) : data),
         ),
       progress,
     );

@@ -156,6 +156,7 @@ function clearCache() {
 }
 
 /**
+ * `create` gives a writer, whose `append` is done with its bytes when it returns.
  * `pick` gives plain `{ name, size, modifiedAt, uri }`, and `open` adds `read(offset, length)`.
  * `share` gives false if there is no share sheet; `saveToFolder` gives the name used, or null if cancelled.
  */

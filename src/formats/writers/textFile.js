@@ -5,7 +5,8 @@ import { parseJson } from "../../utils/text";
 import { TYPE_ID_COLUMN } from "../columns";
 import { FORMATS } from "./textFormats";
 
-const ROWS_AT_ONCE = 200;
+// Few enough that their text is an ordinary one: an engine makes very long ones more slowly.
+const ROWS_AT_ONCE = 80;
 
 const NUMERAL = /^-?(0|[1-9]\d*)(\.\d+)?(e[+-]?\d+)?$/i;
 
@@ -100,13 +101,9 @@ export async function writeRows(
 ) {
   for (let start = 0; start < observations.length; start += ROWS_AT_ONCE) {
     await progress(start / observations.length);
-    append(
-      (start > 0 ? between : "") +
-        observations
-          .slice(start, start + ROWS_AT_ONCE)
-          .map(rowOf)
-          .join(between),
-    );
+    const rows = observations.slice(start, start + ROWS_AT_ONCE).map(rowOf);
+    if (start > 0) rows.unshift("");
+    append(rows.join(between));
   }
 }
 
