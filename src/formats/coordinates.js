@@ -3,6 +3,9 @@ import { axisOf, isPlainlyWords, withLetters } from "./hemispheres";
 
 const SEXAGESIMAL =
   /^([NSEW+-]?) ?(\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?)(?: (\d+(?:\.\d+)?))?)? ?([NSEW]?)$/i;
+// Only with a hemisphere's letter, since "34-10-05" alone may be a date.
+const HYPHENATED =
+  /^(?=.*[NSEW])([NSEW]? ?\d{1,3})-(\d\d?)(?:-(\d\d?(?:\.\d+)?)|(\.\d+))( ?[NSEW]?)$/;
 const WKT =
   /^(?:SRID=\d+;)?(?:MULTI)?POINT\s*(Z?M?)\s*\(+\s*([^\s(),]+)\s+([^\s(),]+)(?:\s+([^\s(),]+))?[^(),]*\)+$/i;
 const OTHER_WKT =
@@ -23,7 +26,8 @@ const LONGEST_PAIR = 120;
 
 function readSexagesimal(text) {
   const spaced = withLetters(text)
-    .replace(/[−–]/, "-")
+    .replace(/[−–]/g, "-")
+    .replace(HYPHENATED, "$1 $2$4 $3$5")
     .replace(/(?:deg|[°º˚:'′’"″”\s])+/g, " ")
     .trim();
   const [, before, degrees, minutes, seconds, after] =

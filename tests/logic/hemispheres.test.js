@@ -121,3 +121,20 @@ test.each([
     expect(observations).toEqual([]);
   },
 );
+
+test.each([
+  ["34-30-00S;058-22-30W", [[-34.5, -58.375]]],
+  ["S 34-30-00,0;W 58-22-30,0", [[-34.5, -58.375]]],
+  ["58-22.5 W;34-30.0 S", [[-34.5, -58.375]]],
+  ["34-10-05;58-11-12", []],
+  ["12-3N;14-2E", []],
+  ["34-61-00S;58-22-30W", []],
+])(
+  "degrees, minutes and seconds between hyphens need their letter: %s",
+  async (row, positions) => {
+    const { observations } = await importText(`lat;lon\n${row}`, {
+      typeKey: "tree",
+    });
+    expect(positionsOf(observations)).toEqual(positions);
+  },
+);
