@@ -5,7 +5,7 @@ import { buildObservation } from "./observation";
 import { PHONE_SETTINGS, PORTABLE_SETTINGS, settingsIn } from "./settings";
 import { typeIdOf } from "./typeKeys";
 
-/** The version of everything stored or shared. docs/architecture.md describes it. */
+/** The version of everything stored or shared. docs/storage.md describes it. */
 export const FORMAT = 2;
 
 function observationFrom1({ extras, ...old }, headingIndexes) {

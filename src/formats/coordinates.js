@@ -17,8 +17,8 @@ const PAIR_GAPS = [
   /;/,
   /,\s+/,
   /,(?=[^,]*\.)/,
-  /(?<=[NS])[,/\s]*(?=\d[^NS]*[EW]$)/,
-  /(?<=[EW])[,/\s]*(?=\d[^EW]*[NS]$)/,
+  /(?<=[NS])[,/\s-]*(?=\d[^NS]*[EW]$)/,
+  /(?<=[EW])[,/\s-]*(?=\d[^EW]*[NS]$)/,
   /[,/\s]+(?=[NSEW]\s?\d)/,
   /\s+(?=-?\d+[.,]\d+$)/,
 ];
@@ -28,7 +28,7 @@ function readSexagesimal(text) {
   const spaced = withLetters(text)
     .replace(/[−–]/g, "-")
     .replace(HYPHENATED, "$1 $2$4 $3$5")
-    .replace(/(?:deg|[°º˚:'′’"″”\s])+/g, " ")
+    .replace(/(?:deg|[°º˚*度:'′’´分"″”秒\s])+/g, " ")
     .trim();
   const [, before, degrees, minutes, seconds, after] =
     SEXAGESIMAL.exec(spaced) ?? [];

@@ -92,6 +92,11 @@ function split(text) {
     zoneMinutes > 59
   )
     return null;
+  // "09:00-10:00" is more likely how long something took than ten hours west of UTC.
+  const mayBeSpan =
+    /^\s\d\d?[:h]\d\d\s*-/.test(clock?.[0]) &&
+    (zoneHours.length === 1 || Number(zoneHours) >= Number(hours));
+  if (mayBeSpan) return null;
   const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return {
     date,
@@ -148,9 +153,16 @@ export const isDate = (text) => split(text) !== null;
 
 export const isClock = (text) => CLOCK.exec(` ${text}`)?.index === 0;
 
-/** A date with a time of day from another cell, in place of any that it has. */
-export const withClock = (date, clock) =>
-  clock === undefined ? date : `${date.replace(CLOCK, "")} ${clock || "?:"}`;
+/** A row's date with the time of day from its `clock` column, in place of any that it has, and AM or PM from its `half` column. */
+export function timeInRow(date, row, { clock, half }) {
+  const text =
+    row[clock] === undefined
+      ? date
+      : `${date.replace(CLOCK, "")} ${row[clock] || "?:"}`;
+  return row[half] && /[T\s](0?[1-9]|1[0-2])(:\d\d){1,2}$/.test(text)
+    ? `${text} ${row[half]}`
+    : text;
+}
 
 /** The `order` that a column's own values prove, and an example for each question that it leaves open. */
 export function studyTimes(texts) {

@@ -138,3 +138,22 @@ test.each([
     expect(positionsOf(observations)).toEqual(positions);
   },
 );
+
+test.each([
+  ["Site,Latitude,Longitude\n,°S,°W\n1,34.6,58.375", ["lat", "lon"]],
+  ["id,latitude,longitude\n,degrees_north,degrees_west\nA,40.7,74.01", ["lon"]],
+  ["Coordinates in degrees South\nSite,Lat,Long\n1,34.6,58.375", ["lat"]],
+  ["West Park trees\nSite,Lat,Long\n1,34.6,58.375", []],
+  ["No,Latitude (LS),Longitude (BT)\n1,6.2,106.8", ["lat"]],
+  ["Latitud (LN),Longitud (LW)\n19.425,99.125", ["lon"]],
+  ["lat;lon\n34.61 S;58.31 W\n34.62;58.32", ["lat", "lon"]],
+  ["Address,N/S,Street,Lat,Lon\n120,S,State St,41.8801,-87.6277", ["lat"]],
+])(
+  "a hemisphere in a title, a row of units or other rows is asked about: %j",
+  async (text, axes) => {
+    const { mapping } = await importText(text);
+    expect(Object.entries(mapping.position.signs ?? {})).toEqual(
+      axes.map((axis) => [axis, "?"]),
+    );
+  },
+);

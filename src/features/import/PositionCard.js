@@ -8,6 +8,8 @@ import { OptionPicker } from "../../../components/forms/OptionPicker";
 import { MapInset } from "../../../components/maps/PinMap";
 import { SwitchRow } from "../../../components/SwitchRow";
 import { Text } from "../../../components/Text";
+import { withParts } from "../../formats/mapping/positionColumns";
+import { doubtAbout } from "../../formats/mapping/positionDoubts";
 import { samplePairs, withSigns } from "../../formats/mapping/proposePosition";
 import {
   hasOpenSign,
@@ -39,12 +41,18 @@ const HEMISPHERES = {
 };
 
 function systemHint(table, position) {
-  const [y, x] = samplePairs(table, position)[0] ?? [];
-  if (y === undefined) return undefined;
+  const pairs = samplePairs(table, position);
+  if (pairs.length === 0) return undefined;
+  const [[y, x]] = pairs;
   const example = `${plainNumber(x)}, ${plainNumber(y)}`;
-  return isOnEarth(y, x)
-    ? t`The file does not say whether ${example} is in degrees or on a grid.`
-    : t`${example} is not in degrees. It is on a grid, or its decimal points were lost in a spreadsheet.`;
+  if (!isOnEarth(y, x))
+    return t`${example} is not in degrees. It is on a grid, has degrees and minutes run together, or lost its decimal points in a spreadsheet.`;
+  const { mention, areWhole } = doubtAbout(table, position, pairs) ?? {};
+  if (mention)
+    return t`The file mentions ${mention}, so its positions may not be decimal degrees of WGS 84.`;
+  return areWhole
+    ? t`The positions are whole numbers, such as ${example}. As degrees, they may be 100 km out. Their decimals or minutes may be in other columns.`
+    : t`The file does not say whether ${example} is in degrees or on a grid.`;
 }
 
 function HemispherePicker({ table, axis, position, onChange }) {
@@ -95,7 +103,12 @@ export function PositionCard({
   );
   const set = (key) => (value) => onChange({ ...position, [key]: value });
   const setColumn = (key) => (index) =>
-    onChange(withSigns(table, { ...position, [key]: index, others: [] }));
+    onChange(
+      withSigns(
+        table,
+        withParts(table, { ...position, [key]: index, others: [] }),
+      ),
+    );
   return (
     <Card title={t`Position`}>
       {points.length > 0 && (

@@ -70,6 +70,13 @@ const QUESTIONS = {
       decimal: shownNumber(Number(example.replace(",", "."))),
     }),
   }),
+  stems: ({ header, example }) => ({
+    label: t`${example} in ${header} means`,
+    options: optionsOf({
+      several: t`Two stems, kept as text`,
+      decimal: shownNumber(Number(example.replace(",", "."))),
+    }),
+  }),
   order: ({ example }) => ({
     label: t`Date order`,
     hint: t`${example} could be more than one date`,

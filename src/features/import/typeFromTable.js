@@ -1,6 +1,7 @@
 import { t } from "@lingui/core/macro";
 
 import { TYPE_LIMITS } from "../../catalog/typeSchema";
+import { lesserPartsOf } from "../../formats/mapping/positionColumns";
 import { proposeMatches } from "../../formats/mapping/proposeMatches";
 import { isNoValue, samplesOf } from "../../formats/mapping/samples";
 import { splitHeader } from "../../formats/units";
@@ -54,6 +55,7 @@ export function typeFromTable(table, position) {
       lat,
       lon,
     ]),
+    ...lesserPartsOf(position),
     clock,
     idColumn,
     ...Object.values(matches),

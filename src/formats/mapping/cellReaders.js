@@ -6,11 +6,11 @@ import { fold, isObject, parseJson } from "../../utils/text";
 import { isIso } from "../../utils/time";
 import { STAMPS_COLUMN } from "../columns";
 import { RESULT_COLUMN } from "../repeatColumns";
-import { readTime, withClock } from "../times";
+import { readTime, timeInRow } from "../times";
 import { conversionFactor, splitCell } from "../units";
 import { readForeignValue } from "./foreignValue";
-import { questionsOf } from "./questions";
-import { isNoValue } from "./samples";
+import { mayBeStems, questionsOf } from "./questions";
+import { isNoValue, mostly, samplesOf } from "./samples";
 
 const refused = (code) => ({ problem: { code } });
 
@@ -22,6 +22,12 @@ function readStamps(text) {
   return isObject(value) && Object.values(value).every(isIso)
     ? { value }
     : refused("notDate");
+}
+
+/** The column after a time, if it holds only AM and PM. */
+function halfDayColumn(table, time) {
+  const isHalf = (cell) => /^[ap]\.? ?m\.?$/i.test(cell);
+  return mostly(samplesOf(table, time + 1), isHalf) ? time + 1 : undefined;
 }
 
 /** A numeral with what is known of its lone mark applied, so that it can be read one way only. */
@@ -44,9 +50,11 @@ function converted(value, factor) {
 
 /** Reads someone else's number into the field's unit and decimals. `isChanged` says that the file's own cell is worth keeping. */
 const numberReader =
-  (field, { mark, unit, girth }) =>
+  (field, { mark, unit, girth, stems }) =>
   (cell) => {
     const parts = splitCell(cell, field.unit ?? "");
+    if (stems === "several" && mayBeStems(parts.number))
+      return refused("notNumber");
     const read = readValue({ kind: "number" }, settled(parts.number, mark));
     if (read.problem) return read;
     if (field.unit && !(parts.unit ?? unit)) return refused("noUnit");
@@ -76,15 +84,20 @@ export function createCellReaders(table, mapping, types) {
     if (column.name === STAMPS_COLUMN.name) return { read: readStamps };
     if (column.name === RESULT_COLUMN.name)
       return { read: (text) => ({ value: text === "not_found" || undefined }) };
-    if (kind === "time")
+    if (kind === "time") {
+      const half = halfDayColumn(table, clock ?? index);
       return {
         read: (text) => readTime(text, known),
-        join: clock >= 0 && ((text, row) => withClock(text, row[clock])),
+        join:
+          (clock >= 0 || half >= 0) &&
+          ((text, row) => timeInRow(text, row, { clock, half })),
       };
+    }
     if (kind === "number") {
-      const [unit, girth, mark = table.kinds && "decimal"] = [
+      const [unit, girth, stems, mark = table.kinds && "decimal"] = [
         "unit",
         "girth",
+        "stems",
         "mark",
       ].map((code) => known[`${code} ${index}`]);
       const field = withLoosestLimits(column);
@@ -97,7 +110,7 @@ export function createCellReaders(table, mapping, types) {
             ),
         };
       return {
-        read: numberReader(column, { mark, unit, girth }),
+        read: numberReader(column, { mark, unit, girth, stems }),
         converts:
           girth === "girth" ||
           Boolean(unit && conversionFactor(unit, column.unit) !== 1),

@@ -11,9 +11,10 @@ import { hasLetterO, letterFor, withOAsEast } from "../hemispheres";
 import { RESULT_COLUMN } from "../repeatColumns";
 import { systemInCell } from "./systemColumn";
 
-// A position's source is `{ lat, lon, others, isSwapped, system, signs, letterO }`. `lat` and `lon` are
-// column indexes: the same for a WKT or "lat, lon" column, and unused when the table has
-// geometries. `others` are further such pairs, for rows where those are blank. `system` is the
+// A position's source is `{ lat, lon, parts, others, isSwapped, system, signs, letterO }`. `lat` and `lon` are
+// column indexes: the same for a WKT or "lat, lon" column, and unused when the table has geometries.
+// `parts` lists, for each, the columns of its degrees, minutes and seconds, where those are apart.
+// `others` are further such pairs, for rows where those are blank. `system` is the
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
 // hemisphere's letter, the index of a column of them, or "?" until the user has said.
 // `letterO` is what a hemisphere written "O" means: "E", "W", or "" where the user has yet to say.
@@ -35,8 +36,14 @@ function pairIn(first, second) {
   return isRead(east) ? Object.assign(east, { hasLetterO: true }) : pair;
 }
 
+/** Degrees, minutes and seconds as one text. The seconds may be blank, but not the minutes. */
+const joinParts = (row, [degrees, minutes, seconds]) =>
+  `${row[degrees]} ${row[minutes] || "?"} ${row[seconds] ?? ""}`
+    .replace(/\.0+ /g, " ")
+    .trim();
+
 /** A row's `[y, x, altitude, accuracy]` as the file has them, or the code for why it has none. */
-export function pairAt(batch, index, { lat, lon, others }) {
+export function pairAt(batch, index, { lat, lon, parts, others }) {
   if (batch.geometries) {
     const point = batch.geometries[index];
     if (!point?.length) return point === null ? "notPoint" : "blank";
@@ -54,6 +61,8 @@ export function pairAt(batch, index, { lat, lon, others }) {
       !row[lat] && !row[lon] && others?.find((pair) => row[pair.lat]);
     return other ? pairAt(batch, index, other) : "blank";
   }
+  if (parts)
+    return pairIn(joinParts(row, parts.lat), joinParts(row, parts.lon));
   return (
     pairIn(row[lat], lat === lon ? undefined : row[lon]) ??
     (isOtherGeometry(row[lat]) ? "notPoint" : "notNumber")

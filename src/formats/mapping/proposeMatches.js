@@ -128,9 +128,11 @@ function idColumnOf(table, isFree) {
 export function proposeMatches(table, type, position = {}) {
   const app = knownApp(table);
   // Forms put a group's name or a question's number first, and repeat a name with a digit after it.
+  // Loggers add their time zone.
   const spellings = [
     (header) => header,
     (header) => header.replace(/^.*[/.]|^\d+_|\d$/g, ""),
+    (header) => header.replace(/(utc|gmt) ?([+-][\d:]+)?/i, ""),
   ].map((spell) =>
     table.headers.map((header) =>
       app.ignored?.test(header) ? "" : splitHeader(spell(header)).name,

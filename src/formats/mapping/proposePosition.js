@@ -1,41 +1,13 @@
-import { evenSample, sortedBy } from "../../utils/collections";
+import { evenSample } from "../../utils/collections";
 import { isOnEarth } from "../../utils/geometry";
 import { ascending, decimalsOf, quantileOf } from "../../utils/numbers";
-import { headerWords } from "../../utils/text";
-import { isOtherGeometry, readPair } from "../coordinates";
 import { knownSystem, WGS84 } from "../coordinateSystems";
-import { withOAsEast } from "../hemispheres";
+import { candidatesIn } from "./positionColumns";
+import { doubtAbout } from "./positionDoubts";
 import { pairAt } from "./positionReader";
 import { letterOIn, lettersSaySwapped, proposeSigns } from "./proposeSigns";
-import { mostly, samplesOf } from "./samples";
+import { mostly } from "./samples";
 import { findSystemColumn } from "./systemColumn";
-
-// Best names first. Those of the first two lines say that a column is in degrees.
-const LAT_NAMES = [
-  /^(lat|latitude?)$/,
-  /\b(lat|breite|breitengrad|szerokosc)\b|latitud|緯度|纬度|위도|широта/,
-  /\by\b|ycoord|coordy/,
-  /northing|\b(north|nord|norte|hoch|hochwert|nordwert)\b/,
-];
-const LON_NAMES = [
-  /^(lon|lng|long|longitude?)$/,
-  /\b(lon|lng|long|lange|laenge|langengrad|dlugosc)\b|longitud|経度|經度|经度|경도|долгота/,
-  /\bx\b|xcoord|coordx/,
-  /easting|\b(east|est|este|ost|rechts|rechtswert|ostwert)\b/,
-];
-
-const PAIR_NAMES = /wkt|geom|shape|coord|location|position|gps|\blat/;
-
-const wordsIn = (header) => headerWords(header).join(" ").normalize("NFC");
-
-/** Whether a row reads as a header, by naming both parts of a position. */
-export function namesPosition(row) {
-  const words = row.map(wordsIn);
-  const [lat, lon] = [LAT_NAMES, LON_NAMES].map((patterns) =>
-    words.findIndex((cell) => patterns.some((pattern) => pattern.test(cell))),
-  );
-  return lat >= 0 && lon >= 0 && lat !== lon;
-}
 
 export const samplePairs = (table, source) =>
   evenSample([...table.rows.keys()], 400)
@@ -47,61 +19,18 @@ export const samplePairs = (table, source) =>
         (pair[0] || pair[1]),
     );
 
-// Two whole numbers are more likely the stems of a tree than a place.
-const looksLikePlace = (cell) =>
-  isOtherGeometry(cell) ||
-  readPair(withOAsEast(cell))?.some((part) => part % 1 || /point/i.test(cell));
-
-function* candidatesIn(table) {
-  if (table.geometries) return yield { isNamed: true };
-  const headers = table.headers.map(wordsIn);
-  const named = (patterns) =>
-    [
-      ...new Set(
-        patterns.flatMap((pattern) =>
-          headers.flatMap((header, index) =>
-            pattern.test(header) ? index : [],
-          ),
-        ),
-      ),
-    ].slice(0, 8);
-  const [lats, lons] = [named(LAT_NAMES), named(LON_NAMES)];
-  // What is left of two names once the axis is taken out says whether they belong together.
-  const restOf = (index, patterns) =>
-    patterns
-      .slice(1)
-      .reduce((rest, pattern) => rest.replace(pattern, ""), headers[index]);
-  const pairs = lats.flatMap((lat) =>
-    lons.filter((lon) => lon !== lat).map((lon) => ({ lat, lon })),
+/** Whether `other` has the same places as `source`, with a minus that `source` leaves off. */
+function lacksSignOf(table, source, other) {
+  const both = evenSample([...table.rows.keys()], 20)
+    .map((index) => [source, other].map((each) => pairAt(table, index, each)))
+    .filter((pairs) => pairs.every((pair) => typeof pair !== "string"));
+  return mostly(
+    both,
+    ([ours, theirs]) =>
+      [0, 1].every(
+        (at) => Math.abs(Math.abs(ours[at]) - Math.abs(theirs[at])) < 1,
+      ) && [0, 1].some((at) => ours[at] >= 1 && theirs[at] < 0),
   );
-  for (const { lat, lon } of sortedBy(pairs, (pair) =>
-    Number(restOf(pair.lat, LAT_NAMES) !== restOf(pair.lon, LON_NAMES)),
-  ))
-    yield {
-      lat,
-      lon,
-      isNamed: LAT_NAMES[1].test(headers[lat]),
-      isGrid: LAT_NAMES[3].test(headers[lat]),
-    };
-
-  for (const index of new Set([...named([PAIR_NAMES]), ...headers.keys()])) {
-    const samples = samplesOf(table, index, 20);
-    const isWkt = /point/i.test(samples[0]);
-    // WKT has one order, whatever its header says.
-    const isSwapped =
-      !isWkt && /\b(lon|lng|x\b).*(lat|\by\b)/.test(headers[index]);
-    if (mostly(samples, looksLikePlace))
-      yield {
-        lat: index,
-        lon: index,
-        isSwapped,
-        isNamed: !isWkt,
-        // A list in brackets may be GeoJSON's, with the longitude first.
-        isOrderOpen:
-          samples[0][0] === "[" && !/lat|geolocation/.test(headers[index]),
-        stated: /^SRID=(\d+)/.exec(samples[0])?.[1],
-      };
-  }
 }
 
 /** Metres on a plot can pass for degrees, but are not given to four decimals, nor all within a few units. */
@@ -131,7 +60,7 @@ export function withSigns(table, source) {
 
 /** Where a table's positions seem to be, by headers and values. `system` is "" unless the file says or shows it. */
 export function proposePosition(table) {
-  const candidates = [...candidatesIn(table)];
+  const candidates = candidatesIn(table);
   const fits = (pairs, isSwapped) =>
     mostly(pairs, ([a, b]) => (isSwapped ? isOnEarth(b, a) : isOnEarth(a, b)));
   const inColumn = !table.geometries ? findSystemColumn(table) : undefined;
@@ -140,18 +69,25 @@ export function proposePosition(table) {
   for (const {
     lat,
     lon,
+    parts,
+    areSizes,
     isSwapped: isNamedSwapped,
     isNamed,
     isGrid,
     isOrderOpen,
     stated = table.system ?? inColumn?.system,
   } of candidates) {
-    const isSwapped = isNamedSwapped || lettersSaySwapped(table, { lat, lon });
-    const pairs = samplePairs(table, { lat, lon });
+    const columns = { lat, lon, parts };
+    if (areSizes && unknown) continue;
+    if (candidates.some((other) => lacksSignOf(table, columns, other)))
+      continue;
+    const isSwapped = isNamedSwapped || lettersSaySwapped(table, columns);
+    const pairs = samplePairs(table, columns);
     const others = candidates
       .filter(
         (other) =>
           other.isNamed &&
+          !other.areSizes &&
           ![lat, lon].includes(other.lat) &&
           other.lon - other.lat === lon - lat,
       )
@@ -161,10 +97,9 @@ export function proposePosition(table) {
           fits(samplePairs(table, other)) &&
           table.rows.every((row) => !(row[lat] && row[other.lat])),
       )
-      .map((other) => ({ lat: other.lat, lon: other.lon }));
+      .map((other) => ({ lat: other.lat, lon: other.lon, parts: other.parts }));
     const source = {
-      lat,
-      lon,
+      ...columns,
       others,
       isSwapped,
       inColumn,
@@ -174,13 +109,16 @@ export function proposePosition(table) {
     if (stated && knownSystem(stated)?.key !== WGS84)
       return withSigns(table, { ...source, system: stated });
     const swap = [isSwapped, !isSwapped].find((each) => fits(pairs, each));
-    if (swap !== undefined && !(isGrid && !isNamed))
+    if (swap !== undefined && !(isGrid && !isNamed)) {
+      const areDegrees =
+        ((isNamed && !areSizes && stated !== "") || looksLikeDegrees(pairs)) &&
+        !doubtAbout(table, columns, pairs);
       return withSigns(table, {
         ...source,
         isSwapped: swap,
-        system:
-          (isNamed && stated !== "") || looksLikeDegrees(pairs) ? WGS84 : "",
+        system: areDegrees ? WGS84 : "",
       });
+    }
     if (pairs.length > 0) unknown ??= { ...source, system: "" };
   }
   // With no position in the sample, the names alone may still tell.

@@ -1,5 +1,6 @@
 import { fold, headerWords } from "../../utils/text";
 import { AXIS_OF, letterFor } from "../hemispheres";
+import { notesOn } from "./positionDoubts";
 import { letterIn, pairAt } from "./positionReader";
 import { mostly, samplesOf } from "./samples";
 
@@ -11,9 +12,11 @@ const PLAIN_WORD =
 // "S/N" is yes or no in Spanish and Portuguese.
 const VAGUE_NAME = /^(s\W?n|dir|ref|sign|[a-z])[\d_]*$/i;
 const NEGATIVE_WORDS = {
-  lat: /\b(south|su(e?d)|zuid)|\bmeridional|ю\.? ?ш|южн|南|남위/,
-  lon: /\b(west|occidental|lon(g|gitude?)?w\b)|з\.? ?д|западн|西|서경/,
+  lat: /\b(south|su(e?d)|zuid|selatan|meridional)|\b(ls|zb|j\. ?s)\b|ю\.? ?ш|южн|南|남위/,
+  lon: /\b([wv]est|vast|barat|occidental)|\b(lon(g|gitude?)?w|l[wo]|wl|bb|v(?!\.))\b|з\.? ?д|западн|西|서경/,
 };
+// What tells a column of hemispheres from a street's side, which may also be headed "N/S".
+const POSITION_NAME = /lat|lon|lng|hem/i;
 
 const wordsIn = (header) => headerWords(header.replace(/[º°]|['’]s\b/g, " "));
 
@@ -47,32 +50,41 @@ export const hemisphereColumns = (table, axis) =>
 export const hasOpenSign = ({ signs = {} }) =>
   Object.values(signs).includes("?");
 
-function signInColumns(table, source, axis, numbers) {
+function signInColumns(table, source, axis, numbers, hasMinus) {
   const found = hemisphereColumns(table, axis);
-  // With no name, only its place beside the number says what it is.
-  const isPlain = (index) =>
-    /^column_/.test(table.headers[index])
-      ? index === source[axis] + 1
-      : namesOnly(table.headers[index], axis) &&
-        !VAGUE_NAME.test(table.headers[index]);
+  const lettersAt = (index) =>
+    samplesOf(table, index).map((cell) => letterFor(cell, axis));
   // One town, away from where hemispheres meet, can't lie in both.
   const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
   const isOneTown = most - least < 1 && least > 1 && most < 179;
   const mayBeTrue = (index) =>
-    !isOneTown ||
-    samplesOf(table, index).every(
-      (cell) => !["N", "E"].includes(letterFor(cell, axis)),
+    !isOneTown || !lettersAt(index).some((letter) => /[NE]/.test(letter ?? ""));
+
+  function isPlain(index) {
+    const header = table.headers[index];
+    const followsNumber =
+      index === (source.parts?.[axis].at(-1) ?? source[axis]) + 1;
+    if (/^column_/.test(header)) return followsNumber && !hasMinus;
+    if (!namesOnly(header, axis) || VAGUE_NAME.test(header)) return false;
+    if (POSITION_NAME.test(header)) return true;
+    return (
+      !hasMinus &&
+      mayBeTrue(index) &&
+      (followsNumber ||
+        hemisphereColumns(table, axis === "lat" ? "lon" : "lat").length > 0)
     );
+  }
   return found.find(isPlain) ?? (found.some(mayBeTrue) ? "?" : undefined);
 }
 
-function signInHeaders({ headers }, source, axis) {
+function signInHeaders(table, source, axis) {
+  const { headers } = table;
   const header = headers[source[axis]];
   const [letter, other] = lettersIn(header, axis);
   // "lat_s" and "S_Lat" may be where something starts.
   if (letter && namesOnly(header, axis) && !/(^|_)[a-z](_|$)/i.test(header))
     return isNegative(letter) && !other ? letter : undefined;
-  const both = `${headers[source.lat]} ${headers[source.lon]}`;
+  const both = `${headers[source.lat]} ${headers[source.lon]} ${notesOn(table, source)}`;
   const mayBeNegative =
     lettersIn(both, axis).some(isNegative) ||
     NEGATIVE_WORDS[axis].test(fold(both));
@@ -84,6 +96,9 @@ export function proposeSigns(table, source, pairs) {
   if (table.geometries || !(source.lat >= 0 && source.lon >= 0))
     return undefined;
   const signs = {};
+  const hasMinus = pairs.some(
+    (pair) => !pair.lettered && (pair[0] < 0 || pair[1] < 0),
+  );
   for (const axis of ["lat", "lon"]) {
     const at = (axis === "lat") === Boolean(source.isSwapped) ? 1 : 0;
     const bare = pairs
@@ -92,10 +107,18 @@ export function proposeSigns(table, source, pairs) {
     const signedCount = bare.filter((number) => number < 0).length;
     if (signedCount === bare.length) continue;
     const inHeaders = signInHeaders(table, source, axis);
+    // People write a letter in the first row, and mean it for the rest.
+    const inOtherRows = pairs.some(
+      (pair) => pair[at] < 0 || (axis === "lon" && pair.hasLetterO),
+    )
+      ? "?"
+      : undefined;
     const sign =
       signedCount > 0
         ? inHeaders && "?"
-        : (signInColumns(table, source, axis, bare) ?? inHeaders);
+        : (signInColumns(table, source, axis, bare, hasMinus) ??
+          inHeaders ??
+          inOtherRows);
     if (sign !== undefined) signs[axis] = sign;
   }
   return Object.keys(signs).length > 0 ? signs : undefined;

@@ -4,11 +4,11 @@ import {
   OBSERVATION_COLUMNS,
   TYPE_ID_COLUMN,
 } from "../columns";
-import { studyTimes, withClock } from "../times";
+import { studyTimes, timeInRow } from "../times";
 import { splitCell } from "../units";
 import { knownApp } from "./knownApps";
 import { namesGirth, statedUnit, TIME_COLUMN } from "./proposeMatches";
-import { samplesOf } from "./samples";
+import { mostly, samplesOf } from "./samples";
 
 /** "decimal" or "thousands": what the mark in a column's "1,500" or "1.500" is, or "" if the file does not show. */
 function loneMarkOf(table, mapping, numbers, example) {
@@ -33,6 +33,19 @@ function loneMarkOf(table, mapping, numbers, example) {
     : "";
 }
 
+export const mayBeStems = (text) => /^[1-9]\d*,[1-9]\d?$/.test(text);
+
+/** One of a trunk's few values like "12,15", in a file that otherwise writes decimal points. */
+function stemsExample(table, { position }, numbers) {
+  const hasComma = (text) => text.includes(",");
+  const writesCommas =
+    table.delimiter === ";" ||
+    mostly(numbers, hasComma) ||
+    (position.lat !== position.lon &&
+      samplesOf(table, position.lat).some(hasComma));
+  return !writesCommas && numbers.find(mayBeStems);
+}
+
 function numberFindings(table, mapping, column, index) {
   const header = table.headers[index];
   const cells = samplesOf(table, index, Infinity).map((cell) =>
@@ -45,7 +58,16 @@ function numberFindings(table, mapping, column, index) {
   const hasBareNumber =
     cells.length === 0 ||
     cells.some(({ number, unit }) => !unit && /\d$/.test(number));
+  const stems =
+    !mapping.isOwn && column.fromGirth && stemsExample(table, mapping, numbers);
   return [
+    stems && {
+      code: "stems",
+      key: `stems ${index}`,
+      header,
+      example: stems,
+      stated: "",
+    },
     example && {
       code: "mark",
       key: `mark ${index}`,
@@ -86,7 +108,7 @@ function timeFindings(table, { matches, clock }) {
     zoneExample,
   } = studyTimes(
     table.rows.flatMap((row) =>
-      row[index] ? withClock(row[index], row[clock]) : [],
+      row[index] ? timeInRow(row[index], row, { clock }) : [],
     ),
   );
   const isUtc = /utc|gmt/i.test(header) || knownApp(table).utc?.test(header);

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { sortedBy } from "../../utils/collections";
 import { withUnixLines } from "../../utils/text";
 import { UserError } from "../../utils/UserError";
-import { namesPosition } from "../mapping/proposePosition";
+import { namesPosition } from "../mapping/positionColumns";
 import { textsOf } from "../streams";
 import { findHeader, gridTable, holdsPosition, OPENING_ROWS } from "./grid";
 
@@ -29,8 +29,12 @@ async function findDelimiter(text, progress) {
       .filter((row) => row.some(Boolean));
     const share = (test) => rows.filter(test).length / Math.max(rows.length, 1);
     const isWide = header.length > 1;
+    // "id;Position (lat, lon)" is not cut at its comma.
+    const isMiscut = DELIMITERS.slice(0, DELIMITERS.indexOf(delimiter)).some(
+      (other) => header.some((name) => name.includes(other)),
+    );
     return (
-      4 * namesPosition(header) +
+      4 * (namesPosition(header) && !isMiscut) +
       (isWide ? 2 : 1) * share(({ length }) => length === header.length) +
       share(holdsPosition) +
       header.length / 1e5

@@ -1,7 +1,8 @@
 import { ascending, quantileOf } from "../../utils/numbers";
 import { readDegrees, readPair } from "../coordinates";
 import { withOAsEast } from "../hemispheres";
-import { namesPosition } from "../mapping/proposePosition";
+import { namesPosition } from "../mapping/positionColumns";
+import { mostly } from "../mapping/samples";
 import { checkWidth, distinctHeaders, withSample } from "./table";
 
 // What CSV and spreadsheets share: rows of cells, with a header somewhere near the top.
@@ -37,7 +38,14 @@ export function findHeader(rows) {
   const fullest = Math.max(...above.map(filled));
   const isFull = (row) => filled(row) > 0.6 * fullest;
   const named = above.findIndex((row) => isFull(row) && namesPosition(row));
-  return named >= 0 ? named : above.findIndex(isFull);
+  if (named >= 0) return named;
+  const full = above.findIndex(isFull);
+  // Merged cells leave a header emptier than the numbers under it.
+  return full > 0 &&
+    namesPosition(rows[full - 1]) &&
+    mostly(rows[full], (cell) => /^\s*-?\d/.test(cell))
+    ? full - 1
+    : full;
 }
 
 /** The header's names, with blank ones for columns that most rows have beyond it. */
@@ -66,13 +74,10 @@ export function gridTable(
 ) {
   const headerAt =
     headerRow === undefined ? findHeader(opening) : headerRow - 1;
-  const names = namesFor(
-    opening[headerAt] ?? [],
-    opening.slice(headerAt + 1, OPENING_ROWS - 1).filter(filled),
-  );
+  const body = opening.slice(headerAt + 1, OPENING_ROWS - 1).filter(filled);
+  const names = namesFor(opening[headerAt] ?? [], body);
   checkWidth(names.length, name);
   // A file typed by hand may leave off its blank last cells. In any other, a short row has lost one.
-  const body = opening.slice(headerAt + 1, OPENING_ROWS - 1).filter(filled);
   const leastCells =
     rest.delimiter &&
     3 * body.filter(({ length }) => length >= names.length).length >=
