@@ -15,11 +15,18 @@ export const LIMITS = {
   storeBytes: 450e6,
 };
 
-/** Captures, edits and format 1 can take a phone past the limits, so its own files are allowed this many times more. */
-export const OWN_FILE_HEADROOM = 3;
+/**
+ * How many times a survey's limits, and the store's, an import may reach. Captures and edits can
+ * take a phone a little past them, and format 1 far past, yet its own files must come back in.
+ * So that they always do, only what was on a phone before is given the most.
+ */
+export const HEADROOM = {
+  survey: { other: 1, ours: 1.2, asItWas: 3 },
+  store: { other: 1, ours: 2, asItWas: 3 },
+};
 
 /** Refuses the first of these amounts, keyed as LIMITS is, that is too large. */
-export function checkLimits(amounts, headroom = 1) {
+export function checkLimits(amounts, headroom) {
   for (const [what, amount] of Object.entries(amounts)) {
     if (amount > LIMITS[what] * headroom)
       throw new UserError("overLimit", { what, limit: LIMITS[what] });

@@ -1,13 +1,12 @@
 import { BUILT_IN_TYPES } from "../catalog/builtInTypes";
-import { checkLimits, OWN_FILE_HEADROOM } from "../catalog/limits";
 import { joinOutlines } from "../catalog/outline";
 import { newSurvey } from "../catalog/survey";
 import { timeInFileName } from "../formats/fileNames";
-import { samplePoints } from "../formats/mapping/positionReader";
-import { addToGroup, isEqual, sumOf } from "../utils/collections";
+import { addToGroup, isEqual } from "../utils/collections";
 import { stepOf } from "../utils/progress";
 import { utcNow } from "../utils/time";
 import { createDifferences } from "./differences";
+import { checkEstimates, headroomFor } from "./importLimits";
 import { mergeSettings, phoneOffers } from "./mergeSettings";
 import { mergeSurvey } from "./mergeSurvey";
 import { mergeTable } from "./mergeTable";
@@ -33,34 +32,6 @@ function inOrder(sources) {
   const orderOf = ({ name, modifiedAt = 0 }) =>
     `${timeInFileName(name) || new Date(modifiedAt).toISOString()} ${String(modifiedAt).padStart(16)} ${name}`;
   return [...sources].sort((a, b) => (orderOf(a) < orderOf(b) ? -1 : 1));
-}
-
-/** Refuses, before any is read, files that plainly hold more than their survey can. */
-function checkEstimates(parts, headroom) {
-  for (const { count, table, mapping } of parts) {
-    if (!table) {
-      checkLimits({ surveyObservations: count }, headroom);
-      continue;
-    }
-    if (mapping.keep) continue;
-    // Half, since a sample's rows may be shorter than the rest.
-    const rows =
-      (table.rowCount * samplePoints(table, mapping).length) /
-      table.rows.length /
-      2;
-    const kept = mapping.isOwn
-      ? []
-      : table.rows.flatMap((row) => row.filter(Boolean).slice(2));
-    const scale = rows / table.rows.length;
-    checkLimits(
-      {
-        surveyObservations: rows,
-        surveyCells: scale * kept.length,
-        surveyBytes: scale * sumOf(kept, ({ length }) => length),
-      },
-      headroom,
-    );
-  }
 }
 
 /**
@@ -138,12 +109,10 @@ export async function planImport(
             : best,
         ours,
       ) ?? newSurvey(id, "", now);
-    const headroom =
-      parts.length === 1 &&
-      (parts[0].source?.kind === "backup" ||
-        (!ours && (parts[0].source || parts[0].mapping.isOwn)))
-        ? OWN_FILE_HEADROOM
-        : 1;
+    const headroom = headroomFor(parts, {
+      isNewSurvey: !ours,
+      isEmptyStore: Object.keys(state.surveys).length === 0,
+    });
     await step(0, 0)(0);
     checkEstimates(parts, headroom);
 

@@ -1,7 +1,8 @@
-import { checkLimits } from "../catalog/limits";
 import { droppedPhotoIds, photoPath } from "../catalog/photos";
+import { storedCount } from "../catalog/tally";
 import { samplePoints } from "../formats/mapping/positionReader";
 import { copyChunks, writeFile } from "../formats/streams";
+import { checkGrowth } from "../merge/importLimits";
 import { planImport } from "../merge/planImport";
 import { createStagedSurvey } from "../storage/stagedSurvey";
 import { sumOf } from "../utils/collections";
@@ -15,6 +16,7 @@ import { selectSurveys } from "./surveysSlice";
 /**
  * Works out an import (see planImport) and writes its pages ahead, one survey at a time.
  * Gives the plan with `commit({ name, phone })`, which makes it all count at once, and `discard()`.
+ * It `isOutdated()`, and can't be committed, once what it was worked out from has changed.
  */
 export const stageImport =
   (options, progress) => async (dispatch, getState, archive) => {
@@ -22,31 +24,28 @@ export const stageImport =
     const state = getState();
     const staging = archive.stage();
     const tallies = {};
+    const commits = new Map();
     const droppedPhotos = [];
+    const isOutdated = () =>
+      ["types", "surveys", "settings"].some(
+        (key) => getState()[key] !== state[key],
+      ) ||
+      [...commits].some(
+        ([id, commit]) => archive.contentsOf(id).commit !== commit,
+      );
 
     async function openTarget(survey, headroom, openProgress) {
-      const others = Object.keys({ ...state.surveys, ...tallies }).filter(
+      commits.set(survey.id, archive.contentsOf(survey.id).commit);
+      const otherIds = Object.keys({ ...state.surveys, ...tallies }).filter(
         (id) => id !== survey.id,
       );
-      const otherTotal = sumOf(
-        others,
-        (id) => (tallies[id] ?? selectTally(state, id)).total,
-      );
-      const otherBytes = sumOf(others, (id) => staging.contentsOf(id).bytes);
-      const onGrowth = ({ total, filledCells, headings, bytes }) =>
-        checkLimits(
-          {
-            surveyObservations: total,
-            // Format 1 allowed more.
-            surveyHeadings: headroom > 1 ? 0 : headings,
-            surveyCells: filledCells,
-            surveyGrid: headroom > 1 ? 0 : total * headings,
-            surveyBytes: bytes,
-            storeObservations: otherTotal + total,
-            storeBytes: otherBytes + bytes,
-          },
-          headroom,
-        );
+      const others = {
+        total: sumOf(otherIds, (id) =>
+          storedCount(tallies[id] ?? selectTally(state, id)),
+        ),
+        bytes: sumOf(otherIds, (id) => staging.contentsOf(id).bytes),
+      };
+      const onGrowth = (sizes) => checkGrowth(sizes, others, headroom);
       const target = createStagedSurvey({ survey, staging, onGrowth });
       await dispatch(readSurvey(survey.id, target.addStoredPage, openProgress));
       return {
@@ -79,18 +78,20 @@ export const stageImport =
           settings: plan.settings,
           phone: phone && { ...getState().phone, ...phone },
         };
-        if (
-          getState().types !== state.types ||
-          getState().surveys !== state.surveys
-        )
-          throw new UserError("changedMeanwhile");
+        if (isOutdated()) throw new UserError("changedMeanwhile");
         archive.loosePhotos.add(droppedPhotos);
         archive.saveWith(staging, () => dispatch(dataImported(changes)));
       }
       const hasChanges =
         staging.surveyIds().length + plan.surveys.length + plan.types.length >
           0 || plan.settings !== state.settings;
-      return { ...plan, hasChanges, commit, discard: staging.discard };
+      return {
+        ...plan,
+        hasChanges,
+        isOutdated,
+        commit,
+        discard: staging.discard,
+      };
     } catch (error) {
       staging.discard();
       throw error;

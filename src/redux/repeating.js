@@ -45,6 +45,7 @@ export const repeatSurvey =
     });
     const source = {
       kind: "backup",
+      isRepeat: true,
       name,
       types: selectOwnTypes(state),
       surveys: [{ survey, count: visits.length, batches }],

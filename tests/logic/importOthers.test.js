@@ -341,6 +341,7 @@ test("an import that would take a survey or the phone past a limit stores nothin
   for (const [what, limit] of Object.entries({
     surveyObservations: 500,
     surveyCells: 1000,
+    surveyGrid: 1000,
     surveyBytes: 90_000,
     storeObservations: 500,
     storeBytes: 90_000,
