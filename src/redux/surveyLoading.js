@@ -155,7 +155,7 @@ export const closeSurvey = () => (dispatch, getState) => {
 export const readSurvey =
   (surveyId, visit, progress, lastPages = Infinity) =>
   async (dispatch, getState, archive) => {
-    const { pageCount } = archive.contentsOf(surveyId);
+    const { pageCount, commit } = archive.contentsOf(surveyId);
     const typesByKey = selectTypesByKey(getState());
     let lost = storedCount(selectTally(getState(), surveyId));
     for (
@@ -168,6 +168,8 @@ export const readSurvey =
       visit(page, number);
       await progress(number / pageCount);
     }
-    if (lost > 0 && lastPages >= pageCount)
+    // What was deleted during the reading is not lost.
+    const isUnchanged = archive.contentsOf(surveyId).commit === commit;
+    if (lost > 0 && lastPages >= pageCount && isUnchanged)
       dispatch(observationsLost({ surveyId, count: lost }));
   };

@@ -108,7 +108,7 @@ export function openLedger(copies, confirmedId) {
 
   /**
    * `{ value, text }` from the first copy whose text `parse` accepts. If it gives
-   * undefined for both, there is no value, and the texts are kept under "damaged/".
+   * undefined for both, there is no value, but both `texts`, which are kept under "damaged/".
    */
   function read(name, parse) {
     const key = live.keys.get(name);
@@ -128,7 +128,7 @@ export function openLedger(copies, confirmedId) {
         copies[index].set(`damaged/${key.replace("@", "/")}`, text),
       ),
     );
-    return { text: texts[0].length >= texts[1].length ? texts[0] : texts[1] };
+    return { text: texts[0] || texts[1], texts };
   }
 
   /** Starts a change, and discards any other that is unfinished. */

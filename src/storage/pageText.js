@@ -1,5 +1,7 @@
 import { isValidEntry } from "../catalog/observationCheck";
+import { keyedBy } from "../utils/collections";
 import { parseJson } from "../utils/text";
+import { PAGE_SIZE } from "./pages";
 
 // A stored page is a JSON array with one entry on each line, so damage costs only the lines that it hits.
 
@@ -16,9 +18,14 @@ export function parsePage(text, typesByKey) {
     : undefined;
 }
 
-/** The entries that are still whole in a broken page. */
-export const salvagePage = (text, typesByKey) =>
-  text
-    .split(/,?\n/)
-    .map(parseJson)
-    .filter((entry) => isValidEntry(entry, typesByKey));
+/** The entries that are still whole in either copy of a broken page. A damaged id can make one seem two. */
+export const salvagePage = (texts, typesByKey) =>
+  Object.values(
+    keyedBy(
+      texts
+        .flatMap((text) => text.split(/,?\n/))
+        .map(parseJson)
+        .filter((entry) => isValidEntry(entry, typesByKey)),
+      "id",
+    ),
+  ).slice(0, PAGE_SIZE);

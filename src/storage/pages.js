@@ -151,18 +151,24 @@ export function oldestFirst(pages) {
   if (index.listed === pages) return index.list;
   const replaced = new Map();
   const inserted = [];
-  pages.forEach((page, number) =>
-    forEachChange(index.listed[number] ?? {}, page, (id, entry) => {
-      const old = index.listed[number]?.[id];
-      const observation = entry && isObservation(entry) ? entry : undefined;
-      const staysPut =
-        old &&
-        observation &&
-        !old.deletedAt &&
-        timeOf(old) === timeOf(observation);
-      if (old) replaced.set(old, staysPut ? observation : false);
-      if (observation && !staysPut) inserted.push(observation);
-    }),
+  // A save that failed may have taken its page away again.
+  (pages.length < index.listed.length ? index.listed : pages).forEach(
+    (_, number) =>
+      forEachChange(
+        index.listed[number] ?? {},
+        pages[number] ?? {},
+        (id, entry) => {
+          const old = index.listed[number]?.[id];
+          const observation = entry && isObservation(entry) ? entry : undefined;
+          const staysPut =
+            old &&
+            observation &&
+            !old.deletedAt &&
+            timeOf(old) === timeOf(observation);
+          if (old) replaced.set(old, staysPut ? observation : false);
+          if (observation && !staysPut) inserted.push(observation);
+        },
+      ),
   );
   const list = withReplaced(index.list, replaced);
   inserted.forEach((observation) => insertInOrder(list, observation));

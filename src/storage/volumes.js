@@ -66,12 +66,15 @@ export function createVolumes(storage, contents) {
 
   /** `{ entries, text, isDamaged }` for one page. */
   function readPage(surveyId, number, typesByKey) {
-    const { value, text = "" } = ledgerOf(contents.get(surveyId)).read(
-      `page/${number}`,
-      (stored) => parsePage(stored, typesByKey),
+    const {
+      value,
+      text = "",
+      texts = [],
+    } = ledgerOf(contents.get(surveyId)).read(`page/${number}`, (stored) =>
+      parsePage(stored, typesByKey),
     );
     return {
-      entries: value ?? salvagePage(text, typesByKey),
+      entries: value ?? salvagePage(texts, typesByKey),
       text,
       isDamaged: !value,
     };

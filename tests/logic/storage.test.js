@@ -432,3 +432,13 @@ describe("a draft", () => {
     expect(await afterRestart()).toBeUndefined();
   });
 });
+
+test("a line that is whole in either copy of a broken page is kept", async () => {
+  const { storage } = await Phone.with({ observations: trees(60) });
+  for (const copy of [1, 2]) {
+    const file = storage.files.get(`survey1-${copy}`);
+    const key = [...file.keys()].find((name) => name.startsWith("page/"));
+    file.set(key, file.get(key).replace(idOf(copy), "x"));
+  }
+  expect(await (await Phone.open(storage)).observations()).toHaveLength(60);
+});
