@@ -58,7 +58,7 @@ test("a city's inventory is matched, imported whole or not at all, and completed
   await app.open();
   await app.startImport({
     name: "inventar.csv",
-    text: "Art;Nr;Breite;Länge;condition\nEiche;7;48,2;16,4;\nUlme;8;;;\nUlme;9;48,3;16,4;good",
+    text: "Art;Nr;Breite;Länge;condition\nEiche;7;48,208;16,372;\nUlme;8;;;\nUlme;9;48,301;16,372;good",
   });
   await app.fill({ "Observation type": "Tree", Species: "Art" });
   await app.sees("Such as: Eiche · Ulme");

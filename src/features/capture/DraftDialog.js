@@ -4,6 +4,7 @@ import { useSelector } from "react-redux";
 
 import { Dialog } from "../../../components/Dialog";
 import { Fact } from "../../../components/Fact";
+import { WhenSlow } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
 import { titleOf } from "../../../components/wording/observations";
 import {
@@ -16,7 +17,10 @@ import { enteredRows } from "../../catalog/formInputs";
 import { photoIdsIn } from "../../catalog/observationForm";
 import { useFixFeed } from "../../hooks/useFixFeed";
 import { grouped, metresOrKm } from "../../language/shownNumbers";
-import { selectPlace } from "../../redux/observationSelectors";
+import {
+  selectOpenSurvey,
+  selectPlace,
+} from "../../redux/observationSelectors";
 import { selectTypesByKey } from "../../redux/typesSlice";
 import { metresBetween } from "../../utils/geometry";
 
@@ -34,6 +38,11 @@ export function DraftDialog({
   const place = useSelector((state) =>
     selectPlace(state, survey.id, visitIn(shown, draft.values)?.placeId),
   );
+  // Until it ends, there is no telling whether the draft was saved after all.
+  const isLoading = useSelector((state) => {
+    const { isLoaded, error } = selectOpenSurvey(state, survey.id) ?? {};
+    return !isLoaded && !error;
+  });
   const isElsewhere = wanted && wanted !== place;
   const types = Object.values(typesByKey);
   const others = filledTypes(
@@ -69,10 +78,16 @@ export function DraftDialog({
         {
           label: isElsewhere ? t`Finish that first` : t`Continue`,
           look: "primary",
+          disabled: isLoading,
           onPress: onContinue,
         },
       ]}
     >
+      {isLoading && (
+        <WhenSlow>
+          <Text tone="muted">{t`Opening the survey`}</Text>
+        </WhenSlow>
+      )}
       {isElsewhere && (
         <Text tone="amber">{t`It is not for the place that you just chose.`}</Text>
       )}

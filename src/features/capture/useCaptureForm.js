@@ -49,6 +49,11 @@ export function useCaptureForm(
       (types.find(({ key }) => key === lastTypeKey) ?? types[0]).key,
   );
   const [offered, setOffered] = useState(() => drafts.get(draftKey));
+  // A kill can come between a save and the removal of its draft. That may show only as the survey loads.
+  const isSaved = useSelector((state) =>
+    Boolean(offered && selectEntry(state, surveyId, offered.id)),
+  );
+  if (isSaved) setOffered(undefined);
   const [pending, setPending] = useState(null);
   const beginning = useRef(null);
 

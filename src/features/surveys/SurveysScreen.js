@@ -12,15 +12,17 @@ import { DeleteDialog } from "../../../components/DeleteDialog";
 import { DraftNotice } from "../../../components/DraftNotice";
 import { MenuDialog } from "../../../components/MenuDialog";
 import { Screen } from "../../../components/Screen";
+import { TaskStatus } from "../../../components/TaskStatus";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
 import { useDamageNotice } from "../../hooks/useDamageNotice";
 import { useDrafts } from "../../hooks/useDrafts";
+import { useTask } from "../../hooks/useTask";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectTally } from "../../redux/observationSelectors";
 import { deleteSurvey, readPhotoIds } from "../../redux/photoStore";
 import { selectSurveys } from "../../redux/surveysSlice";
-import { createProgress } from "../../utils/progress";
+import { Cancelled } from "../../utils/progress";
 import { SurveyCard } from "./SurveyCard";
 
 function SurveyDraft() {
@@ -42,6 +44,7 @@ export function SurveysScreen({ navigation }) {
   const { files, photoStore } = useServices();
   const dispatch = useDispatch();
   const change = useChange();
+  const task = useTask();
   const [menuFor, setMenuFor] = useState(null);
   const [toDelete, setToDelete] = useState(null);
   const countToDelete = useSelector(
@@ -52,16 +55,20 @@ export function SurveysScreen({ navigation }) {
     (survey) => navigation.navigate("Survey", { surveyId: survey.id }),
     [navigation],
   );
-  async function remove({ id }) {
-    // A survey that can't be read can still be deleted.
-    const photoIds = await dispatch(readPhotoIds([id], createProgress())).catch(
-      () => [],
-    );
-    change(deleteSurvey(id, photoIds), () => {
-      files.clearCache();
-      photoStore.sweep();
+  const remove = ({ id }) =>
+    task.start(async (step) => {
+      const photoIds = await dispatch(
+        readPhotoIds([id], step(t`Deleting`)),
+      ).catch((error) => {
+        if (error instanceof Cancelled) throw error;
+        // A survey that can't be read can still be deleted.
+        return [];
+      });
+      change(deleteSurvey(id, photoIds), () => {
+        files.clearCache();
+        photoStore.sweep();
+      });
     });
-  }
 
   const newSurvey = {
     label: t`New survey`,
@@ -82,6 +89,7 @@ export function SurveysScreen({ navigation }) {
         />
       }
     >
+      <TaskStatus task={task} />
       <SurveyDraft />
       {surveys.length === 0 ? (
         <BlankState

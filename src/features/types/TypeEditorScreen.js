@@ -46,7 +46,15 @@ export function TypeEditorScreen(props) {
   );
 }
 
-function TypeEditor({ navigation, route, types, stored, count, usage }) {
+function TypeEditor({
+  navigation,
+  route,
+  types,
+  stored,
+  count,
+  usage,
+  isOutdated,
+}) {
   const { editable, fields: handedBack } = route.params;
   const change = useChange();
 
@@ -91,11 +99,13 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
   );
   const activeCount = fields.filter((field) => !field.retired).length;
   const reason =
-    form.firstError ??
-    ((activeCount === 0 && t`Add at least one field`) ||
-      (activeCount > TYPE_LIMITS.fields &&
-        t`Use at most ${TYPE_LIMITS.fields} fields`) ||
-      undefined);
+    (isOutdated &&
+      t`This type or its observations have changed. Go back and open it again`) ||
+    form.firstError ||
+    (activeCount === 0 && t`Add at least one field`) ||
+    (activeCount > TYPE_LIMITS.fields &&
+      t`Use at most ${TYPE_LIMITS.fields} fields`) ||
+    undefined;
 
   function openField(index) {
     const used = usage.get(fields[index]?.key);
@@ -160,7 +170,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       </FormikProvider>
       {activeCount > 0 && <FormPreview type={type} />}
 
-      {stored && count === 0 && (
+      {stored && count === 0 && !isOutdated && (
         <Button
           label={t`Delete type`}
           look="tintedDanger"
@@ -179,7 +189,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
           />
         </Card>
       )}
-      {isDeleting && (
+      {isDeleting && !isOutdated && (
         <DeleteDialog
           title={t`Delete this type?`}
           text={[
