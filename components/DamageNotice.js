@@ -25,7 +25,7 @@ export function DamageNotice({ damage, rawData, onDismiss }) {
         title={t`Some stored data was damaged`}
         text={[
           ...damage.flatMap((item) => LINES[item.kind]?.(item) ?? []),
-          t`Everything else is here, and the damaged bytes are kept.`,
+          t`Everything else is here, and any damaged bytes are kept. Restoring a backup, in Settings, can bring back what is missing.`,
         ].join("\n")}
         buttons={[
           { label: t`Save raw data`, onPress: rawData.save },

@@ -27,6 +27,7 @@ export const stageImport =
     const commits = new Map();
     const droppedPhotos = [];
     const isOutdated = () =>
+      !staging.isCurrent() ||
       ["types", "surveys", "settings"].some(
         (key) => getState()[key] !== state[key],
       ) ||
@@ -119,6 +120,10 @@ export function commitWithPhotos(
             entry.chunks(async () => {}),
             append,
           ),
+      }).catch((error) => {
+        throw error.code === "exportFailed"
+          ? new UserError("storageFailed", error.values)
+          : error;
       })
     );
   }

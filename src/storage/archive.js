@@ -68,6 +68,7 @@ export async function openArchive(device, progress) {
   const storedPages = new WeakSet();
 
   function changedDocuments(next, staging) {
+    if (!staging.isCurrent()) throw new UserError("changedMeanwhile");
     const documents = new Map(broken.map((name) => [name, undefined]));
     const surveyIds = new Set(staging.surveyIds());
     for (const name of ["settings", "phone", "damage"])

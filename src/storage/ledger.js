@@ -139,10 +139,6 @@ export function openLedger(copies, confirmedId) {
     const id = `${live.number + 1}.${Math.random().toString(36).slice(2, 8)}0`;
     const written = new Map();
 
-    function checkCurrent() {
-      if (current !== transaction) throw new UserError("changedMeanwhile");
-    }
-
     function end() {
       current = null;
       tryCleanup();
@@ -150,9 +146,9 @@ export function openLedger(copies, confirmedId) {
 
     const transaction = {
       id,
-      checkCurrent,
+      isCurrent: () => current === transaction,
       set(name, text = DELETED) {
-        checkCurrent();
+        if (!transaction.isCurrent()) throw new UserError("changedMeanwhile");
         written.set(name, text !== DELETED);
         for (const copy of copies) copy.set(`${name}@${id}`, text);
       },
@@ -180,7 +176,7 @@ export function openLedger(copies, confirmedId) {
         end();
       },
       discard() {
-        if (current !== transaction) return;
+        if (!transaction.isCurrent()) return;
         for (const name of written.keys())
           inEachCopy((copy) => copy.remove(`${name}@${id}`));
         end();

@@ -141,11 +141,12 @@ export function createVolumes(storage, contents) {
       },
       contentsOf: (surveyId) =>
         staged.get(surveyId)?.contents ?? contents.get(surveyId) ?? NO_CONTENTS,
-      /** The surveys written to. Throws if another change to one has come between. */
-      surveyIds() {
-        staged.forEach(({ transaction }) => transaction.checkCurrent());
-        return [...staged.keys()];
-      },
+      /** False once another change to one of its surveys has begun. */
+      isCurrent: () =>
+        [...staged.values()].every(({ transaction }) =>
+          transaction.isCurrent(),
+        ),
+      surveyIds: () => [...staged.keys()],
       confirm() {
         staged.forEach(({ transaction }) => transaction.confirm());
         staged.clear();

@@ -262,3 +262,12 @@ test("a type that this phone lacks is named", async () => {
     ),
   ).toMatch('Row 2 of trees.csv is of a type "noise"');
 });
+
+test("kept columns stay in their order through an export and a second phone", async () => {
+  const { phone } = await importText(
+    "lat,lon,tree_id,address,site_info\n1.5,2.5,7,Elm St,Kerb",
+  );
+  const file = (await phone.export()).bytes.toString();
+  const { phone: other } = await importText(file);
+  expect((await other.export()).bytes.toString()).toBe(file);
+});

@@ -67,6 +67,15 @@ test.each([
   },
 );
 
+test("a review is outdated once another has begun in its survey, even one that is given up", async () => {
+  const phone = await Phone.with({ observations: trees(10) });
+  const review = (lat) =>
+    phone.plan(pickedFile("trees.csv", `lat,lon\n${lat},2.5`));
+  const first = await review(1.5);
+  (await review(3.5)).discard();
+  expect(first.isOutdated()).toBe(true);
+});
+
 test("a failed save that began a page is listed once after its retry", async () => {
   let isFull = false;
   const phone = await Phone.with(

@@ -39,14 +39,16 @@ export function SurveyList({
     storedCount(tally) === 0 ||
     (tally.total === 0 && rows?.length === 0 && !view.search)
   ) {
-    return (
+    return notice ? (
+      <BlankState icon="database-alert" title={t`No observations to show`}>
+        {notice}
+      </BlankState>
+    ) : (
       <BlankState
         icon="map-marker-plus"
         title={t`No observations yet`}
         text={t`Stand at your first point and press Add.`}
-      >
-        {notice}
-      </BlankState>
+      />
     );
   }
   const progress = <SurveyLoading surveyId={surveyId} {...loading} />;

@@ -126,7 +126,9 @@ export function createRowReader({
       !(
         field ||
         matched.has(index) ||
-        (isOwn && TYPE_COLUMN.test(table.headers[index]))
+        (isOwn &&
+          TYPE_COLUMN.test(table.headers[index]) &&
+          samplesOf(table, index, 1).length === 0)
       )
         ? headingIndex(index)
         : -1,
