@@ -203,9 +203,10 @@ test("a draft that a kill left behind after its save can't be saved again while 
   );
   await app.tap("Save");
   await app.tap("Done");
-  await app.openWith({
+  await app.tap("Survey menu");
+  await app.startImport({
     name: "trees.csv",
-    bytes: Buffer.from(`lat,lon,time${"\n1.5,2.5,2090-01-01T12:00:00Z".repeat(4000)}`),
+    text: `lat,lon,time${"\n1.5,2.5,2090-01-01T12:00:00Z".repeat(4000)}`,
   });
   await app.tap("Continue");
   await app.finishImport();

@@ -70,7 +70,9 @@ function TypeEditor({
       object({
         name: labelRule(
           t`Name`,
-          types.filter((type) => type !== stored).map(({ name }) => name),
+          types
+            .filter(({ key }) => key !== stored?.key)
+            .map(({ name }) => name),
         ),
       }),
     [types, stored],
