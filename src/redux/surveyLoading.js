@@ -95,6 +95,7 @@ const finishLoading =
       ].every((key) => isEqual(tally[key], open.tally[key]));
       dispatch(
         loadUpdated({
+          surveyId,
           pages,
           tally: isSame ? open.tally : tally,
           isLoaded: true,

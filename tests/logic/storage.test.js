@@ -284,6 +284,27 @@ describe("damage to both copies", () => {
   );
 
   test.each([
+    ["opened", (phone) => phone.observations()],
+    ["only backed up", (phone) => phone.backup()],
+    [
+      "imported into",
+      (phone) => phone.import(pickedFile("a.csv", "lat,lon\n1.5,2.5")),
+    ],
+  ])(
+    "is added up, when the survey is %s between two losses",
+    async (_, use) => {
+      const { storage } = await Phone.with({ observations: trees(150) });
+      for (const page of ["page/0@", "page/1@"]) {
+        damage(storage, page, (text) => text.replace('"tree"', '"tred"'));
+        await use(await Phone.open(storage));
+      }
+      const phone = await Phone.open(storage);
+      await phone.observations();
+      expect(selectDamage(phone.state)).toMatchObject([{ count: 2 }]);
+    },
+  );
+
+  test.each([
     ["the last page", "page/2@", 128, ["observations"]],
     ["a survey's own entry", "session/", 150, ["session"]],
     ["the note of where its pages are", "contents/", 150, []],
