@@ -9,7 +9,7 @@ import { addToGroup, evenSample } from "../utils/collections";
 import { FAR_SAMPLE, farPointTest } from "../utils/geometry";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 import { withoutMismatched } from "./mismatchedValues";
-import { compareRow, copyFromRow } from "./rowCopy";
+import { compareRow, copyFromRow, inStoredSpelling } from "./rowCopy";
 import { createRowIds, idColumnFinder } from "./rowIds";
 
 /** What each of a table's columns is called among the survey's headings. */
@@ -62,8 +62,12 @@ export async function mergeTable(
     mapping,
     types,
     hasPlaces: target.entries().some(({ isEarlier }) => isEarlier),
-    headingIndex: (index) =>
-      target.addHeading(nameOf(index), table.kinds?.[index]),
+    headingIndex(index) {
+      const kind = table.kinds?.[index];
+      // Our exports write as text whatever their format has no kind for.
+      const isTold = !isOwn || kind !== "text";
+      return target.addHeading(nameOf(index), isTold ? kind : undefined);
+    },
     onRefused(index, problem, rowNumber) {
       const cause = `${index} ${problem.code}`;
       if (!report.refused.has(cause))
@@ -135,6 +139,8 @@ export async function mergeTable(
       target.put(asNew(observation));
       return "added";
     }
+    if (isOwn)
+      observation.cells = inStoredSpelling(observation.cells, ours.cells);
     const theirs = ours.deletedAt
       ? asNew(observation)
       : copyFromRow(

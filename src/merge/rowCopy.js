@@ -11,7 +11,7 @@ import {
 } from "../catalog/observationParts";
 import { timeInFileName } from "../formats/fileNames";
 import { keyedBy, mapValues, sortedBy } from "../utils/collections";
-import { rounded } from "../utils/numbers";
+import { readNumeral, rounded } from "../utils/numbers";
 
 // A table's row is not an exact copy: it may lack columns, be rounded, or have been edited with no stamp.
 
@@ -29,6 +29,25 @@ function agrees(stored, given) {
     );
   return isSameValue(stored, given);
 }
+
+/** As an export or a spreadsheet does unasked: 11 as 11.0, 007 as 7, true as TRUE, a long ID as 1.23457E+17. */
+function isRespelled(stored, given) {
+  if (/^(true|false)$/i.test(stored))
+    return stored.toLowerCase() === given.toLowerCase();
+  const [old, next] = [Number(stored), readNumeral(given)];
+  if (/e\+/i.test(given)) return Number(old.toPrecision(6)) === next;
+  if (/^0\d/.test(given)) return false;
+  return Number.isInteger(old)
+    ? Number.isSafeInteger(old) && old === next
+    : agrees(old, next);
+}
+
+/** The kept cells of a row of our own export, with those that were only respelled as they are stored. */
+export const inStoredSpelling = (cells, stored = []) =>
+  cells?.map((cell, index) => {
+    const old = stored[index];
+    return old && old !== cell && isRespelled(old, cell) ? old : cell;
+  });
 
 function isSameMoment(stored, given) {
   const lost = Date.parse(stored) - Date.parse(given);

@@ -2,6 +2,7 @@ import { valueText } from "../../catalog/fieldKinds";
 import { summaryFields } from "../../catalog/summary";
 import { realNumber } from "../../utils/numbers";
 import { stepOf } from "../../utils/progress";
+import { encoderOf } from "./cellEncoders";
 import { layersByType } from "./layers";
 import { writeRows } from "./textFile";
 
@@ -33,9 +34,9 @@ function placemark(observation, type, columns) {
     valueText(observation.attributes[key]),
   );
   let [data, lines] = ["", ""];
-  for (const { name, get } of columns) {
+  for (const { name, get, encode } of columns) {
     const value = get(observation);
-    const text = typeof value === "string" ? escaped(value) : valueText(value);
+    const text = value === undefined ? "" : encode(value);
     data += `<Data name="${name}"><value>${text}</value></Data>`;
     if (text) lines += `${name}: ${text}<br>`;
   }
@@ -59,9 +60,10 @@ export async function writeKml(contents, append, progress) {
   );
   append(layers.map(styleOf).join(""));
   for (const [index, { type, observations, columns }] of layers.entries()) {
-    const named = columns.map(({ name, get }) => ({
-      name: escaped(name),
-      get,
+    const named = columns.map((column) => ({
+      name: escaped(column.name),
+      get: column.get,
+      encode: encoderOf(column, { text: escaped }) ?? String,
     }));
     append(`<Folder><name>${type.key}</name>\n`);
     await writeRows(

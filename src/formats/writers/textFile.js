@@ -1,47 +1,10 @@
-import { valueText } from "../../catalog/fieldKinds";
 import { keyedBy, mapValues } from "../../utils/collections";
-import { realNumber } from "../../utils/numbers";
-import { parseJson } from "../../utils/text";
 import { TYPE_ID_COLUMN } from "../columns";
+import { encoderOf } from "./cellEncoders";
 import { FORMATS } from "./textFormats";
 
 // Few enough that their text is an ordinary one: an engine makes very long ones more slowly.
 const ROWS_AT_ONCE = 80;
-
-const NUMERAL = /^-?(0|[1-9]\d*)(\.\d+)?(e[+-]?\d+)?$/i;
-
-// What can stand unquoted. Another file may have put other text in a kept column.
-const LITERALS = {
-  integer: NUMERAL,
-  real: NUMERAL,
-  boolean: /^(true|false)$/,
-};
-
-function keptEncoder({ kind }, format) {
-  if (kind === "text") return format.text;
-  if (kind === "json")
-    return (text) =>
-      format.quote && parseJson(text) ? text : format.text(text);
-  return (text) => {
-    if (!LITERALS[kind].test(text)) return format.text(text);
-    return kind === "real" && !/[.e]/i.test(text) ? `${text}.0` : text;
-  };
-}
-
-function encoderOf(column, format) {
-  if (column.isKept) return keptEncoder(column, format);
-  if (column.kind === "boolean" || column.whole) return null;
-  if (column.kind === "number") return realNumber;
-  if (column.kind === "text") return format.text;
-  if (column.kind === "choices") return (keys) => format.text(valueText(keys));
-  if (column.kind === "choice") {
-    const spelled = new Map(
-      column.options.map(({ key }) => [key, format.text(key)]),
-    );
-    return (key) => spelled.get(key) ?? format.text(key);
-  }
-  return format.quote ? (text) => format.quote + text + format.quote : null;
-}
 
 /** Writes one type's rows. All that is the same in each is joined up once, here. */
 function rowWriter(type, { columns, format, survey }) {
