@@ -40,6 +40,16 @@ test("cells come back as they were written, wherever the quoted ones are in a ro
   await fc.assert(property, { seed: 11, numRuns: 200 });
 });
 
+test.each([
+  ['a\tb\n1\t"Old Oak" field', "\t", '"Old Oak" field'],
+  ['a, b\n1, "leans, cracked"', ",", "leans, cracked"],
+])("quotes are read as people type them: %j", async (text, delimiter, cell) => {
+  const [header, line] = text.split("\n");
+  expect(await rowsIn(header + `\n${line}`.repeat(5000), delimiter)).toEqual(
+    Array(5000).fill(["1", cell]),
+  );
+});
+
 test("a row's id never changes, or importing its file again would double it", async () => {
   const { observations } = await importText(
     `lat,lon,owner\n1.5,2.5,Peña\n1.5,2.5,Peña\n1.5,2.5,${"樹".repeat(900)}\n1.5,2.5,a`,

@@ -1,10 +1,9 @@
-import Papa from "papaparse";
-
 import { sortedBy } from "../../utils/collections";
 import { withUnixLines } from "../../utils/text";
 import { UserError } from "../../utils/UserError";
 import { namesPosition } from "../mapping/positionColumns";
 import { textsOf } from "../streams";
+import { parse, parseTyped, withRegularQuotes } from "./csvLines";
 import { findHeader, gridTable, holdsPosition, OPENING_ROWS } from "./grid";
 
 // In order of trust: a comma may be only a decimal mark.
@@ -13,11 +12,9 @@ const DELIMITERS = ["\t", ";", ",", "|"];
 const OPENING_CHARACTERS = 300_000;
 const MAX_ROW_CHARACTERS = 1e6;
 
-const parse = (text, delimiter, preview) =>
-  Papa.parse(text, { delimiter, newline: "\n", preview });
-
 const openingRows = (text, delimiter) =>
-  parse(text, delimiter, OPENING_ROWS).data;
+  parse(withRegularQuotes(`${text}\n`, delimiter), delimiter, OPENING_ROWS)
+    .data;
 
 // Papa's own guess is thrown by a title row and by decimal commas. The right delimiter
 // gives a header that names a position, rows as wide as it, and positions in them.
@@ -70,40 +67,6 @@ async function readOpening(file, progress) {
   return opening;
 }
 
-/** A line cut at delimiters into `[before, quoted, after]`, with all its quotes in the middle part. */
-function aroundQuotes(line, delimiter) {
-  const start = line.lastIndexOf(delimiter, line.indexOf('"'));
-  const end = line.indexOf(delimiter, line.lastIndexOf('"'));
-  return {
-    before: start < 0 ? [] : line.slice(0, start).split(delimiter),
-    quoted: line.slice(start + 1, end < 0 ? undefined : end),
-    after: end < 0 ? [] : line.slice(end + 1).split(delimiter),
-  };
-}
-
-/**
- * The rows of a text, as Papa gives them, and whether it `hasLineBreaks` in cells. One quote anywhere
- * takes Papa off its fast path, so it is first tried on just the quoted part of each line.
- */
-function parseLines(text, delimiter) {
-  const quoted = [];
-  const data = text.split("\n").map((line, index) => {
-    if (!line.includes('"')) return line.split(delimiter);
-    quoted.push(index);
-    return aroundQuotes(line, delimiter);
-  });
-  const { data: rows, errors } = parse(
-    quoted.map((index) => data[index].quoted).join("\n"),
-    delimiter,
-  );
-  if (errors.length > 0 || rows.length !== quoted.length)
-    return { ...parse(text, delimiter), hasLineBreaks: true };
-  quoted.forEach((index, at) => {
-    data[index] = data[index].before.concat(rows[at], data[index].after);
-  });
-  return { data, errors, hasLineBreaks: false };
-}
-
 /** Runs of whole rows, as `{ data, before }`, with the count of rows before each. */
 async function* parseRows(file, delimiter, progress) {
   let buffer = "";
@@ -124,8 +87,13 @@ async function* parseRows(file, delimiter, progress) {
   for await (const text of unixTexts(file, progress)) {
     // Files pasted end to end have byte-order marks inside them.
     buffer = (buffer + text).replace(/^\ufeff/, "");
-    let end = buffer.lastIndexOf("\n") + 1;
-    const result = parseLines(buffer.slice(0, end), delimiter);
+    const unfinished = buffer.slice(buffer.lastIndexOf("\n") + 1);
+    const result = parseTyped(
+      buffer.slice(0, buffer.length - unfinished.length),
+      delimiter,
+    );
+    buffer = result.text + unfinished;
+    let end = result.text.length;
     // The last row is the nothing after the last line, or a quoted cell that goes on.
     result.data.pop();
     if (result.data.length > 0) {
@@ -137,12 +105,12 @@ async function* parseRows(file, delimiter, progress) {
       yield take(result);
     }
     if (buffer.length > MAX_ROW_CHARACTERS) {
-      take(parseLines(buffer, delimiter));
+      take(parseTyped(buffer, delimiter));
       throw new UserError("rowTooLong", { name: file.name, row: before });
     }
   }
   // Papa allows a space after a closing quote only before a line's end.
-  yield take(parseLines(`${buffer}\n`, delimiter));
+  yield take(parseTyped(`${buffer}\n`, delimiter));
 }
 
 export async function readCsv(file, progress) {
