@@ -56,7 +56,12 @@ export const OBSERVATION_FIELDS = [
     label: t`Accuracy`,
     unit: "m",
     positive: true,
-    aliases: ["horizontal accuracy", "gps accuracy", "hacc"],
+    aliases: [
+      "horizontal accuracy",
+      "gps accuracy",
+      "hacc",
+      "coordinate uncertainty",
+    ],
   },
   {
     ...place,
@@ -88,6 +93,8 @@ export const OBSERVATION_FIELDS = [
       "datum",
       "zeitstempel",
       "horodatage",
+      "horodateur",
+      "marca temporal",
     ],
   },
   {

@@ -8,6 +8,9 @@ const HYPHENATED =
   /^(?=.*[NSEW])([NSEW]? ?\d{1,3})-(\d\d?)(?:-(\d\d?(?:\.\d+)?)|(\.\d+))( ?[NSEW]?)$/;
 const WKT =
   /^(?:SRID=\d+;)?(?:MULTI)?POINT\s*(Z?M?)\s*\(+\s*([^\s(),]+)\s+([^\s(),]+)(?:\s+([^\s(),]+))?[^(),]*\)+$/i;
+// Open-data portals put a point's GeoJSON in a cell, some with Python's quotes and brackets.
+const JSON_POINT =
+  /^\{(?=.*Point['"])\D*[[(](-?[\d.]+),\s*(-?[\d.]+)[\])]\D*\}$/;
 const OTHER_WKT =
   /^(?:SRID=\d+;)?(?:MULTIPOINT|(?:MULTI)?(?:LINESTRING|POLYGON)|GEOMETRYCOLLECTION)/i;
 // ODK and Kobo: latitude, longitude, altitude and accuracy.
@@ -17,8 +20,9 @@ const PAIR_GAPS = [
   /;/,
   /,\s+/,
   /,(?=[^,]*\.)/,
-  /(?<=[NS])[,/\s-]*(?=\d[^NS]*[EW]$)/,
-  /(?<=[EW])[,/\s-]*(?=\d[^EW]*[NS]$)/,
+  /(?<=[NS])(?:\s*-\s+|[,/\s]*)(?=\d[^NS]*[EW]$)/,
+  /(?<=[EW])(?:\s*-\s+|[,/\s]*)(?=\d[^EW]*[NS]$)/,
+  /(?<=[NSEW])\s+(?=-\d)/,
   /[,/\s]+(?=[NSEW]\s?\d)/,
   /\s+(?=-?\d+[.,]\d+$)/,
 ];
@@ -72,7 +76,8 @@ export function readBoth(first, second) {
 /** `[lat, lon, altitude, accuracy]`, the last two if known, from a WKT point or a "lat, lon" cell. Null if it is neither. */
 export function readPair(cell) {
   if (cell.length > LONGEST_PAIR) return null;
-  const [, axes, x, y, z] = WKT.exec(cell) ?? [];
+  const [, axes, x, y, z] =
+    WKT.exec(cell.replace(JSON_POINT, "POINT($1 $2)")) ?? [];
   const geopoint = !x && GEOPOINT.exec(cell);
   // There, 0 stands for unknown.
   if (geopoint)
@@ -94,7 +99,7 @@ export function readPair(cell) {
   const pair = parts && readBoth(...parts);
   if (!pair || pair.some(Number.isNaN)) return null;
   return z && axes.toUpperCase() !== "M"
-    ? [...pair, Number(z) || undefined]
+    ? [...pair, readNumeral(z) || undefined]
     : pair;
 }
 

@@ -17,6 +17,9 @@ function monthNamed(word) {
 }
 const CLOCK =
   /(?:T|\s)(\d{1,2})[:h](\d\d)(?::(\d\d(?:[.,]\d+)?))?\s*(?:([ap])\.?\s?m\.?|Uhr)?\s*(Z|UTC|GMT)?(?:([+-])(\d\d?):?(\d\d)?)?$/i;
+// "09:00-10:00" may be how long something took, or ten hours west of UTC.
+const SPAN = /^\s(\d\d?[:h]\d\d\s*-\d\d?(:\d\d)?)$/;
+const WESTERN_OFFSET = /-((0[1-9]|1[0-2])(:00)?|0[239]:30)$/;
 const FILLER =
   /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|\b(?:at|of|del?|um|a las)\b|\sàs?$/gi;
 const EPOCH = /^\d{10}(\d{3})?$/;
@@ -92,14 +95,12 @@ function split(text) {
     zoneMinutes > 59
   )
     return null;
-  // "09:00-10:00" is more likely how long something took than ten hours west of UTC.
-  const mayBeSpan =
-    /^\s\d\d?[:h]\d\d\s*-/.test(clock?.[0]) &&
-    (zoneHours.length === 1 || Number(zoneHours) >= Number(hours));
-  if (mayBeSpan) return null;
+  const span = SPAN.exec(clock?.[0])?.[1];
+  if (span && !WESTERN_OFFSET.test(span)) return null;
   const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return {
     date,
+    span,
     clock: [
       hour,
       Number(minutes),
@@ -116,9 +117,10 @@ function split(text) {
 
 /**
  * `{ value, offset }` for a date and time as people spell them, or `{ problem }`. `order`
- * ("day" or "month" first) and `zone` ("phone", or minutes east of UTC) settle what the text leaves open.
+ * ("day" or "month" first), `zone` ("phone", or minutes east of UTC) and `span` ("offset", if what
+ * looks like one is none) settle what the text leaves open.
  */
-export function readTime(text, { order, zone }) {
+export function readTime(text, { order, zone, span }) {
   if (isIso(text)) return { value: text, offset: 0 };
   if (EPOCH.test(text))
     return {
@@ -126,7 +128,8 @@ export function readTime(text, { order, zone }) {
       offset: 0,
     };
   const parts = split(text);
-  if (!parts) return { problem: { code: "notDate" } };
+  if (!parts || (parts.span && span !== "offset"))
+    return { problem: { code: "notDate" } };
   const date = isAmbiguous(parts.date)
     ? parts.date[order]
     : Object.values(parts.date)[0];
@@ -159,12 +162,12 @@ export function timeInRow(date, row, { clock, half }) {
     row[clock] === undefined
       ? date
       : `${date.replace(CLOCK, "")} ${row[clock] || "?:"}`;
-  return row[half] && /[T\s](0?[1-9]|1[0-2])(:\d\d){1,2}$/.test(text)
-    ? `${text} ${row[half]}`
+  return half >= 0 && /[T\s](0?[1-9]|1[0-2])(:\d\d){1,2}$/.test(text)
+    ? `${text} ${row[half] || "?"}`
     : text;
 }
 
-/** The `order` that a column's own values prove, and an example for each question that it leaves open. */
+/** The `order` that a column's own values prove, whether it `hasAfternoon` hours, and an example for each question that it leaves open. */
 export function studyTimes(texts) {
   let orders = ["day", "month", "year"];
   const found = {};
@@ -174,8 +177,10 @@ export function studyTimes(texts) {
     orders = orders.filter((order) => parts.date[order]);
     if (parts.offset === null) found.zoneExample ??= text;
     if (isAmbiguous(parts.date)) found.orderExample ??= text;
+    if (parts.span) found.spanExample ??= parts.span;
+    if (parts.clock[0] > 12) found.hasAfternoon = true;
   }
   return orders.length === 1
-    ? { order: orders[0], zoneExample: found.zoneExample }
+    ? { ...found, order: orders[0], orderExample: undefined }
     : found;
 }

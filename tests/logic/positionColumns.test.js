@@ -22,6 +22,8 @@ test.each([
   "Lat °;Lat ';Lat '';Lon °;Lon ';Lon ''\n-34;7;30,0;-58;22;30,0",
   "lat_grau;lat_min;lat_seg;ns;long_grau;long_min;long_seg;ew\n34;7;30;S;58;22;30;W",
   "lat_deg,lon_deg,lat_min,lon_min\n-34,-58,7.5,22.5",
+  "LatD,LatM,LatS,LonD,LonM,LonS\n-34,-7,-30,-58,-22,-30",
+  "Lat deg,Lat min,Lon deg,Lon min,Transect\n-34,7.5,-58,22.5,3",
   "Sitio,Latitud,,,Longitud,,\n1,-34,7,30,-58,22,30",
   "lat;min;sec;lon;min;sec\n34°;07';30''S;58°;22';30''W",
 ])("minutes and seconds in columns of their own are read: %j", (text) =>
@@ -36,6 +38,13 @@ test("under a degree the minus still counts, and a row without its minutes is le
   ));
 
 test.each([
+  "Lat deg,Lat min,Lon deg,Lon min,Section\n51,15,0,-15,36\n51,30,0,30,25",
+  "lat,min,sec,lon,min,sec\n51,15,0,-0,15,0\n51,30,NA,0,30,NA",
+])("only seconds are taken for seconds: %j", (text) =>
+  expectUnasked(text, [51.25, -0.25], [51.5, 0.5]),
+);
+
+test.each([
   "Lat_Deg,Lat_Min,Lat_Sec,Lon_Deg,Lon_Min,Lon_Sec,Lat_DD,Lon_DD\n40,7,30,3,22,30,40.125,-3.375",
   "Latitude,Longitude,Lat_DD,Long_DD\n40 07 30,3 22 30,40.125,-3.375",
   "verbatimLatitude,verbatimLongitude,decimalLatitude,decimalLongitude\n40 7.5,3 22.5,40.125,-3.375",
@@ -47,8 +56,50 @@ test.each([
   "id;Species;Coordenadas (X, Y)\n1;Tilia;-3.375, 40.125",
   "lat;lon\n40º07´30´´N;3*22.500'W",
   `name;coordinates\na;40°07'30"N - 3°22'30"W`,
+  "name,coordinates\na,40.125°N -3.375°E",
+  'Latitude,N/S,Longitude,E/W,Park location\n40.125,N,3.375,W,"40.1, -3.3"',
+  "Latitude (N),Longitude (W),Site lat,Site lon\n40.125,3.375,40.1,-3.3",
+  `id,geometry\n1,"{'type': 'MultiPoint', 'coordinates': [[-3.375, 40.12501]]}"`,
 ])("the true position is told from columns like it: %j", (text) =>
   expectUnasked(text, [expect.closeTo(40.125, 4), -3.375]),
+);
+
+test("a minus that only another pair of columns has is asked about", async () => {
+  const { mapping } = await importTrees(
+    "lat,lon,lat_old,lon_old\n52.62,1.29,52.62,-1.29",
+  );
+  expect(mapping.position).toMatchObject({ lat: 0, signs: { lon: "?" } });
+});
+
+test.each([
+  "lat,lon,Datum\n52.5,13.25,SIRGAS 2000",
+  "Lat (EPSG:4283),Lon (EPSG:4283)\n52.5,13.25",
+  "Coordinates: OSGB36 and WGS84\nLat (WGS84),Lon (WGS84)\n52.5,13.25",
+  "lat,lon,Performed by\n52.5,13.25,DM",
+  "type,lat,lon\nW,52.5,13.25",
+])("nothing is asked about %j", (text) => expectUnasked(text, [52.5, 13.25]));
+
+test("rows in another UTM zone than the chosen one are left out", async () => {
+  const leftOutOf = async (first, second) =>
+    (
+      await importText(
+        `Zone,Easting,Northing\n${first},392250,5819200\n${second},692250,5819200`,
+        { typeKey: "tree", system: "EPSG:32633" },
+      )
+    ).report.leftOut.get("otherDatum");
+  expect(await leftOutOf("33U", "32U")).toEqual([3]);
+  expect(await leftOutOf("33U", "33T")).toBeUndefined();
+  expect(await leftOutOf("1", "2")).toBeUndefined();
+});
+
+test.each(["NAD27 CONUS", "North American Datum 1927", "Córrego Alegre"])(
+  "a datum of %s is not taken for WGS84",
+  (datum) =>
+    expect(
+      importTrees(`lat,lon,Datum\n37.8,-122.4,${datum}`),
+    ).rejects.toMatchObject({
+      values: { name: datum },
+    }),
 );
 
 test("a street's side is no hemisphere", () =>
@@ -67,6 +118,12 @@ test.each([
   ["Lat (DD.MMSS),Lon (DD.MMSS)\n52.3045,13.2445", { mention: "DD.MMSS" }],
   ["LAT,NS,LONG,EW,LLUNIT\n23.3300,S,46.3730,W,DMS", { mention: "DMS" }],
   ["id,lat,lon,species\n1,52,51,13,41,Tilia", { areWhole: true }],
+  ["lat,lon,coord_datum\n37.875,-122.25,NAD27", { mention: "NAD27" }],
+  ["Lat (EPSG: 4267),Lon (EPSG: 4267)\n37.8,-122.2", { mention: "EPSG: 4267" }],
+  [
+    "Lat,Lat min,Lat dec,Lon,Lon min,Lon dec\n40,42,750,-74,0,750",
+    { areWhole: true },
+  ],
   ["Objekt;Länge;Breite\nBank;1,8;0,6", undefined],
 ])(
   "numbers that only pass for degrees are asked about: %j",

@@ -77,6 +77,20 @@ const QUESTIONS = {
       decimal: shownNumber(Number(example.replace(",", "."))),
     }),
   }),
+  span: ({ header, example }) => ({
+    label: t`${example} in ${header} means`,
+    options: optionsOf({
+      span: t`From and until, kept as text`,
+      offset: t`A time and its UTC offset`,
+    }),
+  }),
+  halfDay: ({ header }) => ({
+    label: t`AM and PM in ${header} are`,
+    options: optionsOf({
+      yes: t`Part of the time`,
+      no: t`Something else`,
+    }),
+  }),
   order: ({ example }) => ({
     label: t`Date order`,
     hint: t`${example} could be more than one date`,

@@ -10,7 +10,8 @@ import { readTime, timeInRow } from "../times";
 import { conversionFactor, splitCell } from "../units";
 import { readForeignValue } from "./foreignValue";
 import { mayBeStems, questionsOf } from "./questions";
-import { isNoValue, mostly, samplesOf } from "./samples";
+import { isNoValue } from "./samples";
+import { halfDayColumn } from "./timeQuestions";
 
 const refused = (code) => ({ problem: { code } });
 
@@ -24,10 +25,12 @@ function readStamps(text) {
     : refused("notDate");
 }
 
-/** The column after a time, if it holds only AM and PM. */
-function halfDayColumn(table, time) {
-  const isHalf = (cell) => /^[ap]\.? ?m\.?$/i.test(cell);
-  return mostly(samplesOf(table, time + 1), isHalf) ? time + 1 : undefined;
+/** An epithet with its genus. "PSME" beside "Pseudotsuga" is a code, not an epithet. */
+function withGenus(text, genus) {
+  if (!genus || isNoValue(text) || fold(text).startsWith(fold(genus)))
+    return text;
+  const isCode = /^[A-Z\d]+$/.test(text) && /[a-z]/.test(genus);
+  return isCode ? text : `${genus} ${text}`;
 }
 
 /** A numeral with what is known of its lone mark applied, so that it can be read one way only. */
@@ -62,6 +65,7 @@ const numberReader =
       (field.unit ? conversionFactor(parts.unit ?? unit, field.unit) : 1) /
       (girth === "girth" ? Math.PI : 1);
     let value = factor === 1 ? read.value : converted(read.value, factor);
+    if (!Number.isFinite(value)) return refused("notNumber");
     // A count that is not whole is a mistake, but a measurement can be rounded.
     if (field.decimals > 0 || (field.decimals === 0 && field.unit))
       value = rounded(value, field.decimals);
@@ -85,7 +89,10 @@ export function createCellReaders(table, mapping, types) {
     if (column.name === RESULT_COLUMN.name)
       return { read: (text) => ({ value: text === "not_found" || undefined }) };
     if (kind === "time") {
-      const half = halfDayColumn(table, clock ?? index);
+      const half =
+        known.halfDay === "yes"
+          ? halfDayColumn(table, clock ?? index)
+          : undefined;
       return {
         read: (text) => readTime(text, known),
         join:
@@ -120,10 +127,12 @@ export function createCellReaders(table, mapping, types) {
       !isOwn && kind === "text" && isNoValue(text)
         ? refused("noValue")
         : readForeignValue(column, text);
-    const withGenus = (text, row) =>
-      !row[genus] || isNoValue(text) || fold(text).startsWith(fold(row[genus]))
-        ? text
-        : `${row[genus]} ${text}`;
-    return { read, join: column.key === "species" && genus >= 0 && withGenus };
+    return {
+      read,
+      join:
+        column.key === "species" &&
+        genus >= 0 &&
+        ((text, row) => withGenus(text, row[genus])),
+    };
   };
 }

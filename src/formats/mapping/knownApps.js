@@ -66,6 +66,12 @@ const KNOWN_APPS = [
       captured_at_utc: /^\$comapeo\.createdAt$/,
     },
   },
+  {
+    name: "Qstarz and Columbus loggers",
+    mark: /^(RCR|LATITUDE N\/S)$/,
+    columns: { altitude: /^HEIGHT(\(m\))?$/ },
+    ignored: /^HEIGHT/,
+  },
 ];
 
 export const knownApp = weakMemo(

@@ -1,10 +1,11 @@
 import { sortedBy } from "../../utils/collections";
+import { weakMemo } from "../../utils/memo";
 import { decimalsOf } from "../../utils/numbers";
 import { headerWords } from "../../utils/text";
 import { isOtherGeometry, readDegrees, readPair } from "../coordinates";
-import { withOAsEast } from "../hemispheres";
+import { letterFor, withOAsEast } from "../hemispheres";
 import { otherFormIn } from "./positionDoubts";
-import { mostly, samplesOf } from "./samples";
+import { isNoValue, mostly, samplesOf } from "./samples";
 
 // Best names first. Those of the first two lines say that a column is in degrees.
 const NAMES = {
@@ -24,8 +25,9 @@ const NAMES = {
 const PAIR_NAMES = /wkt|geom|shape|coord|location|position|gps|\blat/;
 // These also mean width or length.
 const SIZE_NAMES = /\b(breite|szerokosc|lange|laenge|dlugosc|longitud)\b/;
-const MINUTES = /min|(^|[\W_])m+(?![a-z])|['′’´]|分|мин/i;
-const SECONDS = /se[cgk]|(^|[\W_])s+(?![a-z])|["″”]|['′’´]{2}|秒|сек/i;
+const MINUTES = /\bm+\b|(\b|lat|long?|tude?)min(s|ut\w*)?\b|['′’´]|分|мин/;
+const SECONDS =
+  /\bs+\b|(\b|lat|long?|tude?)se[cgk](s|[ou]nd\w*)?\b|["″”]|['′’´]{2}|秒|сек/;
 
 const wordsIn = (header) => headerWords(header).join(" ").normalize("NFC");
 
@@ -40,28 +42,46 @@ export function namesPosition(row) {
 
 /** The columns of an axis's degrees and, if those are whole, of its minutes and seconds. */
 function partsOf(table, source, axis) {
-  const holds = (index, pattern) =>
-    mostly(samplesOf(table, index), (cell) => pattern.test(cell));
-  const names = (header, which) => NAMES[which][1].test(wordsIn(header));
+  const { headers } = table;
+  function holds(index, pattern) {
+    const cells = samplesOf(table, index).filter((cell) => !isNoValue(cell));
+    const odd = cells.filter((cell) => !pattern.test(cell)).length;
+    return odd < cells.length / 2 && odd <= Math.max(cells.length / 10, 1);
+  }
+  const names = (index, which) => NAMES[which][1].test(wordsIn(headers[index]));
+  const namesPart = (index, name) =>
+    name.test(`${wordsIn(headers[index])} ${headers[index]}`);
+  const isFree = (index) =>
+    index < headers.length &&
+    index !== source.lat &&
+    index !== source.lon &&
+    !names(index, axis === "lat" ? "lon" : "lat");
   const parts = [source[axis]];
-  if (!holds(source[axis], /^\D*\d{1,3}(\.0+)?\D*$/)) return parts;
+  const endsWhole = () => holds(parts.at(-1), /^\D*\d{1,3}(\.0+)?\D*$/);
   for (const name of [MINUTES, SECONDS]) {
-    const next = table.headers.findIndex(
+    if (!endsWhole()) break;
+    const beside = parts.at(-1) + 1;
+    const next = headers.findIndex(
       (header, index) =>
-        index > parts.at(-1) &&
-        index !== source.lat &&
-        index !== source.lon &&
-        !names(header, axis === "lat" ? "lon" : "lat") &&
-        (index === parts.at(-1) + 1
-          ? name.test(header) || /^column_/.test(header)
-          : name.test(header) && names(header, axis)) &&
-        holds(index, /^[0-5]?\d([.,]\d+)?\D*$/),
+        index >= beside &&
+        isFree(index) &&
+        (index === beside
+          ? namesPart(index, name) || /^column_/.test(header)
+          : namesPart(index, name) && names(index, axis)) &&
+        holds(index, /^-?[0-5]?\d([.,]\d+)?\D*$/),
     );
-    if (next < 0) break;
-    parts.push(next);
+    if (next >= 0) parts.push(next);
+    // Thousandths of a minute, say. Without them, the rest would pass for the whole.
+    else if (
+      isFree(beside) &&
+      (namesPart(beside, name) || names(beside, axis)) &&
+      holds(beside, /^\d+$/)
+    )
+      return [source[axis]];
+    else break;
   }
   // One nameless column may be what follows a decimal comma. Two are under a merged header.
-  return parts.length === 2 && /^column_/.test(table.headers[parts[1]])
+  return parts.length === 2 && /^column_/.test(headers[parts[1]])
     ? [source[axis]]
     : parts;
 }
@@ -89,7 +109,10 @@ function describeColumn(table, index, patterns) {
     isRough,
     kind: kinds.findIndex((name) => name.test(words)),
     // What is left of two names once the axis is taken out says whether they belong together.
-    rest: rest.replace(/[\d\s]/g, ""),
+    rest: rest
+      .split(/[\d\s]/)
+      .filter((word) => !letterFor(word))
+      .join(""),
     number: rest.replace(/\D/g, ""),
     hasOtherForm: Boolean(otherFormIn(table.headers[index])),
     mayBeSize:
@@ -169,8 +192,8 @@ function singleColumns(table, headers) {
 }
 
 /** Where a table's positions may be, likeliest first. */
-export function candidatesIn(table) {
+export const candidatesIn = weakMemo((table) => {
   if (table.geometries) return [{ isNamed: true }];
   const headers = table.headers.map(wordsIn);
   return [...columnPairs(table, headers), ...singleColumns(table, headers)];
-}
+});

@@ -1,17 +1,30 @@
+import { headerWords } from "../../utils/text";
+import { knownSystem } from "../coordinateSystems";
+import { datumNamed } from "../datums";
 import { samplesOf } from "./samples";
 
 // Numbers that pass for decimal degrees of WGS84 may be metres or kilometres from them.
 
 const OTHER_DATUM =
-  /(?<![a-z])(nad.?(19)?27|p?sad.?(19)?(69|56)|ed.?(19)?50|osgb|agd.?(19)?(66|84)|nzgd.?(19)?49|twd.?67|gcj|bd.?09|[sс][kк].?42|pulkovo|dhdn|roma.?40|c[oó]rrego.?alegre|arc.?19[56]0|tokyo.?datum|日本測地系)/i;
+  /(?<![a-z])(nad.?(19)?27|american\D{0,10}19(27|56|69)|european\D{0,10}1950|p?sad.?(19)?(69|56)|ed.?(19)?50|osgb|agd.?(19)?(66|84)|nzgd.?(19)?49|twd.?67|gcj|bd.?09|[sс][kк].?42|pulkovo|dhdn|roma.?40|c[oó]rrego.?alegre|arc.?19[56]0|tokyo.?datum|日本測地系)/i;
 const PACKED_FORM = /(?<![a-z])([dg])\1*[.,]?mm+(?![./]?[yja])(\.?ss+)?/i;
 const POSITION_WORDS = /\blat|\blon|[ck]oord|degree|grad|grau|hemis|datum|°/i;
 
-/** The words in a text, if any, that name another datum or another way to write degrees. */
+const isLikeWgs84 = (code) =>
+  /longlat.*(=WGS84|=0,0,0)/.test(knownSystem(code)?.definition);
+
+/** The words in a text, if any, that name another datum. */
+export function otherDatumIn(text) {
+  const [words, code] = /epsg\D{0,3}(\d{4,5})/i.exec(text) ?? [];
+  return (
+    OTHER_DATUM.exec(text)?.[0] ??
+    (code && isLikeWgs84(code) ? undefined : words)
+  );
+}
+
+/** Those, or the words that name another way to write degrees. */
 export const otherFormIn = (text) =>
-  (OTHER_DATUM.exec(text) ??
-    PACKED_FORM.exec(text) ??
-    /epsg\D?(?!4326|4258|4269|4674)\d{4,5}/i.exec(text))?.[0];
+  otherDatumIn(text) ?? PACKED_FORM.exec(text)?.[0];
 
 /** What a table says of a position beside its headers: in a title, or in a row of units. */
 export function notesOn({ opening = [], headerRow, rows }, { lat, lon }) {
@@ -25,22 +38,34 @@ export function notesOn({ opening = [], headerRow, rows }, { lat, lon }) {
   return [...title, ...units].join(" ");
 }
 
-/** Herbarium databases say in a column that 23.3300 is 23°33′00″. */
-const formInColumn = (table) =>
-  table.headers
-    .flatMap((header, index) =>
-      /unit|form/i.test(header) ? samplesOf(table, index) : [],
-    )
-    .find((cell) => /^DMS?$/.test(cell));
+/** What other columns say: another datum or, as in herbarium databases, that 23.3300 is 23°33′00″. */
+function mentionInColumns(table, { inColumn }) {
+  const cellsUnder = (name) =>
+    table.headers.flatMap((header, index) =>
+      index !== inColumn?.column &&
+      name.test(headerWords(header).join(" ")) &&
+      !/verbatim/i.test(header)
+        ? samplesOf(table, index)
+        : [],
+    );
+  return (
+    cellsUnder(/units?\b|\bformat/).find((cell) => /^DMS?$/.test(cell)) ??
+    cellsUnder(/datum|[cs]rs|projec|syst|sistema/)
+      .map(otherDatumIn)
+      .find(Boolean)
+  );
+}
 
 /** Why a source's `pairs` may not be the degrees that they seem: `{ mention }`, `{ areWhole }` or undefined. */
 export function doubtAbout(table, source, pairs) {
   if (table.geometries) return undefined;
   const { headers } = table;
+  const header = `${headers[source.lat]} ${headers[source.lon]}`;
+  // What is said elsewhere is not about columns that name their own datum.
   const mention =
-    otherFormIn(
-      `${headers[source.lat]} ${headers[source.lon]} ${notesOn(table, source)}`,
-    ) ?? formInColumn(table);
+    otherFormIn(header) ??
+    (!datumNamed(header) &&
+      (otherFormIn(notesOn(table, source)) ?? mentionInColumns(table, source)));
   if (mention) return { mention };
   const areWhole =
     !source.parts && pairs.every(([y, x]) => !(y % 1) && !(x % 1));

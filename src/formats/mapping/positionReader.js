@@ -9,7 +9,8 @@ import {
 import { openSystem, WGS84 } from "../coordinateSystems";
 import { hasLetterO, letterFor, withOAsEast } from "../hemispheres";
 import { RESULT_COLUMN } from "../repeatColumns";
-import { systemInCell } from "./systemColumn";
+import { isNoValue } from "./samples";
+import { otherSystemTest } from "./systemColumn";
 
 // A position's source is `{ lat, lon, parts, others, isSwapped, system, signs, letterO }`. `lat` and `lon` are
 // column indexes: the same for a WKT or "lat, lon" column, and unused when the table has geometries.
@@ -37,10 +38,17 @@ function pairIn(first, second) {
 }
 
 /** Degrees, minutes and seconds as one text. The seconds may be blank, but not the minutes. */
-const joinParts = (row, [degrees, minutes, seconds]) =>
-  `${row[degrees]} ${row[minutes] || "?"} ${row[seconds] ?? ""}`
-    .replace(/\.0+ /g, " ")
-    .trim();
+function joinParts(row, columns) {
+  const [degrees, minutes, seconds = ""] = columns.map((index) => row[index]);
+  const text =
+    `${degrees} ${minutes || "?"} ${isNoValue(seconds) ? "" : (seconds ?? "")}`
+      .replace(/\.0+ /g, " ")
+      .trim();
+  // A minus may be on every part, or on the first that is not 0.
+  return degrees <= 0 && text.includes(" -")
+    ? `-${text.replaceAll("-", "")}`
+    : text;
+}
 
 /** A row's `[y, x, altitude, accuracy]` as the file has them, or the code for why it has none. */
 export function pairAt(batch, index, { lat, lon, parts, others }) {
@@ -83,13 +91,9 @@ const signed = (degrees, letter) =>
  * file has it, or the code for why the row is left out. Throws for a system that can't be used.
  */
 export function createPositionReader({ position: source, isOwn, matches }) {
-  const { toDegrees } = openSystem(source.system || WGS84);
-  const { isSwapped, signs, letterO, inColumn } = source;
-  const systems = new Map();
-  const isOtherSystem = (cell) =>
-    cell &&
-    (systems.get(cell) ?? systems.set(cell, systemInCell(cell)).get(cell)) !==
-      inColumn.system;
+  const { name, toDegrees } = openSystem(source.system || WGS84);
+  const { isSwapped, signs, letterO } = source;
+  const isInOtherSystem = otherSystemTest(source, name);
   return (batch, index) => {
     const fault = batch.faults?.get(index);
     const pair = fault ?? pairAt(batch, index, source);
@@ -99,8 +103,7 @@ export function createPositionReader({ position: source, isOwn, matches }) {
       batch.rows[index][matches?.[RESULT_COLUMN.name]] === "not_visited"
     )
       return "notVisited";
-    if (inColumn && isOtherSystem(batch.rows[index][inColumn.column]))
-      return "otherDatum";
+    if (isInOtherSystem?.(batch.rows[index])) return "otherDatum";
     const latAt = isSwapped && !pair.lettered ? 1 : 0;
     let lat = pair[latAt];
     let lon = pair[1 - latAt];

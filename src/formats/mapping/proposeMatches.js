@@ -7,6 +7,7 @@ import { splitHeader, unitRunOn, unitsLike } from "../units";
 import { readForeignValue } from "./foreignValue";
 import { knownApp } from "./knownApps";
 import { isNoValue, mostly, samplesOf } from "./samples";
+import { ZONE_IN_HEADER } from "./timeQuestions";
 
 export const TIME_COLUMN = "captured_at_utc";
 
@@ -28,7 +29,7 @@ const GIRTH_NAMES = [
   "st umfang",
   "幹周",
 ];
-const GENUS = /^(genus|gattung|genre|genero|genere)$/;
+const GENUS = /^(genus(name)?|gattung|genre|genero|genere)$/;
 
 /** What the columns of someone else's file can be matched to. */
 export const targetsOf = (type) => [
@@ -132,7 +133,7 @@ export function proposeMatches(table, type, position = {}) {
   const spellings = [
     (header) => header,
     (header) => header.replace(/^.*[/.]|^\d+_|\d$/g, ""),
-    (header) => header.replace(/(utc|gmt) ?([+-][\d:]+)?/i, ""),
+    (header) => header.replace(ZONE_IN_HEADER, ""),
   ].map((spell) =>
     table.headers.map((header) =>
       app.ignored?.test(header) ? "" : splitHeader(spell(header)).name,

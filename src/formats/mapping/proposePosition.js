@@ -5,9 +5,14 @@ import { knownSystem, WGS84 } from "../coordinateSystems";
 import { candidatesIn } from "./positionColumns";
 import { doubtAbout } from "./positionDoubts";
 import { pairAt } from "./positionReader";
-import { letterOIn, lettersSaySwapped, proposeSigns } from "./proposeSigns";
-import { mostly } from "./samples";
-import { findSystemColumn } from "./systemColumn";
+import {
+  lacksMinusOf,
+  letterOIn,
+  lettersSaySwapped,
+  proposeSigns,
+} from "./proposeSigns";
+import { mostly, samplesOf } from "./samples";
+import { findSystemColumn, findZoneColumn } from "./systemColumn";
 
 export const samplePairs = (table, source) =>
   evenSample([...table.rows.keys()], 400)
@@ -19,19 +24,15 @@ export const samplePairs = (table, source) =>
         (pair[0] || pair[1]),
     );
 
-/** Whether `other` has the same places as `source`, with a minus that `source` leaves off. */
-function lacksSignOf(table, source, other) {
-  const both = evenSample([...table.rows.keys()], 20)
-    .map((index) => [source, other].map((each) => pairAt(table, index, each)))
-    .filter((pairs) => pairs.every((pair) => typeof pair !== "string"));
-  return mostly(
-    both,
-    ([ours, theirs]) =>
-      [0, 1].every(
-        (at) => Math.abs(Math.abs(ours[at]) - Math.abs(theirs[at])) < 1,
-      ) && [0, 1].some((at) => ours[at] >= 1 && theirs[at] < 0),
-  );
-}
+const MINUTE = 1 / 60;
+
+/** Whether `source` has degrees and minutes without their signs, and `other` the same places with them. */
+const isUnsignedCopy = (table, source, other) =>
+  (source.parts ||
+    mostly(samplesOf(table, source.lat, 20), (cell) =>
+      /^\d+[^\d.,]+\d/.test(cell),
+    )) &&
+  [0, 1].some((at) => lacksMinusOf(table, source, other, at, MINUTE));
 
 /** Metres on a plot can pass for degrees, but are not given to four decimals, nor all within a few units. */
 function looksLikeDegrees(pairs) {
@@ -79,7 +80,7 @@ export function proposePosition(table) {
   } of candidates) {
     const columns = { lat, lon, parts };
     if (areSizes && unknown) continue;
-    if (candidates.some((other) => lacksSignOf(table, columns, other)))
+    if (candidates.some((other) => isUnsignedCopy(table, columns, other)))
       continue;
     const isSwapped = isNamedSwapped || lettersSaySwapped(table, columns);
     const pairs = samplePairs(table, columns);
@@ -103,6 +104,7 @@ export function proposePosition(table) {
       others,
       isSwapped,
       inColumn,
+      zoneColumn: table.geometries ? undefined : findZoneColumn(table),
       isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
     };
 
@@ -112,7 +114,7 @@ export function proposePosition(table) {
     if (swap !== undefined && !(isGrid && !isNamed)) {
       const areDegrees =
         ((isNamed && !areSizes && stated !== "") || looksLikeDegrees(pairs)) &&
-        !doubtAbout(table, columns, pairs);
+        !doubtAbout(table, source, pairs);
       return withSigns(table, {
         ...source,
         isSwapped: swap,

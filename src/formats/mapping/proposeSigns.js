@@ -1,5 +1,7 @@
+import { evenSample } from "../../utils/collections";
 import { fold, headerWords } from "../../utils/text";
 import { AXIS_OF, letterFor } from "../hemispheres";
+import { candidatesIn } from "./positionColumns";
 import { notesOn } from "./positionDoubts";
 import { letterIn, pairAt } from "./positionReader";
 import { mostly, samplesOf } from "./samples";
@@ -43,6 +45,8 @@ export const hemisphereColumns = (table, axis) =>
     );
     const names = (cell) => letterFor(cell, axis);
     if (namesOnly(table.headers[index], axis)) return mostly(words, names);
+    // GPS programs give waypoints the type "W".
+    if (/^type$/i.test(table.headers[index])) return false;
     // An aspect has all four points of the compass.
     return words.every(names) && words.map(names).some(isNegative);
   });
@@ -91,6 +95,23 @@ function signInHeaders(table, source, axis) {
   return mayBeNegative ? "?" : undefined;
 }
 
+/** Whether `other` has places `within` so many degrees of those of `source`, but for a minus on the number `at`. */
+export function lacksMinusOf(table, source, other, at, within) {
+  const both = evenSample([...table.rows.keys()], 20)
+    .map((index) => [source, other].map((each) => pairAt(table, index, each)))
+    .filter((pairs) => pairs.every((pair) => typeof pair !== "string"));
+  return mostly(
+    both,
+    ([ours, theirs]) =>
+      ours[at] >= within &&
+      theirs[at] < 0 &&
+      [0, 1].every(
+        (each) =>
+          Math.abs(Math.abs(ours[each]) - Math.abs(theirs[each])) < within,
+      ),
+  );
+}
+
 /** A position's `signs` (see positionReader.js), if the table has any. Numbers that show their own need none. */
 export function proposeSigns(table, source, pairs) {
   if (table.geometries || !(source.lat >= 0 && source.lon >= 0))
@@ -108,17 +129,19 @@ export function proposeSigns(table, source, pairs) {
     if (signedCount === bare.length) continue;
     const inHeaders = signInHeaders(table, source, axis);
     // People write a letter in the first row, and mean it for the rest.
-    const inOtherRows = pairs.some(
-      (pair) => pair[at] < 0 || (axis === "lon" && pair.hasLetterO),
-    )
-      ? "?"
-      : undefined;
+    const isNegativeElsewhere =
+      pairs.some(
+        (pair) => pair[at] < 0 || (axis === "lon" && pair.hasLetterO),
+      ) ||
+      candidatesIn(table).some((other) =>
+        lacksMinusOf(table, source, other, at, 1),
+      );
     const sign =
       signedCount > 0
         ? inHeaders && "?"
         : (signInColumns(table, source, axis, bare, hasMinus) ??
           inHeaders ??
-          inOtherRows);
+          (isNegativeElsewhere ? "?" : undefined));
     if (sign !== undefined) signs[axis] = sign;
   }
   return Object.keys(signs).length > 0 ? signs : undefined;

@@ -4,11 +4,10 @@ import {
   OBSERVATION_COLUMNS,
   TYPE_ID_COLUMN,
 } from "../columns";
-import { studyTimes, timeInRow } from "../times";
 import { splitCell } from "../units";
-import { knownApp } from "./knownApps";
 import { namesGirth, statedUnit, TIME_COLUMN } from "./proposeMatches";
 import { mostly, samplesOf } from "./samples";
+import { timeFindings } from "./timeQuestions";
 
 /** "decimal" or "thousands": what the mark in a column's "1,500" or "1.500" is, or "" if the file does not show. */
 function loneMarkOf(table, mapping, numbers, example) {
@@ -35,7 +34,7 @@ function loneMarkOf(table, mapping, numbers, example) {
 
 export const mayBeStems = (text) => /^[1-9]\d*,[1-9]\d?$/.test(text);
 
-/** One of a trunk's few values like "12,15", in a file that otherwise writes decimal points. */
+/** One of a trunk's values like "12,15", in a column or file that otherwise writes decimal points. */
 function stemsExample(table, { position }, numbers) {
   const hasComma = (text) => text.includes(",");
   const writesCommas =
@@ -43,7 +42,8 @@ function stemsExample(table, { position }, numbers) {
     mostly(numbers, hasComma) ||
     (position.lat !== position.lon &&
       samplesOf(table, position.lat).some(hasComma));
-  return !writesCommas && numbers.find(mayBeStems);
+  const writesPoints = numbers.some((text) => /\.\d\d?$/.test(text));
+  return (writesPoints || !writesCommas) && numbers.find(mayBeStems);
 }
 
 function numberFindings(table, mapping, column, index) {
@@ -95,48 +95,6 @@ function numberFindings(table, mapping, column, index) {
   ];
 }
 
-function timeFindings(table, { matches, clock }) {
-  const index = matches[TIME_COLUMN];
-  if (index === undefined) return [];
-  const header = [index, clock]
-    .map((at) => table.headers[at] ?? "")
-    .join(" ")
-    .trim();
-  const {
-    order = "",
-    orderExample,
-    zoneExample,
-  } = studyTimes(
-    table.rows.flatMap((row) =>
-      row[index] ? timeInRow(row[index], row, { clock }) : [],
-    ),
-  );
-  const isUtc = /utc|gmt/i.test(header) || knownApp(table).utc?.test(header);
-  const [, sign, hours, minutes = 0] =
-    /(?:utc|gmt) ?([+-])(\d\d?):?(\d\d)?/i.exec(header) ?? [];
-  const zone = sign
-    ? String(Number(`${sign}1`) * (60 * hours + Number(minutes)))
-    : isUtc
-      ? "0"
-      : "";
-  return [
-    {
-      code: "order",
-      key: "order",
-      example: orderExample,
-      stated: order,
-      isOptional: !orderExample,
-    },
-    {
-      code: "zone",
-      key: "zone",
-      example: zoneExample,
-      stated: zone,
-      isOptional: !zoneExample,
-    },
-  ];
-}
-
 /** A type that was kept beside another still has that one's key in files with no type ids. */
 const typeFindings = (table, { isOwn, matches }, types) =>
   !isOwn || TYPE_ID_COLUMN.name in matches
@@ -173,7 +131,7 @@ export function questionsOf(table, mapping, types) {
     ...numbers.flatMap((column) =>
       numberFindings(table, mapping, column, mapping.matches[column.name]),
     ),
-    ...timeFindings(table, mapping),
+    ...timeFindings(table, mapping.matches[TIME_COLUMN], mapping.clock),
   ]
     .filter(Boolean)
     .map((question) => ({
