@@ -30,11 +30,13 @@ export const enteredRows = (type, values) =>
 /** What the form shows for these values, ready for `ObservationInputs`. */
 export function formInputs(type, values, original) {
   const stored = (field) => original?.attributes[field.key] ?? null;
+  // A draft may hold what has been retired since.
+  const entered = (field) => values[columnName(type, field)];
   return type.fields
     .filter(
       (field) =>
         appliesInForm(type, field, values) &&
-        (!field.retired || stored(field) !== null),
+        (!field.retired || stored(field) !== null || entered(field)),
     )
     .map((field) => {
       const name = columnName(type, field);
@@ -55,7 +57,9 @@ export function formInputs(type, values, original) {
             ? YES_OR_NO
             : field.options?.filter(
                 (option) =>
-                  !option.retired || hasOption(stored(field), option.key),
+                  !option.retired ||
+                  hasOption(stored(field), option.key) ||
+                  isMet({ field: field.key, is: option.key }, type, values),
               ),
         blankLabel:
           field.kind === "boolean" && !field.required

@@ -39,8 +39,7 @@ function readField(type, field, values, original) {
   ) {
     return { value: original.attributes[field.key] ?? null };
   }
-  if (!appliesInForm(type, field, values) || (field.retired && !original))
-    return { value: null };
+  if (!appliesInForm(type, field, values)) return { value: null };
   return readEntry(
     field.retired ? { ...field, required: false } : field,
     values[name],
@@ -96,3 +95,19 @@ export const formValuesOf = (type, observation) => ({
   note: observation.note ?? "",
   [photosName(type)]: observation.photos ?? "",
 });
+
+/**
+ * An edit's `initial` values, to compare its `values` with. A girth and its
+ * switch differ together or not at all, so that neither is restored without the other.
+ */
+export function unchangedValues(type, original, initial, values) {
+  const unchanged = { ...initial };
+  for (const field of type.fields) {
+    const name = columnName(type, field);
+    const typedAs = typedAsName(name);
+    if (!values[typedAs]) continue;
+    unchanged[name] = girthText(original.attributes[field.key], field);
+    if (values[name] === unchanged[name]) unchanged[typedAs] = values[typedAs];
+  }
+  return unchanged;
+}

@@ -73,7 +73,7 @@ export const identityOf = (type, place) =>
   withoutNulls(
     Object.fromEntries(
       type.fields
-        .filter((field) => isIdentifying(type, field))
+        .filter((field) => !field.retired && isIdentifying(type, field))
         .map(({ key }) => [key, place?.attributes[key]]),
     ),
   );

@@ -293,6 +293,15 @@ test("what was used is retired, what was not is removed, and a used kind is fixe
     { key: "widthCm", retired: true },
   ]);
   expect(formInputs(next, {})).toMatchObject([{ options: [{ key: "flush" }] }]);
+  const draft = { kerbramp_kerbType: "rolled", kerbramp_widthCm: "133" };
+  expect(formInputs(next, draft)).toMatchObject([
+    { options: [{ key: "flush" }, { key: "rolled" }] },
+    { name: "kerbramp_widthCm" },
+  ]);
+  expect(readObservationForm(next, draft).attributes).toEqual({
+    kerbType: "rolled",
+    widthCm: 133,
+  });
   for (const change of [{ kind: "text" }, { kind: "number", unit: "m" }]) {
     expect(() =>
       revise(

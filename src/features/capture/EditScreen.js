@@ -12,6 +12,7 @@ import {
   formValuesOf,
   observationSchema,
   readObservationForm,
+  unchangedValues,
 } from "../../catalog/observationForm";
 import { useChange } from "../../hooks/useChange";
 import { useFormDraft } from "../../hooks/useFormDraft";
@@ -35,7 +36,15 @@ export function EditScreen({ route }) {
     [type, observation],
   );
   const form = useCheckedForm(formValuesOf(type, observation), schema);
-  const isRestored = useFormDraft(DRAFT_KEYS.edit(surveyId, id), form);
+  const { initialValues, values } = form;
+  const unchanged = useMemo(
+    () => unchangedValues(type, observation, initialValues, values),
+    [type, observation, initialValues, values],
+  );
+  const isRestored = useFormDraft(DRAFT_KEYS.edit(surveyId, id), {
+    ...form,
+    initialValues: unchanged,
+  });
   const { leave, question } = useLeaveGuard(form.dirty);
 
   const save = () =>
