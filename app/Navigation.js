@@ -2,7 +2,6 @@ import { t } from "@lingui/core/macro";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { useEffect } from "react";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 
@@ -17,6 +16,7 @@ import { RecaptureScreen } from "../src/features/capture/RecaptureScreen";
 import { ExportScreen } from "../src/features/export/ExportScreen";
 import { ShareSurveyScreen } from "../src/features/export/ShareSurveyScreen";
 import { ImportScreen } from "../src/features/import/ImportScreen";
+import { ReceivedFiles } from "../src/features/import/ReceivedFiles";
 import { FigureScreen } from "../src/features/observations/FigureScreen";
 import { ObservationScreen } from "../src/features/observations/ObservationScreen";
 import { OutlinesScreen } from "../src/features/observations/OutlinesScreen";
@@ -53,13 +53,11 @@ const guardScreen = ({ children, navigation }) => (
   </CrashBoundary>
 );
 
-function Home({ navigation }) {
-  const { files } = useServices();
-  useEffect(
-    () =>
-      files.onReceived((file) => navigation.push("Import", { picked: [file] })),
-    [files, navigation],
-  );
+const receiveFiles = ({ children, navigation }) => (
+  <ReceivedFiles navigation={navigation}>{children}</ReceivedFiles>
+);
+
+function Home() {
   const { colors } = useTheme();
   return (
     <Tabs.Navigator
@@ -131,6 +129,7 @@ export function Navigation() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
+        layout={receiveFiles}
         screenLayout={guardScreen}
         // iOS 26 starts its back swipe anywhere, which would take drags from the map.
         screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}

@@ -6,6 +6,7 @@ import { PaperProvider } from "react-native-paper";
 import { BehindDialogs } from "../components/BehindDialogs";
 import { Icon } from "../components/Icon";
 import { PAPER_THEMES } from "../components/theme";
+import { UnfinishedWork } from "../components/UnfinishedWork";
 import { useServices } from "../src/context/ServicesContext";
 
 const PAPER_SETTINGS = {
@@ -27,9 +28,11 @@ export function Themed({ preference, children }) {
   }, [device, preference, theme]);
 
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style={theme.dark ? "light" : "dark"} />
-      <BehindDialogs>{children}</BehindDialogs>
-    </PaperProvider>
+    <UnfinishedWork>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <StatusBar style={theme.dark ? "light" : "dark"} />
+        <BehindDialogs>{children}</BehindDialogs>
+      </PaperProvider>
+    </UnfinishedWork>
   );
 }

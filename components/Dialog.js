@@ -16,14 +16,18 @@ import { LiveText } from "./LiveText";
 import { useGuardedPress } from "./TapGuard";
 import { Text } from "./Text";
 import { RADIUS, usePalette } from "./theme";
+import { useUnfinishedWork } from "./UnfinishedWork";
 
-/** The one dialog frame, shown while it is mounted. `list` is for content that does its own scrolling. */
+/**
+ * The one dialog frame, shown while it is mounted. `list` is for content
+ * that does its own scrolling. One that `onlyInforms` need not be answered.
+ */
 export function Dialog({
   title,
   text,
   buttons,
   onDismiss,
-
+  onlyInforms,
   list,
   children,
 }) {
@@ -31,6 +35,7 @@ export function Dialog({
   const dismiss = useGuardedPress(() => onDismiss?.());
   useEffect(() => void Keyboard.dismiss(), []);
   useCoverScreen();
+  useUnfinishedWork(!onlyInforms);
 
   // In pixels: on iOS, Paper splits this style over two views, and percentages go wrong.
   const { width, height } = useWindowDimensions();

@@ -1,5 +1,6 @@
 import { t } from "@lingui/core/macro";
 import { useNavigation } from "@react-navigation/native";
+import { createContext, useContext } from "react";
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -12,6 +13,9 @@ import { IconButton } from "./Button";
 import { ScrollingBody } from "./ScrollingBody";
 import { Text } from "./Text";
 import { COLUMN, GUTTER, usePalette } from "./theme";
+
+/** What every screen shows above its bar, if anything. */
+export const BannerContext = createContext(null);
 
 /**
  * A screen's frame: its bar, a `pinned` part, a body that scrolls unless it is
@@ -30,6 +34,7 @@ export function Screen({
 }) {
   const palette = usePalette();
   const navigation = useNavigation();
+  const banner = useContext(BannerContext);
   const insets = useSafeAreaInsets();
   const bottom = isTab ? 0 : insets.bottom;
   const band = { backgroundColor: palette.card, borderColor: palette.hairline };
@@ -49,6 +54,7 @@ export function Screen({
       ]}
     >
       <View style={[styles.top, band, { paddingTop: insets.top }]}>
+        {banner}
         <View style={[styles.bar, isTab && styles.tabBar]}>
           {!isTab && (
             <IconButton

@@ -5,6 +5,7 @@ import { ProgressBar } from "react-native-paper";
 
 import { Dialog } from "./Dialog";
 import { Notice } from "./Notice";
+import { useUnfinishedWork } from "./UnfinishedWork";
 
 // Work that ends sooner would only flash its dialog.
 const SHOW_AFTER_MS = 200;
@@ -30,6 +31,7 @@ export function WhenSlow({ children }) {
 /** A running task's progress, or a finished one's outcome. */
 export function TaskStatus({ task: { progress, outcome, cancel } }) {
   const running = useSyncExternalStore(progress.subscribe, progress.get);
+  useUnfinishedWork(Boolean(running));
   if (!running) return outcome && <Notice {...outcome} />;
   const { title, done } = running;
   return (

@@ -37,7 +37,7 @@ export function useFormDraft(key, { values, initialValues, setValues }, id) {
   useLayoutEffect(() => {
     if (restored) setValues((current) => withChanges(current, restored.values));
     return () => {
-      // A covered form is also unmounted while its survey is loaded again.
+      // A form is also unmounted by a crash, and comes back with Retry.
       if (!navigation.getState().routes.some((route) => route.key === routeKey))
         drafts.drop(key);
     };

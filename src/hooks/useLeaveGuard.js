@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, useState } from "react";
 
+import { useUnfinishedWork } from "../../components/UnfinishedWork";
+
 /**
  * Asks before a screen with unsaved entries is left. `question` is for
  * DiscardDialog. `leave` goes without asking, and once however often it is called.
@@ -10,6 +12,7 @@ export function useLeaveGuard(isDirty, onDiscard) {
   const [blocked, setBlocked] = useState(null);
   const isLeaving = useRef(false);
 
+  useUnfinishedWork(isDirty);
   usePreventRemove(isDirty, ({ data }) =>
     isLeaving.current
       ? navigation.dispatch(data.action)

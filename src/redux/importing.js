@@ -16,7 +16,7 @@ import { selectSurveys } from "./surveysSlice";
 /**
  * Works out an import (see planImport) and writes its pages ahead, one survey at a time.
  * Gives the plan with `commit({ name, phone })`, which makes it all count at once, and `discard()`.
- * It `isOutdated()`, and can't be committed, once what it was worked out from has changed.
+ * It can't be committed once what it was worked out from has changed.
  */
 export const stageImport =
   (options, progress) => async (dispatch, getState, archive) => {
@@ -89,7 +89,6 @@ export const stageImport =
       return {
         ...plan,
         hasChanges,
-        isOutdated,
         commit,
         discard: staging.discard,
       };

@@ -55,7 +55,6 @@ test.each([
   async (_, change, total) => {
     const phone = await Phone.with({ observations: trees(10) });
     const plan = await phone.plan(await phone.backup());
-    expect(plan.isOutdated()).toBe(false);
     await change(phone);
     const { settings } = phone.state;
     expect(() => plan.commit()).toThrow("changedMeanwhile");
@@ -73,7 +72,7 @@ test("a review is outdated once another has begun in its survey, even one that i
     phone.plan(pickedFile("trees.csv", `lat,lon\n${lat},2.5`));
   const first = await review(1.5);
   (await review(3.5)).discard();
-  expect(first.isOutdated()).toBe(true);
+  expect(() => first.commit()).toThrow("changedMeanwhile");
 });
 
 test("a failed save that began a page is listed once after its retry", async () => {

@@ -6,6 +6,7 @@ import {
   screen,
   userEvent,
 } from "@testing-library/react-native";
+import { Blob } from "node:buffer";
 import {
   AccessibilityInfo,
   AppState,
@@ -235,4 +236,21 @@ test("the system's back asks about a filled form, and location stops in the back
   await press("Discard");
   sees("0 observations");
   expect([services.location.watchers.size, log.wakeLocks]).toEqual([0, 0]);
+});
+
+test("of two files that start the app, one opens and the other waits", async () => {
+  const standIns = createStandIns({ onHandOver() {} });
+  const { files } = standIns.services;
+  const { onReceived } = files;
+  files.onReceived = (listener) => {
+    const stop = onReceived(listener);
+    for (const name of ["north.csv", "south.csv"])
+      files.receive(Object.assign(new Blob(["lat,lon\n1.5,2.5"]), { name }));
+    return stop;
+  };
+  await start(standIns);
+  await screen.findByText("Match columns");
+  sees("north.csv");
+  sees("south.csv");
+  sees("Finish here to open it");
 });

@@ -36,6 +36,7 @@ export function SavedDialog({
       text={[summaryOf(type, saved), `±${accuracyText(saved)}`]
         .filter(Boolean)
         .join(" · ")}
+      onlyInforms
       onDismiss={onAnother}
       buttons={[
         { label: t`Done`, onPress: onDone },

@@ -7,6 +7,7 @@ import { Dialog } from "../../../components/Dialog";
 import { DiscardDialog } from "../../../components/DiscardDialog";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { LIMITS } from "../../catalog/limits";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { grouped } from "../../language/shownNumbers";
@@ -15,9 +16,6 @@ import { MappingStep } from "./MappingStep";
 import { PlanCounts } from "./PlanCounts";
 import { ReviewStep } from "./ReviewStep";
 import { useImport } from "./useImport";
-
-// eslint-disable-next-line lingui/no-unlocalized-strings -- Names of routes.
-const FORM_ROUTES = ["Capture", "Edit", "SurveyForm", "TypeEditor"];
 
 function ChooseStep({ task, onChoose }) {
   return (
@@ -51,16 +49,16 @@ export function ImportScreen({ navigation, route }) {
   const { question } = useLeaveGuard(
     flow.sources.some(({ mapping }) => mapping && !mapping.isOwn) && !result,
   );
+  useUnfinishedWork(
+    !result && (plan?.hasChanges || plan?.differences.length > 0),
+  );
   const survey = useSelector((state) =>
     flow.hasDestination ? selectSurvey(state, surveyId) : undefined,
   );
 
   function close() {
     if (!survey) return navigation.goBack();
-    const [home, ...others] = navigation.getState().routes;
-    // A file may have been opened over a form that is half filled.
-    if (others.some(({ name }) => FORM_ROUTES.includes(name)))
-      return navigation.replace("Survey", { surveyId });
+    const [home] = navigation.getState().routes;
     navigation.reset({
       routes: [home, { name: "Survey", params: { surveyId } }],
     });
@@ -85,6 +83,7 @@ export function ImportScreen({ navigation, route }) {
         <Dialog
           title={t`Import finished`}
           text={survey?.name}
+          onlyInforms
           onDismiss={close}
           buttons={[
             {

@@ -174,13 +174,6 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
 
   const commit = ({ choices, ...answers }) =>
     task.start(async (step) => {
-      if (state.plan.isOutdated()) {
-        await advance(step, state);
-        return {
-          tone: "amber",
-          text: t`Your surveys changed while this was waiting. Look it over, and press again.`,
-        };
-      }
       const plan =
         !isOverruled(state.plan, choices) && staged.current === state.plan
           ? state.plan

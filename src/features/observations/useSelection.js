@@ -1,9 +1,12 @@
 import { useIsFocused, usePreventRemove } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
+
 /** Selection mode. `ids` is null while it is off. A tick stays when a filter hides its observation. */
 export function useSelection(listed) {
   const [ids, setIds] = useState(null);
+  useUnfinishedWork(ids !== null);
   // Back leaves selection mode before it leaves the screen.
   usePreventRemove(useIsFocused() && ids !== null, () => setIds(null));
 

@@ -46,15 +46,7 @@ export function TypeEditorScreen(props) {
   );
 }
 
-function TypeEditor({
-  navigation,
-  route,
-  types,
-  stored,
-  count,
-  usage,
-  isOutdated,
-}) {
+function TypeEditor({ navigation, route, types, stored, count, usage }) {
   const { editable, fields: handedBack } = route.params;
   const change = useChange();
 
@@ -70,9 +62,7 @@ function TypeEditor({
       object({
         name: labelRule(
           t`Name`,
-          types
-            .filter(({ key }) => key !== stored?.key)
-            .map(({ name }) => name),
+          types.filter((type) => type !== stored).map(({ name }) => name),
         ),
       }),
     [types, stored],
@@ -101,13 +91,11 @@ function TypeEditor({
   );
   const activeCount = fields.filter((field) => !field.retired).length;
   const reason =
-    (isOutdated &&
-      t`This type or its observations have changed. Go back and open it again`) ||
-    form.firstError ||
-    (activeCount === 0 && t`Add at least one field`) ||
-    (activeCount > TYPE_LIMITS.fields &&
-      t`Use at most ${TYPE_LIMITS.fields} fields`) ||
-    undefined;
+    form.firstError ??
+    ((activeCount === 0 && t`Add at least one field`) ||
+      (activeCount > TYPE_LIMITS.fields &&
+        t`Use at most ${TYPE_LIMITS.fields} fields`) ||
+      undefined);
 
   function openField(index) {
     const used = usage.get(fields[index]?.key);
@@ -172,7 +160,7 @@ function TypeEditor({
       </FormikProvider>
       {activeCount > 0 && <FormPreview type={type} />}
 
-      {stored && count === 0 && !isOutdated && (
+      {stored && count === 0 && (
         <Button
           label={t`Delete type`}
           look="tintedDanger"
@@ -191,7 +179,7 @@ function TypeEditor({
           />
         </Card>
       )}
-      {isDeleting && !isOutdated && (
+      {isDeleting && (
         <DeleteDialog
           title={t`Delete this type?`}
           text={[

@@ -59,7 +59,7 @@ export function timeFindings(table, index, clock) {
     spanExample && {
       code: "span",
       key: "span",
-      header,
+      header: table.headers[clock ?? index],
       example: spanExample,
       stated: "",
     },

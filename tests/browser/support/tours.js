@@ -275,6 +275,17 @@ async function questions(app, stop) {
   await app.tap("Continue");
   await app.fact("To add", "1");
   await app.open();
+  await app.startImport({
+    name: "trees.csv",
+    text: "lat,lon,Date,Time,Shift\n1.5,2.5,2024-03-14,9:30,PM\n1.5,2.6,2024-03-14,09:00-10:00,PM\n",
+  });
+  await app.fill({
+    "AM and PM in Shift are": "Part of the time",
+    "09:00-10:00 in Time means": "From and until, kept as text",
+  });
+  await app.field("Time zone").scrollIntoViewIfNeeded();
+  await stop("import-times");
+  await app.open();
   await app.startImport(edition("Oak"));
   await app.sees('Say whether "O" is west or east');
   await stop("import-letter-o");
@@ -361,6 +372,12 @@ async function sharing(app, stop) {
   await app.openWith(shared);
   await app.sees("Your name");
   await stop("open-shared");
+  await app.openWith(shared);
+  await app.sees("Finish here to open it");
+  await stop("file-waiting");
+  await app.tap("Back");
+  await app.sees("Ready to import");
+  await stop("file-ready");
 }
 
 async function trouble(app, stop) {
