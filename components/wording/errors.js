@@ -76,6 +76,10 @@ const ERRORS = {
     t`${name} is not a GeoJSON FeatureCollection of points.`,
   unmatchedQuote: ({ name, row }) =>
     t`${name} has an unmatched quotation mark in row ${row}. Mend it and try again.`,
+  otherHeader: ({ name, row }) =>
+    t`${name} has a second header, with other columns, in row ${row}. Save each table as a file of its own.`,
+  otherOrder: ({ name, row, text }) =>
+    t`${text} in row ${row} of ${name} does not fit the date order. Choose another order, or Mixed.`,
   unknownSystem: ({ name }) =>
     t`The coordinate system "${name}" is not known. Choose it by name, or paste its WKT or PROJ definition.`,
   unknownDatum: ({ name }) =>

@@ -33,6 +33,7 @@ const PROBLEMS = {
   notId: () => t`Not a UUID`,
   notDate: () => t`Not a date`,
   ambiguousDate: () => t`Could be more than one date`,
+  otherOrder: () => t`Does not fit the date order`,
   noZone: () => t`Has no time zone`,
   inUse: ({ text }) => t`"${text}" is already in use`,
   belowMinimum: () => t`Must not be less than the minimum`,

@@ -30,15 +30,16 @@ export function checkNumber(
   return { value };
 }
 
+export const ambiguousNumber = (text) =>
+  invalid("ambiguousNumber", {
+    text,
+    digits: readNumeral(text.replace(/[.,]/, "")),
+  });
+
 function readNumberField(text, field) {
   const value = readNumeral(text);
   if (Number.isNaN(value))
-    return mayBeThousands(text)
-      ? invalid("ambiguousNumber", {
-          text,
-          digits: readNumeral(text.replace(/[.,]/, "")),
-        })
-      : invalid("notNumber");
+    return mayBeThousands(text) ? ambiguousNumber(text) : invalid("notNumber");
   // "1.500" may have been meant as 1500, so its zeros count.
   return checkNumber(
     field,

@@ -63,6 +63,12 @@ export function knownSystem(text) {
   );
 }
 
+export const isGrid = ({ definition }) => !definition.includes("longlat");
+
+/** Whether a known system is in degrees that are within 2 m of WGS84's. */
+export const isLikeWgs84 = (system) =>
+  /longlat.*(=WGS84|=0,0,0)/.test(system?.definition);
+
 const WKT_DATUM = /DATUM\["[^"]+"(\s*,\s*SPHEROID\[(?:[^[\]]|\[[^\]]*\])*\])/;
 
 /** `{ definition, accuracyM }` with the datum's shift written out, or undefined if there is none to be had. */
@@ -85,7 +91,7 @@ function withShift(text) {
 }
 
 /**
- * `{ name, accuracyM, toDegrees([x, y]) }` for an EPSG code, or a WKT or PROJ definition.
+ * `{ name, accuracyM, isKnownGrid, toDegrees([x, y]) }` for an EPSG code, or a WKT or PROJ definition.
  * WGS84 has no `toDegrees`. Refuses a system that is unknown, or whose datum can't be shifted.
  */
 export function openSystem(text) {
@@ -106,6 +112,7 @@ export function openSystem(text) {
   return {
     name,
     accuracyM: shifted.accuracyM,
+    isKnownGrid: Boolean(known) && isGrid(known),
     toDegrees: projection.toDegrees,
   };
 }

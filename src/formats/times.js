@@ -1,4 +1,5 @@
 import { everyMonthName } from "../language/translations";
+import { isEqual } from "../utils/collections";
 import { fold } from "../utils/text";
 import { isIso } from "../utils/time";
 
@@ -31,6 +32,9 @@ const fullYear = (digits) =>
   digits.length === 2
     ? Number(digits) + (digits < "70" ? 2000 : 1900)
     : Number(digits);
+
+/** A year in front or a month's name says how its own date is ordered, and nothing about the others. */
+const showsOrder = (text) => /(^|\s)\d\d?[-/.] ?\d\d?[-/.] ?\d/.test(text);
 
 /** The days that a text could mean, as `[year, month, day]` under the name of the part that comes first. */
 function readDate(text) {
@@ -118,9 +122,9 @@ function split(text) {
 /**
  * `{ value, offset }` for a date and time as people spell them, or `{ problem }`. `order`
  * ("day" or "month" first), `zone` ("phone", or minutes east of UTC) and `span` ("offset", if what
- * looks like one is none) settle what the text leaves open.
+ * looks like one is none) settle what the text leaves open. With `hasOneOrder`, a date in another is a problem.
  */
-export function readTime(text, { order, zone, span }) {
+export function readTime(text, { order, zone, span, hasOneOrder }) {
   if (isIso(text)) return { value: text, offset: 0 };
   if (EPOCH.test(text))
     return {
@@ -130,6 +134,8 @@ export function readTime(text, { order, zone, span }) {
   const parts = split(text);
   if (!parts || (parts.span && span !== "offset"))
     return { problem: { code: "notDate" } };
+  if (hasOneOrder && !parts.date[order] && showsOrder(text))
+    return { problem: { code: "otherOrder", text } };
   const date = isAmbiguous(parts.date)
     ? parts.date[order]
     : Object.values(parts.date)[0];
@@ -156,6 +162,26 @@ export const isDate = (text) => split(text) !== null;
 
 export const isClock = (text) => CLOCK.exec(` ${text}`)?.index === 0;
 
+/** Whether `given` is a date or time of day as a program would respell `stored`. None does so in ISO order with hyphens. */
+export function mayBeSameTime(stored, given) {
+  const [old, next] = [stored, given].map((text) =>
+    split(isClock(text) ? `2000-01-01 ${text}` : text),
+  );
+  if (!old || !next || (/^\d{4}-/.test(given) && !/^\d{4}/.test(stored)))
+    return false;
+  const isSameDay = Object.entries(old.date).some(([order, day]) =>
+    (isAmbiguous(old.date)
+      ? [next.date[order]]
+      : Object.values(next.date)
+    ).some((other) => isEqual(day, other)),
+  );
+  return (
+    isSameDay &&
+    isEqual(old.clock, next.clock) &&
+    (old.offset ?? 0) === (next.offset ?? 0)
+  );
+}
+
 /** A row's date with the time of day from its `clock` column, in place of any that it has, and AM or PM from its `half` column. */
 export function timeInRow(date, row, { clock, half }) {
   const text =
@@ -167,20 +193,19 @@ export function timeInRow(date, row, { clock, half }) {
     : text;
 }
 
-/** The `order` that a column's own values prove, whether it `hasAfternoon` hours, and an example for each question that it leaves open. */
+/** The `order` that a column's own values prove, or that it `isMixed`, and an example for each question that it leaves open. */
 export function studyTimes(texts) {
   let orders = ["day", "month", "year"];
   const found = {};
   for (const text of texts) {
     const parts = !isIso(text) && split(text);
     if (!parts) continue;
-    orders = orders.filter((order) => parts.date[order]);
+    if (showsOrder(text)) orders = orders.filter((order) => parts.date[order]);
     if (parts.offset === null) found.zoneExample ??= text;
     if (isAmbiguous(parts.date)) found.orderExample ??= text;
     if (parts.span) found.spanExample ??= parts.span;
-    if (parts.clock[0] > 12) found.hasAfternoon = true;
   }
   return orders.length === 1
     ? { ...found, order: orders[0], orderExample: undefined }
-    : found;
+    : { ...found, isMixed: orders.length === 0 };
 }

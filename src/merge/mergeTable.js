@@ -5,11 +5,14 @@ import { timeInFileName } from "../formats/fileNames";
 import { unguardText } from "../formats/formulaGuard";
 import { createKeptPositionReader } from "../formats/mapping/positionReader";
 import { createRowReader } from "../formats/mapping/rowReader";
+import { isOtherHeader } from "../formats/readers/grid";
 import { addToGroup, evenSample } from "../utils/collections";
 import { FAR_SAMPLE, farPointTest } from "../utils/geometry";
+import { UserError } from "../utils/UserError";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 import { withoutMismatched } from "./mismatchedValues";
-import { compareRow, copyFromRow, inStoredSpelling } from "./rowCopy";
+import { inStoredSpelling } from "./respelling";
+import { compareRow, copyFromRow } from "./rowCopy";
 import { createRowIds, idColumnFinder } from "./rowIds";
 
 /** What each of a table's columns is called among the survey's headings. */
@@ -69,6 +72,13 @@ export async function mergeTable(
       return target.addHeading(nameOf(index), isTold ? kind : undefined);
     },
     onRefused(index, problem, rowNumber) {
+      // The dates that have been read already are then in doubt too.
+      if (problem.code === "otherOrder")
+        throw new UserError("otherOrder", {
+          ...problem,
+          name: table.name,
+          row: rowNumber,
+        });
       const cause = `${index} ${problem.code}`;
       if (!report.refused.has(cause))
         report.refused.set(cause, { header: nameOf(index), problem, rows: [] });
@@ -139,8 +149,7 @@ export async function mergeTable(
       target.put(asNew(observation));
       return "added";
     }
-    if (isOwn)
-      observation.cells = inStoredSpelling(observation.cells, ours.cells);
+    if (isOwn) Object.assign(observation, inStoredSpelling(observation, ours));
     const theirs = ours.deletedAt
       ? asNew(observation)
       : copyFromRow(
@@ -167,6 +176,7 @@ export async function mergeTable(
     return outcomeOf(ours, merged);
   }
 
+  let otherHeader = 0;
   for await (const batch of table.batches(progress)) {
     const { rows, rowNumbers } = batch;
     for (let index = 0; index < rows.length; index++) {
@@ -175,6 +185,11 @@ export async function mergeTable(
       const reading =
         typeof position !== "string" && read(rows[index], position, rowNumber);
       if (reading) {
+        if (otherHeader)
+          throw new UserError("otherHeader", {
+            name: table.name,
+            row: otherHeader,
+          });
         count(
           identifyAndMerge(reading, batch, index, position.pair),
           reading.observation.id,
@@ -182,12 +197,13 @@ export async function mergeTable(
         taken.lats.push(position.lat);
         taken.lons.push(position.lon);
         taken.rowNumbers.push(rowNumber);
-      } else
-        addToGroup(
-          report.leftOut,
-          reading === null ? "noType" : position,
-          rowNumber,
-        );
+      } else {
+        const reason = reading === null ? "noType" : position;
+        addToGroup(report.leftOut, reason, rowNumber);
+        // Before any data, it is a row of labels or units.
+        if (taken.lats.length > 0 && isOtherHeader(table, rows[index]))
+          otherHeader ||= rowNumber;
+      }
     }
     target.flush();
   }

@@ -4,14 +4,10 @@ import {
   OBSERVATION_FIELDS,
   placeOf,
 } from "../catalog/observation";
-import {
-  differingParts,
-  isSameValue,
-  stampOf,
-} from "../catalog/observationParts";
+import { differingParts, stampOf } from "../catalog/observationParts";
 import { timeInFileName } from "../formats/fileNames";
 import { keyedBy, mapValues, sortedBy } from "../utils/collections";
-import { readNumeral, rounded } from "../utils/numbers";
+import { agrees } from "./respelling";
 
 // A table's row is not an exact copy: it may lack columns, be rounded, or have been edited with no stamp.
 
@@ -19,35 +15,6 @@ const FIELDS = keyedBy(OBSERVATION_FIELDS, "key");
 // An observation that stays where it is never loses these.
 const NEVER_BLANKED = ["accuracyM", "capturedAt"];
 const TIME_KEYS = ["capturedAt", "tzOffsetMin"];
-
-// Spreadsheets and GIS tools round off last digits and milliseconds. That is no edit.
-function agrees(stored, given) {
-  if (typeof stored === "number" && typeof given === "number")
-    return (
-      Math.abs(stored - given) < 1e-7 * Math.max(1, Math.abs(stored) / 1e6) ||
-      [5, 6].some((decimals) => rounded(stored, decimals) === given)
-    );
-  return isSameValue(stored, given);
-}
-
-/** As an export or a spreadsheet does unasked: 11 as 11.0, 007 as 7, true as TRUE, a long ID as 1.23457E+17. */
-function isRespelled(stored, given) {
-  if (/^(true|false)$/i.test(stored))
-    return stored.toLowerCase() === given.toLowerCase();
-  const [old, next] = [Number(stored), readNumeral(given)];
-  if (/e\+/i.test(given)) return Number(old.toPrecision(6)) === next;
-  if (/^0\d/.test(given)) return false;
-  return Number.isInteger(old)
-    ? Number.isSafeInteger(old) && old === next
-    : agrees(old, next);
-}
-
-/** The kept cells of a row of our own export, with those that were only respelled as they are stored. */
-export const inStoredSpelling = (cells, stored = []) =>
-  cells?.map((cell, index) => {
-    const old = stored[index];
-    return old && old !== cell && isRespelled(old, cell) ? old : cell;
-  });
 
 function isSameMoment(stored, given) {
   const lost = Date.parse(stored) - Date.parse(given);

@@ -41,17 +41,28 @@ export function idColumnFinder(target, { headers }, idColumn) {
     );
   idHolders(target).set(header, holders);
   const seen = new Set();
+  const taken = new Set();
+  const placeKey = ({ lat, lon }) => `${lat} ${lon}`;
+  const byPlace = weakMemo((namesakes) => groupBy(namesakes, placeKey));
+
+  function namesakeOf(key, place) {
+    const namesakes = holders.get(key);
+    if (!seen.has(key))
+      return sortedBy(namesakes, (other) => metresBetween(other, place))[0];
+    // An ID that the file uses again is told apart only by its place.
+    const here = byPlace(namesakes).get(placeKey(place));
+    return here?.length === 1 && !taken.has(here[0]) ? here[0] : undefined;
+  }
 
   return ({ id, lat, lon }, row) => {
     const key = row[idColumn];
-    if (!key || seen.has(key)) return undefined;
+    if (!key) return undefined;
+    const own = { id, lat, lon };
+    if (!holders.has(key)) holders.set(key, [own]);
+    const found = namesakeOf(key, own);
     seen.add(key);
-    if (holders.has(key))
-      return sortedBy(holders.get(key), (other) =>
-        metresBetween(other, { lat, lon }),
-      )[0].id;
-    holders.set(key, [{ id, lat, lon }]);
-    return undefined;
+    taken.add(found);
+    return found === own ? undefined : found?.id;
   };
 }
 

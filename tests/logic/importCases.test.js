@@ -502,3 +502,40 @@ test("among decimal points, a trunk of 12,15 may be two stems, and the user says
       .asked,
   ).toEqual([]);
 });
+
+test.each([
+  "lat;lon;DBH (cm)\n40.7;-74.1;12,15\n40.8;-74.2;30.5",
+  'lat,lon,DBH (cm)\n40.7,-74.1,"12,15"\n40.7,-74.1,"10,14"\n40.8,-74.2,30.5',
+])("so it may wherever its column has a point: %j", async (text) =>
+  expect((await importText(text)).asked).toEqual(["stems 2"]),
+);
+
+test.each([
+  ["Genus,Species", "Pseudotsuga,PSME", { attributes: { species: "PSME" } }],
+  ["Genus,Species", "Acer,Red maple", { attributes: { species: "Red maple" } }],
+  [
+    "GENUS_NAME,SPECIES_NAME",
+    "ACER,RUBRUM",
+    { attributes: { species: "ACER RUBRUM" } },
+  ],
+  ["RCR,HEIGHT", "B,12.5 M", { altitude: 12.5 }],
+  ["coordinateUncertaintyInMeters", "8", { accuracyM: 8 }],
+])("under %s, %s keeps its meaning", async (header, cells, expected) => {
+  const { observations } = await importText(
+    `lat,lon,${header}\n1.5,2.5,${cells}`,
+    {
+      typeKey: "tree",
+    },
+  );
+  expect(observations).toMatchObject([expected]);
+});
+
+test("a comma and a point in one column each have their own meaning", async () => {
+  const { observations } = await importText(
+    'lat,lon,lux\n1.5,2.5,3.250\n1.5,2.6,"1,500"\n1.5,2.7,12.5',
+    { name: "lamps.csv" },
+  );
+  expect(observations.map(({ attributes }) => attributes.lux)).toEqual([
+    3.25, 1500, 12.5,
+  ]);
+});

@@ -254,7 +254,7 @@ test("identical rows are all kept, and a second import adds only what is new", a
 test("an ambiguous date, zone or number is named and kept, never guessed", async () => {
   const text = 'lat,lon,time,lux\n1.5,2.5,03/04/2026 10:00,"1,500"';
   const { asked, observations } = await importText(text, { name: "a.csv" });
-  expect(asked).toEqual(["mark 3", "order", "zone"]);
+  expect(asked).toEqual(["mark, 3", "order", "zone"]);
   expect(observations[0]).toEqual(
     expect.objectContaining({
       attributes: {},

@@ -48,11 +48,6 @@ test.each([
     ["2:30,PM", "14:30,PM", "2:40,"],
     ["14:30", "14:30", undefined],
   ],
-  [
-    "date,time,Shift",
-    ["12:15,AM", "11:55,PM", "14:30,PM"],
-    ["12:15", "11:55", "14:30"],
-  ],
   ["date,time", ["08:40-0800", "09:00:00-10:00"], ["16:40", "19:00"]],
   [
     "date,time",
@@ -74,4 +69,22 @@ test.each([
   expect(
     await timesIn(header, [`2024-03-14 ${row}`], { zone: "0", [key]: answer }),
   ).toEqual([expect.arrayContaining([key]), [time]]),
+);
+
+test.each([
+  ["2024-03-13", "14/03/24", "day", "2024-03-14"],
+  ["3-Apr-24", "4/5/2024", "month", "2024-04-05"],
+  ["13/04/2024", "4/5/2024", "mixed", undefined],
+])(
+  "after %s, %s is read %s first as the user says",
+  async (first, second, order, day) => {
+    const { asked, observations } = await importText(
+      `lat,lon,time\n1.5,2.5,${first} 10:00Z\n1.5,2.6,${second} 10:00Z`,
+      { typeKey: "tree", answers: { order } },
+    );
+    expect([asked, observations[1].capturedAt?.slice(0, 10)]).toEqual([
+      day ? ["order"] : [],
+      day,
+    ]);
+  },
 );

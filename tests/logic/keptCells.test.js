@@ -1,4 +1,12 @@
-import { importText, keptCells, pickedFile, SURVEY } from "./support";
+import {
+  exportText,
+  importText,
+  keptCells,
+  observation,
+  pickedFile,
+  SURVEY,
+  TREE,
+} from "./support";
 
 const TYPED = JSON.stringify({
   type: "FeatureCollection",
@@ -35,6 +43,16 @@ test.each([
   ["0.123456789012", "0.123456789", "0.123456789012"],
   ["true", "TRUE", "true"],
   ["123456789012345678", "1.23457E+17", "123456789012345678"],
+  ["123456789012345678", "123456789012346000", "123456789012345678"],
+  ["1027431.148123456", "1027431.148", "1027431.148123456"],
+  ["Yes", "WAHR", "Yes"],
+  ["2019-03-04", "2019/03/04", "2019-03-04"],
+  ["2019-03-04", "3/4/2019", "2019-03-04"],
+  ["09:30", "09:30:00", "09:30"],
+  ["2019-03-04", "2019-04-03", "2019-04-03"],
+  ["03/04/2019", "04/03/2019", "04/03/2019"],
+  ["14/03/2019", "2019-03-14", "2019-03-14"],
+  ["1.1", "1.10", "1.10"],
   ["7", "007", "007"],
   ["11.5", "11.6", "11.6"],
   ['"11,5"', "11.5", "11.5"],
@@ -59,3 +77,14 @@ test.each([
     );
   },
 );
+
+test("so are a text field and a note that a GIS has carried over from CSV", async () => {
+  const existing = [
+    observation(1, TREE, { species: "0042" }, { note: "- leaning" }),
+  ];
+  const text = (await exportText(existing, "geojson"))
+    .replace('"0042"', "42")
+    .replace("- leaning", "'- leaning");
+  const { report, observations } = await importText(text, { existing });
+  expect([report.present, observations]).toMatchObject([1, existing]);
+});

@@ -77,7 +77,34 @@ test.each([
   "Coordinates: OSGB36 and WGS84\nLat (WGS84),Lon (WGS84)\n52.5,13.25",
   "lat,lon,Performed by\n52.5,13.25,DM",
   "type,lat,lon\nW,52.5,13.25",
+  "lat,lon,Datum\n52.5,13.25,Mai 2024",
+  "lat,lon,geodeticDatum\n52.5,13.25,unknown",
+  "utm_x,utm_y,datum,lat_wgs84,lon_wgs84\n392121,5819121,ED50,52.5,13.25",
 ])("nothing is asked about %j", (text) => expectUnasked(text, [52.5, 13.25]));
+
+test("degrees are never read as the metres of a grid that the file also has", async () => {
+  const text = "x,y,crs,lat,lon\n392121,5819121,EPSG:25833,52.5,13.25";
+  expect((await importTrees(text)).mapping.position).toMatchObject({
+    lat: 3,
+    system: "",
+  });
+  const { report } = await importText(text, {
+    typeKey: "tree",
+    system: "EPSG:25833",
+  });
+  expect([...report.leftOut]).toEqual([["notOnGrid", [2]]]);
+});
+
+test("a northing from across the equator is left out", async () => {
+  const { report } = await importText(
+    "Easting,Northing\n450000,10000\n450000,9950000",
+    {
+      typeKey: "tree",
+      system: "EPSG:32636",
+    },
+  );
+  expect([...report.leftOut]).toEqual([["outOfRange", [3]]]);
+});
 
 test("rows in another UTM zone than the chosen one are left out", async () => {
   const leftOutOf = async (first, second) =>

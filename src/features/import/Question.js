@@ -93,11 +93,12 @@ const QUESTIONS = {
   }),
   order: ({ example }) => ({
     label: t`Date order`,
-    hint: t`${example} could be more than one date`,
+    hint: example && t`${example} could be more than one date`,
     options: optionsOf({
       day: t`Day first`,
       month: t`Month first`,
       year: t`Year first`,
+      mixed: t`Mixed: keep unclear dates as text`,
     }),
   }),
   zone: ({ example }) => ({

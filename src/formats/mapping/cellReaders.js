@@ -1,5 +1,10 @@
-import { checkNumber, readValue } from "../../catalog/fieldKinds";
+import {
+  ambiguousNumber,
+  checkNumber,
+  readValue,
+} from "../../catalog/fieldKinds";
 import { withLoosestLimits } from "../../catalog/typeRevision";
+import { keyedBy, mapValues } from "../../utils/collections";
 import { isId } from "../../utils/ids";
 import { mayBeThousands, rounded } from "../../utils/numbers";
 import { fold, isObject, parseJson } from "../../utils/text";
@@ -25,18 +30,21 @@ function readStamps(text) {
     : refused("notDate");
 }
 
-/** An epithet with its genus. "PSME" beside "Pseudotsuga" is a code, not an epithet. */
+/** An epithet with its genus. "PSME", "Red maple" and "A. rubrum" are not epithets. */
 function withGenus(text, genus) {
   if (!genus || isNoValue(text) || fold(text).startsWith(fold(genus)))
     return text;
-  const isCode = /^[A-Z\d]+$/.test(text) && /[a-z]/.test(genus);
-  return isCode ? text : `${genus} ${text}`;
+  const isEpithet =
+    /^([x×] ?)?[a-z]{2}/.test(text) || !/[a-z]/.test(genus + text);
+  return isEpithet ? `${genus} ${text}` : text;
 }
 
 /** A numeral with what is known of its lone mark applied, so that it can be read one way only. */
-function settled(text, mark) {
-  if (!mark || !mayBeThousands(text)) return text;
-  return mark === "thousands"
+function settled(text, marks) {
+  if (!mayBeThousands(text)) return text;
+  const meaning = marks[text.includes(",") ? "," : "."];
+  if (!meaning) return text;
+  return meaning === "thousands"
     ? text.replace(/[.,]/, "")
     : `${text.replace(",", ".")}0`;
 }
@@ -53,12 +61,14 @@ function converted(value, factor) {
 
 /** Reads someone else's number into the field's unit and decimals. `isChanged` says that the file's own cell is worth keeping. */
 const numberReader =
-  (field, { mark, unit, girth, stems }) =>
+  (field, { marks, unit, girth, stems = "decimal" }) =>
   (cell) => {
     const parts = splitCell(cell, field.unit ?? "");
-    if (stems === "several" && mayBeStems(parts.number))
+    if (stems !== "decimal" && mayBeStems(parts.number))
       return refused("notNumber");
-    const read = readValue({ kind: "number" }, settled(parts.number, mark));
+    const numeral = settled(parts.number, marks);
+    if (mayBeThousands(numeral)) return ambiguousNumber(numeral);
+    const read = readValue({ kind: "number" }, numeral);
     if (read.problem) return read;
     if (field.unit && !(parts.unit ?? unit)) return refused("noUnit");
     const factor =
@@ -77,9 +87,8 @@ const numberReader =
  * `read` gives `{ value }` or `{ problem }`, and `join` first completes a cell from another column.
  */
 export function createCellReaders(table, mapping, types) {
-  const known = Object.fromEntries(
-    questionsOf(table, mapping, types).map(({ key, value }) => [key, value]),
-  );
+  const questions = keyedBy(questionsOf(table, mapping, types), "key");
+  const known = mapValues(questions, ({ value }) => value);
   const { isOwn, clock, genus } = mapping;
 
   return (column) => {
@@ -93,31 +102,31 @@ export function createCellReaders(table, mapping, types) {
         known.halfDay === "yes"
           ? halfDayColumn(table, clock ?? index)
           : undefined;
+      const { order = "" } = known;
+      const hasOneOrder =
+        !isOwn && !["", "mixed"].includes(order) && !questions.order.isMixed;
+      const settings = { ...known, hasOneOrder };
       return {
-        read: (text) => readTime(text, known),
+        read: (text) => readTime(text, settings),
         join:
           (clock >= 0 || half >= 0) &&
           ((text, row) => timeInRow(text, row, { clock, half })),
       };
     }
     if (kind === "number") {
-      const [unit, girth, stems, mark = table.kinds && "decimal"] = [
-        "unit",
-        "girth",
-        "stems",
-        "mark",
-      ].map((code) => known[`${code} ${index}`]);
+      const answer = (code) => known[`${code} ${index}`];
+      const [unit, girth, stems] = ["unit", "girth", "stems"].map(answer);
+      const marks = {
+        ",": answer("mark,"),
+        ".": answer("mark.") || (isOwn && "decimal"),
+      };
       const field = withLoosestLimits(column);
       if (isOwn)
         return {
-          read: (text) =>
-            readValue(
-              field,
-              settled(text, mark ?? (text.includes(".") && "decimal")),
-            ),
+          read: (text) => readValue(field, settled(text, marks)),
         };
       return {
-        read: numberReader(column, { mark, unit, girth, stems }),
+        read: numberReader(column, { marks, unit, girth, stems }),
         converts:
           girth === "girth" ||
           Boolean(unit && conversionFactor(unit, column.unit) !== 1),

@@ -173,22 +173,26 @@ function singleColumns(table, headers) {
     ...namedColumns(headers, [PAIR_NAMES]),
     ...headers.keys(),
   ]);
-  return [...indexes].flatMap((index) => {
-    const samples = samplesOf(table, index, 20);
-    if (!mostly(samples, looksLikePlace)) return [];
-    const isWkt = /point/i.test(samples[0]);
-    return {
-      lat: index,
-      lon: index,
-      // WKT has one order, whatever its header says.
-      isSwapped: !isWkt && /\b(lon|lng|x\b).*(lat|\by\b)/.test(headers[index]),
-      isNamed: !isWkt,
-      // A list in brackets may be GeoJSON's, with the longitude first.
-      isOrderOpen:
-        samples[0][0] === "[" && !/lat|geolocation/.test(headers[index]),
-      stated: /^SRID=(\d+)/.exec(samples[0])?.[1],
-    };
-  });
+  const isJson = (index) => samplesOf(table, index, 1)[0]?.[0] === "{";
+  return sortedBy([...indexes], (index) => Number(isJson(index))).flatMap(
+    (index) => {
+      const samples = samplesOf(table, index, 20);
+      if (!mostly(samples, looksLikePlace)) return [];
+      const isWkt = /point/i.test(samples[0]);
+      return {
+        lat: index,
+        lon: index,
+        // WKT has one order, whatever its header says.
+        isSwapped:
+          !isWkt && /\b(lon|lng|x\b).*(lat|\by\b)/.test(headers[index]),
+        isNamed: !isWkt,
+        // A list in brackets may be GeoJSON's, with the longitude first.
+        isOrderOpen:
+          samples[0][0] === "[" && !/lat|geolocation/.test(headers[index]),
+        stated: /^SRID=(\d+)/.exec(samples[0])?.[1],
+      };
+    },
+  );
 }
 
 /** Where a table's positions may be, likeliest first. */

@@ -1,5 +1,5 @@
 import { headerWords } from "../../utils/text";
-import { knownSystem } from "../coordinateSystems";
+import { isLikeWgs84, knownSystem } from "../coordinateSystems";
 import { datumNamed } from "../datums";
 import { samplesOf } from "./samples";
 
@@ -10,15 +10,12 @@ const OTHER_DATUM =
 const PACKED_FORM = /(?<![a-z])([dg])\1*[.,]?mm+(?![./]?[yja])(\.?ss+)?/i;
 const POSITION_WORDS = /\blat|\blon|[ck]oord|degree|grad|grau|hemis|datum|°/i;
 
-const isLikeWgs84 = (code) =>
-  /longlat.*(=WGS84|=0,0,0)/.test(knownSystem(code)?.definition);
-
 /** The words in a text, if any, that name another datum. */
 export function otherDatumIn(text) {
   const [words, code] = /epsg\D{0,3}(\d{4,5})/i.exec(text) ?? [];
   return (
     OTHER_DATUM.exec(text)?.[0] ??
-    (code && isLikeWgs84(code) ? undefined : words)
+    (code && isLikeWgs84(knownSystem(code)) ? undefined : words)
   );
 }
 

@@ -83,6 +83,9 @@ export function letterIn(row, signs, axis) {
   return typeof sign === "number" ? (letterFor(row[sign], axis) ?? "?") : sign;
 }
 
+const areMirrored = (a, b) =>
+  [0, 1].some((at) => Math.abs(a[at] + b[at]) < 1 && Math.abs(a[at]) > 1);
+
 const signed = (degrees, letter) =>
   letter ? SIGNS[letter] * Math.abs(degrees) : degrees;
 
@@ -91,9 +94,12 @@ const signed = (degrees, letter) =>
  * file has it, or the code for why the row is left out. Throws for a system that can't be used.
  */
 export function createPositionReader({ position: source, isOwn, matches }) {
-  const { name, toDegrees } = openSystem(source.system || WGS84);
+  const { name, isKnownGrid, toDegrees } = openSystem(source.system || WGS84);
   const { isSwapped, signs, letterO } = source;
   const isInOtherSystem = otherSystemTest(source, name);
+  // UTM ends there, and a northing from the other side of the equator lands beyond.
+  const highestLat = name.includes("UTM") ? 84 : 90;
+  let first;
   return (batch, index) => {
     const fault = batch.faults?.get(index);
     const pair = fault ?? pairAt(batch, index, source);
@@ -104,6 +110,14 @@ export function createPositionReader({ position: source, isOwn, matches }) {
     )
       return "notVisited";
     if (isInOtherSystem?.(batch.rows[index])) return "otherDatum";
+    if (!first && isRead(pair)) first = pair;
+    if (
+      first &&
+      !pair.lettered !== !first.lettered &&
+      !signs &&
+      areMirrored(first, pair)
+    )
+      return "someLettered";
     const latAt = isSwapped && !pair.lettered ? 1 : 0;
     let lat = pair[latAt];
     let lon = pair[1 - latAt];
@@ -119,8 +133,11 @@ export function createPositionReader({ position: source, isOwn, matches }) {
     }
     if (!Number.isFinite(lat + lon)) return "notNumber";
     if (lat === 0 && lon === 0 && !isOwn) return "zero";
+    if (isKnownGrid && isOnEarth(lat, lon)) return "notOnGrid";
     if (toDegrees) [lon, lat] = toDegrees([lon, lat]);
-    return isOnEarth(lat, lon) ? { lat, lon, pair } : "outOfRange";
+    return isOnEarth(lat, lon) && Math.abs(lat) <= highestLat
+      ? { lat, lon, pair }
+      : "outOfRange";
   };
 }
 

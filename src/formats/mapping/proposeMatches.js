@@ -89,7 +89,7 @@ function dateAndClock(table, isFree) {
   const holds = (index, test) =>
     isFree(index) && mostly(samplesOf(table, index, 20), test);
   const isNamed = (index) =>
-    /\b(time|hora|heure|zeit|uhrzeit)\b/.test(
+    /(?<!sun(set|rise) )\b(time|hora|heure|zeit|uhrzeit)\b/.test(
       headerWords(table.headers[index]).join(" "),
     );
   const indexes = [...table.headers.keys()];

@@ -2,6 +2,7 @@ import { evenSample } from "../../utils/collections";
 import { isOnEarth } from "../../utils/geometry";
 import { ascending, decimalsOf, quantileOf } from "../../utils/numbers";
 import { knownSystem, WGS84 } from "../coordinateSystems";
+import { datumNamed } from "../datums";
 import { candidatesIn } from "./positionColumns";
 import { doubtAbout } from "./positionDoubts";
 import { pairAt } from "./positionReader";
@@ -12,7 +13,7 @@ import {
   proposeSigns,
 } from "./proposeSigns";
 import { mostly, samplesOf } from "./samples";
-import { findSystemColumn, findZoneColumn } from "./systemColumn";
+import { findSystemColumn, findZoneColumn, namesGrid } from "./systemColumn";
 
 export const samplePairs = (table, source) =>
   evenSample([...table.rows.keys()], 400)
@@ -64,7 +65,7 @@ export function proposePosition(table) {
   const candidates = candidatesIn(table);
   const fits = (pairs, isSwapped) =>
     mostly(pairs, ([a, b]) => (isSwapped ? isOnEarth(b, a) : isOnEarth(a, b)));
-  const inColumn = !table.geometries ? findSystemColumn(table) : undefined;
+  const systemColumn = !table.geometries ? findSystemColumn(table) : undefined;
   let unknown = null;
 
   for (const {
@@ -76,7 +77,7 @@ export function proposePosition(table) {
     isNamed,
     isGrid,
     isOrderOpen,
-    stated = table.system ?? inColumn?.system,
+    stated: inCells,
   } of candidates) {
     const columns = { lat, lon, parts };
     if (areSizes && unknown) continue;
@@ -84,6 +85,15 @@ export function proposePosition(table) {
       continue;
     const isSwapped = isNamedSwapped || lettersSaySwapped(table, columns);
     const pairs = samplePairs(table, columns);
+    // A file with two pairs has its column of systems for one of them.
+    const isOtherPair =
+      systemColumn?.system &&
+      systemColumn.system !== WGS84 &&
+      isNamed &&
+      (datumNamed(table.headers[lat]) ||
+        (namesGrid(systemColumn.system) && fits(pairs)));
+    const inColumn = isOtherPair ? undefined : systemColumn;
+    const stated = inCells ?? table.system ?? inColumn?.system;
     const others = candidates
       .filter(
         (other) =>
@@ -104,7 +114,7 @@ export function proposePosition(table) {
       others,
       isSwapped,
       inColumn,
-      zoneColumn: table.geometries ? undefined : findZoneColumn(table),
+      zoneColumn: table.geometries ? undefined : findZoneColumn(table, pairs),
       isOrderOpen: isOrderOpen && fits(pairs, false) && fits(pairs, true),
     };
 

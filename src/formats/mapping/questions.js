@@ -10,8 +10,7 @@ import { mostly, samplesOf } from "./samples";
 import { timeFindings } from "./timeQuestions";
 
 /** "decimal" or "thousands": what the mark in a column's "1,500" or "1.500" is, or "" if the file does not show. */
-function loneMarkOf(table, mapping, numbers, example) {
-  const mark = example.includes(",") ? "," : ".";
+function loneMarkOf(table, mapping, numbers, mark) {
   const marksIn = (texts) =>
     new Set(
       texts
@@ -34,16 +33,15 @@ function loneMarkOf(table, mapping, numbers, example) {
 
 export const mayBeStems = (text) => /^[1-9]\d*,[1-9]\d?$/.test(text);
 
-/** One of a trunk's values like "12,15", in a column or file that otherwise writes decimal points. */
-function stemsExample(table, { position }, numbers) {
+/** Whether "12,15" may be two stems: it is in a column or file that otherwise writes decimal points. */
+function mayListStems(table, { position }, numbers) {
   const hasComma = (text) => text.includes(",");
   const writesCommas =
     table.delimiter === ";" ||
     mostly(numbers, hasComma) ||
     (position.lat !== position.lon &&
       samplesOf(table, position.lat).some(hasComma));
-  const writesPoints = numbers.some((text) => /\.\d\d?$/.test(text));
-  return (writesPoints || !writesCommas) && numbers.find(mayBeStems);
+  return !writesCommas || numbers.some((text) => /\.\d\d?$/.test(text));
 }
 
 function numberFindings(table, mapping, column, index) {
@@ -52,29 +50,36 @@ function numberFindings(table, mapping, column, index) {
     splitCell(cell, column.unit ?? ""),
   );
   const numbers = cells.map(({ number }) => number);
-  const example =
-    !table.kinds?.[index]?.match(/real|integer/) &&
-    numbers.find(mayBeThousands);
+  const isTyped = /real|integer/.test(table.kinds?.[index]);
   const hasBareNumber =
     cells.length === 0 ||
     cells.some(({ number, unit }) => !unit && /\d$/.test(number));
-  const stems =
-    !mapping.isOwn && column.fromGirth && stemsExample(table, mapping, numbers);
-  return [
-    stems && {
-      code: "stems",
-      key: `stems ${index}`,
-      header,
-      example: stems,
-      stated: "",
-    },
-    example && {
+  const stems = numbers.find(mayBeStems);
+  const markFinding = (mark) => {
+    const example = numbers.find(
+      (text) => text.includes(mark) && mayBeThousands(text),
+    );
+    return {
       code: "mark",
-      key: `mark ${index}`,
+      key: `mark${mark} ${index}`,
       header,
       example,
-      stated: loneMarkOf(table, mapping, numbers, example),
-    },
+      stated: isTyped ? "decimal" : loneMarkOf(table, mapping, numbers, mark),
+      isOptional: isTyped || !example,
+    };
+  };
+  return [
+    !mapping.isOwn &&
+      column.fromGirth &&
+      mayListStems(table, mapping, numbers) && {
+        code: "stems",
+        key: `stems ${index}`,
+        header,
+        example: stems,
+        stated: "",
+        isOptional: !stems,
+      },
+    ...[",", "."].map(markFinding),
     !mapping.isOwn &&
       column.unit && {
         code: "unit",

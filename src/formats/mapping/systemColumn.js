@@ -1,7 +1,8 @@
 import { groupBy, sortedBy } from "../../utils/collections";
 import { squash } from "../../utils/text";
-import { knownSystem, WGS84 } from "../coordinateSystems";
+import { isGrid, isLikeWgs84, knownSystem, WGS84 } from "../coordinateSystems";
 import { datumNamed } from "../datums";
+import { isDate } from "../times";
 import { otherDatumIn } from "./positionDoubts";
 import { isNoValue, mostly, samplesOf } from "./samples";
 
@@ -11,62 +12,85 @@ const NAMES =
   /^(geodetic|gps|horizontal|map)?datum$|^(crs|srs|srid|epsg(code)?|coord(inate)?sys(tem)?)$/;
 const ZONE_NAMES = /^(utm|mga)?(zon[ea]|[fh]uso)(utm)?$/;
 const DATUM_CODES = { ed50: 4230, osgb36: 4277 };
+const SAYS_NOTHING =
+  /^(un(known|bekannt|specified|defined)|not \w+|none|desconh?[oe]cido|inconnu|decimal degrees|geographic)$/i;
 
-const namesLikeWgs84 = (cell) =>
-  datumNamed(cell)?.shift === "0,0,0" && !/\/|utm|mga|zon|[fh]uso/i.test(cell);
-
-/** The system that a cell names, or the cell itself if it is not a known one. Datums within 2 m of WGS84 count as it. */
-const systemInCell = (cell) =>
-  knownSystem(String(DATUM_CODES[squash(cell)] ?? cell))?.key ??
-  (namesLikeWgs84(cell) ? WGS84 : cell);
-
-/** `{ column, system }` for a table with such a column: the commonest system in it. */
-export function findSystemColumn(table) {
-  // "Datum" is also German for a date.
-  const column = table.headers.findIndex(
-    (header, index) =>
-      NAMES.test(squash(header)) &&
-      mostly(
-        samplesOf(table, index),
-        (cell) =>
-          !isNoValue(cell) &&
-          (/^[a-z]+\W?\d{2,5}$|epsg|^[a-z ]+$/i.test(cell) ||
-            knownSystem(cell) ||
-            datumNamed(cell) ||
-            otherDatumIn(cell)),
-      ),
-  );
-  if (column < 0) return undefined;
-  const [[system]] = sortedBy(
-    [...groupBy(samplesOf(table, column), systemInCell)],
-    ([, cells]) => -cells.length,
-  );
-  return { column, system };
+export function namesGrid(system) {
+  const known = knownSystem(system);
+  return known ? isGrid(known) : / \/ |utm|mga|zon|[fh]uso|grid/i.test(system);
 }
 
+/** The system that a cell names, if any: a known one's key, or else the cell itself. Datums within 2 m of WGS84 count as it. */
+function systemInCell(cell) {
+  const known = knownSystem(String(DATUM_CODES[squash(cell)] ?? cell));
+  if (known) return isLikeWgs84(known) ? WGS84 : known.key;
+  if (otherDatumIn(cell) || namesGrid(cell)) return cell;
+  if (datumNamed(cell))
+    return datumNamed(cell).shift === "0,0,0" ? WGS84 : cell;
+  // "Datum" is also German for a date.
+  const isName =
+    /^[a-z]+\W?\d{2,5}$|^[a-z ]+$/i.test(cell) && !isDate(`1 ${cell}`);
+  return isName || /^\d{4,5}$/.test(cell) ? cell : undefined;
+}
+
+const saysSomething = (cell) =>
+  cell && !isNoValue(cell) && !SAYS_NOTHING.test(cell);
+
+/** `{ column, system }` for a table with such a column: the commonest system in it, if the sample has any. */
+export function findSystemColumn(table) {
+  for (const [column, header] of table.headers.entries()) {
+    if (!NAMES.test(squash(header))) continue;
+    const cells = samplesOf(table, column).filter(saysSomething);
+    if (cells.length === 0 && squash(header) !== "datum") return { column };
+    // A bare number that is no known code may be a year.
+    const namesOne = (cell) =>
+      systemInCell(cell) && (/\D/.test(cell) || knownSystem(cell));
+    if (!mostly(cells, namesOne)) continue;
+    const [[system]] = sortedBy(
+      [...groupBy(cells.filter(namesOne), systemInCell)],
+      ([, group]) => -group.length,
+    );
+    return { column, system };
+  }
+  return undefined;
+}
+
+const spreadOf = (numbers) => Math.max(...numbers) - Math.min(...numbers);
+
 /** `{ column, zones }` for a table with a column of a few neighbouring UTM zones. */
-export function findZoneColumn(table) {
+export function findZoneColumn(table, pairs) {
   const column = table.headers.findIndex((header) =>
     ZONE_NAMES.test(squash(header)),
   );
   const zones = [
     ...new Set(samplesOf(table, column, Infinity).map(parseFloat)),
   ].filter(Boolean);
-  return zones.length > 0 && Math.max(...zones) - Math.min(...zones) < 10
-    ? { column, zones }
-    : undefined;
+  // Eastings start again in each zone, so a town that has several has zones of its own.
+  const isOneTown = [0, 1].every(
+    (at) => spreadOf(pairs.map((pair) => pair[at])) < 50_000,
+  );
+  const areUtm =
+    zones.length === 1 ||
+    /utm|mga|uso/i.test(table.headers[column]) ||
+    (spreadOf(zones) < 10 && !isOneTown);
+  return zones.length > 0 && areUtm ? { column, zones } : undefined;
 }
 
 /** A test of whether a row's own cells put it in another system than its source's, if any row's can. */
 export function otherSystemTest({ inColumn, zoneColumn }, systemName) {
   const zone = Number(/(?:UTM|MGA).zone.(\d+)/i.exec(systemName)?.[1]);
-  const hasZones = zoneColumn?.zones.includes(zone);
+  const hasZones = zoneColumn?.zones.some((each) => Math.abs(each - zone) <= 1);
   if (!inColumn && !hasZones) return undefined;
-  const systems = new Map();
-  const isOther = (cell) =>
-    cell &&
-    (systems.get(cell) ?? systems.set(cell, systemInCell(cell)).get(cell)) !==
-      inColumn.system;
+  const expected = inColumn?.system ?? WGS84;
+  const verdicts = new Map();
+  function isOther(cell) {
+    if (!verdicts.has(cell))
+      verdicts.set(
+        cell,
+        saysSomething(cell) && (systemInCell(cell) ?? expected) !== expected,
+      );
+    return verdicts.get(cell);
+  }
   return (row) =>
     (inColumn && isOther(row[inColumn.column])) ||
     (hasZones && (parseFloat(row[zoneColumn.column]) || zone) !== zone);

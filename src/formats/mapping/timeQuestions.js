@@ -18,23 +18,32 @@ function zoneIn(header) {
   return /lo[ck]al|(?<![a-z])(not|bst)(?![a-z])/i.test(spaced) ? "" : "0";
 }
 
-/** A column beside the time of day that holds AM and PM, if there is one. */
-export const halfDayColumn = (table, time) =>
-  [time + 1, time - 1].find((index) =>
-    mostly(samplesOf(table, index), (cell) => /^[ap]\.? ?m\.?$/i.test(cell)),
-  );
+const HALF_DAY_NAME = /(^|[^a-z])a\W?m[\W_]*(or[\W_]*)?p\W?m|meridiem/i;
+
+/** The column that is named for AM and PM, or else one beside the time of day that holds them. */
+export function halfDayColumn(table, time) {
+  const named = table.headers.findIndex((header) => HALF_DAY_NAME.test(header));
+  return [time + 1, time - 1, named].find((index) => {
+    const cells = samplesOf(table, index);
+    return (
+      mostly(cells, (cell) => /^[ap]\.? ?m\.?$/i.test(cell)) ||
+      (index === named && named >= 0 && table.isSampled && cells.length === 0)
+    );
+  });
+}
 
 /** Under another name, "PM" may be a shift or someone's initials. */
-function halfDayFinding(table, time, hasAfternoon) {
+function halfDayFinding(table, time) {
   const header = table.headers[halfDayColumn(table, time)];
-  if (!header) return undefined;
-  const isNamed = /a\W?m[\W_]*(or[\W_]*)?p\W?m|meridi|^column_/i.test(header);
-  return {
-    code: "halfDay",
-    key: "halfDay",
-    header,
-    stated: isNamed ? "yes" : hasAfternoon ? "no" : "",
-  };
+  const isNamed = HALF_DAY_NAME.test(header) || /^column_/.test(header);
+  return (
+    header && {
+      code: "halfDay",
+      key: "halfDay",
+      header,
+      stated: isNamed ? "yes" : "",
+    }
+  );
 }
 
 /** What must be known to read the times in a column, which may have their `clock` in another. */
@@ -52,10 +61,10 @@ export function timeFindings(table, index, clock) {
     orderExample,
     zoneExample,
     spanExample,
-    hasAfternoon,
+    isMixed,
   } = studyTimes(texts);
   return [
-    zoneExample && halfDayFinding(table, clock ?? index, hasAfternoon),
+    zoneExample && halfDayFinding(table, clock ?? index),
     spanExample && {
       code: "span",
       key: "span",
@@ -68,7 +77,9 @@ export function timeFindings(table, index, clock) {
       key: "order",
       example: orderExample,
       stated: order,
-      isOptional: !orderExample,
+      isMixed,
+      // Rows after the sample may be in another order.
+      isOptional: !orderExample && !(order && table.isSampled),
     },
     {
       code: "zone",
