@@ -34,6 +34,21 @@ test("a file waits for a question and for a selection, and can be put aside", as
   await expect(app.rows).toHaveCount(1);
 });
 
+test("a file waits for a save that is waiting for its fix", async ({
+  survey: app,
+}) => {
+  await app.capture(TREE);
+  await app.open("", { sendsFixes: false });
+  await app.openSurvey();
+  await app.openRow("Tree");
+  for (const name of ["Re-capture location", "Replace location"])
+    await app.tap(name);
+  await app.openWith(table("elms.csv", 1.5));
+  await app.sees("Finish here to open it");
+  await app.emit();
+  await app.sees("Ready to import");
+});
+
 test("files that are opened one after another are each imported", async ({
   app,
 }) => {

@@ -3,6 +3,7 @@ import { FormikProvider } from "formik";
 
 import { Card } from "../../../components/Card";
 import { ObservationInputs } from "../../../components/forms/ObservationInputs";
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { labelWithUnit, showValue } from "../../catalog/fieldKinds";
 import { formInputs } from "../../catalog/formInputs";
 import { photosName } from "../../catalog/observationForm";
@@ -45,6 +46,8 @@ export function ObservationForm({
   hold,
   onInputRef,
 }) {
+  // The form has a status while a photo is being added.
+  useUnfinishedWork(Boolean(form.status));
   const inputs = original?.notFound
     ? []
     : formInputs(type, form.values, original);

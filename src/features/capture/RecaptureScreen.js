@@ -6,7 +6,6 @@ import { Card } from "../../../components/Card";
 import { Fact } from "../../../components/Fact";
 import { Screen } from "../../../components/Screen";
 import { Text } from "../../../components/Text";
-import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { accuracyText } from "../../../components/wording/observations";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { capturedText } from "../../language/shownTimes";
@@ -26,7 +25,6 @@ export function RecaptureScreen({ route }) {
     selectObservation(state, surveyId, id),
   );
   const { leave } = useLeaveGuard(false);
-  useUnfinishedWork(true);
   const saving = useSaving();
   const save = () =>
     saving.save({

@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useMemo, useSyncExternalStore } from "react";
 import { useSelector } from "react-redux";
 
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { useServices } from "../../context/ServicesContext";
 import { useFixFeed, useLocationWatch } from "../../hooks/useFixFeed";
 import { createSaveFlow } from "../../location/saveFlow";
@@ -16,6 +17,12 @@ export function useSaving() {
   const usePart = (key) =>
     useSyncExternalStore(flow.subscribe, () => flow.get()[key]);
 
+  useUnfinishedWork(
+    useSyncExternalStore(flow.subscribe, () => {
+      const { stage, held, averaging } = flow.get();
+      return stage !== "idle" || Boolean(held || averaging);
+    }),
+  );
   useLocationWatch();
   useFocusEffect(
     useCallback(() => {

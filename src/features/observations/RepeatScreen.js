@@ -11,6 +11,7 @@ import { useCheckedForm } from "../../../components/forms/useCheckedForm";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { placeIdOf } from "../../catalog/places";
 import { surveySchema } from "../../catalog/survey";
 import { useTask } from "../../hooks/useTask";
@@ -83,6 +84,7 @@ function RepeatForm({ navigation, route }) {
       `${[...survey.name.replace(/, \d.*\d{4}$/, "")].slice(0, 60).join("")}, ${dayText(new Date())}`,
   );
   const form = useCheckedForm({ name }, surveySchema);
+  useUnfinishedWork(form.dirty);
 
   const start = () =>
     task.start(async (step) => {

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from "react";
 import { useSelector } from "react-redux";
 
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { useUnfinishedWork } from "../../../components/UnfinishedWork";
 import { readEntry } from "../../catalog/entryRules";
 import { useChange } from "../../hooks/useChange";
 import { selectSettings, settingsChanged } from "../../redux/settingsSlice";
@@ -14,6 +15,7 @@ function Form({ stored, fields, schema, children }) {
   const form = useCheckedForm(stored, schema);
   const { values, isValid } = form;
   const settled = useRef(stored);
+  useUnfinishedWork(!isValid);
 
   const apply = useEffectEvent(() => {
     // On the way to a bad value there may have been good ones, such as 15 before 150. They don't count.
