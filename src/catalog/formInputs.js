@@ -65,7 +65,7 @@ export function formInputs(type, values, original) {
           field.kind === "boolean" && !field.required
             ? t`Not assessed`
             : undefined,
-        typedAs: field.fromGirth && {
+        typedAs: (field.fromGirth || isConverted) && {
           name: typedAsName(name),
           label: t`Measured as`,
           diameter: original && entryText(converted),

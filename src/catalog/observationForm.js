@@ -85,6 +85,15 @@ export function readObservationForm(type, values, original) {
   };
 }
 
+/** What a form's values, valid or not, have for each of a type's fields. */
+export const attributesEntered = (type, values) =>
+  Object.fromEntries(
+    type.fields.flatMap((field) => {
+      const text = values[columnName(type, field)];
+      return text ? [[field.key, readEntry(field, text).value ?? text]] : [];
+    }),
+  );
+
 export const formValuesOf = (type, observation) => ({
   ...Object.fromEntries(
     type.fields.map((field) => [

@@ -12,9 +12,7 @@ async function editWidth(app, width) {
 }
 
 async function withKerbRamp(app) {
-  await app.open();
-  await app.tap("Settings", "tab");
-  await app.tap(/^Observation types/);
+  await app.openTypes();
   await app.tap(/^Kerb ramp/);
   await app.tap("Save");
   await app.sees("Your types");

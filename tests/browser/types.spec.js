@@ -1,12 +1,6 @@
 const { expect, test } = require("./support/fixtures");
 const { needsGdal, ogrinfo } = require("./support/gdal");
 
-async function openTypes(app) {
-  await app.open();
-  await app.tap("Settings", "tab");
-  await app.tap(/^Observation types/);
-}
-
 async function addField(app, kind, entries, ...switches) {
   await app.tap("Add field");
   await app.tap(kind, "radio");
@@ -20,7 +14,7 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   install,
 }) => {
   needsGdal();
-  await openTypes(app);
+  await app.openTypes();
   await app.tap("New type");
   await app.fill({ Name: "Noise" });
   await addField(
@@ -52,7 +46,7 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
     },
   ]);
 
-  await openTypes(app);
+  await app.openTypes();
   await app.tap(/^Noise/);
   await app.tap("Edit");
   await app.tap("Edit Level");
@@ -73,7 +67,7 @@ test("a noise type is made, used, edited and shared, and its records open in GDA
   await second.open();
   await second.startImport(exported);
   await second.sees(/type "noise" that is not one/);
-  await openTypes(second);
+  await second.openTypes();
   await second.upload("Open a type file", typeFile);
   await second.tap("Import");
   await second.tap("Done");

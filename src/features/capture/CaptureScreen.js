@@ -12,6 +12,7 @@ import { formInputs } from "../../catalog/formInputs";
 import { readObservationForm } from "../../catalog/observationForm";
 import { identityOf } from "../../catalog/places";
 import { summaryOf } from "../../catalog/summary";
+import { withLoosestLimits } from "../../catalog/typeRevision";
 import { useServices } from "../../context/ServicesContext";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useOpenSurvey } from "../../hooks/useOpenSurvey";
@@ -84,8 +85,12 @@ export function CaptureScreen({ route }) {
     scroller.current.scrollTo({ y: 0, animated: false });
   }
 
-  const readEntered = ({ typeKey, values }) =>
-    readObservationForm(typesByKey[typeKey], values);
+  // A pending entry met the rules when Save was pressed, which may have been tightened since.
+  function readEntered({ typeKey, values }) {
+    const entered = typesByKey[typeKey];
+    const fields = entered.fields.map(withLoosestLimits);
+    return readObservationForm({ ...entered, fields }, values);
+  }
 
   function save(notFound) {
     setNotFoundWith(notFound && form.values);

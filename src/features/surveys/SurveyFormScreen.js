@@ -31,7 +31,7 @@ export function SurveyFormScreen({ navigation, route }) {
   const isRestored = useFormDraft(
     DRAFT_KEYS.survey(route.params?.surveyId),
     form,
-    id,
+    { id },
   );
   const { leave, question } = useLeaveGuard(form.dirty);
 

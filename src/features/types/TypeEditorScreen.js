@@ -14,6 +14,7 @@ import { SaveBar } from "../../../components/forms/SaveBar";
 import { SwitchedEntry } from "../../../components/forms/SwitchedEntry";
 import { TypedEntry } from "../../../components/forms/TypedEntry";
 import { useCheckedForm } from "../../../components/forms/useCheckedForm";
+import { Notice } from "../../../components/Notice";
 import { Screen } from "../../../components/Screen";
 import { TaskStatus } from "../../../components/TaskStatus";
 import { Text } from "../../../components/Text";
@@ -24,7 +25,6 @@ import {
 } from "../../catalog/typeSchema";
 import { useServices } from "../../context/ServicesContext";
 import { useChange } from "../../hooks/useChange";
-import { useFormDraft } from "../../hooks/useFormDraft";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
 import { selectSurveys } from "../../redux/surveysSlice";
@@ -33,6 +33,7 @@ import { typeFromEditable } from "./editableType";
 import { FieldList } from "./FieldList";
 import { labelRule } from "./labelRule";
 import { SwatchEntry } from "./SwatchEntry";
+import { useTypeDraft } from "./useTypeDraft";
 import { useTypeUsage } from "./useTypeUsage";
 
 /** Edits the route's `editable`. The route's `fields` are its fields as the field editor hands them back. */
@@ -82,7 +83,7 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
   useLayoutEffect(() => {
     if (handedBack) setFieldValue("fields", handedBack);
   }, [handedBack, setFieldValue]);
-  const isRestored = useFormDraft(DRAFT_KEYS.type(editable), form);
+  const { isRestored, undone } = useTypeDraft(editable, form, usage);
   const { leave, question } = useLeaveGuard(form.dirty);
 
   const type = typeFromEditable(
@@ -122,6 +123,13 @@ function TypeEditor({ navigation, route, types, stored, count, usage }) {
       }
     >
       {isRestored && <RestoredNotice />}
+      {undone.map((label) => (
+        <Notice
+          key={label}
+          tone="amber"
+          text={t`${label} is in use, so your changes to it were not brought back.`}
+        />
+      ))}
       <FormikProvider value={form}>
         <Card>
           <TypedEntry

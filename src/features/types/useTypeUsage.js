@@ -2,8 +2,10 @@ import { t } from "@lingui/core/macro";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "react-redux";
 
+import { attributesEntered } from "../../catalog/observationForm";
 import { storedByType } from "../../catalog/tally";
 import { usageElsewhere, usageIn } from "../../catalog/typeRevision";
+import { useServices } from "../../context/ServicesContext";
 import { useTask } from "../../hooks/useTask";
 import { selectTally } from "../../redux/observationSelectors";
 import { readSurvey } from "../../redux/surveyLoading";
@@ -13,7 +15,7 @@ import { stepOf } from "../../utils/progress";
 
 /**
  * As the screen opened: every type, the stored one with this key and its count of observations.
- * `usage` is what they hold, and is null until `task` has read the surveys that have any.
+ * `usage` is what they and any drafts hold, and is null until `task` has read the surveys that have any.
  */
 export function useTypeUsage(key) {
   const store = useStore();
@@ -30,14 +32,24 @@ export function useTypeUsage(key) {
       count: sumOf(surveyIds, countIn),
     };
   });
-  const [usage, setUsage] = useState(
-    found.count === 0 ? usageElsewhere(found.stored) : null,
+  const { drafts } = useServices();
+  const unstoredUsage = () =>
+    usageIn(
+      (found.stored ? drafts.all() : [])
+        .flatMap(({ values, pending }) => [values, pending?.values ?? {}])
+        .map((values) => ({
+          attributes: attributesEntered(found.stored, values),
+        })),
+      usageElsewhere(found.stored),
+    );
+  const [usage, setUsage] = useState(() =>
+    found.count === 0 ? unstoredUsage() : null,
   );
 
   const read = useEffectEvent(() =>
     task.start(async (step) => {
       const progress = step(t`Looking at what is recorded`);
-      const all = usageElsewhere(found.stored);
+      const all = unstoredUsage();
       const visit = ({ entries }) =>
         usageIn(
           entries.filter(({ type }) => type === key),

@@ -182,6 +182,13 @@ class Driver {
     );
   }
 
+  /** Starts the app afresh, and goes to its observation types. */
+  async openTypes() {
+    await this.open();
+    await this.tap("Settings", "tab");
+    await this.tap(/^Observation types/);
+  }
+
   async shareSurvey() {
     await this.tap("Survey menu");
     await this.tap("Share survey");
