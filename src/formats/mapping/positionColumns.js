@@ -29,6 +29,9 @@ const MINUTES = /\bm+\b|(\b|lat|long?|tude?)min(s|ut\w*)?\b|['′’´]|分|ми
 const SECONDS =
   /\bs+\b|(\b|lat|long?|tude?)se[cgk](s|[ou]nd\w*)?\b|["″”]|['′’´]{2}|秒|сек/;
 
+// Each candidate is compared with every other.
+const MOST_SINGLE_COLUMNS = 30;
+
 const wordsIn = (header) => headerWords(header).join(" ").normalize("NFC");
 
 /** Whether a row reads as a header, by naming both parts of a position. */
@@ -199,5 +202,8 @@ function singleColumns(table, headers) {
 export const candidatesIn = weakMemo((table) => {
   if (table.geometries) return [{ isNamed: true }];
   const headers = table.headers.map(wordsIn);
-  return [...columnPairs(table, headers), ...singleColumns(table, headers)];
+  return [
+    ...columnPairs(table, headers),
+    ...singleColumns(table, headers).slice(0, MOST_SINGLE_COLUMNS),
+  ];
 });
