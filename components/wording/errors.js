@@ -79,7 +79,7 @@ const ERRORS = {
   otherHeader: ({ name, row }) =>
     t`${name} has a second header, with other columns, in row ${row}. Save each table as a file of its own.`,
   otherOrder: ({ name, row, text }) =>
-    t`${text} in row ${row} of ${name} does not fit the date order. Choose another order, or Mixed.`,
+    t`${text} in row ${row} of ${name} does not fit the date order. Choose the order again.`,
   unknownSystem: ({ name }) =>
     t`The coordinate system "${name}" is not known. Choose it by name, or paste its WKT or PROJ definition.`,
   unknownDatum: ({ name }) =>

@@ -65,9 +65,8 @@ export function knownSystem(text) {
 
 export const isGrid = ({ definition }) => !definition.includes("longlat");
 
-/** Whether a known system is in degrees that are within 2 m of WGS84's. */
-export const isLikeWgs84 = (system) =>
-  /longlat.*(=WGS84|=0,0,0)/.test(system?.definition);
+/** Whether a known system's datum is within 2 m of WGS84. */
+export const isOnWgs84 = (system) => /=WGS84|=0,0,0/.test(system?.definition);
 
 const WKT_DATUM = /DATUM\["[^"]+"(\s*,\s*SPHEROID\[(?:[^[\]]|\[[^\]]*\])*\])/;
 
@@ -91,7 +90,7 @@ function withShift(text) {
 }
 
 /**
- * `{ name, accuracyM, isKnownGrid, toDegrees([x, y]) }` for an EPSG code, or a WKT or PROJ definition.
+ * `{ name, accuracyM, isKnownGrid, utmZone, toDegrees([x, y]) }` for an EPSG code, or a WKT or PROJ definition.
  * WGS84 has no `toDegrees`. Refuses a system that is unknown, or whose datum can't be shifted.
  */
 export function openSystem(text) {
@@ -113,6 +112,7 @@ export function openSystem(text) {
     name,
     accuracyM: shifted.accuracyM,
     isKnownGrid: Boolean(known) && isGrid(known),
+    utmZone: Number(/(?:UTM|MGA).zone.(\d+)/i.exec(name)?.[1]) || undefined,
     toDegrees: projection.toDegrees,
   };
 }

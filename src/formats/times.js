@@ -182,15 +182,16 @@ export function mayBeSameTime(stored, given) {
   );
 }
 
+export const lacksHalfDay = (text) =>
+  /[T\s](0?[1-9]|1[0-2])(:\d\d){1,2}$/.test(text);
+
 /** A row's date with the time of day from its `clock` column, in place of any that it has, and AM or PM from its `half` column. */
 export function timeInRow(date, row, { clock, half }) {
   const text =
     row[clock] === undefined
       ? date
       : `${date.replace(CLOCK, "")} ${row[clock] || "?:"}`;
-  return half >= 0 && /[T\s](0?[1-9]|1[0-2])(:\d\d){1,2}$/.test(text)
-    ? `${text} ${row[half] || "?"}`
-    : text;
+  return half >= 0 && lacksHalfDay(text) ? `${text} ${row[half] || "?"}` : text;
 }
 
 /** The `order` that a column's own values prove, or that it `isMixed`, and an example for each question that it leaves open. */

@@ -3,17 +3,18 @@ import { renameParts } from "../catalog/observationParts";
 import { keptColumns, ownColumnNames, STAMPS_COLUMN } from "../formats/columns";
 import { timeInFileName } from "../formats/fileNames";
 import { unguardText } from "../formats/formulaGuard";
+import { isOtherHeader } from "../formats/mapping/otherHeader";
 import { createKeptPositionReader } from "../formats/mapping/positionReader";
 import { createRowReader } from "../formats/mapping/rowReader";
-import { isOtherHeader } from "../formats/readers/grid";
 import { addToGroup, evenSample } from "../utils/collections";
 import { FAR_SAMPLE, farPointTest } from "../utils/geometry";
 import { UserError } from "../utils/UserError";
+import { idColumnFinder } from "./idColumn";
 import { mergeEntries, outcomeOf } from "./mergeObservation";
 import { withoutMismatched } from "./mismatchedValues";
 import { inStoredSpelling } from "./respelling";
 import { compareRow, copyFromRow } from "./rowCopy";
-import { createRowIds, idColumnFinder } from "./rowIds";
+import { createRowIds } from "./rowIds";
 
 /** What each of a table's columns is called among the survey's headings. */
 function headingNames(table, { isOwn }, target, types) {
@@ -90,7 +91,7 @@ export async function mergeTable(
   const findByIdColumn =
     mapping.idColumn >= 0 &&
     !isOnlySource &&
-    idColumnFinder(target, table, mapping.idColumn);
+    (await idColumnFinder(target, table, mapping, () => progress(0)));
   const positionAt = createKeptPositionReader(mapping);
   // Lists of numbers weigh far less than an object for each row.
   const taken = { lats: [], lons: [], rowNumbers: [] };
@@ -127,7 +128,7 @@ export async function mergeTable(
     const { observation } = reading;
     const row = batch.rows[index];
     observation.id = idOf(observation, batch, index, pair);
-    const namesake = findByIdColumn && findByIdColumn(observation, row);
+    const namesake = findByIdColumn && findByIdColumn(observation, row, pair);
     if (!namesake || target.get(observation.id)) return mergeRow(reading, row);
     if (sameIds !== "add") observation.id = namesake;
     const outcome = mergeRow(reading, row);
@@ -201,7 +202,7 @@ export async function mergeTable(
         const reason = reading === null ? "noType" : position;
         addToGroup(report.leftOut, reason, rowNumber);
         // Before any data, it is a row of labels or units.
-        if (taken.lats.length > 0 && isOtherHeader(table, rows[index]))
+        if (taken.lats.length > 0 && isOtherHeader(table, mapping, rows[index]))
           otherHeader ||= rowNumber;
       }
     }

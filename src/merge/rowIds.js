@@ -1,9 +1,7 @@
 import { pairAt } from "../formats/mapping/positionReader";
 import { proposePosition } from "../formats/mapping/proposePosition";
-import { groupBy, sortedBy } from "../utils/collections";
-import { metresBetween } from "../utils/geometry";
+import { groupBy } from "../utils/collections";
 import { derivedId } from "../utils/ids";
-import { weakMemo } from "../utils/memo";
 import { hashOf } from "../utils/text";
 import { utf8Hash } from "../utils/utf8";
 
@@ -22,48 +20,6 @@ function rowHash(row, source) {
   const cells = row.slice();
   if (source.lat !== undefined) cells[source.lat] = cells[source.lon] = "";
   return utf8Hash(cells.join("\n").trimEnd().replaceAll(",", "."));
-}
-
-// For each survey being imported into, and each ID column: who has which ID, earlier files' rows included.
-const idHolders = weakMemo(() => new Map());
-
-/** Makes `find(observation, row)`: the id of the nearest observation that had the row's ID before this file, if any. */
-export function idColumnFinder(target, { headers }, idColumn) {
-  const header = headers[idColumn];
-  const heading = target.findHeading(header);
-  const holders =
-    idHolders(target).get(header) ??
-    groupBy(
-      target
-        .entries()
-        .filter(({ cells, placeId }) => cells?.[heading] && !placeId),
-      ({ cells }) => cells[heading],
-    );
-  idHolders(target).set(header, holders);
-  const seen = new Set();
-  const taken = new Set();
-  const placeKey = ({ lat, lon }) => `${lat} ${lon}`;
-  const byPlace = weakMemo((namesakes) => groupBy(namesakes, placeKey));
-
-  function namesakeOf(key, place) {
-    const namesakes = holders.get(key);
-    if (!seen.has(key))
-      return sortedBy(namesakes, (other) => metresBetween(other, place))[0];
-    // An ID that the file uses again is told apart only by its place.
-    const here = byPlace(namesakes).get(placeKey(place));
-    return here?.length === 1 && !taken.has(here[0]) ? here[0] : undefined;
-  }
-
-  return ({ id, lat, lon }, row) => {
-    const key = row[idColumn];
-    if (!key) return undefined;
-    const own = { id, lat, lon };
-    if (!holders.has(key)) holders.set(key, [own]);
-    const found = namesakeOf(key, own);
-    seen.add(key);
-    taken.add(found);
-    return found === own ? undefined : found?.id;
-  };
 }
 
 /**

@@ -190,3 +190,35 @@ test("a backup moves everything to a new phone", async ({
   await app.tap("Done");
   expect(unzipSync((await backUp(app)).bytes)).toEqual(unzipSync(backup.bytes));
 });
+
+test("a late date in another order brings back its file's question, and the answer stands", async ({
+  app,
+}) => {
+  const rows = (day, count) => `\n1.5,2.5,${day}/2024 10:00Z`.repeat(count);
+  await app.open("storage=memory");
+  await app.startImport(
+    {
+      name: "trees.csv",
+      text: `lat,lon,time${rows("13/04", 5000)}${rows("04/25", 1)}${rows("04/05", 1)}`,
+    },
+    { name: "more trees.csv", text: "lat,lon\n1.5,2.6" },
+  );
+  await app.tap("Continue");
+  await app.sees("more trees.csv");
+  await app.tap("Continue");
+  await app.sees(/^04\/25\/2024 10:00Z in row 5002 of trees.csv/);
+  await app.fill({ "Date order": "Day first" });
+  await app.tap("Continue");
+  await app.fact("To add", "5,003");
+});
+
+test("a column of zones can be overruled", async ({ app }) => {
+  await app.open();
+  await app.startImport({
+    name: "trees.csv",
+    text: "x,y,huso,epsg\n440000,4474000,30,25830\n930000,4594000,31,25830",
+  });
+  await app.sees(/^Found in 1 of 2 rows/);
+  await app.tap("Leave out rows in another zone or datum", "switch");
+  await app.sees(/^Found in 2 of 2 rows/);
+});

@@ -518,6 +518,7 @@ test.each([
     "ACER,RUBRUM",
     { attributes: { species: "ACER RUBRUM" } },
   ],
+  ["Genus,Species", "Acer,Rubrum", { attributes: { species: "Acer Rubrum" } }],
   ["RCR,HEIGHT", "B,12.5 M", { altitude: 12.5 }],
   ["coordinateUncertaintyInMeters", "8", { accuracyM: 8 }],
 ])("under %s, %s keeps its meaning", async (header, cells, expected) => {

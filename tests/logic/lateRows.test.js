@@ -66,6 +66,42 @@ test("so does a second header with other columns, unless nothing follows it", as
   expect((await importUnder("lat,lon,in WGS84")).report.added).toBe(EARLY);
 });
 
+test.each([
+  "Tag,Latitude,Longitude,notes",
+  "T3,,,Platanus x y",
+  "Long Lane,NA,NA,Y",
+])("but %s is only left out", async (odd) => {
+  const { report } = await importLate([
+    "tag,lat,lng,note",
+    "T1,1.5,2.5,a",
+    odd,
+    "T4,1.5,2.5,b",
+  ]);
+  expect(report.added).toBe(EARLY + 1);
+});
+
+test.each([
+  ["7,1.5,2.6,41", "7,1.5,2.5,30"],
+  ["7,1.5,2.5,30", "7,1.5,2.6,41"],
+  ["7,1.5,2.5,41", "7,1.5,2.5,30"],
+])(
+  "a new row that shares its ID with an unchanged one is added: %s, %s",
+  async (...rows) => {
+    const header = "tag,lat,lon,dbh_cm";
+    const options = { typeKey: "tree", idColumn: 0, sameIds: "update" };
+    const { phone } = await importText(`${header}\n7,1.5,2.5,30`, options);
+    await phone.import(
+      pickedFile("trees.csv", [header, ...rows].join("\n")),
+      options,
+    );
+    expect(
+      (await phone.observations())
+        .map(({ attributes }) => attributes.trunkDiameterCm)
+        .sort(),
+    ).toEqual([30, 41]);
+  },
+);
+
 test("an ID that is used again is still known in the next edition", async () => {
   const edition = (diameter) =>
     `tag,lat,lon,dbh_cm\n7,1.5,2.5,${diameter}\n7,1.5,2.6,${diameter + 1}`;

@@ -86,7 +86,7 @@ test("degrees are never read as the metres of a grid that the file also has", as
   const text = "x,y,crs,lat,lon\n392121,5819121,EPSG:25833,52.5,13.25";
   expect((await importTrees(text)).mapping.position).toMatchObject({
     lat: 3,
-    system: "",
+    system: "EPSG:4326",
   });
   const { report } = await importText(text, {
     typeKey: "tree",
@@ -117,6 +117,7 @@ test("rows in another UTM zone than the chosen one are left out", async () => {
   expect(await leftOutOf("33U", "32U")).toEqual([3]);
   expect(await leftOutOf("33U", "33T")).toBeUndefined();
   expect(await leftOutOf("1", "2")).toBeUndefined();
+  expect(await leftOutOf("32", "32")).toBeUndefined();
 });
 
 test.each(["NAD27 CONUS", "North American Datum 1927", "Córrego Alegre"])(

@@ -40,7 +40,7 @@ const LEFT_OUT = {
   noType: t`Type is blank`,
   tooLong: t`More cells than the header`,
   tooShort: t`Fewer cells than the other rows`,
-  otherDatum: t`In another UTM zone or datum than the other rows`,
+  otherDatum: t`In another UTM zone or datum`,
   dittoMarks: t`Ditto marks (") joined it to the next line, so both are left out`,
   deleted: t`Marked as deleted in the file`,
   notVisited: t`A place that was not visited`,

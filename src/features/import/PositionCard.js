@@ -16,6 +16,7 @@ import {
   hemisphereColumns,
   letterOIn,
 } from "../../formats/mapping/proposeSigns";
+import { hasSystemColumn } from "../../formats/mapping/systemColumn";
 import { useBaseMap } from "../../hooks/useBaseMap";
 import { grouped } from "../../language/shownNumbers";
 import { isOnEarth, positionText } from "../../utils/geometry";
@@ -184,6 +185,15 @@ export function PositionCard({
           onChange={set("system")}
         />
       )}
+      {system &&
+        (isOpen || system.toDegrees) &&
+        hasSystemColumn(position, system) && (
+          <SwitchRow
+            label={t`Leave out rows in another zone or datum`}
+            value={!position.isOneSystem}
+            onChange={(isOn) => set("isOneSystem")(!isOn)}
+          />
+        )}
       {isOpen ? (
         <SwitchRow
           label={t`Swap latitude and longitude`}

@@ -73,22 +73,26 @@ export function useImport({ surveyId: initialSurveyId, picked: initialFiles }) {
         result: null,
       });
     } catch (error) {
-      // The first letter that tells may come long after the sample.
+      // The first letter or date that tells may come long after the sample.
+      const { code, values } = error;
       const failed =
-        error.code === "wrongEncoding" &&
-        next.sources.find(
-          ({ name, table }) => table && name === error.values.name,
-        );
+        ["wrongEncoding", "otherOrder"].includes(code) &&
+        next.sources.find(({ name, table }) => table && name === values.name);
       if (!failed) throw error;
-      setState({
-        ...next,
-        plan: null,
-        sources: replaced(next.sources, failed, {
-          ...failed,
-          error,
-          isSettled: false,
-        }),
-      });
+      const reopen = (changes) =>
+        setState({
+          ...next,
+          plan: null,
+          sources: replaced(next.sources, failed, {
+            ...failed,
+            ...changes,
+            isSettled: false,
+          }),
+        });
+      if (code === "wrongEncoding") return reopen({ error });
+      const lateDates = [...(failed.table.lateDates ?? []), values.text];
+      reopen({ table: { ...failed.table, lateDates } });
+      throw error;
     }
   }
 

@@ -30,13 +30,15 @@ function readStamps(text) {
     : refused("notDate");
 }
 
-/** An epithet with its genus. "PSME", "Red maple" and "A. rubrum" are not epithets. */
+/** An epithet with its genus. "PSME", "Red maple", "A. rubrum" and "Winterlinde" beside "Linde" are whole names. */
 function withGenus(text, genus) {
-  if (!genus || isNoValue(text) || fold(text).startsWith(fold(genus)))
-    return text;
-  const isEpithet =
-    /^([x×] ?)?[a-z]{2}/.test(text) || !/[a-z]/.test(genus + text);
-  return isEpithet ? `${genus} ${text}` : text;
+  if (!genus || isNoValue(text)) return text;
+  const isCode = /^[A-Z]{4}([A-Z]?\d+)?$/.test(text) && /[a-z]/.test(genus);
+  const isName = /^[A-Z](\. |[a-z]+ [A-Za-z]+( |$))/.test(text);
+  const hasGenus =
+    `${fold(text)} `.includes(`${fold(genus)} `) ||
+    fold(text).startsWith(fold(genus));
+  return isCode || isName || hasGenus ? text : `${genus} ${text}`;
 }
 
 /** A numeral with what is known of its lone mark applied, so that it can be read one way only. */
@@ -61,11 +63,10 @@ function converted(value, factor) {
 
 /** Reads someone else's number into the field's unit and decimals. `isChanged` says that the file's own cell is worth keeping. */
 const numberReader =
-  (field, { marks, unit, girth, stems = "decimal" }) =>
+  (field, { marks, unit, girth, keepsStems }) =>
   (cell) => {
     const parts = splitCell(cell, field.unit ?? "");
-    if (stems !== "decimal" && mayBeStems(parts.number))
-      return refused("notNumber");
+    if (keepsStems && mayBeStems(parts.number)) return refused("notNumber");
     const numeral = settled(parts.number, marks);
     if (mayBeThousands(numeral)) return ambiguousNumber(numeral);
     const read = readValue({ kind: "number" }, numeral);
@@ -115,7 +116,9 @@ export function createCellReaders(table, mapping, types) {
     }
     if (kind === "number") {
       const answer = (code) => known[`${code} ${index}`];
-      const [unit, girth, stems] = ["unit", "girth", "stems"].map(answer);
+      const [unit, girth] = ["unit", "girth"].map(answer);
+      const keepsStems =
+        `stems ${index}` in known && answer("stems") !== "decimal";
       const marks = {
         ",": answer("mark,"),
         ".": answer("mark.") || (isOwn && "decimal"),
@@ -126,7 +129,7 @@ export function createCellReaders(table, mapping, types) {
           read: (text) => readValue(field, settled(text, marks)),
         };
       return {
-        read: numberReader(column, { marks, unit, girth, stems }),
+        read: numberReader(column, { marks, unit, girth, keepsStems }),
         converts:
           girth === "girth" ||
           Boolean(unit && conversionFactor(unit, column.unit) !== 1),

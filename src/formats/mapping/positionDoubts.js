@@ -1,5 +1,5 @@
 import { headerWords } from "../../utils/text";
-import { isLikeWgs84, knownSystem } from "../coordinateSystems";
+import { isOnWgs84, knownSystem } from "../coordinateSystems";
 import { datumNamed } from "../datums";
 import { samplesOf } from "./samples";
 
@@ -15,7 +15,7 @@ export function otherDatumIn(text) {
   const [words, code] = /epsg\D{0,3}(\d{4,5})/i.exec(text) ?? [];
   return (
     OTHER_DATUM.exec(text)?.[0] ??
-    (code && isLikeWgs84(knownSystem(code)) ? undefined : words)
+    (code && isOnWgs84(knownSystem(code)) ? undefined : words)
   );
 }
 
@@ -41,13 +41,13 @@ function mentionInColumns(table, { inColumn }) {
     table.headers.flatMap((header, index) =>
       index !== inColumn?.column &&
       name.test(headerWords(header).join(" ")) &&
-      !/verbatim/i.test(header)
+      !/verbatim|vertical/i.test(header)
         ? samplesOf(table, index)
         : [],
     );
   return (
     cellsUnder(/units?\b|\bformat/).find((cell) => /^DMS?$/.test(cell)) ??
-    cellsUnder(/datum|[cs]rs|projec|syst|sistema/)
+    cellsUnder(/datum|[cs]rs|projec(tion|ao)|proyeccion|syst|sistema/)
       .map(otherDatumIn)
       .find(Boolean)
   );

@@ -19,6 +19,7 @@ import { otherSystemTest } from "./systemColumn";
 // coordinate system, or "" until the user has said. `signs` has, for "lat" and "lon", a
 // hemisphere's letter, the index of a column of them, or "?" until the user has said.
 // `letterO` is what a hemisphere written "O" means: "E", "W", or "" where the user has yet to say.
+// `inColumn` and `zoneColumn` give each row's own system, unless the user says that it `isOneSystem`.
 
 const SIGNS = { N: 1, E: 1, S: -1, W: -1 };
 
@@ -83,7 +84,9 @@ export function letterIn(row, signs, axis) {
   return typeof sign === "number" ? (letterFor(row[sign], axis) ?? "?") : sign;
 }
 
-const areMirrored = (a, b) =>
+/** Whether two pairs would be neighbours, but for the hemisphere's letter that only one has. */
+const differByLetter = (a, b) =>
+  Boolean(a.lettered) !== Boolean(b.lettered) &&
   [0, 1].some((at) => Math.abs(a[at] + b[at]) < 1 && Math.abs(a[at]) > 1);
 
 const signed = (degrees, letter) =>
@@ -94,11 +97,12 @@ const signed = (degrees, letter) =>
  * file has it, or the code for why the row is left out. Throws for a system that can't be used.
  */
 export function createPositionReader({ position: source, isOwn, matches }) {
-  const { name, isKnownGrid, toDegrees } = openSystem(source.system || WGS84);
+  const system = openSystem(source.system || WGS84);
+  const { isKnownGrid, toDegrees } = system;
   const { isSwapped, signs, letterO } = source;
-  const isInOtherSystem = otherSystemTest(source, name);
+  const isInOtherSystem = otherSystemTest(source, system);
   // UTM ends there, and a northing from the other side of the equator lands beyond.
-  const highestLat = name.includes("UTM") ? 84 : 90;
+  const highestLat = system.utmZone ? 84 : 90;
   let first;
   return (batch, index) => {
     const fault = batch.faults?.get(index);
@@ -111,13 +115,7 @@ export function createPositionReader({ position: source, isOwn, matches }) {
       return "notVisited";
     if (isInOtherSystem?.(batch.rows[index])) return "otherDatum";
     if (!first && isRead(pair)) first = pair;
-    if (
-      first &&
-      !pair.lettered !== !first.lettered &&
-      !signs &&
-      areMirrored(first, pair)
-    )
-      return "someLettered";
+    if (first && !signs && differByLetter(first, pair)) return "someLettered";
     const latAt = isSwapped && !pair.lettered ? 1 : 0;
     let lat = pair[latAt];
     let lon = pair[1 - latAt];

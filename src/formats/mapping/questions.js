@@ -24,6 +24,7 @@ function loneMarkOf(table, mapping, numbers, mark) {
     table.geometries || lat === lon
       ? new Set(".")
       : marksIn(samplesOf(table, lat));
+  if (inPositions.size === 0 && table.delimiter === ",") inPositions.add(".");
   // Coordinates keep their points even in files that write 1.500 for 1500, which are saved with semicolons.
   const isTelling = mark === "," || mapping.isOwn || table.delimiter !== ";";
   return inColumn.size === 0 && inPositions.has(mark) && isTelling

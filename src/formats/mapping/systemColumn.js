@@ -1,6 +1,6 @@
 import { groupBy, sortedBy } from "../../utils/collections";
 import { squash } from "../../utils/text";
-import { isGrid, isLikeWgs84, knownSystem, WGS84 } from "../coordinateSystems";
+import { isGrid, isOnWgs84, knownSystem, WGS84 } from "../coordinateSystems";
 import { datumNamed } from "../datums";
 import { isDate } from "../times";
 import { otherDatumIn } from "./positionDoubts";
@@ -23,7 +23,7 @@ export function namesGrid(system) {
 /** The system that a cell names, if any: a known one's key, or else the cell itself. Datums within 2 m of WGS84 count as it. */
 function systemInCell(cell) {
   const known = knownSystem(String(DATUM_CODES[squash(cell)] ?? cell));
-  if (known) return isLikeWgs84(known) ? WGS84 : known.key;
+  if (known) return isOnWgs84(known) && !isGrid(known) ? WGS84 : known.key;
   if (otherDatumIn(cell) || namesGrid(cell)) return cell;
   if (datumNamed(cell))
     return datumNamed(cell).shift === "0,0,0" ? WGS84 : cell;
@@ -55,32 +55,44 @@ export function findSystemColumn(table) {
   return undefined;
 }
 
-const spreadOf = (numbers) => Math.max(...numbers) - Math.min(...numbers);
+const rangeOf = (numbers) => Math.max(...numbers) - Math.min(...numbers);
 
 /** `{ column, zones }` for a table with a column of a few neighbouring UTM zones. */
 export function findZoneColumn(table, pairs) {
   const column = table.headers.findIndex((header) =>
     ZONE_NAMES.test(squash(header)),
   );
-  const zones = [
-    ...new Set(samplesOf(table, column, Infinity).map(parseFloat)),
-  ].filter(Boolean);
+  const cells = samplesOf(table, column, Infinity);
+  // "9b" is a zone of hardiness.
+  if (!mostly(cells, (cell) => /^\d\d? ?[C-X]?$/i.test(cell))) return undefined;
+  const zones = [...new Set(cells.map(parseFloat))].filter(Boolean);
   // Eastings start again in each zone, so a town that has several has zones of its own.
   const isOneTown = [0, 1].every(
-    (at) => spreadOf(pairs.map((pair) => pair[at])) < 50_000,
+    (at) => rangeOf(pairs.map((pair) => pair[at])) < 100_000,
   );
   const areUtm =
     zones.length === 1 ||
     /utm|mga|uso/i.test(table.headers[column]) ||
-    (spreadOf(zones) < 10 && !isOneTown);
-  return zones.length > 0 && areUtm ? { column, zones } : undefined;
+    (rangeOf(zones) < 10 && !isOneTown);
+  // Rows after the sample may be in the next zone.
+  const reach = table.isSampled ? [-1, 0, 1] : [0];
+  return areUtm
+    ? { column, zones: zones.flatMap((zone) => reach.map((by) => zone + by)) }
+    : undefined;
 }
 
-/** A test of whether a row's own cells put it in another system than its source's, if any row's can. */
-export function otherSystemTest({ inColumn, zoneColumn }, systemName) {
-  const zone = Number(/(?:UTM|MGA).zone.(\d+)/i.exec(systemName)?.[1]);
-  const hasZones = zoneColumn?.zones.some((each) => Math.abs(each - zone) <= 1);
-  if (!inColumn && !hasZones) return undefined;
+const hasZones = ({ zoneColumn }, { utmZone }) =>
+  Boolean(zoneColumn?.zones.includes(utmZone));
+
+/** Whether a row can say that it is in another system than its source's. */
+export const hasSystemColumn = (source, system) =>
+  Boolean(source.inColumn) || hasZones(source, system);
+
+/** A test of whether a row says so, if any can. */
+export function otherSystemTest(source, system) {
+  const { inColumn, zoneColumn, isOneSystem } = source;
+  if (isOneSystem || !hasSystemColumn(source, system)) return undefined;
+  const zone = hasZones(source, system) && system.utmZone;
   const expected = inColumn?.system ?? WGS84;
   const verdicts = new Map();
   function isOther(cell) {
@@ -93,5 +105,5 @@ export function otherSystemTest({ inColumn, zoneColumn }, systemName) {
   }
   return (row) =>
     (inColumn && isOther(row[inColumn.column])) ||
-    (hasZones && (parseFloat(row[zoneColumn.column]) || zone) !== zone);
+    (zone && (parseFloat(row[zoneColumn.column]) || zone) !== zone);
 }

@@ -1,4 +1,4 @@
-import { studyTimes, timeInRow } from "../times";
+import { lacksHalfDay, studyTimes, timeInRow } from "../times";
 import { knownApp } from "./knownApps";
 import { mostly, samplesOf } from "./samples";
 
@@ -62,9 +62,12 @@ export function timeFindings(table, index, clock) {
     zoneExample,
     spanExample,
     isMixed,
-  } = studyTimes(texts);
+  } = studyTimes([...texts, ...(table.lateDates ?? [])]);
+  const mayLackHalfDay = table.isSampled
+    ? zoneExample
+    : texts.some(lacksHalfDay);
   return [
-    zoneExample && halfDayFinding(table, clock ?? index),
+    mayLackHalfDay && halfDayFinding(table, clock ?? index),
     spanExample && {
       code: "span",
       key: "span",
@@ -78,8 +81,7 @@ export function timeFindings(table, index, clock) {
       example: orderExample,
       stated: order,
       isMixed,
-      // Rows after the sample may be in another order.
-      isOptional: !orderExample && !(order && table.isSampled),
+      isOptional: !orderExample && !table.lateDates,
     },
     {
       code: "zone",

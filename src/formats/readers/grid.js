@@ -1,5 +1,4 @@
 import { ascending, quantileOf } from "../../utils/numbers";
-import { squash } from "../../utils/text";
 import { readDegrees, readPair } from "../coordinates";
 import { withOAsEast } from "../hemispheres";
 import { namesPosition } from "../mapping/positionColumns";
@@ -47,21 +46,6 @@ export function findHeader(rows) {
     mostly(rows[full], (cell) => /^\s*-?\d/.test(cell))
     ? full - 1
     : full;
-}
-
-/** Whether a row is the header of another table, with other columns, that was pasted under this one. */
-export function isOtherHeader({ opening, headerRow }, row) {
-  const header = opening?.[headerRow - 1];
-  if (!header || filled(row) < 2 || row.some((cell) => /^-?\d/.test(cell)))
-    return false;
-  const [ours, theirs] = [header, row].map((names) =>
-    Array.from(names, (name) => squash(name ?? "")),
-  );
-  return (
-    theirs.some((name, index) => name && name !== ours[index]) &&
-    (namesPosition(row) ||
-      mostly(theirs.filter(Boolean), (name) => ours.includes(name)))
-  );
 }
 
 /** The header's names, with blank ones for columns that most rows have beyond it. */

@@ -6,6 +6,7 @@ import { UserError } from "../../utils/UserError";
 // be trusted. Cells are trimmed texts, or nullish where a row has none. The table also holds
 // its first rows in that form, as a sample. It may give its columns' `kinds`, its coordinate
 // `system`, its `layers`, and the `layer`, `delimiter` and `headerRow` that were used.
+// `lateDates` are those after the sample that turned out not to fit its date order.
 
 const MAX_COLUMNS = 5000;
 
