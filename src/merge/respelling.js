@@ -30,7 +30,7 @@ function isSameNumber(stored, given) {
       : stored.length > 11 && isCutTo(10)
   )
     return true;
-  if (given.length > stored.length && !/[.,](0|\d*000)$/.test(given))
+  if (given.length > stored.length && !/[.,](0|\d+000)$/.test(given))
     return false;
   return Number.isInteger(old)
     ? Number.isSafeInteger(old) && old === next
