@@ -1,8 +1,14 @@
 import { isEqual } from "../../utils/collections";
+import { weakMemo } from "../../utils/memo";
 import { splitHeader } from "../units";
 import { namesPosition } from "./positionColumns";
+import { isNoValue } from "./samples";
 
 const shortName = (header) => splitHeader(header).name.replace(/^lng/, "lon");
+
+const shortNames = weakMemo((names) =>
+  Array.from(names, (name) => shortName(name ?? "")),
+);
 
 /** As "Lat" and "Latitude" are, or "note" and "notes". */
 const areAlike = (a, b) =>
@@ -15,19 +21,17 @@ export function isOtherHeader({ headers, rows }, { position, matches }, row) {
   // A row of labels or units comes again with each copy of the header.
   if (
     !row[lat] ||
+    isNoValue(row[lat]) ||
     row.some((cell) => /^-?\d/.test(cell)) ||
     isEqual(row, rows[0])
   )
     return false;
-  const [ours, theirs] = [headers, row].map((names) =>
-    Array.from(names, (name) => shortName(name ?? "")),
-  );
+  const ours = shortNames(headers);
   const isKnown = (name) => name && ours.some((other) => areAlike(name, other));
-  if (
-    theirs.filter(isKnown).length < 2 &&
-    !namesPosition([row[lat], row[lon] ?? ""])
-  )
+  const inPosition = [row[lat], row[lon] ?? ""];
+  if (!inPosition.map(shortName).some(isKnown) && !namesPosition(inPosition))
     return false;
+  const theirs = shortNames(row);
   const mapped = [lat, lon, ...Object.values(matches)];
   return ours.some((name, index) => {
     if (!theirs[index]) return false;

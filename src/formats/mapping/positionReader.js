@@ -40,9 +40,11 @@ function pairIn(first, second) {
 
 /** Degrees, minutes and seconds as one text. The seconds may be blank, but not the minutes. */
 function joinParts(row, columns) {
-  const [degrees, minutes, seconds = ""] = columns.map((index) => row[index]);
+  const [degrees, minutes, seconds = ""] = columns.map(
+    (index) => row[index] ?? "",
+  );
   const text =
-    `${degrees} ${minutes || "?"} ${isNoValue(seconds) ? "" : (seconds ?? "")}`
+    `${degrees} ${minutes || "?"} ${isNoValue(seconds) ? "" : seconds}`
       .replace(/\.0+ /g, " ")
       .trim();
   // A minus may be on every part, or on the first that is not 0.
