@@ -2,10 +2,7 @@ import {
   createMemoryStorage,
   withWriteSwitch,
 } from "../../dev/standIns/memoryStorage";
-import {
-  captureObservation,
-  deleteObservations,
-} from "../../src/redux/observationChanges";
+import { deleteObservations } from "../../src/redux/observationChanges";
 import {
   selectObservations,
   selectTally,
@@ -15,20 +12,18 @@ import { settingsChanged } from "../../src/redux/settingsSlice";
 import { readSurvey } from "../../src/redux/surveyLoading";
 import { Cancelled } from "../../src/utils/progress";
 import {
+  capture,
   idOf,
   noProgress,
   Phone,
   pickedFile,
   SURVEY,
-  tree,
   trees,
 } from "./support";
 
 // What happens to a survey while some long work on it is under way.
 
 const surveyId = SURVEY.id;
-const capture = (number) =>
-  captureObservation({ ...tree(number), surveyId, place: tree(number) });
 
 test("what is deleted while a survey is being read is not reported as lost", async () => {
   const phone = await Phone.with({ observations: trees(200) });

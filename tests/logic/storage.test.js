@@ -6,7 +6,6 @@ import {
 } from "../../dev/standIns/memoryStorage";
 import { selectDamage } from "../../src/redux/damageSlice";
 import {
-  captureObservation,
   deleteObservations,
   editObservation,
   recaptureObservation,
@@ -21,6 +20,7 @@ import { openSurvey } from "../../src/redux/surveyLoading";
 import { surveyDeleted } from "../../src/redux/surveysSlice";
 import { writeRawData } from "../../src/storage/rawData";
 import {
+  capture,
   idOf,
   importText,
   NOON,
@@ -36,14 +36,6 @@ import {
 } from "./support";
 
 const surveyId = SURVEY.id;
-const capture = (number) =>
-  captureObservation({
-    surveyId,
-    id: idOf(number),
-    type: "tree",
-    attributes: {},
-    place: tree(number),
-  });
 const everyFile = (storage) => [...storage.files.values()];
 const snapshot = (storage) =>
   JSON.stringify(everyFile(storage).flatMap((file) => [...file]));

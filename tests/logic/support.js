@@ -15,6 +15,7 @@ import { readFile } from "../../src/formats/readFile";
 import { choiceFor } from "../../src/merge/differences";
 import { stageImport } from "../../src/redux/importing";
 import {
+  captureObservation,
   deleteObservations,
   setVerified,
 } from "../../src/redux/observationChanges";
@@ -64,6 +65,16 @@ export const tree = (number, fields) =>
 
 export const trees = (count) =>
   Array.from({ length: count }, (_, index) => tree(index + 1));
+
+/** The action that captures tree `number` in SURVEY. */
+export const capture = (number) =>
+  captureObservation({
+    surveyId: SURVEY.id,
+    id: idOf(number),
+    type: "tree",
+    attributes: {},
+    place: tree(number),
+  });
 
 /** A user's type, as the editor would make it. */
 export const ownType = (editable, types = BUILT_IN_TYPES) =>
