@@ -69,12 +69,15 @@ export const usageElsewhere = (type) =>
     ]),
   );
 
+/** Whether two fields would read a value as the same kind and unit. */
+export const hasSameMeaning = (a, b) => a.kind === b.kind && a.unit === b.unit;
+
 /** A used field whose values `next` would read as another kind or unit. */
 const meaningClash = (previous, next, usage) =>
   previous.fields.find((old) => {
     const field =
       usage.has(old.key) && next.fields.find(({ key }) => key === old.key);
-    return field && (field.kind !== old.kind || field.unit !== old.unit);
+    return field && !hasSameMeaning(field, old);
   });
 
 /** Replaces a type's definition so that nothing recorded under the old one is lost. */

@@ -2,7 +2,7 @@ import { t } from "@lingui/core/macro";
 
 import { PIN_SHAPES } from "../../catalog/pinShapes";
 import { fieldKey, freeTypeKey } from "../../catalog/typeKeys";
-import { reviseType } from "../../catalog/typeRevision";
+import { hasSameMeaning, reviseType } from "../../catalog/typeRevision";
 import {
   hasOptions,
   isAlwaysAsked,
@@ -66,8 +66,7 @@ function keyedFields(editableFields, keyWordOf, previous, usage) {
     // A key stands for one kind and unit for good, in every file that was ever exported with it.
     const old = previous?.fields.find((each) => each.key === editable.key);
     const keepsKey =
-      usage?.has(editable.key) ||
-      (old?.kind === editable.kind && old.unit === editable.unit);
+      usage?.has(editable.key) || (old && hasSameMeaning(old, editable));
     const key = keepsKey
       ? editable.key
       : claimName(

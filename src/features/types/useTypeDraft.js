@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { hasSameMeaning } from "../../catalog/typeRevision";
 import { useServices } from "../../context/ServicesContext";
 import { useFormDraft } from "../../hooks/useFormDraft";
 import { DRAFT_KEYS } from "../../redux/draftKeys";
@@ -21,8 +22,7 @@ export function useTypeDraft(editable, form, usage) {
       stored?.options?.filter((each) => used.has(each.key)) ?? [];
     const changesMeaning =
       stored &&
-      (stored.kind !== field.kind ||
-        stored.unit !== field.unit ||
+      (!hasSameMeaning(stored, field) ||
         relabelled(usedOptions, field.options).length > 0);
     return changesMeaning ? stored : undefined;
   }

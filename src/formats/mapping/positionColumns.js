@@ -4,6 +4,7 @@ import { decimalsOf } from "../../utils/numbers";
 import { headerWords } from "../../utils/text";
 import { isOtherGeometry, readDegrees, readPair } from "../coordinates";
 import { letterFor, withOAsEast } from "../hemispheres";
+import { isNameless } from "../readers/table";
 import { otherFormIn } from "./positionDoubts";
 import { isNoValue, mostly, samplesOf } from "./samples";
 
@@ -69,7 +70,7 @@ function partsOf(table, source, axis) {
         index >= beside &&
         isFree(index) &&
         (index === beside
-          ? namesPart(index, name) || /^column_/.test(header)
+          ? namesPart(index, name) || isNameless(header)
           : namesPart(index, name) && names(index, axis)) &&
         holds(index, /^-?[0-5]?\d([.,]\d+)?\D*$/),
     );
@@ -84,7 +85,7 @@ function partsOf(table, source, axis) {
     else break;
   }
   // One nameless column may be what follows a decimal comma. Two are under a merged header.
-  return parts.length === 2 && /^column_/.test(headers[parts[1]])
+  return parts.length === 2 && isNameless(headers[parts[1]])
     ? [source[axis]]
     : parts;
 }

@@ -1,6 +1,7 @@
 import { evenSample } from "../../utils/collections";
 import { fold, headerWords } from "../../utils/text";
 import { AXIS_OF, letterFor } from "../hemispheres";
+import { isNameless } from "../readers/table";
 import { candidatesIn } from "./positionColumns";
 import { notesOn } from "./positionDoubts";
 import { letterIn, pairAt } from "./positionReader";
@@ -68,7 +69,7 @@ function signInColumns(table, source, axis, numbers, hasMinus) {
     const header = table.headers[index];
     const followsNumber =
       index === (source.parts?.[axis].at(-1) ?? source[axis]) + 1;
-    if (/^column_/.test(header)) return followsNumber && !hasMinus;
+    if (isNameless(header)) return followsNumber && !hasMinus;
     if (!namesOnly(header, axis) || VAGUE_NAME.test(header)) return false;
     if (POSITION_NAME.test(header)) return true;
     return (
@@ -129,7 +130,7 @@ export function proposeSigns(table, source, pairs) {
     if (signedCount === bare.length) continue;
     const inHeaders = signInHeaders(table, source, axis);
     // People write a letter in the first row, and mean it for the rest.
-    const isNegativeElsewhere =
+    const isNegativeElsewhere = () =>
       pairs.some(
         (pair) => pair[at] < 0 || (axis === "lon" && pair.hasLetterO),
       ) ||
@@ -141,7 +142,7 @@ export function proposeSigns(table, source, pairs) {
         ? inHeaders && "?"
         : (signInColumns(table, source, axis, bare, hasMinus) ??
           inHeaders ??
-          (isNegativeElsewhere ? "?" : undefined));
+          (isNegativeElsewhere() ? "?" : undefined));
     if (sign !== undefined) signs[axis] = sign;
   }
   return Object.keys(signs).length > 0 ? signs : undefined;

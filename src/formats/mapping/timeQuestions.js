@@ -1,3 +1,4 @@
+import { isNameless } from "../readers/table";
 import { lacksHalfDay, studyTimes, timeInRow } from "../times";
 import { knownApp } from "./knownApps";
 import { mostly, samplesOf } from "./samples";
@@ -35,7 +36,7 @@ export function halfDayColumn(table, time) {
 /** Under another name, "PM" may be a shift or someone's initials. */
 function halfDayFinding(table, time) {
   const header = table.headers[halfDayColumn(table, time)];
-  const isNamed = HALF_DAY_NAME.test(header) || /^column_/.test(header);
+  const isNamed = HALF_DAY_NAME.test(header) || isNameless(header);
   return (
     header && {
       code: "halfDay",

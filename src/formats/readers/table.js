@@ -26,6 +26,9 @@ export function distinctHeaders(headers) {
   );
 }
 
+/** Whether a header is one that distinctHeaders made up. */
+export const isNameless = (header) => /^column_/.test(header);
+
 /** Completes a table with its sample, whether that `isSampled` from more, and its `rowCount`, estimated if need be. */
 export async function withSample(table, progress) {
   const sample = { rows: [], rowNumbers: [], faults: new Map() };
